@@ -1,0 +1,62 @@
+const UI = ['components', 'design-system', 'hooks', 'navigation', 'screens'];
+
+// Each layer, and the folders it may not import from.
+const OUT_OF_REACH = {
+  scoring: ['game', 'services', 'store', 'utils', ...UI],
+  game: ['services', 'store', ...UI],
+  services: ['scoring', 'game', 'store', ...UI],
+  store: UI,
+  'design-system': ['scoring', 'game', 'store', 'components', 'navigation', 'screens'],
+  components: ['navigation', 'screens', 'services/storage'],
+  screens: ['services/storage'],
+};
+
+const banImports = (files, group, message) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
+});
+
+module.exports = {
+  root: true,
+  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime'],
+  parserOptions: { ecmaVersion: 'latest' },
+  ignorePatterns: ['dist/', 'coverage/', 'vendor/', 'android/', 'ios/', '!.eslintrc.js'],
+  rules: {
+    'import/no-restricted-paths': ['error', {
+      zones: Object.entries(OUT_OF_REACH).flatMap(([layer, folders]) => folders.map((folder) => ({
+        target: `./src/${layer}`,
+        from: `./src/${folder}`,
+      }))),
+    }],
+    // The resolver does not read `exports` maps.
+    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '/ionicons/'] }],
+    'import/prefer-default-export': 'off',
+    // Storage calls and taps must run one after another.
+    'no-await-in-loop': 'off',
+    'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
+    'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    'react/require-default-props': ['error', { functions: 'defaultArguments' }],
+  },
+  overrides: [
+    {
+      files: ['src/scoring/**'],
+      rules: {
+        'no-restricted-syntax': ['error', {
+          selector: 'ImportDeclaration[source.value=/^[^.]/]',
+          message: 'scoring/ imports no library.',
+        }],
+      },
+    },
+    banImports(['src/game/**'], ['react', 'react-*', '@react-*', 'zustand'], 'game/ imports no React.'),
+    { files: ['__tests__/**'], env: { jest: true } },
+    { files: ['web/**', 'e2e/**', 'bench/**', 'scripts/**'], env: { browser: true } },
+    {
+      files: ['*.config.js', '__tests__/**', 'web/**', 'e2e/**', 'bench/**', 'scripts/**'],
+      rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: true }] },
+    },
+    {
+      files: ['*.mjs'],
+      rules: { 'import/extensions': ['error', 'ignorePackages'], 'no-console': 'off' },
+    },
+  ],
+};
