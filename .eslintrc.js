@@ -35,6 +35,8 @@ module.exports = {
     'no-await-in-loop': 'off',
     'no-restricted-syntax': ['error', 'ForInStatement', 'LabeledStatement', 'WithStatement'],
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
+    // Primitives pass props through, and a form hands each field its own.
+    'react/jsx-props-no-spreading': 'off',
     'react/require-default-props': ['error', { functions: 'defaultArguments' }],
   },
   overrides: [
@@ -49,6 +51,10 @@ module.exports = {
     },
     banImports(['src/game/**'], ['react', 'react-*', '@react-*', 'zustand'], 'game/ imports no React.'),
     { files: ['__tests__/**'], env: { jest: true } },
+    {
+      files: ['__tests__/**', 'e2e/**', 'bench/**'],
+      rules: { 'max-len': ['error', { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true }] },
+    },
     { files: ['web/**', 'e2e/**', 'bench/**', 'scripts/**'], env: { browser: true } },
     {
       files: ['*.config.js', '__tests__/**', 'web/**', 'e2e/**', 'bench/**', 'scripts/**'],

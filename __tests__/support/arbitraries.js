@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { SHAPES } from './games';
+
+export const SEEDED = { seed: 20270106, numRuns: 150 };
+
+export const anyShape = fc.constantFrom(...Object.keys(SHAPES));
+
+const pointValue = fc.integer({ min: 1, max: 1000 });
+
+export const anyValues = fc.record({
+  nilValue: pointValue,
+  blindNilValue: pointValue,
+  bagPenaltyOn: fc.boolean(),
+  bagLimit: fc.integer({ min: 5, max: 20 }),
+  bagPenaltyPoints: pointValue,
+});
+
+export const anyCount = fc.integer({ min: 0, max: 13 });
+
+const anyBid = fc.oneof(
+  { weight: 5, arbitrary: fc.integer({ min: 0, max: 4 }) },
+  { weight: 1, arbitrary: anyCount },
+  { weight: 2, arbitrary: fc.constantFrom('nil', 'blindNil') },
+);
+
+const forSeats = (shape, arbitrary) => fc.tuple(...SHAPES[shape].playerNames.map(() => arbitrary));
+
+/** Bids and tricks for every seat. The tricks may total anything. */
+export const anyHand = (shape) => fc.tuple(
+  forSeats(shape, anyBid),
+  forSeats(shape, fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 6 }), anyCount)),
+);
+
+/** A progressive table without validation, so that any 1 to 13 hands can be played. */
+export const anyTable = anyShape.chain((shape) => fc.record({
+  shape: fc.constant(shape),
+  rules: anyValues.map((values) => ({ ...values, roundStyle: 'progressive', validateTricks: false })),
+  hands: fc.array(anyHand(shape), { minLength: 1, maxLength: 13, size: 'max' }),
+}));

@@ -1,0 +1,9 @@
+/**
+ * The only inputs of this layer that are not arguments: fresh ids and the time.
+ */
+
+import { v4 as uuid } from 'uuid';
+
+export const newId = () => uuid();
+
+export const timestamp = () => new Date().toISOString();
