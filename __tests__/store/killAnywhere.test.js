@@ -1,0 +1,92 @@
+import fc from 'fast-check';
+import { anyHand, anyShape, SEEDED } from '../support/arbitraries';
+import { roundAs, setupOf } from '../support/games';
+import memoryDevice from '../support/memoryDevice';
+import {
+  launchStore, readAll, settled, stepsOfHand,
+} from '../support/stores';
+
+/** All that a user can see. When a game ended is left out: a launch may be what ends it. */
+async function visibleState(app) {
+  const history = await readAll(app, 'history');
+  return {
+    active: app.game?.status === 'active' ? app.game : null,
+    history: history.map((game) => ({ ...game, endedAt: '' })),
+    templates: await readAll(app, 'templates'),
+  };
+}
+
+function eveningOfPlay(shape, [first, second, fix]) {
+  const setup = setupOf({ validateTricks: false, targetScore: 100 }, shape);
+  const longSetup = setupOf({ validateTricks: false, roundStyle: 'progressive' }, shape);
+  const seats = setup.playerNames.map((_, seat) => seat);
+  const sweep = seats.map((seat) => (seat === 0 ? 13 : 0));
+  const winning = [sweep, sweep];
+  const allSet = [seats.map(() => 13), seats.map(() => 0)];
+  const correct = (hand) => (app) => app.correctRound(roundAs(app.game, 1, hand));
+  return [
+    (app) => app.saveTemplate({ ...setup, name: 'One' }),
+    (app) => app.saveTemplate({ ...longSetup, name: 'Two' }),
+    (app) => app.startGame(longSetup),
+    ...stepsOfHand(first),
+    ...stepsOfHand(second),
+    correct(allSet),
+    correct(fix),
+    (app) => app.startGame(setup, { endCurrent: true }),
+    ...stepsOfHand(winning),
+    correct(allSet),
+    correct(winning),
+    (app) => app.saveTemplate({ ...setup, name: 'Edited' }, app.templates.items[1].id),
+    (app) => app.startGame(longSetup),
+    (app) => app.deleteGame(app.history.items[1].id),
+    ...stepsOfHand(first).slice(0, 2),
+    (app) => app.endGame(),
+    (app) => app.deleteTemplate(app.templates.items[0].id),
+    (app) => app.deleteGame(app.history.items[0].id),
+  ];
+}
+
+/** Runs `action`, and gives what was on the device before each of its storage calls, and after. */
+async function killPointsOf(device, action) {
+  const points = [];
+  Object.assign(device, { beforeCall: () => { points.push(device.snapshot()); } });
+  const result = await action();
+  await settled();
+  return { result, points: [...points, device.snapshot()] };
+}
+
+const distinct = (snapshots) => [...new Map(snapshots.map((one) => [JSON.stringify(one), one])).values()];
+
+test('killed at any storage call, the app reopens just before or just after that action', async () => {
+  let kills = 0;
+  const evenings = anyShape.chain((shape) => (
+    fc.tuple(fc.constant(shape), fc.tuple(anyHand(shape), anyHand(shape), anyHand(shape)))
+  ));
+
+  await fc.assert(fc.asyncProperty(evenings, async ([shape, hands]) => {
+    const device = memoryDevice();
+    const app = await launchStore(device);
+
+    for (const step of eveningOfPlay(shape, hands)) {
+      const before = await visibleState(app);
+      const { points } = await killPointsOf(device, () => step(app));
+      const after = await visibleState(app);
+      expect(after).not.toEqual(before);
+
+      for (const point of points) {
+        const reopened = memoryDevice(point);
+        const repair = await killPointsOf(reopened, async () => visibleState(await launchStore(reopened)));
+        expect(point === points.at(-1) ? [after] : [before, after]).toContainEqual(repair.result);
+
+        // The launch's own repairs can be killed too.
+        for (const again of distinct(repair.points).slice(1)) {
+          expect(await visibleState(await launchStore(memoryDevice(again)))).toEqual(repair.result);
+        }
+        kills += 1;
+      }
+    }
+    expect(app.history.items.map(({ status }) => status)).toEqual(['finished']);
+  }), { ...SEEDED, numRuns: 6 });
+
+  expect(kills).toBeGreaterThan(400);
+});

@@ -1,0 +1,22 @@
+/**
+ * Toasts on screen. News replaces older news; an error stays for its full time.
+ */
+export default function toastSlice(set) {
+  let lastId = 0;
+
+  const show = (tone) => (text) => {
+    lastId += 1;
+    const toast = { id: lastId, text, tone };
+    const outlives = (shown) => shown.tone === 'error' && shown.text !== text;
+    set(({ toasts }) => ({ toasts: [...toasts.filter(outlives), toast] }));
+  };
+
+  return {
+    toasts: [],
+    showNews: show('news'),
+    showError: show('error'),
+    dismissToast: (id) => set(({ toasts }) => (
+      { toasts: toasts.filter((toast) => toast.id !== id) }
+    )),
+  };
+}
