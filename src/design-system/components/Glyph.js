@@ -1,0 +1,18 @@
+/**
+ * An icon. It is decoration: the control around it carries the name.
+ */
+
+import Ionicons from '@react-native-vector-icons/ionicons/static';
+import PropTypes from 'prop-types';
+import { usePalette } from '../appearance';
+import { toneShape } from '../propShapes';
+
+export default function Glyph({ name, size = 24, tone = 'text' }) {
+  return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}
+
+Glyph.propTypes = {
+  name: PropTypes.string.isRequired,
+  size: PropTypes.number,
+  tone: toneShape,
+};

@@ -1,0 +1,92 @@
+/**
+ * A sheet or a dialog, shown for as long as it is mounted.
+ *
+ * `children` is a function of `close(then)`. Only the first call counts, and `then` runs once the
+ * overlay has gone, since iOS cannot present a modal while another is still up.
+ */
+
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PropTypes from 'prop-types';
+import { themedStyles } from '../appearance';
+import {
+  inRow, pageColumn, space, TOUCH_SIZE,
+} from '../tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const FADE_MS = 140;
+
+const useStyles = themedStyles((palette) => ({
+  modal: { margin: 0 },
+  stage: { flex: 1, pointerEvents: 'box-none' },
+  sheetStage: { justifyContent: 'flex-end' },
+  dialogStage: { justifyContent: 'center', paddingHorizontal: space.xl },
+  box: {
+    ...pageColumn, maxHeight: '88%', gap: space.sm, paddingTop: space.sm, backgroundColor: palette.card,
+  },
+  sheet: { borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
+  dialog: { maxWidth: 400, borderRadius: space.lg },
+  heading: { ...inRow, minHeight: TOUCH_SIZE },
+  title: { flex: 1 },
+}));
+
+export default function Overlay({
+  title, kind, onClosed, children,
+}) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [isVisible, setIsVisible] = useState(true);
+  const afterwards = useRef(null);
+  const isSheet = kind === 'sheet';
+  const paddingBottom = space.lg + (isSheet ? bottom : 0);
+
+  const close = (then = () => {}) => {
+    afterwards.current ??= then;
+    setIsVisible(false);
+  };
+  const dismiss = () => close();
+
+  return (
+    <Modal
+      isVisible={isVisible}
+      accessibilityLabel={title}
+      animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
+      animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropOpacity={0.55}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onBackdropPress={dismiss}
+      onBackButtonPress={dismiss}
+      onAccessibilityEscape={dismiss}
+      onModalHide={() => {
+        onClosed();
+        afterwards.current();
+      }}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[`${kind}Stage`]]}>
+        <View style={[styles.box, styles[kind], { paddingBottom }]}>
+          <View style={styles.heading}>
+            <AppText preset="title" accessibilityRole="header" style={styles.title}>{title}</AppText>
+            {isSheet && <IconButton icon="close" label="Close" testID="close" onPress={dismiss} />}
+          </View>
+          {children(close)}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+Overlay.propTypes = {
+  title: PropTypes.string.isRequired,
+  kind: PropTypes.oneOf(['sheet', 'dialog']).isRequired,
+  onClosed: PropTypes.func.isRequired,
+  children: PropTypes.func.isRequired,
+};

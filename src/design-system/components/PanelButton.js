@@ -1,0 +1,13 @@
+/**
+ * A card that is one large button.
+ */
+
+import { themedStyles } from '../appearance';
+import { panelLook } from './Panel';
+import Tappable from './Tappable';
+
+const useStyles = themedStyles((palette) => ({ panel: panelLook(palette) }));
+
+export default function PanelButton(props) {
+  return <Tappable style={useStyles().panel} {...props} />;
+}

@@ -1,0 +1,66 @@
+/**
+ * A button with a label. Its testID is the label in kebab case.
+ */
+
+import PropTypes from 'prop-types';
+import { themedStyles } from '../appearance';
+import { styleShape } from '../propShapes';
+import { centred, RADIUS, space } from '../tokens';
+import AppText from './AppText';
+import Tappable from './Tappable';
+
+const LABEL_TONES = {
+  primary: 'onPrimary',
+  danger: 'onPrimary',
+  outline: 'primary',
+  link: 'primary',
+  dangerLink: 'bad',
+  disabled: 'muted',
+};
+
+const useStyles = themedStyles((palette) => {
+  const boxed = {
+    minHeight: 50, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: RADIUS,
+  };
+  const bare = { paddingHorizontal: space.sm };
+  return {
+    button: centred,
+    label: { textAlign: 'center' },
+    primary: { ...boxed, backgroundColor: palette.primary },
+    danger: { ...boxed, backgroundColor: palette.bad },
+    disabled: { ...boxed, backgroundColor: palette.key },
+    outline: { ...boxed, borderWidth: 2, borderColor: palette.primary },
+    link: bare,
+    dangerLink: bare,
+  };
+});
+
+export default function PushButton({
+  label, onPress, kind = 'primary', disabled = false, hint = undefined, style = undefined,
+}) {
+  const styles = useStyles();
+  const look = disabled ? 'disabled' : kind;
+  return (
+    <Tappable
+      testID={label.toLowerCase().replace(/ /g, '-')}
+      accessibilityLabel={label}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[look], style]}
+    >
+      <AppText preset="strong" tone={LABEL_TONES[look]} maxFontSizeMultiplier={1.4} style={styles.label}>
+        {label}
+      </AppText>
+    </Tappable>
+  );
+}
+
+PushButton.propTypes = {
+  label: PropTypes.string.isRequired,
+  onPress: PropTypes.func.isRequired,
+  kind: PropTypes.oneOf(Object.keys(LABEL_TONES)),
+  disabled: PropTypes.bool,
+  hint: PropTypes.string,
+  style: styleShape,
+};

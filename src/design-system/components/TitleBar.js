@@ -1,0 +1,50 @@
+/**
+ * A screen's title, with the way back and one optional action.
+ */
+
+import { View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PropTypes from 'prop-types';
+import { themedStyles } from '../appearance';
+import { inRow, pageColumn, space } from '../tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
+  row: {
+    ...pageColumn, ...inRow, minHeight: 54, paddingHorizontal: space.xs,
+  },
+  title: { flex: 1, paddingHorizontal: space.xs },
+  titleAlone: { paddingHorizontal: space.md },
+}));
+
+export default function TitleBar({ title, hasBack, action = null }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const goBack = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <View style={[styles.bar, { paddingTop: top }]}>
+      <View style={styles.row}>
+        {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
+        <AppText
+          preset="title"
+          accessibilityRole="header"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.title, !hasBack && styles.titleAlone]}
+        >
+          {title}
+        </AppText>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+TitleBar.propTypes = {
+  title: PropTypes.string.isRequired,
+  hasBack: PropTypes.bool.isRequired,
+  action: PropTypes.node,
+};

@@ -1,0 +1,22 @@
+// Each weight is a family of its own, the one form that both platforms resolve alike.
+export const FONTS = { regular: 'Inter-Regular', bold: 'Inter-Bold' };
+
+const font = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
+const figures = (...args) => ({ ...font(FONTS.bold, ...args), fontVariant: ['tabular-nums'] });
+
+export const textPresets = {
+  headline: font(FONTS.bold, 26, 32),
+  title: font(FONTS.bold, 19, 24),
+  strong: font(FONTS.bold, 16, 22),
+  body: font(FONTS.regular, 16, 22),
+  label: font(FONTS.bold, 14, 18),
+  detail: font(FONTS.regular, 14, 18),
+  caption: font(FONTS.regular, 12, 16),
+  bigFigure: figures(28, 34),
+  figure: figures(21, 26),
+  smallFigure: figures(16, 20),
+  tinyFigure: figures(14, 18),
+};
+
+// Figures are large already, and sit in keys and columns that cannot grow sideways.
+export const MAX_FONT_SCALE = { text: 2, figure: 1.3 };
