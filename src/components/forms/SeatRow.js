@@ -1,0 +1,82 @@
+/**
+ * A row with a drag handle. Only the handle drags, so the rest of the row still scrolls the page.
+ */
+
+import { useState } from 'react';
+import { Animated, Keyboard, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import PropTypes from 'prop-types';
+import { themedStyles } from '../../design-system/appearance';
+import Glyph from '../../design-system/components/Glyph';
+import { centred, space, TOUCH_SIZE } from '../../design-system/tokens';
+
+const STEPS = { moveUp: -1, moveDown: 1 };
+const STEP_ACTIONS = [{ name: 'moveUp', label: 'Move up' }, { name: 'moveDown', label: 'Move down' }];
+
+const useStyles = themedStyles((palette) => ({
+  row: { flexDirection: 'row', gap: space.xs, backgroundColor: palette.card },
+  lifted: { zIndex: 1, borderRadius: space.sm, boxShadow: `0 0 0 2px ${palette.primary}` },
+  field: { flex: 1 },
+  handle: { ...centred, width: TOUCH_SIZE, paddingTop: space.xl },
+}));
+
+export default function SeatRow({
+  seat, name, isLifted, shift, onMeasured, onDrag, onDrop, onStep, children,
+}) {
+  const styles = useStyles();
+  const [offset] = useState(() => new Animated.Value(0));
+
+  // It starts after 2 points, before the scroll view's own threshold lets that take the touch.
+  const pan = Gesture.Pan()
+    .withTestId(`drag-${seat}`)
+    .runOnJS(true)
+    .minDistance(2)
+    .onStart(() => Keyboard.dismiss())
+    .onUpdate(({ translationY }) => {
+      offset.setValue(translationY);
+      onDrag(translationY);
+    })
+    .onEnd(({ translationY }, wasReleased) => {
+      offset.setValue(0);
+      onDrop(wasReleased ? translationY : 0);
+    });
+
+  return (
+    <Animated.View
+      onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.y + layout.height / 2)}
+      style={[
+        styles.row,
+        isLifted && styles.lifted,
+        { transform: [{ translateY: isLifted ? offset : shift }] },
+      ]}
+    >
+      <View style={styles.field}>{children}</View>
+      <GestureDetector gesture={pan}>
+        <View
+          testID={`seat-handle-${seat}`}
+          accessible
+          accessibilityRole="button"
+          accessibilityLabel={`Reorder ${name}, seat ${seat + 1}`}
+          accessibilityActions={STEP_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
+          collapsable={false}
+          style={styles.handle}
+        >
+          <Glyph name="reorder-three" size={28} tone="muted" />
+        </View>
+      </GestureDetector>
+    </Animated.View>
+  );
+}
+
+SeatRow.propTypes = {
+  seat: PropTypes.number.isRequired,
+  name: PropTypes.string.isRequired,
+  isLifted: PropTypes.bool.isRequired,
+  shift: PropTypes.number.isRequired,
+  onMeasured: PropTypes.func.isRequired,
+  onDrag: PropTypes.func.isRequired,
+  onDrop: PropTypes.func.isRequired,
+  onStep: PropTypes.func.isRequired,
+  children: PropTypes.node.isRequired,
+};

@@ -1,0 +1,26 @@
+/**
+ * PropTypes of the game's records. Their full shapes are the zod schemas in `game/`.
+ */
+
+import PropTypes from 'prop-types';
+
+const {
+  arrayOf, func, number, objectOf, shape, string,
+} = PropTypes;
+
+export const sideShape = shape({ id: string, name: string, playerIds: arrayOf(string) });
+
+export const gameShape = shape({
+  id: string,
+  status: string,
+  totals: objectOf(number),
+  bags: objectOf(number),
+});
+
+export const resultShape = shape({ delta: number, bagsAdded: number, penalty: number });
+
+export const templateShape = shape({ id: string, name: string, mode: string });
+
+export const formShape = shape({ field: func, set: func });
+
+export const storeShape = shape({ getState: func });

@@ -1,0 +1,14 @@
+import { useEffect, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useAppState, useStoreApi } from '../store/StoreContext';
+
+/** The store's game. A covered screen keeps the last one it showed, so taps do not render it. */
+export default function useShownGame() {
+  const isFocused = useIsFocused();
+  const lastShown = useRef(useStoreApi().getState().game);
+  const game = useAppState((state) => (isFocused ? state.game : lastShown.current));
+  useEffect(() => {
+    lastShown.current = game;
+  }, [game]);
+  return game;
+}

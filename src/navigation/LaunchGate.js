@@ -1,0 +1,28 @@
+/**
+ * Opens storage, then the app. A crash in a screen lands here, with a way back to the tabs.
+ */
+
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import CrashScreen from '../screens/launch/CrashScreen';
+import StorageProblemScreen from '../screens/launch/StorageProblemScreen';
+import { useAppState } from '../store/StoreContext';
+import AppStack from './AppStack';
+
+export default function LaunchGate() {
+  const launch = useAppState((state) => state.launch);
+  const load = useAppState((state) => state.load);
+  const [hasCrashed, setHasCrashed] = useState(false);
+
+  useEffect(() => {
+    load();
+  }, [load]);
+
+  if (launch === 'loading') return null;
+  if (launch !== 'ready') return <StorageProblemScreen problem={launch} load={load} />;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setHasCrashed(true)}>
+      <AppStack resumesGame={!hasCrashed} />
+    </ErrorBoundary>
+  );
+}

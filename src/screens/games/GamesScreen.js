@@ -1,0 +1,31 @@
+/**
+ * The Games tab: the game in progress, and the way to a new one.
+ */
+
+import { useNavigation } from '@react-navigation/native';
+import Notice from '../../design-system/components/Notice';
+import PushButton from '../../design-system/components/PushButton';
+import Screen from '../../design-system/components/Screen';
+import { isActive } from '../../game/progress';
+import useShownGame from '../../hooks/useShownGame';
+import ActiveGameCard from './ActiveGameCard';
+
+export default function GamesScreen() {
+  const navigation = useNavigation();
+  const game = useShownGame();
+  const openSetup = () => navigation.navigate('Setup');
+  return (
+    <Screen title="Games" isTab>
+      {isActive(game) ? (
+        <>
+          <ActiveGameCard game={game} onResume={() => navigation.navigate('LiveGame')} />
+          <PushButton label="New Game" kind="outline" onPress={openSetup} />
+        </>
+      ) : (
+        <Notice icon="albums" title="No game in progress" detail="Deal the cards, and keep score here.">
+          <PushButton label="New Game" onPress={openSetup} />
+        </Notice>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+/**
+ * A past game in the list. A tap opens it; a swipe to the left shows Delete.
+ */
+
+import { memo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { Swipeable } from 'react-native-gesture-handler';
+import PropTypes from 'prop-types';
+import TotalsList from '../../components/scoreboard/TotalsList';
+import { gameShape } from '../../components/shapes';
+import PanelButton from '../../design-system/components/PanelButton';
+import PushButton from '../../design-system/components/PushButton';
+import { space } from '../../design-system/tokens';
+import { outcomeText, totalsText } from '../../game/text/gameText';
+import { MODE_LABELS } from '../../game/text/words';
+import { playedText } from '../../utils/dates';
+import PastGameHeading from './PastGameHeading';
+
+const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
+
+const styles = StyleSheet.create({
+  drawer: { width: 112, paddingLeft: space.sm },
+  button: { flex: 1 },
+});
+
+function HistoryRow({ game, testID, onDelete }) {
+  const navigation = useNavigation();
+  const swipeable = useRef(null);
+  const [isSwiped, setIsSwiped] = useState(false);
+
+  const askToDelete = () => {
+    swipeable.current.close();
+    onDelete(game);
+  };
+  const renderDrawer = () => (
+    <View style={styles.drawer}>
+      {isSwiped && <PushButton label="Delete" kind="danger" onPress={askToDelete} style={styles.button} />}
+    </View>
+  );
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      renderRightActions={renderDrawer}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      <PanelButton
+        testID={testID}
+        accessibilityLabel={[outcomeText(game), totalsText(game), MODE_LABELS[game.mode], playedText(game)].join('. ')}
+        accessibilityActions={DELETE_ACTION}
+        onAccessibilityAction={() => onDelete(game)}
+        onPress={() => !isSwiped && navigation.navigate('PastGame', { gameId: game.id })}
+      >
+        <PastGameHeading game={game} />
+        <TotalsList game={game} />
+      </PanelButton>
+    </Swipeable>
+  );
+}
+
+HistoryRow.propTypes = {
+  game: gameShape.isRequired,
+  testID: PropTypes.string.isRequired,
+  onDelete: PropTypes.func.isRequired,
+};
+
+export default memo(HistoryRow);

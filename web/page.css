@@ -1,0 +1,36 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../assets/fonts/Inter-Regular.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../assets/fonts/Inter-Bold.ttf');
+  font-display: swap;
+}
+
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+/* As on a phone, fast taps neither zoom nor select text. */
+#root {
+  display: flex;
+  touch-action: manipulation;
+  user-select: none;
+}
+
+/* Text fields draw their own focus ring. */
+input {
+  outline: none;
+}
