@@ -28,8 +28,8 @@ module.exports = {
         from: `./src/${folder}`,
       }))),
     }],
-    // The resolver does not read `exports` maps.
-    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '/ionicons/'] }],
+    // The resolver reads neither `exports` maps nor libraries' TypeScript.
+    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '/ionicons/', '/NativeKCKeepAwake$'] }],
     'import/prefer-default-export': 'off',
     // Storage calls and taps must run one after another.
     'no-await-in-loop': 'off',

@@ -40,7 +40,9 @@ function createModel(setup) {
     rules: setup.rules, hands: [], bids: [], tricks: [], areBidsSaved: false, isOver: false,
   };
   const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= 13;
-  const isBid = (value) => ({ nil: model.rules.allowNil, blindNil: model.rules.allowBlindNil }[value] ?? isCount(value));
+  const isBid = (value) => (
+    { nil: model.rules.allowNil, blindNil: model.rules.allowBlindNil }[value] ?? isCount(value)
+  );
   const filled = (values, blank) => Array.from({ length: seats }, (_, seat) => values[seat] ?? blank);
   const addsUp = (tricks) => !model.rules.validateTricks || tricks.reduce((a, b) => a + b, 0) === 13;
   const sheet = () => paperSheet({ ...model, sideCount: setup.teamNames.length || seats });

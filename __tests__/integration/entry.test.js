@@ -1,0 +1,186 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import keepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
+import { AccessibilityInfo } from 'react-native';
+import haptics from 'react-native-haptic-feedback';
+import {
+  BOTH_SET, newGame, PLAIN_HAND, play, times, withBids,
+} from '../support/games';
+import {
+  button, enterHand, fillRows, launch, launchWith, playHand, press, relaunch, seatsInRowOrder,
+  shownTotals, tap, textOf, textsOf, wait,
+} from '../support/phone';
+
+const values = () => textsOf(/^value-/);
+
+/** Presses that all arrive before the next render. */
+const burst = (...elements) => act(() => elements.forEach((element) => fireEvent.press(element)));
+
+describe('bid entry', () => {
+  beforeEach(async () => {
+    await launchWith(newGame());
+    await press('Enter Bids');
+  });
+
+  test('waits for every bid, and names who is missing', async () => {
+    await tap('pad-4', 'entry-2', 'pad-3');
+    expect(values()).toEqual(['4', '–', '3', '–']);
+    expect(textOf('entry-hint')).toBe('Waiting for Ben & Di');
+    expect(textOf('entry-prompt')).toBe('Di bids… (7 of 13 bid so far)');
+    expect(button('Save bids')).toBeDisabled();
+    await tap('pad-1', 'pad-2');
+    expect(values()).toEqual(['4', '2', '3', '1']);
+    expect(button('Save bids')).toBeEnabled();
+  });
+
+  test('counts every tap, however fast, each with a light haptic', async () => {
+    haptics.trigger.mockClear();
+    await burst(...['pad-3', 'pad-3', 'nil-2', 'pad-5', 'plus-0', 'plus-0', 'minus-1'].map((id) => screen.getByTestId(id)));
+    expect(values()).toEqual(['5', '2', 'Nil', '5']);
+    expect(haptics.trigger.mock.calls).toEqual(times(7, ['clockTick', { ignoreAndroidSystemSettings: false }]));
+  });
+
+  test('has nil toggles that exclude each other and give the earlier number back', async () => {
+    await tap('pad-4', 'nil-0', 'blind-0');
+    expect(textOf('value-0')).toBe('Blind Nil');
+    expect(screen.getByTestId('nil-0')).not.toBeChecked();
+    expect(screen.getByTestId('blind-0')).toBeChecked();
+    await tap('blind-0', 'nil-1', 'nil-1');
+    expect(values()).toEqual(['4', '–', '–', '–']);
+  });
+
+  test('makes a nil normal again with a number, and says that 0 is not Nil', async () => {
+    await tap('nil-0', 'nil-1', 'plus-0', 'entry-1', 'pad-0');
+    expect(values()).toEqual(['1', '0', '–', '–']);
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+    expect(textOf('entry-1')).toContain('0 is not Nil');
+  });
+
+  test('shows each contract, and allows one past 13 with a word', async () => {
+    await fillRows([9, 'nil', 7, 4]);
+    expect(textOf('side-0')).toBe('Team A · 016More than 13 tricks');
+    expect(textOf('side-1')).toBe('Team B · 04 + Nil');
+    expect(button('Save bids')).toBeEnabled();
+  });
+
+  test('has steppers that a screen reader can adjust', async () => {
+    const adjust = (actionName) => fireEvent(
+      screen.getByRole('adjustable', { name: 'Bid of Ann' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName } },
+    );
+    ['increment', 'increment', 'increment', 'decrement'].forEach(adjust);
+    expect(screen.getByTestId('value-0')).toHaveAccessibilityValue({ now: 2, min: 0, max: 13 });
+  });
+});
+
+test.each([
+  [{ allowNil: false }, ['blind-0']],
+  [{ allowBlindNil: false }, ['nil-0']],
+  [{ allowNil: false, allowBlindNil: false }, []],
+])('with %j the toggles are %j', async (rules, toggles) => {
+  await launchWith(newGame(rules));
+  await press('Enter Bids');
+  await tap('pad-0');
+  expect(screen.queryAllByTestId(/^(nil|blind)-0/).map(({ props }) => props.testID)).toEqual(toggles);
+  expect(textOf('entry-0').includes('0 is not Nil')).toBe(toggles.length > 0);
+});
+
+test('rows follow the bidding order, dealer last', async () => {
+  await launchWith(play(newGame(), PLAIN_HAND, PLAIN_HAND));
+  expect(textOf('round-status')).toBe('Ben dealsCy bids first');
+  await press('Enter Bids');
+  expect(seatsInRowOrder()).toEqual([2, 3, 0, 1]);
+  expect(textOf('entry-1')).toContain('Dealer');
+});
+
+describe('trick entry', () => {
+  let device;
+
+  beforeEach(async () => {
+    ({ device } = await launchWith(withBids(newGame(), ['nil', 'blindNil', 4, 6])));
+    await press('Enter Tricks');
+  });
+
+  test('marks each nil as its tricks go in, and previews the score', async () => {
+    expect(textOf('entry-0')).toContain('Bid Nil');
+    await tap('pad-0', 'pad-2', 'pad-5', 'pad-6');
+    expect(textOf('entry-0')).toContain('Nil made');
+    expect(textOf('entry-1')).toContain('Blind Nil failed');
+    expect(textsOf('line-points')).toEqual(['+40', '+1', '+100', '+60', '−200', '0']);
+    expect(textsOf('delta')).toEqual(['+141', '−140']);
+  });
+
+  test('rings the number that makes 13 on the last count, without entering it', async () => {
+    const ringed = () => screen.queryAllByHintText('Makes 13').map(({ props }) => props.testID);
+    await tap('pad-0', 'pad-2');
+    expect(ringed()).toEqual([]);
+    await tap('pad-5');
+    expect(ringed()).toEqual(['pad-6']);
+    expect(textOf('value-3')).toBe('–');
+  });
+
+  test('keeps every tap through a kill and through Back to bids', async () => {
+    await tap('pad-0', 'pad-2');
+    await relaunch(device);
+    await press('Enter Tricks', 'Back to bids');
+    await tap('plus-2');
+    await press('Save bids', 'Enter Tricks');
+    expect(values()).toEqual(['0', '2', '–', '–']);
+    expect(textOf('entry-2')).toContain('Bid 5');
+    expect(textOf('entry-prompt')).toBe('Cy took… (2 of 13 counted)');
+  });
+
+  test('announces the result, with its nils', async () => {
+    await fillRows([0, 2, 5, 6]);
+    await press('Finalize');
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions)
+      .toHaveBeenLastCalledWith('Team A +141 (Nil made)\nTeam B −140 (Blind Nil failed)', { queue: true });
+    await wait(4000);
+    expect(textsOf('toast')).toEqual([]);
+  });
+});
+
+test('a double tap on Start, Save bids or Finalize acts once', async () => {
+  const doubleTap = async (name) => {
+    await burst(button(name), button(name));
+    await wait(400);
+  };
+  const { store, device } = await launch();
+  await press('New Game');
+  await doubleTap('Start');
+  await press('Enter Bids');
+  await fillRows(PLAIN_HAND[0]);
+  await doubleTap('Save bids');
+  await press('Enter Tricks');
+  await fillRows(PLAIN_HAND[1]);
+  await doubleTap('Finalize');
+  expect(shownTotals()).toEqual(['71', '50']);
+  expect(store.getState().toasts.map(({ tone }) => tone)).toEqual(['news']);
+  expect(device.record('games')).toHaveLength(1);
+
+  await press('Back');
+  expect(screen.getByTestId('active-game')).toBeVisible();
+});
+
+test('the screen is kept awake through a game, and not after it', async () => {
+  jest.clearAllMocks();
+  await launchWith(newGame({ targetScore: 100 }));
+  await enterHand([[13, 1, 0, 1], [13, 0, 0, 0]]);
+  expect(keepAwake.activate).toHaveBeenCalledTimes(1);
+  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+  await press('Finalize');
+  expect(keepAwake.deactivate).toHaveBeenCalledTimes(1);
+});
+
+test('a game that reaches 500 rounds says so, keeps every round and offers End Game', async () => {
+  const { device } = await launchWith(play(newGame(), ...times(499, BOTH_SET)));
+  await playHand(BOTH_SET);
+  await relaunch(device);
+  expect(shownTotals()).toEqual(['−70000', '−70000']);
+  expect(screen.getByText('A game holds at most 500 rounds')).toBeVisible();
+  expect(screen.queryByTestId('round-470')).toBeNull();
+  await press('Show earlier rounds');
+  expect(textOf('round-470')).toContain('−65800');
+  await press('End Game', 'End Game', 'History');
+  expect(textOf('history-0')).toContain('Ended early');
+});

@@ -1,0 +1,162 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { toTemplate } from '../../src/game/setup';
+import {
+  newGame, PLAIN_HAND, play, setupOf, storedWith,
+} from '../support/games';
+import memoryDevice from '../support/memoryDevice';
+import {
+  launch, launchWith, playHand, press, shownTotals, tap, textOf, textsOf, type, valueOf,
+} from '../support/phone';
+
+const seatNames = () => screen.getAllByTestId(/^name-/).map(({ props }) => props.value);
+
+const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props.testID;
+
+const moveByScreenReader = (seat, actionName) => (
+  fireEvent(screen.getByTestId(`seat-handle-${seat}`), 'accessibilityAction', { nativeEvent: { actionName } })
+);
+
+describe('setup', () => {
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await launch());
+    await press('New Game');
+  });
+
+  test.each([
+    [['Individual', '2 players'], [[6, 6], [7, 6]], ['61', '60']],
+    [['Individual', '3 players'], [[4, 'nil', 9], [5, 0, 8]], ['41', '100', '−90']],
+    [['Individual', '4 players'], [[3, 3, 0, 'blindNil'], [3, 7, 2, 1]], ['30', '34', '2', '−200']],
+    [['3 teams'], [[1, 2, 3, 1, 2, 3], [3, 2, 3, 0, 2, 3]], ['21', '40', '60']],
+  ])('starts and scores a table of %j', async (choices, hand, totals) => {
+    await press(...choices, 'Start');
+    await playHand(hand);
+    expect(shownTotals()).toEqual(totals);
+  });
+
+  test('takes every rule', async () => {
+    Object.entries({
+      'target-score': ' 0250 ', 'nil-value': '50', 'blind-nil-value': '150', 'bag-limit': '5', 'penalty-points': '40',
+    }).forEach(([testId, text]) => type(testId, text));
+    await tap('rule-allowNil', 'rule-validateTricks');
+    await press('Start');
+    expect(store.getState().game.rules).toEqual({
+      roundStyle: 'fixed',
+      targetScore: 250,
+      allowNil: false,
+      nilValue: 50,
+      allowBlindNil: true,
+      blindNilValue: 150,
+      bagPenaltyOn: true,
+      bagLimit: 5,
+      bagPenaltyPoints: 40,
+      validateTricks: false,
+    });
+  });
+
+  test('names the range of a bad value, keeps what was typed and goes to the field', async () => {
+    type('target-score', '5oo');
+    type('nil-value', '0');
+    await press('Start');
+    expect(screen.getByText('Enter a whole number from 100 to 1000')).toBeVisible();
+    expect(screen.getByText('Enter a whole number from 1 to 1000')).toBeVisible();
+    expect(valueOf('target-score')).toBe('5oo');
+    expect(lastFocused()).toBe('target-score');
+    expect(store.getState().game).toBeNull();
+  });
+
+  test('moves to the next visible field with Next', async () => {
+    await press('Progressive');
+    const focusAfter = (testId) => {
+      fireEvent(screen.getByTestId(testId), 'submitEditing');
+      return lastFocused();
+    };
+    expect(['team-name-0', 'team-name-1', 'name-3'].map(focusAfter)).toEqual(['team-name-1', 'name-0', 'nil-value']);
+    expect(screen.getByTestId('penalty-points').props.returnKeyType).toBe('done');
+  });
+
+  test('keeps names through a change of mode', async () => {
+    type('name-3', 'Di');
+    type('team-name-0', 'Us');
+    await press('Individual', '2 players', 'Teams');
+    expect([valueOf('name-3'), valueOf('team-name-0')]).toEqual(['Di', 'Us']);
+  });
+
+  test('lets a screen reader move seats, and partners follow', async () => {
+    moveByScreenReader(0, 'moveUp');
+    moveByScreenReader(3, 'moveDown');
+    moveByScreenReader(0, 'moveDown');
+    expect(seatNames()).toEqual(['Player 2', 'Player 1', 'Player 3', 'Player 4']);
+    expect(screen.getByLabelText('Seat 2 · Team B')).toHaveDisplayValue('Player 1');
+    await press('Start');
+    expect(screen.getByText('Player 2 & Player 3')).toBeVisible();
+  });
+
+  test('asks before typed text is thrown away', async () => {
+    type('name-0', 'Ann');
+    await press('Back', 'Cancel');
+    expect(valueOf('name-0')).toBe('Ann');
+    await press('Back', 'Discard');
+    expect(screen.getByText('No game in progress')).toBeVisible();
+  });
+});
+
+test('a second game asks to end the first, and Cancel keeps both', async () => {
+  const { device } = await launchWith(play(newGame(), PLAIN_HAND));
+  await press('Back', 'New Game');
+  type('team-name-0', 'Sharks');
+  await press('Start');
+  expect(screen.getByText('End the current game first?')).toBeVisible();
+  await press('Cancel');
+  expect(valueOf('team-name-0')).toBe('Sharks');
+  expect(device.writtenKeys()).toEqual([]);
+
+  await press('Start', 'End Game');
+  expect(shownTotals()).toEqual(['0', '0']);
+  await press('Back', 'History');
+  expect(textOf('history-0')).toMatch(/Ended early.*Team A71Team B50/);
+});
+
+describe('templates', () => {
+  const trio = toTemplate({ ...setupOf({ roundStyle: 'progressive', allowNil: false }, '3 players'), name: 'Trio' });
+
+  test('are created in the editor, which wants a name of 1 to 30 characters', async () => {
+    await launch();
+    await press('Templates', 'New template', 'Save');
+    expect(screen.getByText('Name cannot be empty')).toBeVisible();
+    type('template-name', 'x'.repeat(31));
+    expect(screen.getByText('Name must be 30 characters or fewer')).toBeVisible();
+    type('template-name', ' <b>Club</b> ');
+    await press('Save');
+    expect(textOf('template-0')).toContain('<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 · Nil 100');
+  });
+
+  test('are loaded into setup', async () => {
+    await launch(memoryDevice(storedWith([], [trio])));
+    await press('New Game', 'Load template', 'Trio');
+    expect(seatNames()).toEqual(['Ann', 'Ben', 'Cy']);
+    expect(screen.getByRole('radio', { name: 'Progressive' })).toBeChecked();
+    expect(screen.getByTestId('rule-allowNil')).not.toBeChecked();
+  });
+
+  test('are edited and deleted without touching a game started from them', async () => {
+    const { device, store } = await launch(memoryDevice(storedWith([], [trio])));
+    await press('Templates', 'Start game', 'Start');
+    const { game } = store.getState();
+    await press('Back', 'Templates', 'Edit');
+    type('name-0', 'Zed');
+    await press('Save');
+    expect(textsOf(/^template-\d/)).toEqual([expect.stringContaining('Zed, Ben & CyProgressive · No Nil')]);
+
+    await press('Start game', 'Start');
+    expect(screen.getByText('End the current game first?')).toBeVisible();
+    await press('Cancel', 'Back', 'Delete', 'Cancel');
+    expect(device.record('templates')).toEqual([trio.id]);
+    await press('Delete', 'Delete');
+    expect(screen.getByText('Save a setup as a template to reuse it')).toBeVisible();
+    expect(Object.keys(device.snapshot()).sort()).toEqual(['games', `games/${game.id}`, 'schemaVersion', 'templates']);
+    expect(device.record(`games/${game.id}`)).toEqual(game);
+  });
+});

@@ -1,0 +1,107 @@
+/**
+ * Drives the real App as its user does. Bids and tricks are given in seat order.
+ */
+
+import {
+  act, fireEvent, render, screen, within,
+} from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import App from '../../App';
+import createAppStore from '../../src/store/createAppStore';
+import { storedWith } from './games';
+import memoryDevice from './memoryDevice';
+
+const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
+
+jest.useFakeTimers();
+
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Long enough for storage and for an overlay to open or close, but not for a toast to leave. */
+async function settle() {
+  await wait(200);
+  await wait(200);
+}
+
+export async function launch(device = memoryDevice()) {
+  const store = createAppStore(device);
+  render(<App store={store} />);
+  await settle();
+  return { device, store };
+}
+
+export const launchWith = (...games) => launch(memoryDevice(storedWith(games)));
+
+export function relaunch(device) {
+  screen.unmount();
+  return launch(device);
+}
+
+/** The control of that name in the overlay that is up, or else on the screen. */
+export function button(name) {
+  const overlay = screen.UNSAFE_queryByType(Modal);
+  return (overlay ? within(overlay) : screen).getByLabelText(name);
+}
+
+export async function press(...names) {
+  for (const name of names) {
+    fireEvent.press(button(name));
+    await settle();
+  }
+}
+
+export async function tap(...testIds) {
+  for (const testId of testIds) fireEvent.press(screen.getByTestId(testId));
+  await settle();
+}
+
+export const type = (testId, text) => fireEvent.changeText(screen.getByTestId(testId), text);
+
+export const valueOf = (testId) => screen.getByTestId(testId).props.value;
+
+const flatten = (node) => (typeof node === 'string' ? node : node.children.map(flatten).join(''));
+
+export const textOf = (testId) => flatten(screen.getByTestId(testId));
+
+export const textsOf = (testId) => screen.queryAllByTestId(testId).map(flatten);
+
+export const shownTotals = () => textsOf(/^total-\d/);
+
+export const shownBags = () => textsOf(/^bags-\d/).map((text) => parseInt(text, 10));
+
+export const seatsInRowOrder = () => (
+  screen.getAllByTestId(/^entry-\d/).map(({ props }) => Number(props.testID.slice(-1)))
+);
+
+export const fillRows = (values) => tap(...seatsInRowOrder().map((seat) => (
+  values[seat] in NIL_TOGGLES ? `${NIL_TOGGLES[values[seat]]}-${seat}` : `pad-${values[seat]}`
+)));
+
+export const retype = (valuesBySeat) => tap(
+  ...Object.entries(valuesBySeat).flatMap(([seat, value]) => [`entry-${seat}`, `pad-${value}`]),
+);
+
+export async function enterBids(bids) {
+  await press('Enter Bids');
+  await fillRows(bids);
+  await press('Save bids');
+}
+
+export async function enterHand([bids, tricks]) {
+  await enterBids(bids);
+  await press('Enter Tricks');
+  await fillRows(tricks);
+}
+
+export async function playHand(hand) {
+  await enterHand(hand);
+  await press('Finalize');
+}
+
+export const openMenuItem = (item) => press('Game menu', item);
+
+export const startDefaultGame = async () => {
+  const launched = await launch();
+  await press('New Game', 'Start');
+  return launched;
+};
