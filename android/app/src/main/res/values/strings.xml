@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SpadesScorekeeper</string>
+    <string name="app_name">Spades Score</string>
 </resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="ground">#121212</color>
+    <color name="primary">#F58A4F</color>
+</resources>
