@@ -135,7 +135,8 @@ describe('templates', () => {
 
   test('are loaded into setup', async () => {
     await launch(memoryDevice(storedWith([], [trio])));
-    await press('New Game', 'Load template', 'Trio');
+    await press('New Game', 'Load template');
+    await tap('pick-template-0');
     expect(seatNames()).toEqual(['Ann', 'Ben', 'Cy']);
     expect(screen.getByRole('radio', { name: 'Progressive' })).toBeChecked();
     expect(screen.getByTestId('rule-allowNil')).not.toBeChecked();

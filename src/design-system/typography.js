@@ -11,6 +11,7 @@ export const textPresets = {
   body: font(FONTS.regular, 16, 22),
   label: font(FONTS.bold, 14, 18),
   detail: font(FONTS.regular, 14, 18),
+  smallLabel: font(FONTS.bold, 12, 16),
   caption: font(FONTS.regular, 12, 16),
   bigFigure: figures(28, 34),
   figure: figures(21, 26),

@@ -2,7 +2,9 @@
  * The native stack over the tabs. With `resumesGame`, it opens on the game in progress.
  */
 
-import { useContext, useMemo, useState } from 'react';
+import {
+  useContext, useMemo, useRef, useState,
+} from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
@@ -49,10 +51,19 @@ function useNavigationTheme() {
 export default function AppStack({ resumesGame }) {
   const store = useStoreApi();
   const [initialState] = useState(() => stackFor(resumesGame ? store.getState().game : null));
+  const depth = useRef(initialState.index);
+
+  // News lies over the title bar, so it gives way when another screen is opened.
+  const onStateChange = ({ index }) => {
+    if (index > depth.current) store.getState().dismissNews();
+    depth.current = index;
+  };
+
   return (
     <NavigationContainer
       theme={useNavigationTheme()}
       initialState={initialState}
+      onStateChange={onStateChange}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

@@ -11,12 +11,15 @@ export default function toastSlice(set) {
     set(({ toasts }) => ({ toasts: [...toasts.filter(outlives), toast] }));
   };
 
+  const dismiss = (isDone) => set(({ toasts }) => (
+    { toasts: toasts.filter((toast) => !isDone(toast)) }
+  ));
+
   return {
     toasts: [],
     showNews: show('news'),
     showError: show('error'),
-    dismissToast: (id) => set(({ toasts }) => (
-      { toasts: toasts.filter((toast) => toast.id !== id) }
-    )),
+    dismissToast: (id) => dismiss((toast) => toast.id === id),
+    dismissNews: () => dismiss((toast) => toast.tone === 'news'),
   };
 }

@@ -1,5 +1,6 @@
 /**
  * A finalized round in the table: for each side, what happened, the change and the new total.
+ * A screen reader cannot see the column heads, so the labels repeat them.
  */
 
 import { memo } from 'react';
@@ -27,10 +28,6 @@ const useStyles = themedStyles((palette) => ({
   stacked: { marginTop: 'auto' },
 }));
 
-const cellLabel = ({
-  name, summary, penalty, delta, total,
-}) => [name, summary, penalty, deltaText(delta), `total ${totalText(total)}`].filter(Boolean).join(', ');
-
 function RoundRow({ index, cells, onPress }) {
   const styles = useStyles();
   const isCrowded = cells.length > 2;
@@ -38,19 +35,22 @@ function RoundRow({ index, cells, onPress }) {
   return (
     <Tappable
       testID={`round-${index}`}
-      accessibilityLabel={[`Round ${index}`, ...cells.map(cellLabel)].join('. ')}
       accessibilityHint="Shows how it was scored"
       onPress={() => onPress(index)}
       style={[styles.row, styles.rule]}
     >
-      <AppText preset="caption" tone="muted" style={styles.index}>{index}</AppText>
+      <AppText preset="caption" tone="muted" accessibilityLabel={`Round ${index}`} style={styles.index}>{index}</AppText>
       {cells.map((cell) => (
         <View key={cell.id} style={styles.cell}>
-          <AppText preset="caption" tone="muted">{cell.summary}</AppText>
+          <AppText preset="caption" tone="muted" accessibilityLabel={`${cell.name}: ${cell.summary}`}>
+            {cell.summary}
+          </AppText>
           {cell.penalty !== '' && <AppText preset="caption" tone="bad">{cell.penalty}</AppText>}
           <View style={isCrowded ? styles.stacked : styles.sideBySide}>
             <AppText preset={figure} tone={pointsTone(cell.delta)}>{deltaText(cell.delta)}</AppText>
-            <AppText preset={figure}>{totalText(cell.total)}</AppText>
+            <AppText preset={figure} accessibilityLabel={`total ${totalText(cell.total)}`}>
+              {totalText(cell.total)}
+            </AppText>
           </View>
         </View>
       ))}

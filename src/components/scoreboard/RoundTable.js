@@ -8,8 +8,9 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
+import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
-import Panel from '../../design-system/components/Panel';
+import { panelLook } from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
@@ -23,14 +24,21 @@ import RoundRow, { tableColumns } from './RoundRow';
 // Drawing only the latest rounds keeps a long game as fast as a short one.
 const ROUNDS_AT_A_TIME = 20;
 
-const styles = StyleSheet.create({
-  ...tableColumns,
-  room: { flexGrow: 1, minHeight: 150 },
-  table: {
-    flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden',
-  },
-  inset: { paddingHorizontal: space.md },
-  empty: { padding: space.md, paddingTop: 0 },
+const useStyles = themedStyles((palette) => {
+  const card = { ...panelLook(palette), padding: 0 };
+  return {
+    ...tableColumns,
+    table: { flexGrow: 1 },
+    head: {
+      ...card, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0,
+    },
+    room: { flexGrow: 1, minHeight: 110 },
+    body: {
+      ...card, flexShrink: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0,
+    },
+    inset: { paddingHorizontal: space.md },
+    empty: { paddingBottom: space.md },
+  };
 });
 
 const cellsOf = (sides, { results, totals }) => sides.map(({ id, name }) => ({
@@ -43,6 +51,7 @@ const cellsOf = (sides, { results, totals }) => sides.map(({ id, name }) => ({
 }));
 
 function RoundTable({ game, onCorrect = undefined }) {
+  const styles = useStyles();
   const { sheet } = useMemo(() => replayGame(game), [game]);
   const sides = sidesOf(game);
   const [shownCount, setShownCount] = useState(ROUNDS_AT_A_TIME);
@@ -62,37 +71,39 @@ function RoundTable({ game, onCorrect = undefined }) {
   };
 
   return (
-    <View style={styles.room}>
-      {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
-      <View style={StyleSheet.absoluteFill}>
-        <Panel style={styles.table}>
-          <View style={[styles.row, styles.inset]}>
-            <AppText preset="caption" tone="muted" style={styles.index}>#</AppText>
-            {sides.map(({ id, name }, index) => (
-              <AppText key={id} preset="label" tone={sideTone(index)} numberOfLines={1} style={styles.cell}>
-                {name}
-              </AppText>
-            ))}
+    <View style={styles.table}>
+      <View style={styles.head}>
+        <View style={[styles.row, styles.inset]}>
+          <AppText preset="caption" tone="muted" style={styles.index}>#</AppText>
+          {sides.map(({ id, name }, index) => (
+            <AppText key={id} preset="smallLabel" tone={sideTone(index)} style={styles.cell}>{name}</AppText>
+          ))}
+        </View>
+      </View>
+      <View style={styles.room}>
+        {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
+        <View style={StyleSheet.absoluteFill}>
+          <View style={styles.body}>
+            <ScrollView
+              ref={scroller}
+              nestedScrollEnabled
+              contentContainerStyle={styles.inset}
+              onContentSizeChange={follow}
+              onLayout={follow}
+            >
+              {sheet.length === 0 && <AppText preset="detail" tone="muted" style={styles.empty}>No rounds scored</AppText>}
+              {sheet.length > shownCount && <PushButton label="Show earlier rounds" kind="link" onPress={showEarlier} />}
+              {sheet.slice(-shownCount).map((entry) => (
+                <RoundRow
+                  key={entry.round.id}
+                  index={entry.round.index}
+                  cells={cellsOf(sides, entry)}
+                  onPress={setOpenIndex}
+                />
+              ))}
+            </ScrollView>
           </View>
-          {sheet.length === 0 && <AppText preset="detail" tone="muted" style={styles.empty}>No rounds scored</AppText>}
-          <ScrollView
-            ref={scroller}
-            nestedScrollEnabled
-            contentContainerStyle={styles.inset}
-            onContentSizeChange={follow}
-            onLayout={follow}
-          >
-            {sheet.length > shownCount && <PushButton label="Show earlier rounds" kind="link" onPress={showEarlier} />}
-            {sheet.slice(-shownCount).map((entry) => (
-              <RoundRow
-                key={entry.round.id}
-                index={entry.round.index}
-                cells={cellsOf(sides, entry)}
-                onPress={setOpenIndex}
-              />
-            ))}
-          </ScrollView>
-        </Panel>
+        </View>
       </View>
       {openIndex !== null && (
         <RoundBreakdown

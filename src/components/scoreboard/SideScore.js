@@ -21,7 +21,10 @@ const useStyles = themedStyles((palette) => ({
   row: { ...inRow, gap: space.md, paddingVertical: space.sm },
   grow: { flex: 1, gap: 2 },
   names: { flexGrow: 1, gap: 2 },
-  figures: { alignItems: 'flex-end' },
+  nameLine: {
+    flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', columnGap: space.sm,
+  },
+  name: { maxWidth: '100%' },
   track: {
     height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.line,
   },
@@ -37,12 +40,8 @@ export default function SideScore({
   const partners = partnersText(game, side);
   const progress = isActive(game) && hasTarget(game.rules) && targetProgress(game.rules, total);
 
-  const names = (
-    <View style={styles.names}>
-      <AppText preset="strong" tone={tone}>{side.name}</AppText>
-      {partners !== '' && <AppText preset="caption" tone="muted">{partners}</AppText>}
-    </View>
-  );
+  const name = <AppText preset="strong" tone={tone} style={styles.name}>{side.name}</AppText>;
+  const players = partners !== '' && <AppText preset="caption" tone="muted">{partners}</AppText>;
   const score = (
     <AppText
       testID={`total-${index}`}
@@ -54,25 +53,29 @@ export default function SideScore({
     </AppText>
   );
   const distance = progress && <AppText preset="caption" tone="muted">{progress.text}</AppText>;
-  const bags = <BagMeter game={game} bags={game.bags[side.id]} testID={`bags-${index}`} />;
+  const bags = <BagMeter game={game} bags={game.bags[side.id]} isInline={isRow} testID={`bags-${index}`} />;
 
   if (isRow) {
     return (
       <Panel style={styles.row}>
         <View style={styles.grow}>
-          {names}
+          <View style={styles.nameLine}>
+            {name}
+            {distance}
+          </View>
+          {players}
           {bags}
         </View>
-        <View style={styles.figures}>
-          {score}
-          {distance}
-        </View>
+        {score}
       </Panel>
     );
   }
   return (
     <Panel style={styles.card}>
-      {names}
+      <View style={styles.names}>
+        {name}
+        {players}
+      </View>
       {score}
       {progress && (
         <View style={styles.track}>

@@ -1,5 +1,5 @@
 /**
- * A card that is one large button.
+ * A card that is one large button. Its name, to a screen reader, is all the text on it.
  */
 
 import { themedStyles } from '../appearance';

@@ -41,7 +41,7 @@ function EntryRow({
 }) {
   const styles = useStyles();
   const palette = usePalette();
-  const rowRef = useReveal(isHighlighted);
+  const rowRef = useReveal(isHighlighted, tag);
   const select = () => onSelect(playerId);
   return (
     <Pressable

@@ -9,16 +9,12 @@ import AppText from '../../design-system/components/AppText';
 import Glyph from '../../design-system/components/Glyph';
 import PanelButton from '../../design-system/components/PanelButton';
 import SplitRow from '../../design-system/components/SplitRow';
-import { roundTitle, totalsText } from '../../game/text/gameText';
+import { roundTitle } from '../../game/text/gameText';
 import { ruleSummary } from '../../game/text/ruleText';
 
 export default function ActiveGameCard({ game, onResume }) {
   return (
-    <PanelButton
-      testID="active-game"
-      accessibilityLabel={`Resume. ${roundTitle(game)}. ${totalsText(game)}`}
-      onPress={onResume}
-    >
+    <PanelButton testID="active-game" accessibilityHint="Opens the game" onPress={onResume}>
       <SplitRow label={`In progress · ${roundTitle(game)}`}>
         <AppText preset="strong" tone="primary">Resume</AppText>
         <Glyph name="chevron-forward" size={18} tone="primary" />

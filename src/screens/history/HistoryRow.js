@@ -12,9 +12,6 @@ import { gameShape } from '../../components/shapes';
 import PanelButton from '../../design-system/components/PanelButton';
 import PushButton from '../../design-system/components/PushButton';
 import { space } from '../../design-system/tokens';
-import { outcomeText, totalsText } from '../../game/text/gameText';
-import { MODE_LABELS } from '../../game/text/words';
-import { playedText } from '../../utils/dates';
 import PastGameHeading from './PastGameHeading';
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
@@ -49,7 +46,7 @@ function HistoryRow({ game, testID, onDelete }) {
     >
       <PanelButton
         testID={testID}
-        accessibilityLabel={[outcomeText(game), totalsText(game), MODE_LABELS[game.mode], playedText(game)].join('. ')}
+        accessibilityHint="Shows its rounds"
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(game)}
         onPress={() => !isSwiped && navigation.navigate('PastGame', { gameId: game.id })}

@@ -24,7 +24,7 @@ export default function LoadTemplateSheet({ onPick, onClosed }) {
           renderItem={({ item, index }) => (
             <PanelButton
               testID={`pick-template-${index}`}
-              accessibilityLabel={item.name}
+              accessibilityHint="Fills in the setup"
               onPress={() => close(() => onPick(item))}
             >
               <TemplateSummary template={item} />
