@@ -1,0 +1,54 @@
+/**
+ * Chromium as a touch phone, on the built site served from localhost.
+ */
+
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { chromium } from 'playwright-core';
+import { preview } from 'vite';
+
+export const PHONE = { width: 390, height: 844 };
+
+const BUILT_SITE = fileURLToPath(new URL('../../dist/web', import.meta.url));
+
+function findChromium() {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => (
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name))
+  ));
+  const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
+  if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return found;
+}
+
+export async function startBrowser(site = process.env.SITE_DIR ?? BUILT_SITE) {
+  if (!existsSync(site)) throw new Error(`${site} is missing. Run "npm run build:web" first.`);
+  const server = await preview({
+    configFile: false, build: { outDir: site }, preview: { host: '127.0.0.1', port: 0 },
+  });
+  const [url] = server.resolvedUrls.local;
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+
+  return {
+    url,
+
+    /** A blank page on a phone whose storage holds `stored`, an object of key to text. */
+    async newPhone({ stored = {}, viewport = PHONE, ...options } = {}) {
+      const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
+      const context = await browser.newContext({
+        viewport,
+        hasTouch: true,
+        isMobile: true,
+        storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
+        ...options,
+      });
+      context.setDefaultTimeout(15000);
+      return context.newPage();
+    },
+
+    async stop() {
+      await browser.close();
+      await server.close();
+    },
+  };
+}

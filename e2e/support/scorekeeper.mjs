@@ -1,0 +1,115 @@
+/**
+ * The person holding the phone. Bids and tricks are given in seat order.
+ */
+
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
+
+export default function scorekeeper(page) {
+  const byId = (testId) => page.getByTestId(testId).filter({ visible: true });
+  const text = (words) => page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+  const button = (name, scope = page) => scope.getByRole('button', { name, exact: true });
+  const dialog = () => page.getByRole('dialog');
+  const dialogGone = () => page.locator('[aria-modal]').waitFor({ state: 'detached' });
+
+  const me = {
+    page,
+    byId,
+    text,
+    button,
+    press: (name) => button(name).tap(),
+    tap: (testId) => byId(testId).tap(),
+    choose: (name) => page.getByRole('radio', { name, exact: true }).tap(),
+    openTab: (name) => byId(`tab-${name.toLowerCase()}`).tap(),
+    sees: (words) => text(words).first().waitFor(),
+    read: (testId) => byId(testId).innerText(),
+
+    async answer(name) {
+      await button(name, dialog()).tap();
+      await dialogGone();
+    },
+
+    async menu(item) {
+      await me.tap('game-menu');
+      await button(item, dialog()).tap();
+      await text('This game').waitFor({ state: 'detached' });
+    },
+
+    /** Waits until the elements `<prefix>-0`, `<prefix>-1`… read as expected. */
+    async seesEach(prefix, expected) {
+      const wanted = expected.map((value) => String(value).replace('-', '−'));
+      const shown = () => Promise.all(wanted.map((_, index) => me.read(`${prefix}-${index}`)));
+      for (let tries = 0; tries < 20 && `${await shown()}` !== `${wanted}`; tries += 1) await sleep(100);
+      assert.deepEqual(await shown(), wanted);
+    },
+
+    async start({ choices = [], switches = [], fields = {} } = {}) {
+      await me.press('New Game');
+      for (const choice of choices) await me.choose(choice);
+      for (const rule of switches) await me.tap(`rule-${rule}`);
+      for (const [testId, value] of Object.entries(fields)) await byId(testId).fill(value);
+      await me.press('Start');
+      await button('Enter Bids').waitFor();
+    },
+
+    /** Follows the pad from row to row, as it moves by itself. */
+    async fillRows(values) {
+      const rows = page.locator('[data-testid^="value-"]');
+      await rows.first().waitFor();
+      const seats = await rows.evaluateAll((all) => all.map((row) => row.dataset.testid.slice(-1)));
+      for (const seat of seats) {
+        const toggle = NIL_TOGGLES[values[seat]];
+        await me.tap(toggle ? `${toggle}-${seat}` : `pad-${values[seat]}`);
+      }
+    },
+
+    async retype(valuesBySeat) {
+      for (const [seat, value] of Object.entries(valuesBySeat)) {
+        await me.tap(`value-${seat}`);
+        await me.tap(`pad-${value}`);
+      }
+    },
+
+    async bid(bids) {
+      await me.press('Enter Bids');
+      await me.fillRows(bids);
+      await me.press('Save bids');
+    },
+
+    async count(tricks) {
+      await me.press('Enter Tricks');
+      await me.fillRows(tricks);
+    },
+
+    async play(bids, tricks) {
+      await me.bid(bids);
+      await me.count(tricks);
+      await me.press('Finalize');
+    },
+
+    /** A real one-finger drag, from the middle of an element. */
+    async drag(testId, { dx = 0, dy = 0 }) {
+      await byId(testId).scrollIntoViewIfNeeded();
+      const box = await byId(testId).boundingBox();
+      const session = await page.context().newCDPSession(page);
+      const touch = (type, part) => session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: type === 'touchEnd' ? [] : [
+          { x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part },
+        ],
+      });
+      await touch('touchStart', 0);
+      for (let step = 1; step <= 12; step += 1) {
+        await touch('touchMove', step / 12);
+        await sleep(16);
+      }
+      // Resting first prevents a fling, which would swallow the next tap.
+      await sleep(150);
+      await touch('touchEnd');
+      await session.detach();
+    },
+  };
+  return me;
+}

@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { games, holding, phoneTest } from './support/phoneTest.mjs';
+
+const {
+  BIG_HAND, PLAIN_HAND, newGame, play, times,
+} = games;
+
+const wonGames = (count) => Array.from({ length: count }, () => play(newGame({ targetScore: 100 }), BIG_HAND));
+
+const seatNames = (me) => me.page.locator('input[data-testid^="name-"]')
+  .evaluateAll((inputs) => inputs.map(({ value }) => value.slice(-1)).join(''));
+
+const topOf = async (me, testId) => (await me.byId(testId).boundingBox()).y;
+
+/** Taps a point twice, whatever is under it the second time. */
+async function doubleTap(me, name) {
+  await me.button(name).tap({ trial: true });
+  const box = await me.button(name).boundingBox();
+  const point = [box.x + box.width * 0.8, box.y + box.height / 2];
+  await Promise.all([me.page.touchscreen.tap(...point), me.page.waitForTimeout(60).then(() => me.page.touchscreen.tap(...point))]);
+}
+
+phoneTest('a double tap does not press the next screen’s button', {}, async (me) => {
+  await me.press('New Game');
+  await me.tap('rule-validateTricks');
+  await doubleTap(me, 'Start');
+  await me.press('Enter Bids');
+  await me.fillRows(PLAIN_HAND[0]);
+  await doubleTap(me, 'Save bids');
+  await doubleTap(me, 'Enter Tricks');
+  await me.fillRows(PLAIN_HAND[1]);
+  await doubleTap(me, 'Finalize');
+  await me.seesEach('total', [71, 50]);
+  await me.press('Back');
+  await me.sees('In progress · Round 2');
+});
+
+phoneTest('fast taps on the pad and a stepper all count', holding(newGame()), async (me) => {
+  await me.press('Enter Bids');
+  for (const [testId, count] of [['pad-3', 4], ['plus-0', 7]]) {
+    const { x, y } = await me.byId(testId).boundingBox();
+    for (let done = 0; done < count; done += 1) await me.page.touchscreen.tap(x + 20, y + 20);
+  }
+  await me.seesEach('value', [10, 3, 3, 3]);
+});
+
+phoneTest('a toast lets taps through', holding(newGame()), async (me) => {
+  await me.play(...PLAIN_HAND);
+  await me.byId('toast').waitFor();
+  const { x, y } = await me.byId('game-menu').boundingBox();
+  await me.page.touchscreen.tap(x + 20, y + 20);
+  await me.sees('View Rules');
+});
+
+phoneTest('a handle drags a seat, and the rest of the row scrolls', {}, async (me) => {
+  await me.press('New Game');
+  await me.byId('name-3').scrollIntoViewIfNeeded();
+  const top = await topOf(me, 'name-0');
+  const pitch = await topOf(me, 'name-1') - top;
+
+  await me.drag('seat-handle-0', { dy: 2 * pitch });
+  assert.equal(await seatNames(me), '2314');
+  await me.drag('seat-handle-3', { dy: -3.6 * pitch });
+  assert.equal(await seatNames(me), '4231');
+  assert.equal(await topOf(me, 'name-0'), top);
+
+  await me.drag('name-1', { dy: -2 * pitch });
+  assert.equal(await seatNames(me), '4231');
+  assert.ok(await topOf(me, 'name-0') < top - pitch);
+  await me.press('Start');
+  await me.sees('Player 4 & Player 3');
+});
+
+phoneTest('a swipe offers Delete, and does not open the game', holding(...wonGames(2)), async (me) => {
+  await me.openTab('History');
+  await me.drag('history-0', { dx: -150 });
+  await me.press('Delete');
+  await me.answer('Cancel');
+  assert.equal(await me.text('Past Game').count(), 0);
+
+  await me.drag('history-1', { dx: -150 });
+  await me.press('Delete');
+  await me.answer('Delete');
+  await me.page.reload();
+  await me.openTab('History');
+  await me.byId('history-0').waitFor();
+  assert.equal(await me.byId('history-1').count(), 0);
+  await me.tap('history-0');
+  await me.seesEach('total', [120, 10]);
+});
+
+phoneTest('History scrolls by touch through every page, and draws only a part', holding(...wonGames(50)), async (me) => {
+  await me.openTab('History');
+  for (let flicks = 0; flicks < 60 && await me.byId('history-49').count() === 0; flicks += 1) {
+    await me.drag('history-list', { dy: -330 });
+  }
+  assert.equal(await me.byId('history-49').count(), 1);
+  assert.ok(await me.page.getByTestId(/^history-\d/).count() < 45);
+});
+
+const SMALL = { viewport: { width: 360, height: 640 } };
+
+async function assertAboveDock(me, testId, dockTestId) {
+  await me.page.waitForTimeout(150);
+  const { y, height } = await me.byId(testId).boundingBox();
+  assert.ok(y >= 54 && y + height <= await topOf(me, dockTestId), `${testId} is out of view`);
+}
+
+phoneTest('the highlighted row stays in view on a small phone', { ...holding(newGame({}, '3 teams')), ...SMALL }, async (me) => {
+  await me.press('Enter Bids');
+  for (const seat of [0, 1, 2, 3, 4, 5]) {
+    await assertAboveDock(me, `entry-${seat}`, 'entry-prompt');
+    await me.tap('pad-2');
+  }
+});
+
+const EVEN_HAND = [[3, 3, 3, 3], [4, 3, 3, 3]];
+
+for (const shape of ['2 teams', '4 players']) {
+  const longGame = play(newGame({ targetScore: 1000 }, shape), ...times(11, EVEN_HAND));
+  phoneTest(`the newest round is in view on a small phone, with ${shape}`, { ...holding(longGame), ...SMALL }, async (me) => {
+    await assertAboveDock(me, 'round-11', 'enter-bids');
+    await me.play(...EVEN_HAND);
+    await assertAboveDock(me, 'round-12', 'enter-bids');
+  });
+}
+
+phoneTest('a focused field and its button stay in view when the keyboard takes half the screen', {}, async (me) => {
+  await me.press('New Game');
+  await me.tap('penalty-points');
+  await me.page.setViewportSize({ width: 390, height: 420 });
+  await assertAboveDock(me, 'penalty-points', 'start');
+});
