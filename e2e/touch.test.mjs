@@ -17,7 +17,8 @@ async function doubleTap(me, name) {
   await me.button(name).tap({ trial: true });
   const box = await me.button(name).boundingBox();
   const point = [box.x + box.width * 0.8, box.y + box.height / 2];
-  await Promise.all([me.page.touchscreen.tap(...point), me.page.waitForTimeout(60).then(() => me.page.touchscreen.tap(...point))]);
+  const tap = () => me.page.touchscreen.tap(...point);
+  await Promise.all([tap(), me.page.waitForTimeout(60).then(tap)]);
 }
 
 phoneTest('a double tap does not press the next screen’s button', {}, async (me) => {

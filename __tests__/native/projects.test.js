@@ -73,7 +73,8 @@ describe('an Android release', () => {
     const resources = filesIn(`${ANDROID}/res`, /\.(xml|png)$/);
     const xml = [`${ANDROID}/AndroidManifest.xml`, ...resources].filter((path) => path.endsWith('.xml')).map(read).join();
     const missing = [...xml.matchAll(/@(color|drawable|mipmap|string|style)\/(?!abc_)(\w+)/g)].filter(([, type, name]) => (
-      !xml.includes(`<${type} name="${name}"`) && !resources.some((path) => path.includes(type) && path.includes(`${name}.`))
+      !xml.includes(`<${type} name="${name}"`)
+      && !resources.some((path) => path.includes(type) && path.includes(`${name}.`))
     ));
     expect(missing).toEqual([]);
     expect(xml).toContain('<adaptive-icon');

@@ -25,7 +25,8 @@ export default function layoutProblems() {
     && box.height > 1.5 * parseFloat(getComputedStyle(element).lineHeight);
 
   const overlap = ({ box: a }, { box: b }) => (
-    Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 && Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 1
+    Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1
+    && Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 1
   );
 
   const isSmallTarget = (element) => {
