@@ -24,7 +24,10 @@ export default defineConfig(({ mode }) => ({
     extensions,
     alias: [{ find: /^react-native$/, replacement: here('reactNative.js') }],
   },
-  optimizeDeps: { rolldownOptions: { moduleTypes, resolve: { extensions } } },
+  optimizeDeps: {
+    include: ['react/jsx-runtime'],
+    rolldownOptions: { moduleTypes, resolve: { extensions } },
+  },
   build: {
     outDir: here('../dist/web'),
     emptyOutDir: true,
