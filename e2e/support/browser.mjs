@@ -12,6 +12,9 @@ export const PHONE = { width: 390, height: 844 };
 
 const BUILT_SITE = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
+// Under a debugger, the first exception, even a caught one, would have V8 parse the bundle again.
+const CHROMIUM_FLAGS = ['--disable-quic', '--js-flags=--no-enable-lazy-source-positions'];
+
 function findChromium() {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) => (
     ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name))
@@ -27,7 +30,7 @@ export async function startBrowser(site = process.env.SITE_DIR ?? BUILT_SITE) {
     configFile: false, build: { outDir: site }, preview: { host: '127.0.0.1', port: 0 },
   });
   const [url] = server.resolvedUrls.local;
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
 
   return {
     url,
