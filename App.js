@@ -4,8 +4,8 @@
 
 import { StatusBar, useColorScheme } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import PropTypes from 'prop-types';
 import { storeShape } from './src/components/shapes';
 import ToastHost from './src/components/ToastHost';
 import { SchemeContext } from './src/design-system/appearance';
@@ -16,22 +16,27 @@ import { StoreContext } from './src/store/StoreContext';
 
 // Outlives the component: Android may recreate its activity while writes are still queued.
 const deviceStore = createAppStore(AsyncStorage);
+deviceStore.getState().load();
 
-export default function App({ store = deviceStore }) {
+export default function App({ store = deviceStore, windowMetrics = initialWindowMetrics }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palettes[scheme].ground }}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <SchemeContext.Provider value={scheme}>
-          <StoreContext.Provider value={store}>
-            <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-            <LaunchGate />
-            <ToastHost />
-          </StoreContext.Provider>
-        </SchemeContext.Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider
+      initialMetrics={windowMetrics}
+      style={{ backgroundColor: palettes[scheme].ground }}
+    >
+      <SchemeContext.Provider value={scheme}>
+        <StoreContext.Provider value={store}>
+          <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
+          <LaunchGate />
+          <ToastHost />
+        </StoreContext.Provider>
+      </SchemeContext.Provider>
+    </SafeAreaProvider>
   );
 }
 
-App.propTypes = { store: storeShape };
+App.propTypes = {
+  store: storeShape,
+  windowMetrics: PropTypes.objectOf(PropTypes.objectOf(PropTypes.number)),
+};

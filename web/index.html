@@ -6,6 +6,8 @@
     <meta name="color-scheme" content="light dark" />
     <title>Spades Score</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Regular.ttf" />
+    <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Bold.ttf" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -25,6 +25,7 @@ async function settle() {
 
 export async function launch(device = memoryDevice()) {
   const store = createAppStore(device);
+  store.getState().load();
   render(<App store={store} />);
   await settle();
   return { device, store };

@@ -21,6 +21,6 @@ export const resultShape = shape({ delta: number, bagsAdded: number, penalty: nu
 
 export const templateShape = shape({ id: string, name: string, mode: string });
 
-export const formShape = shape({ field: func, set: func });
+export const formShape = shape({ field: func, setterOf: func });
 
 export const storeShape = shape({ getState: func });

@@ -1,5 +1,5 @@
 /**
- * Light and dark. Style sheets are built once for each, never during a render.
+ * Light and dark. A style sheet is built once for each, when it is first needed.
  */
 
 import { createContext, useContext } from 'react';
@@ -12,11 +12,10 @@ export const usePalette = () => palettes[useContext(SchemeContext)];
 
 /** Takes `(palette) => styles`, and gives a hook for the sheet of the current scheme. */
 export function themedStyles(stylesFor) {
-  const sheets = {
-    light: StyleSheet.create(stylesFor(palettes.light)),
-    dark: StyleSheet.create(stylesFor(palettes.dark)),
-  };
+  const sheets = {};
   return function useStyles() {
-    return sheets[useContext(SchemeContext)];
+    const scheme = useContext(SchemeContext);
+    sheets[scheme] ??= StyleSheet.create(stylesFor(palettes[scheme]));
+    return sheets[scheme];
   };
 }

@@ -22,18 +22,27 @@ export default function useForm({
   const [draft, setDraft] = useState(pristine);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const inputs = useRef({}).current;
+  const handlers = useRef({}).current;
 
   const values = read(draft);
   const result = schema.safeParse(values);
   const paths = textPaths(values);
   const errorAt = (path) => result.error?.issues.find((issue) => issue.path.join('.') === path)?.message;
   const isEdited = (path) => valueAt(draft, path) !== valueAt(pristine, path);
-  const set = (path, value) => setDraft((current) => withValue(current, path, value));
+
+  // Handlers are made once, so that a keystroke renders only the controls that it changes.
+  const kept = (key, handler) => {
+    handlers[key] ??= handler;
+    return handlers[key];
+  };
+  const setterOf = (path) => kept(`set ${path}`, (value) => {
+    setDraft((current) => withValue(current, path, value));
+  });
 
   return {
     draft,
     values,
-    set,
+    setterOf,
     isValid: result.success,
     hasTypedText: paths.some(isEdited),
 
@@ -55,11 +64,11 @@ export default function useForm({
       return {
         value: valueAt(draft, path),
         error: wasSubmitted || isEdited(path) ? errorAt(path) : undefined,
-        onChangeText: (text) => set(path, text),
-        inputRef: (input) => { inputs[path] = input; },
+        onChangeText: setterOf(path),
+        inputRef: kept(`ref ${path}`, (input) => { inputs[path] = input; }),
         returnKeyType: next ? 'next' : 'done',
         submitBehavior: next ? 'submit' : 'blurAndSubmit',
-        onSubmitEditing: () => inputs[next]?.focus(),
+        onSubmitEditing: kept(`focus ${next}`, () => inputs[next]?.focus()),
       };
     },
   };

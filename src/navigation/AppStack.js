@@ -10,26 +10,17 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
 import { SchemeContext, usePalette } from '../design-system/appearance';
 import { FONTS } from '../design-system/typography';
-import CorrectRoundScreen from '../screens/entry/CorrectRoundScreen';
-import EntryScreen from '../screens/entry/EntryScreen';
-import PastGameScreen from '../screens/history/PastGameScreen';
-import EditNamesScreen from '../screens/live/EditNamesScreen';
-import GameOverScreen from '../screens/live/GameOverScreen';
-import LiveGameScreen from '../screens/live/LiveGameScreen';
-import UpdateRulesScreen from '../screens/rules/UpdateRulesScreen';
-import ViewRulesScreen from '../screens/rules/ViewRulesScreen';
-import SetupScreen from '../screens/setup/SetupScreen';
-import TemplateEditorScreen from '../screens/templates/TemplateEditorScreen';
 import { useStoreApi } from '../store/StoreContext';
 import { stackFor } from './gameRoutes';
-import HomeTabs from './HomeTabs';
+import STACK_SCREENS from './stackScreens';
+import TopScreenFirst from './TopScreenFirst';
 
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false };
-
 // Entry opens and closes four times a round, so it does not make the table wait for a slide.
-const INSTANT = { animation: 'none' };
+const optionsOf = ({ route }) => ({ headerShown: false, animation: route.name === 'Entry' ? 'none' : 'default' });
+
+const layoutOf = ({ children }) => <TopScreenFirst>{children}</TopScreenFirst>;
 
 function useNavigationTheme() {
   const scheme = useContext(SchemeContext);
@@ -66,18 +57,10 @@ export default function AppStack({ resumesGame }) {
       onStateChange={onStateChange}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Tabs" component={HomeTabs} />
-        <Stack.Screen name="Setup" component={SetupScreen} />
-        <Stack.Screen name="LiveGame" component={LiveGameScreen} />
-        <Stack.Screen name="Entry" component={EntryScreen} options={INSTANT} />
-        <Stack.Screen name="CorrectRound" component={CorrectRoundScreen} />
-        <Stack.Screen name="EditNames" component={EditNamesScreen} />
-        <Stack.Screen name="ViewRules" component={ViewRulesScreen} />
-        <Stack.Screen name="UpdateRules" component={UpdateRulesScreen} />
-        <Stack.Screen name="GameOver" component={GameOverScreen} />
-        <Stack.Screen name="PastGame" component={PastGameScreen} />
-        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+      <Stack.Navigator screenOptions={optionsOf} screenLayout={layoutOf}>
+        {Object.entries(STACK_SCREENS).map(([name, load]) => (
+          <Stack.Screen key={name} name={name} getComponent={load} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

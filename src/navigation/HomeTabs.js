@@ -8,11 +8,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../design-system/appearance';
 import Glyph from '../design-system/components/Glyph';
 import { textPresets } from '../design-system/typography';
-import GamesScreen from '../screens/games/GamesScreen';
-import HistoryScreen from '../screens/history/HistoryScreen';
-import TemplatesScreen from '../screens/templates/TemplatesScreen';
 
 const Tab = createBottomTabNavigator();
+
+/* eslint-disable global-require -- a tab is loaded when first opened */
+const TABS = [
+  ['Games', 'albums', () => require('../screens/games/GamesScreen').default],
+  ['History', 'time', () => require('../screens/history/HistoryScreen').default],
+  ['Templates', 'bookmarks', () => require('../screens/templates/TemplatesScreen').default],
+];
+/* eslint-enable global-require */
 
 const BAR_HEIGHT = 58;
 
@@ -39,9 +44,9 @@ export default function HomeTabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      <Tab.Screen name="Games" component={GamesScreen} options={tabOptions('Games', 'albums')} />
-      <Tab.Screen name="History" component={HistoryScreen} options={tabOptions('History', 'time')} />
-      <Tab.Screen name="Templates" component={TemplatesScreen} options={tabOptions('Templates', 'bookmarks')} />
+      {TABS.map(([name, icon, load]) => (
+        <Tab.Screen key={name} name={name} getComponent={load} options={tabOptions(name, icon)} />
+      ))}
     </Tab.Navigator>
   );
 }

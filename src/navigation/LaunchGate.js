@@ -1,8 +1,8 @@
 /**
- * Opens storage, then the app. A crash in a screen lands here, with a way back to the tabs.
+ * Shows the app once storage is open. A crash in a screen lands here, with a way back.
  */
 
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import CrashScreen from '../screens/launch/CrashScreen';
 import StorageProblemScreen from '../screens/launch/StorageProblemScreen';
@@ -13,10 +13,6 @@ export default function LaunchGate() {
   const launch = useAppState((state) => state.launch);
   const load = useAppState((state) => state.load);
   const [hasCrashed, setHasCrashed] = useState(false);
-
-  useEffect(() => {
-    load();
-  }, [load]);
 
   if (launch === 'loading') return null;
   if (launch !== 'ready') return <StorageProblemScreen problem={launch} load={load} />;

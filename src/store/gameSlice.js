@@ -4,9 +4,9 @@
  */
 
 import { correctRound } from '../game/correction';
-import { finalizeRound } from '../game/entry';
+import { finalizeRound, previewRound } from '../game/entry';
 import { createGame, endGame, renameAll } from '../game/lifecycle';
-import { isActive, replayGame } from '../game/progress';
+import { isActive } from '../game/progress';
 import { refuseIf } from '../game/Refusal';
 import { updateRules } from '../game/ruleChange';
 import { roundToastText } from '../game/text/roundText';
@@ -38,8 +38,9 @@ export default function gameSlice(set, get) {
     endGame: asAction(endGame),
 
     finalizeRound() {
+      const before = get().game;
       const game = asAction(finalizeRound)();
-      if (game) get().showNews(roundToastText(game, replayGame(game).sheet.at(-1)));
+      if (game) get().showNews(roundToastText(game, previewRound(before)));
       return game;
     },
 

@@ -26,7 +26,7 @@ export default function RulesFields({ form, sideCount, offered = undefined }) {
       label={label}
       testID={`rule-${key}`}
       value={rules[key]}
-      onChange={(isOn) => form.set(`rules.${key}`, isOn)}
+      onChange={form.setterOf(`rules.${key}`)}
     />
   );
 
@@ -37,7 +37,7 @@ export default function RulesFields({ form, sideCount, offered = undefined }) {
           label="Round style"
           options={Object.entries(ROUND_STYLE_LABELS)}
           value={rules.roundStyle}
-          onChange={(style) => form.set('rules.roundStyle', style)}
+          onChange={form.setterOf('rules.roundStyle')}
         />
         {number('targetScore', 'Target score', 'target-score')}
         {!hasTarget(rules) && <AppText preset="detail" tone="muted">{PROGRESSIVE_ENDING}</AppText>}

@@ -37,7 +37,7 @@ export default function SeatList({ form }) {
 
   const move = (from, to) => {
     if (to === from || !seats.includes(to)) return;
-    form.set('playerNames', moveSeat(form.draft.playerNames, from, to));
+    form.setterOf('playerNames')(moveSeat(form.draft.playerNames, from, to));
     AccessibilityInfo.announceForAccessibility(`${names[from]} is now in seat ${to + 1}`);
   };
 

@@ -22,13 +22,13 @@ export default function SetupFields({ form }) {
           label="Mode"
           options={Object.entries(MODE_LABELS)}
           value={mode}
-          onChange={(chosen) => form.set('mode', chosen)}
+          onChange={form.setterOf('mode')}
         />
         <Segments
           label={`Number of ${sideNoun}`}
           options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}
           value={sideCounts[mode]}
-          onChange={(count) => form.set(`sideCounts.${mode}`, count)}
+          onChange={form.setterOf(`sideCounts.${mode}`)}
         />
       </Section>
       <TeamNameFields form={form} />

@@ -2,6 +2,8 @@
  * A side's round, line by line, down to the sum.
  */
 
+import { memo } from 'react';
+import isEqual from 'fast-deep-equal';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
@@ -10,7 +12,7 @@ import { pointsTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
 import { bagsAddedText, lineText } from '../../game/text/roundText';
 import { deltaText } from '../../game/text/words';
-import { gameShape, resultShape } from '../shapes';
+import { resultShape } from '../shapes';
 
 const useStyles = themedStyles((palette) => ({
   sum: {
@@ -18,13 +20,13 @@ const useStyles = themedStyles((palette) => ({
   },
 }));
 
-export default function ResultLines({ game, result, preset = 'detail' }) {
+function ResultLines({ players, result, preset = 'detail' }) {
   const styles = useStyles();
   return (
     <>
       {result.lines.map((line, position) => (
         // eslint-disable-next-line react/no-array-index-key -- two penalties are alike
-        <SplitRow key={position} label={lineText(game, line)} preset={preset}>
+        <SplitRow key={position} label={lineText(players, line)} preset={preset}>
           <AppText testID="line-points" preset="tinyFigure" tone={pointsTone(line.points)}>
             {deltaText(line.points)}
           </AppText>
@@ -38,7 +40,9 @@ export default function ResultLines({ game, result, preset = 'detail' }) {
 }
 
 ResultLines.propTypes = {
-  game: gameShape.isRequired,
+  players: PropTypes.arrayOf(PropTypes.shape({ name: PropTypes.string })).isRequired,
   result: resultShape.isRequired,
   preset: PropTypes.string,
 };
+
+export default memo(ResultLines, isEqual);

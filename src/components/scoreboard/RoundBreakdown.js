@@ -32,7 +32,7 @@ export default function RoundBreakdown({
                 <AppText preset="detail">
                   {playerIds.map((playerId) => playerRoundText(round, playerById(game, playerId))).join('\n')}
                 </AppText>
-                <ResultLines game={game} result={results[id]} />
+                <ResultLines players={game.players} result={results[id]} />
                 <AppText preset="caption" tone="muted">
                   {joinParts([`Total ${totalText(totals[id])}`, `${countOf(results[id].bagsAfter, 'bag')} held`])}
                 </AppText>

@@ -5,6 +5,7 @@
 
 import { memo } from 'react';
 import { View } from 'react-native';
+import isEqual from 'fast-deep-equal';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
@@ -65,4 +66,4 @@ RoundRow.propTypes = {
 };
 
 // Each replay makes new cells, though nearly all of them read the same as before.
-export default memo(RoundRow, (before, after) => JSON.stringify(before) === JSON.stringify(after));
+export default memo(RoundRow, isEqual);

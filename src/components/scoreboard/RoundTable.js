@@ -17,12 +17,13 @@ import { space } from '../../design-system/tokens';
 import { replayGame } from '../../game/progress';
 import { sidesOf } from '../../game/table';
 import { penaltyText, resultSummary } from '../../game/text/roundText';
+import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { gameShape } from '../shapes';
 import RoundBreakdown from './RoundBreakdown';
 import RoundRow, { tableColumns } from './RoundRow';
 
 // Drawing only the latest rounds keeps a long game as fast as a short one.
-const ROUNDS_AT_A_TIME = 20;
+const ROUNDS_AT_A_TIME = PROGRESSIVE_ROUNDS;
 
 const useStyles = themedStyles((palette) => {
   const card = { ...panelLook(palette), padding: 0 };

@@ -2,6 +2,7 @@
  * All text in the app: a preset for the type, a tone for the colour.
  */
 
+import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
@@ -15,7 +16,7 @@ const useTones = themedStyles((palette) => (
   Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }]))
 ));
 
-export default function AppText({
+function AppText({
   preset = 'body', tone = 'text', style = undefined, ...textProps
 }) {
   const tones = useTones();
@@ -33,3 +34,5 @@ AppText.propTypes = {
   tone: toneShape,
   style: styleShape,
 };
+
+export default memo(AppText);

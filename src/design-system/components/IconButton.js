@@ -2,6 +2,7 @@
  * A button that shows only an icon.
  */
 
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { styleShape } from '../propShapes';
@@ -11,7 +12,7 @@ import Tappable from './Tappable';
 
 const styles = StyleSheet.create({ centred });
 
-export default function IconButton({
+function IconButton({
   icon, label, testID, onPress, style = undefined,
 }) {
   return (
@@ -33,3 +34,5 @@ IconButton.propTypes = {
   onPress: PropTypes.func.isRequired,
   style: styleShape,
 };
+
+export default memo(IconButton);

@@ -7,7 +7,6 @@
 
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
@@ -36,6 +35,8 @@ const useStyles = themedStyles((palette) => ({
 export default function Overlay({
   title, kind, onClosed, children,
 }) {
+  // eslint-disable-next-line global-require -- loading it builds every animation, slowing a launch
+  const Modal = require('react-native-modal').default;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(true);

@@ -2,7 +2,9 @@
  * One choice among a few, side by side. `options` holds `[value, label]` pairs.
  */
 
+import { memo } from 'react';
 import { View } from 'react-native';
+import isEqual from 'fast-deep-equal';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { centred, RADIUS, space } from '../tokens';
@@ -18,7 +20,7 @@ const useStyles = themedStyles((palette) => ({
   label: { textAlign: 'center' },
 }));
 
-export default function Segments({
+function Segments({
   label, options, value, onChange,
 }) {
   const styles = useStyles();
@@ -51,3 +53,5 @@ Segments.propTypes = {
   value: optionValue.isRequired,
   onChange: PropTypes.func.isRequired,
 };
+
+export default memo(Segments, isEqual);

@@ -2,6 +2,7 @@
  * An on/off setting. The whole row is the switch, so the target is as wide as the card.
  */
 
+import { memo } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
@@ -22,7 +23,7 @@ const useStyles = themedStyles((palette) => ({
   thumbOn: { backgroundColor: palette.onPrimary },
 }));
 
-export default function SwitchRow({
+function SwitchRow({
   label, value, onChange, testID,
 }) {
   const styles = useStyles();
@@ -49,3 +50,5 @@ SwitchRow.propTypes = {
   onChange: PropTypes.func.isRequired,
   testID: PropTypes.string.isRequired,
 };
+
+export default memo(SwitchRow);

@@ -2,7 +2,7 @@
  * A labelled text input, with its error beneath it. It stays in sight while it has the focus.
  */
 
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../appearance';
@@ -30,7 +30,7 @@ const useStyles = themedStyles((palette) => ({
   invalid: { borderColor: palette.bad },
 }));
 
-export default function TextField({
+function TextField({
   label, labelTone = 'muted', error = undefined, isNumber = false, inputRef, ...inputProps
 }) {
   const styles = useStyles();
@@ -68,3 +68,5 @@ TextField.propTypes = {
   isNumber: PropTypes.bool,
   inputRef: PropTypes.func.isRequired,
 };
+
+export default memo(TextField);

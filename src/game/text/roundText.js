@@ -18,8 +18,8 @@ const nilOutcome = ({ kind, made }) => `${NIL_LABELS[kind]} ${made ? 'made' : 'f
 
 const linesOfType = (result, type) => result.lines.filter((line) => line.type === type);
 
-export function lineText(game, line) {
-  const player = () => inlineName(playerById(game, line.playerId).name);
+export function lineText(players, line) {
+  const player = () => inlineName(playerById({ players }, line.playerId).name);
   switch (line.type) {
     case 'contract':
       return line.made ? `Made ${line.contract}` : `Set: ${line.taken} of ${line.contract}`;
@@ -47,7 +47,7 @@ export const resultSummary = (result) => joinParts([
 ]);
 
 /** Every side's delta, with the nils and penalties behind it. */
-export function roundToastText(game, { results }) {
+export function roundToastText(game, results) {
   const parts = sidesOf(game).map(({ id, name }) => {
     const result = results[id];
     const causes = [...linesOfType(result, 'nil').map(nilOutcome), penaltyText(result)].filter(Boolean);

@@ -2,7 +2,7 @@
  * One player's bid or tricks. Its props are plain values, so a tap renders only changed rows.
  */
 
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { Pressable, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../../design-system/appearance';
@@ -42,7 +42,9 @@ function EntryRow({
   const styles = useStyles();
   const palette = usePalette();
   const rowRef = useReveal(isHighlighted, tag);
-  const select = () => onSelect(playerId);
+  const select = useCallback(() => onSelect(playerId), [onSelect, playerId]);
+  const step = useCallback((by) => onStep(playerId, by), [onStep, playerId]);
+  const toggle = useCallback((nilKind) => onToggle(playerId, nilKind), [onToggle, playerId]);
   return (
     <Pressable
       ref={rowRef}
@@ -70,7 +72,7 @@ function EntryRow({
                 seat={seat}
                 playerName={name}
                 isOn={kind === nilKind}
-                onPress={() => onToggle(playerId, nilKind)}
+                onToggle={toggle}
               />
             ))}
           </View>
@@ -81,7 +83,7 @@ function EntryRow({
         label={`${noun} of ${name}`}
         count={count}
         word={NIL_LABELS[kind]}
-        onStep={(step) => onStep(playerId, step)}
+        onStep={step}
         onSelect={select}
       />
     </Pressable>

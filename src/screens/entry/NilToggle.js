@@ -2,6 +2,7 @@
  * The Nil or Blind Nil chip of one player.
  */
 
+import { memo } from 'react';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
@@ -27,8 +28,8 @@ const useStyles = themedStyles((palette) => ({
   on: { paddingHorizontal: space.xs + 1, borderColor: palette.text, backgroundColor: palette.text },
 }));
 
-export default function NilToggle({
-  kind, seat, playerName, isOn, onPress,
+function NilToggle({
+  kind, seat, playerName, isOn, onToggle,
 }) {
   const styles = useStyles();
   return (
@@ -37,7 +38,7 @@ export default function NilToggle({
       accessibilityRole="checkbox"
       accessibilityLabel={`${NIL_LABELS[kind]} for ${playerName}`}
       aria-checked={isOn}
-      onPress={onPress}
+      onPress={() => onToggle(kind)}
       style={[styles.chip, isOn && styles.on]}
     >
       {isOn && <Glyph name="checkmark" size={12} tone="card" />}
@@ -51,5 +52,7 @@ NilToggle.propTypes = {
   seat: PropTypes.number.isRequired,
   playerName: PropTypes.string.isRequired,
   isOn: PropTypes.bool.isRequired,
-  onPress: PropTypes.func.isRequired,
+  onToggle: PropTypes.func.isRequired,
 };
+
+export default memo(NilToggle);

@@ -2,6 +2,7 @@
  * − and + around a count. To a screen reader the count is one adjustable control.
  */
 
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
@@ -24,13 +25,15 @@ const useStyles = themedStyles((palette) => ({
   figure: { textAlign: 'center' },
 }));
 
-export default function Stepper({
+function Stepper({
   seat, label, count = undefined, word = undefined, onStep, onSelect,
 }) {
   const styles = useStyles();
+  const decrease = useCallback(() => onStep(-1), [onStep]);
+  const increase = useCallback(() => onStep(1), [onStep]);
   return (
     <View style={styles.stepper}>
-      <IconButton icon="remove" label={`Decrease ${label}`} testID={`minus-${seat}`} onPress={() => onStep(-1)} style={styles.key} />
+      <IconButton icon="remove" label={`Decrease ${label}`} testID={`minus-${seat}`} onPress={decrease} style={styles.key} />
       <Tappable
         testID={`value-${seat}`}
         accessibilityRole="adjustable"
@@ -48,7 +51,7 @@ export default function Stepper({
           {word ?? count ?? NOT_ENTERED}
         </AppText>
       </Tappable>
-      <IconButton icon="add" label={`Increase ${label}`} testID={`plus-${seat}`} onPress={() => onStep(1)} style={styles.key} />
+      <IconButton icon="add" label={`Increase ${label}`} testID={`plus-${seat}`} onPress={increase} style={styles.key} />
     </View>
   );
 }
@@ -61,3 +64,5 @@ Stepper.propTypes = {
   onStep: PropTypes.func.isRequired,
   onSelect: PropTypes.func.isRequired,
 };
+
+export default memo(Stepper);

@@ -64,7 +64,7 @@ export default function TrickEntry({
             <AppText preset="strong" tone={tone}>{side.name}</AppText>
             {isPending(side)
               ? <AppText preset="caption" tone="muted">{`Contract: ${contractText(side, round)}`}</AppText>
-              : <ResultLines game={game} result={results[side.id]} preset="caption" />}
+              : <ResultLines players={game.players} result={results[side.id]} preset="caption" />}
           </>
         )}
       </SideGrid>

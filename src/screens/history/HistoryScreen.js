@@ -3,6 +3,7 @@
  */
 
 import { useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ShelfList from '../../components/ShelfList';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import Notice from '../../design-system/components/Notice';
@@ -15,23 +16,25 @@ export default function HistoryScreen() {
   const { deleteGame } = useStoreApi().getState();
   const [doomed, setDoomed] = useState(null);
   return (
-    <Screen title="History" isTab isList>
-      <ShelfList
-        shelf="history"
-        empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
-        renderItem={({ item, index }) => (
-          <HistoryRow game={item} testID={`history-${index}`} onDelete={setDoomed} />
-        )}
-      />
-      {doomed && (
-        <ConfirmDialog
-          title="Delete this game?"
-          message={`${totalsText(doomed)}. This cannot be undone.`}
-          confirmLabel="Delete"
-          onConfirm={() => deleteGame(doomed.id)}
-          onClosed={() => setDoomed(null)}
+    <GestureHandlerRootView>
+      <Screen title="History" isTab isList>
+        <ShelfList
+          shelf="history"
+          empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
+          renderItem={({ item, index }) => (
+            <HistoryRow game={item} testID={`history-${index}`} onDelete={setDoomed} />
+          )}
         />
-      )}
-    </Screen>
+        {doomed && (
+          <ConfirmDialog
+            title="Delete this game?"
+            message={`${totalsText(doomed)}. This cannot be undone.`}
+            confirmLabel="Delete"
+            onConfirm={() => deleteGame(doomed.id)}
+            onClosed={() => setDoomed(null)}
+          />
+        )}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

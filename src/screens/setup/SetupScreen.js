@@ -5,6 +5,7 @@
 import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import EndGameDialog from '../../components/EndGameDialog';
 import SetupFields from '../../components/forms/SetupFields';
 import ActionDock from '../../design-system/components/ActionDock';
@@ -58,27 +59,29 @@ export default function SetupScreen() {
   };
 
   return (
-    <Screen title="New Game" dock={<ActionDock actions={[{ label: 'Start', onPress: askToStart }]} />}>
-      <View style={styles.templateActions}>
-        <PushButton label="Load template" kind="link" onPress={() => open('load')} />
-        <PushButton label="Save as template" kind="link" onPress={() => form.submit(() => open('name'))} />
-      </View>
-      <SetupFields form={form} />
-      {overlay === 'load' && (
-        <LoadTemplateSheet
-          onPick={(template) => form.reset(draftSetup(template))}
-          onClosed={closeOverlay}
-        />
-      )}
-      {overlay === 'name' && <TemplateNameDialog onSave={saveTemplate} onClosed={closeOverlay} />}
-      {overlay === 'endCurrent' && (
-        <EndGameDialog
-          title="End the current game first?"
-          onConfirm={() => start({ endCurrent: true })}
-          onClosed={closeOverlay}
-        />
-      )}
-      {guard.dialog}
-    </Screen>
+    <GestureHandlerRootView>
+      <Screen title="New Game" dock={<ActionDock actions={[{ label: 'Start', onPress: askToStart }]} />}>
+        <View style={styles.templateActions}>
+          <PushButton label="Load template" kind="link" onPress={() => open('load')} />
+          <PushButton label="Save as template" kind="link" onPress={() => form.submit(() => open('name'))} />
+        </View>
+        <SetupFields form={form} />
+        {overlay === 'load' && (
+          <LoadTemplateSheet
+            onPick={(template) => form.reset(draftSetup(template))}
+            onClosed={closeOverlay}
+          />
+        )}
+        {overlay === 'name' && <TemplateNameDialog onSave={saveTemplate} onClosed={closeOverlay} />}
+        {overlay === 'endCurrent' && (
+          <EndGameDialog
+            title="End the current game first?"
+            onConfirm={() => start({ endCurrent: true })}
+            onClosed={closeOverlay}
+          />
+        )}
+        {guard.dialog}
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

@@ -3,6 +3,7 @@
  */
 
 import { useRoute } from '@react-navigation/native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
 import Panel from '../../design-system/components/Panel';
@@ -22,13 +23,15 @@ export default function TemplateEditorScreen() {
     textPaths: (setup) => ['name', ...setupPaths(setup)],
   });
   return (
-    <FormScreen
-      title={template ? 'Edit Template' : 'New Template'}
-      form={form}
-      onSave={(setup) => saveTemplate(setup, template?.id)}
-    >
-      <Panel><TextField label="Template name" testID="template-name" {...form.field('name')} /></Panel>
-      <SetupFields form={form} />
-    </FormScreen>
+    <GestureHandlerRootView>
+      <FormScreen
+        title={template ? 'Edit Template' : 'New Template'}
+        form={form}
+        onSave={(setup) => saveTemplate(setup, template?.id)}
+      >
+        <Panel><TextField label="Template name" testID="template-name" {...form.field('name')} /></Panel>
+        <SetupFields form={form} />
+      </FormScreen>
+    </GestureHandlerRootView>
   );
 }

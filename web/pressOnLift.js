@@ -1,0 +1,16 @@
+/**
+ * A phone presses a button as the finger lifts. A browser first acts out a mouse, which takes a
+ * frame, and drops taps that overlap. This makes it do as the phone does.
+ */
+
+const restingOn = new WeakSet();
+
+document.addEventListener('touchstart', ({ target }) => restingOn.add(target));
+document.addEventListener('touchmove', ({ target }) => restingOn.delete(target));
+document.addEventListener('touchend', (event) => {
+  const button = event.target.closest('button, [role=checkbox]');
+  // A touch that only stops a scroll cannot be cancelled.
+  if (!button || !event.cancelable || !restingOn.has(event.target)) return;
+  event.preventDefault();
+  button.click();
+});
