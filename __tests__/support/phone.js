@@ -18,7 +18,7 @@ jest.useFakeTimers();
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Long enough for storage and for an overlay to open or close, but not for a toast to leave. */
-async function settle() {
+export async function settle() {
   await wait(200);
   await wait(200);
 }
