@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { SMALL_PHONE } from './support/browser.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 
 const {
@@ -43,6 +44,21 @@ phoneTest('fast taps on the pad and a stepper all count', holding(newGame()), as
     for (let done = 0; done < count; done += 1) await me.page.touchscreen.tap(x + 20, y + 20);
   }
   await me.seesEach('value', [10, 3, 3, 3]);
+});
+
+phoneTest('a tap counts though the last finger has not lifted yet', holding(newGame()), async (me) => {
+  await me.press('Enter Bids');
+  const fingers = await Promise.all(['pad-2', 'pad-5'].map(async (testId, id) => {
+    const { x, y } = await me.byId(testId).boundingBox();
+    return { id, x: x + 20, y: y + 20 };
+  }));
+  const session = await me.page.context().newCDPSession(me.page);
+  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', fingers[0]);
+  await touch('touchStart', ...fingers);
+  await touch('touchEnd', fingers[0]);
+  await touch('touchEnd', fingers[1]);
+  await me.seesEach('value', [2, 5, '–', '–']);
 });
 
 phoneTest('a toast lets taps through', holding(newGame()), async (me) => {
@@ -99,7 +115,7 @@ phoneTest('History scrolls by touch through every page, and draws only a part', 
   assert.ok(await me.page.getByTestId(/^history-\d/).count() < 45);
 });
 
-const SMALL = { viewport: { width: 360, height: 640 } };
+const SMALL = { viewport: SMALL_PHONE };
 
 async function assertAboveDock(me, testId, dockTestId) {
   await me.page.waitForTimeout(150);
@@ -131,4 +147,13 @@ phoneTest('a focused field and its button stay in view when the keyboard takes h
   await me.tap('penalty-points');
   await me.page.setViewportSize({ width: 390, height: 420 });
   await assertAboveDock(me, 'penalty-points', 'start');
+});
+
+phoneTest('a tap outside a sheet closes it, also after the window has grown', holding(newGame()), async (me) => {
+  await me.tap('game-menu');
+  await me.page.setViewportSize({ width: 1180, height: 820 });
+  await me.button('Close').tap({ trial: true });
+  await me.page.touchscreen.tap(1100, 200);
+  await me.text('This game').waitFor({ state: 'detached' });
+  assert.equal(await me.page.getByRole('dialog').count(), 0);
 });

@@ -69,3 +69,11 @@ test('History reads another page as its end nears', async () => {
   expect(store.getState().history.items.length).toBeGreaterThan(firstPage);
   expect(textsOf(/^history-\d/).length).toBeLessThan(firstPage);
 });
+
+test('a toast gives way when another tab is opened', async () => {
+  await launchWith(newGame());
+  await press('Game menu', 'End Game', 'End Game');
+  expect(textsOf('toast')).toEqual(['The game was moved to History']);
+  await press('History');
+  expect(textsOf('toast')).toEqual([]);
+});

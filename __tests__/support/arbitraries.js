@@ -15,7 +15,7 @@ export const anyValues = fc.record({
   bagPenaltyPoints: pointValue,
 });
 
-export const anyCount = fc.integer({ min: 0, max: 13 });
+const anyCount = fc.integer({ min: 0, max: 13 });
 
 const anyBid = fc.oneof(
   { weight: 5, arbitrary: fc.integer({ min: 0, max: 4 }) },

@@ -9,6 +9,7 @@ import { chromium } from 'playwright-core';
 import { preview } from 'vite';
 
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 360, height: 640 };
 
 const BUILT_SITE = fileURLToPath(new URL('../../dist/web', import.meta.url));
 

@@ -8,6 +8,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import Glyph from '../design-system/components/Glyph';
+import TightText from '../design-system/components/TightText';
 import { inRow, RADIUS, space } from '../design-system/tokens';
 import { useStoreApi } from '../store/StoreContext';
 
@@ -41,9 +42,9 @@ export default function ToastBanner({ id, text, tone }) {
   return (
     <View style={[styles.banner, styles[tone]]}>
       {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
-      <AppText testID="toast" preset="label" tone="onPrimary" maxFontSizeMultiplier={1.4} style={styles.words}>
-        {text}
-      </AppText>
+      <TightText>
+        <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>{text}</AppText>
+      </TightText>
     </View>
   );
 }

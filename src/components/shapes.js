@@ -19,6 +19,12 @@ export const gameShape = shape({
 
 export const resultShape = shape({ delta: number, bagsAdded: number, penalty: number });
 
+export const sheetEntryShape = shape({
+  round: shape({ id: string, index: number }),
+  results: objectOf(resultShape),
+  totals: objectOf(number),
+});
+
 export const templateShape = shape({ id: string, name: string, mode: string });
 
 export const formShape = shape({ field: func, setterOf: func });

@@ -19,5 +19,8 @@ export const textPresets = {
   tinyFigure: figures(14, 18),
 };
 
-// Figures are large already, and sit in keys and columns that cannot grow sideways.
-export const MAX_FONT_SCALE = { text: 2, figure: 1.3 };
+// `slot` is for a number in a slot that it nearly fills, since a number must never wrap.
+export const MAX_FONT_SCALE = { roomy: 2, tight: 1.4, slot: 1.2 };
+
+// As in both platforms' own type scales, text that is large already grows less.
+export const isLarge = (preset) => textPresets[preset].fontSize > textPresets.title.fontSize;

@@ -3,7 +3,7 @@
  */
 
 export const SIDE_COUNTS = { teams: [2, 3], individual: [2, 3, 4] };
-export const TEAM_SIZE = 2;
+const TEAM_SIZE = 2;
 
 export const seatCount = (mode, sideCount) => (mode === 'teams' ? sideCount * TEAM_SIZE : sideCount);
 

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../design-system/appearance';
 import Glyph from '../design-system/components/Glyph';
 import { textPresets } from '../design-system/typography';
+import { useStoreApi } from '../store/StoreContext';
 
 const Tab = createBottomTabNavigator();
 
@@ -34,8 +35,10 @@ const tabOptions = (name, icon) => ({
 export default function HomeTabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const { dismissNews } = useStoreApi().getState();
   return (
     <Tab.Navigator
+      screenListeners={{ tabPress: dismissNews }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,

@@ -13,7 +13,7 @@ import { space } from '../../design-system/tokens';
 import { playerById, sidesOf } from '../../game/table';
 import { playerRoundText } from '../../game/text/roundText';
 import { countOf, joinParts, totalText } from '../../game/text/words';
-import { gameShape, resultShape } from '../shapes';
+import { gameShape, sheetEntryShape } from '../shapes';
 import ResultLines from './ResultLines';
 
 const styles = StyleSheet.create({ sides: { gap: space.sm } });
@@ -50,11 +50,7 @@ export default function RoundBreakdown({
 
 RoundBreakdown.propTypes = {
   game: gameShape.isRequired,
-  entry: PropTypes.shape({
-    round: PropTypes.shape({ id: PropTypes.string, index: PropTypes.number }),
-    results: PropTypes.objectOf(resultShape),
-    totals: PropTypes.objectOf(PropTypes.number),
-  }).isRequired,
+  entry: sheetEntryShape.isRequired,
   onCorrect: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
 };

@@ -12,6 +12,7 @@ import AppText from '../../design-system/components/AppText';
 import Tappable from '../../design-system/components/Tappable';
 import { pointsTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
 import { deltaText, totalText } from '../../game/text/words';
 
 export const tableColumns = {
@@ -19,6 +20,8 @@ export const tableColumns = {
   index: { minWidth: 24, alignSelf: 'center' },
   cell: { flex: 1, minWidth: 0 },
 };
+
+const CROWDED_FIGURE = { preset: 'tinyFigure', maxFontSizeMultiplier: MAX_FONT_SCALE.slot };
 
 const useStyles = themedStyles((palette) => ({
   ...tableColumns,
@@ -32,7 +35,7 @@ const useStyles = themedStyles((palette) => ({
 function RoundRow({ index, cells, onPress }) {
   const styles = useStyles();
   const isCrowded = cells.length > 2;
-  const figure = isCrowded ? 'tinyFigure' : 'smallFigure';
+  const figure = isCrowded ? CROWDED_FIGURE : { preset: 'smallFigure' };
   return (
     <Tappable
       testID={`round-${index}`}
@@ -48,8 +51,8 @@ function RoundRow({ index, cells, onPress }) {
           </AppText>
           {cell.penalty !== '' && <AppText preset="caption" tone="bad">{cell.penalty}</AppText>}
           <View style={isCrowded ? styles.stacked : styles.sideBySide}>
-            <AppText preset={figure} tone={pointsTone(cell.delta)}>{deltaText(cell.delta)}</AppText>
-            <AppText preset={figure} accessibilityLabel={`total ${totalText(cell.total)}`}>
+            <AppText {...figure} tone={pointsTone(cell.delta)}>{deltaText(cell.delta)}</AppText>
+            <AppText {...figure} accessibilityLabel={`total ${totalText(cell.total)}`}>
               {totalText(cell.total)}
             </AppText>
           </View>

@@ -4,6 +4,7 @@
 
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import TightText from '../../design-system/components/TightText';
 import { PAGE_WIDTH, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/table';
 import { totalText } from '../../game/text/words';
@@ -32,16 +33,18 @@ function Scoreboard({ game }) {
 
   return (
     <View style={isRow ? styles.rows : styles.cards}>
-      {sides.map((side, index) => (
-        <SideScore
-          key={side.id}
-          game={game}
-          side={side}
-          index={index}
-          isRow={isRow}
-          totalSize={totalSize}
-        />
-      ))}
+      <TightText>
+        {sides.map((side, index) => (
+          <SideScore
+            key={side.id}
+            game={game}
+            side={side}
+            index={index}
+            isRow={isRow}
+            totalSize={totalSize}
+          />
+        ))}
+      </TightText>
     </View>
   );
 }

@@ -2,13 +2,14 @@
  * All text in the app: a preset for the type, a tone for the colour.
  */
 
-import { memo } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { TONES } from '../palettes';
 import { styleShape, toneShape } from '../propShapes';
-import { MAX_FONT_SCALE, textPresets } from '../typography';
+import { isLarge, MAX_FONT_SCALE, textPresets } from '../typography';
+import { IsTightContext } from './TightText';
 
 const presets = StyleSheet.create(textPresets);
 
@@ -20,9 +21,10 @@ function AppText({
   preset = 'body', tone = 'text', style = undefined, ...textProps
 }) {
   const tones = useTones();
+  const isTight = useContext(IsTightContext) || isLarge(preset);
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE[textPresets[preset].fontVariant ? 'figure' : 'text']}
+      maxFontSizeMultiplier={isTight ? MAX_FONT_SCALE.tight : MAX_FONT_SCALE.roomy}
       style={[presets[preset], tones[tone], style]}
       {...textProps}
     />

@@ -7,7 +7,7 @@
 
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import {
@@ -39,6 +39,8 @@ export default function Overlay({
   const Modal = require('react-native-modal').default;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  // The library misses a turned tablet or a resized window, and would shade only a part of it.
+  const { width, height } = useSafeAreaFrame();
   const [isVisible, setIsVisible] = useState(true);
   const afterwards = useRef(null);
   const isSheet = kind === 'sheet';
@@ -61,6 +63,8 @@ export default function Overlay({
       backdropTransitionInTiming={FADE_MS}
       backdropTransitionOutTiming={FADE_MS}
       backdropOpacity={0.55}
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       navigationBarTranslucent
       onBackdropPress={dismiss}

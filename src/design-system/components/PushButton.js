@@ -8,6 +8,7 @@ import { styleShape } from '../propShapes';
 import { centred, RADIUS, space } from '../tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
+import TightText from './TightText';
 
 const LABEL_TONES = {
   primary: 'onPrimary',
@@ -49,9 +50,9 @@ export default function PushButton({
       onPress={() => onPress()}
       style={[styles.button, styles[look], style]}
     >
-      <AppText preset="strong" tone={LABEL_TONES[look]} maxFontSizeMultiplier={1.4} style={styles.label}>
-        {label}
-      </AppText>
+      <TightText>
+        <AppText preset="strong" tone={LABEL_TONES[look]} style={styles.label}>{label}</AppText>
+      </TightText>
     </Tappable>
   );
 }

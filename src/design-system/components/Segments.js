@@ -10,6 +10,7 @@ import { themedStyles } from '../appearance';
 import { centred, RADIUS, space } from '../tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
+import TightText from './TightText';
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.key },
@@ -36,9 +37,11 @@ function Segments({
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.chosen]}
         >
-          <AppText preset="label" tone={option === value ? 'card' : 'text'} style={styles.label}>
-            {optionLabel}
-          </AppText>
+          <TightText>
+            <AppText preset="label" tone={option === value ? 'card' : 'text'} style={styles.label}>
+              {optionLabel}
+            </AppText>
+          </TightText>
         </Tappable>
       ))}
     </View>

@@ -7,6 +7,7 @@ import PropTypes from 'prop-types';
 import { styleShape, toneShape } from '../propShapes';
 import { inRow, space } from '../tokens';
 import AppText from './AppText';
+import TightText from './TightText';
 
 const styles = StyleSheet.create({
   row: { ...inRow, gap: space.sm },
@@ -18,8 +19,10 @@ export default function SplitRow({
 }) {
   return (
     <View style={[styles.row, style]}>
-      <AppText preset={preset} tone={tone} style={styles.label}>{label}</AppText>
-      {children}
+      <TightText>
+        <AppText preset={preset} tone={tone} style={styles.label}>{label}</AppText>
+        {children}
+      </TightText>
     </View>
   );
 }

@@ -49,7 +49,7 @@ function TextField({
         autoComplete="off"
         autoCorrect={false}
         selectTextOnFocus
-        maxFontSizeMultiplier={MAX_FONT_SCALE.text}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.roomy}
         placeholderTextColor={palette.muted}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

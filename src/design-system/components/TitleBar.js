@@ -11,6 +11,7 @@ import { themedStyles } from '../appearance';
 import { inRow, pageColumn, space } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import TightText from './TightText';
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
@@ -30,14 +31,11 @@ function TitleBar({ title, hasBack, action = null }) {
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={styles.row}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
-        <AppText
-          preset="title"
-          accessibilityRole="header"
-          maxFontSizeMultiplier={1.4}
-          style={[styles.title, !hasBack && styles.titleAlone]}
-        >
-          {title}
-        </AppText>
+        <TightText>
+          <AppText preset="title" accessibilityRole="header" style={[styles.title, !hasBack && styles.titleAlone]}>
+            {title}
+          </AppText>
+        </TightText>
         {action}
       </View>
     </View>

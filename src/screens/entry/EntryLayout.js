@@ -10,6 +10,7 @@ import { gameShape } from '../../components/shapes';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import Screen from '../../design-system/components/Screen';
+import TightText from '../../design-system/components/TightText';
 import { sideTone } from '../../design-system/palettes';
 import { inRow } from '../../design-system/tokens';
 import { openRoundOf } from '../../game/progress';
@@ -46,9 +47,9 @@ export default function EntryLayout({
     <ActionDock actions={actions}>
       <View style={styles.prompt}>
         <View aria-live="polite" style={styles.words}>
-          <AppText testID="entry-prompt" preset="detail" maxFontSizeMultiplier={1.3}>{prompt}</AppText>
+          <AppText testID="entry-prompt" preset="detail">{prompt}</AppText>
           {hint !== '' && (
-            <AppText testID="entry-hint" preset="label" tone="warning" maxFontSizeMultiplier={1.3}>{hint}</AppText>
+            <AppText testID="entry-hint" preset="label" tone="warning">{hint}</AppText>
           )}
         </View>
         {hintLink}
@@ -58,23 +59,25 @@ export default function EntryLayout({
   );
 
   return (
-    <Screen title={title} dock={dock}>
-      {biddingOrder(game, openRoundOf(game)).map((player) => (
-        <EntryRow
-          key={player.id}
-          playerId={player.id}
-          seat={player.seat}
-          name={player.name}
-          tone={sideTone(sideIndexOfSeat(player.seat, sideCount))}
-          noun={noun}
-          isHighlighted={player.id === cursor.playerId}
-          onSelect={moveTo}
-          onStep={pressStepper}
-          {...rowPropsOf(player)}
-        />
-      ))}
-      {children}
-    </Screen>
+    <TightText>
+      <Screen title={title} dock={dock}>
+        {biddingOrder(game, openRoundOf(game)).map((player) => (
+          <EntryRow
+            key={player.id}
+            playerId={player.id}
+            seat={player.seat}
+            name={player.name}
+            tone={sideTone(sideIndexOfSeat(player.seat, sideCount))}
+            noun={noun}
+            isHighlighted={player.id === cursor.playerId}
+            onSelect={moveTo}
+            onStep={pressStepper}
+            {...rowPropsOf(player)}
+          />
+        ))}
+        {children}
+      </Screen>
+    </TightText>
   );
 }
 

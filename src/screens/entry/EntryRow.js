@@ -28,7 +28,7 @@ const useStyles = themedStyles((palette) => ({
   },
   about: { flex: 1, minWidth: 0, gap: 2 },
   nameLine: { ...inRow, flexWrap: 'wrap', columnGap: space.sm },
-  name: { flexShrink: 1 },
+  words: { flexShrink: 1 },
   named: { ...inRow, gap: space.sm, maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
   toggles: { ...inRow, flexWrap: 'wrap', gap: space.xs },
@@ -58,9 +58,9 @@ function EntryRow({
         <View style={styles.nameLine}>
           <View style={styles.named}>
             <View style={[styles.dot, { backgroundColor: palette[tone] }]} />
-            <AppText preset="strong" style={styles.name}>{name}</AppText>
+            <AppText preset="strong" style={styles.words}>{name}</AppText>
           </View>
-          {tag !== '' && <AppText preset="caption" tone="muted">{tag}</AppText>}
+          {tag !== '' && <AppText preset="caption" tone="muted" style={styles.words}>{tag}</AppText>}
         </View>
         {note !== '' && <AppText preset="detail" tone={noteTone}>{note}</AppText>}
         {nilKinds?.length > 0 && (

@@ -42,7 +42,7 @@ function NilToggle({
       style={[styles.chip, isOn && styles.on]}
     >
       {isOn && <Glyph name="checkmark" size={12} tone="card" />}
-      <AppText preset="detail" tone={isOn ? 'card' : 'text'} maxFontSizeMultiplier={1.4}>{NIL_LABELS[kind]}</AppText>
+      <AppText preset="detail" tone={isOn ? 'card' : 'text'}>{NIL_LABELS[kind]}</AppText>
     </Tappable>
   );
 }

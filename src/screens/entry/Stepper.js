@@ -10,6 +10,7 @@ import AppText from '../../design-system/components/AppText';
 import IconButton from '../../design-system/components/IconButton';
 import Tappable from '../../design-system/components/Tappable';
 import { centred, inRow, RADIUS } from '../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
 import { NOT_ENTERED } from '../../game/text/words';
 import { TRICKS_PER_HAND } from '../../scoring';
 
@@ -47,7 +48,7 @@ function Stepper({
         onPress={onSelect}
         style={styles.value}
       >
-        <AppText preset={word ? 'smallFigure' : 'bigFigure'} maxFontSizeMultiplier={1.2} style={styles.figure}>
+        <AppText preset={word ? 'smallFigure' : 'bigFigure'} maxFontSizeMultiplier={MAX_FONT_SCALE.slot} style={styles.figure}>
           {word ?? count ?? NOT_ENTERED}
         </AppText>
       </Tappable>

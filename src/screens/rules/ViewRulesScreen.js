@@ -16,7 +16,7 @@ export default function ViewRulesScreen() {
       {describeRules(rules).map(({ label, value, detail }) => (
         <Panel key={label} accessible tabIndex={0}>
           <SplitRow label={label} preset="strong" tone="text">
-            <AppText maxFontSizeMultiplier={1.4}>{value}</AppText>
+            <AppText>{value}</AppText>
           </SplitRow>
           {detail ? <AppText preset="detail" tone="muted">{detail}</AppText> : null}
         </Panel>

@@ -1,0 +1,15 @@
+/**
+ * Marks a place whose width is fixed, such as a key or a column. The system's text size has less
+ * effect on the text inside, so that words stay whole and scores stay on the screen.
+ */
+
+import { createContext } from 'react';
+import PropTypes from 'prop-types';
+
+export const IsTightContext = createContext(false);
+
+export default function TightText({ children }) {
+  return <IsTightContext.Provider value>{children}</IsTightContext.Provider>;
+}
+
+TightText.propTypes = { children: PropTypes.node.isRequired };
