@@ -13,8 +13,13 @@ export const SMALL_PHONE = { width: 360, height: 640 };
 
 const BUILT_SITE = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
-// Under a debugger, the first exception, even a caught one, would have V8 parse the bundle again.
-const CHROMIUM_FLAGS = ['--disable-quic', '--js-flags=--no-enable-lazy-source-positions'];
+const CHROMIUM_FLAGS = [
+  '--disable-quic',
+  // Nothing but localhost is reached, whichever site is served.
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  // Under a debugger, the first exception, even a caught one, would have V8 parse the bundle again.
+  '--js-flags=--no-enable-lazy-source-positions',
+];
 
 function findChromium() {
   const onPath = process.env.PATH.split(delimiter).flatMap((folder) => (
