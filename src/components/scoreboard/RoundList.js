@@ -11,13 +11,13 @@ import { space } from '../../design-system/tokens';
 import { penaltyText, resultSummary } from '../../game/text/roundText';
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { sheetEntryShape, sideShape } from '../shapes';
-import RoundRow from './RoundRow';
+import RoundRow, { tableColumns } from './RoundRow';
 
 // Drawing only the latest rounds keeps a long game as fast as one of the usual length.
 const ROUNDS_AT_A_TIME = PROGRESSIVE_ROUNDS;
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: space.md },
+  inset: tableColumns.inset,
   empty: { paddingBottom: space.md },
 });
 

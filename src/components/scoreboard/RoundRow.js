@@ -16,6 +16,7 @@ import { MAX_FONT_SCALE } from '../../design-system/typography';
 import { deltaText, totalText } from '../../game/text/words';
 
 export const tableColumns = {
+  inset: { paddingHorizontal: space.md },
   row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm },
   index: { minWidth: 24, alignSelf: 'center' },
   cell: { flex: 1, minWidth: 0 },

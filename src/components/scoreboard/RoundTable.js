@@ -11,7 +11,6 @@ import AppText from '../../design-system/components/AppText';
 import { panelLook } from '../../design-system/components/Panel';
 import TightText from '../../design-system/components/TightText';
 import { sideTone } from '../../design-system/palettes';
-import { space } from '../../design-system/tokens';
 import { replayGame } from '../../game/progress';
 import { sidesOf } from '../../game/table';
 import { gameShape } from '../shapes';
@@ -31,7 +30,6 @@ const useStyles = themedStyles((palette) => {
     body: {
       ...card, flexShrink: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0,
     },
-    inset: { paddingHorizontal: space.md },
   };
 });
 
