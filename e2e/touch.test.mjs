@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { SMALL_PHONE } from './support/browser.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import touchscreenOf from './support/touchscreen.mjs';
 
 const {
   BIG_HAND, PLAIN_HAND, newGame, play, times,
@@ -52,8 +53,7 @@ phoneTest('a tap counts though the last finger has not lifted yet', holding(newG
     const { x, y } = await me.byId(testId).boundingBox();
     return { id, x: x + 20, y: y + 20 };
   }));
-  const session = await me.page.context().newCDPSession(me.page);
-  const touch = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await touchscreenOf(me.page);
   await touch('touchStart', fingers[0]);
   await touch('touchStart', ...fingers);
   await touch('touchEnd', fingers[0]);

@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import touchscreenOf from './touchscreen.mjs';
 
 const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
 
@@ -93,22 +94,16 @@ export default function scorekeeper(page) {
     async drag(testId, { dx = 0, dy = 0 }) {
       await byId(testId).scrollIntoViewIfNeeded();
       const box = await byId(testId).boundingBox();
-      const session = await page.context().newCDPSession(page);
-      const touch = (type, part) => session.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: type === 'touchEnd' ? [] : [
-          { x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part },
-        ],
-      });
-      await touch('touchStart', 0);
+      const touch = await touchscreenOf(page);
+      const pointAt = (part) => ({ x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part });
+      await touch('touchStart', pointAt(0));
       for (let step = 1; step <= 12; step += 1) {
-        await touch('touchMove', step / 12);
+        await touch('touchMove', pointAt(step / 12));
         await sleep(16);
       }
       // Resting first prevents a fling, which would swallow the next tap.
       await sleep(150);
       await touch('touchEnd');
-      await session.detach();
     },
   };
   return me;
