@@ -10,3 +10,4 @@ jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('@sayem314/react-native-keep-awake/NativeKCKeepAwake', () => (
   { activate: jest.fn(), deactivate: jest.fn() }
 ));
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./IosModal'));

@@ -9,6 +9,7 @@ import { Modal } from 'react-native';
 import App from '../../App';
 import createAppStore from '../../src/store/createAppStore';
 import { storedWith } from './games';
+import { dismissEveryModal } from './IosModal';
 import memoryDevice from './memoryDevice';
 
 const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
@@ -19,11 +20,11 @@ export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Long enough for storage and for an overlay to open or close, but not for a toast to leave. */
 export async function settle() {
-  await wait(200);
-  await wait(200);
+  for (let step = 0; step < 3; step += 1) await wait(200);
 }
 
 export async function launch(device = memoryDevice()) {
+  dismissEveryModal();
   const store = createAppStore(device);
   store.getState().load();
   render(<App store={store} />);

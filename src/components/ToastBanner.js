@@ -3,13 +3,14 @@
  */
 
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import Glyph from '../design-system/components/Glyph';
 import TightText from '../design-system/components/TightText';
 import { inRow, RADIUS, space } from '../design-system/tokens';
+import useAnnouncement from '../design-system/useAnnouncement';
 import { useStoreApi } from '../store/StoreContext';
 
 const SHOWN_MS = { news: 4000, error: 7000 };
@@ -32,12 +33,11 @@ export default function ToastBanner({ id, text, tone }) {
   const styles = useStyles();
   const { dismissToast } = useStoreApi().getState();
 
+  useAnnouncement(text);
   useEffect(() => {
-    // iOS has no live regions; elsewhere the host's region speaks.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     const timer = setTimeout(() => dismissToast(id), SHOWN_MS[tone]);
     return () => clearTimeout(timer);
-  }, [id, text, tone, dismissToast]);
+  }, [id, tone, dismissToast]);
 
   return (
     <View style={[styles.banner, styles[tone]]}>

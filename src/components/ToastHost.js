@@ -18,7 +18,7 @@ export default function ToastHost() {
   const toasts = useAppState((state) => state.toasts);
   const { top } = useSafeAreaInsets();
   return (
-    <View aria-live="polite" collapsable={false} style={[styles.host, { top: top + space.xs }]}>
+    <View role="status" style={[styles.host, { top: top + space.xs }]}>
       {toasts.map(({ id, text, tone }) => <ToastBanner key={id} id={id} text={text} tone={tone} />)}
     </View>
   );

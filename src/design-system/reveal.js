@@ -2,7 +2,9 @@ import {
   createContext, useContext, useEffect, useRef,
 } from 'react';
 
-export const RevealContext = createContext(() => {});
+export const NOTHING_TO_REVEAL = () => {};
+
+export const RevealContext = createContext(NOTHING_TO_REVEAL);
 
 /** A ref for a view that the screen keeps scrolled into sight while `isWanted`. */
 export function useReveal(isWanted, contentKey) {

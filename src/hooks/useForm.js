@@ -46,6 +46,8 @@ export default function useForm({
     isValid: result.success,
     hasTypedText: paths.some(isEdited),
 
+    focus: (path) => inputs[path]?.focus(),
+
     reset(next) {
       setPristine(next);
       setDraft(next);

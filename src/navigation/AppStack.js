@@ -17,8 +17,13 @@ import TopScreenFirst from './TopScreenFirst';
 
 const Stack = createNativeStackNavigator();
 
-// Entry opens and closes four times a round, so it does not make the table wait for a slide.
-const optionsOf = ({ route }) => ({ headerShown: false, animation: route.name === 'Entry' ? 'none' : 'default' });
+const optionsOf = ({ route }) => ({
+  headerShown: false,
+  // From iOS 26 a slide anywhere, even on the pad, would go back.
+  fullScreenGestureEnabled: false,
+  // Entry opens and closes four times a round, so it does not make the table wait for a slide.
+  animation: route.name === 'Entry' ? 'none' : 'default',
+});
 
 const layoutOf = ({ children }) => <TopScreenFirst>{children}</TopScreenFirst>;
 

@@ -3,7 +3,7 @@
  */
 
 import { useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announce } from '../../design-system/useAnnouncement';
 import { moveSeat } from '../../game/drafts';
 import { tick } from '../../services/haptics';
 import { formShape } from '../shapes';
@@ -38,7 +38,7 @@ export default function SeatList({ form }) {
   const move = (from, to) => {
     if (to === from || !seats.includes(to)) return;
     form.setterOf('playerNames')(moveSeat(form.draft.playerNames, from, to));
-    AccessibilityInfo.announceForAccessibility(`${names[from]} is now in seat ${to + 1}`);
+    announce(`${names[from]} is now in seat ${to + 1}`);
   };
 
   return seats.map((seat) => (

@@ -6,10 +6,13 @@
  */
 
 import { useRef, useState } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import {
+  KeyboardAvoidingView, Platform, Pressable, View,
+} from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
+import { NOTHING_TO_REVEAL, RevealContext } from '../reveal';
 import {
   inRow, pageColumn, space, TOUCH_SIZE,
 } from '../tokens';
@@ -18,8 +21,12 @@ import IconButton from './IconButton';
 
 const FADE_MS = 140;
 
+// The library's own event comes before iOS has dismissed the modal.
+const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
+
 const useStyles = themedStyles((palette) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
   stage: { flex: 1, pointerEvents: 'box-none' },
   sheetStage: { justifyContent: 'flex-end' },
   dialogStage: { justifyContent: 'center', paddingHorizontal: space.xl },
@@ -33,7 +40,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function Overlay({
-  title, kind, onClosed, children,
+  title, kind, onShown = () => {}, onClosed, children,
 }) {
   // eslint-disable-next-line global-require -- loading it builds every animation, slowing a launch
   const Modal = require('react-native-modal').default;
@@ -51,6 +58,15 @@ export default function Overlay({
     setIsVisible(false);
   };
   const dismiss = () => close();
+  const finish = () => {
+    onClosed();
+    afterwards.current();
+  };
+
+  // A screen reader leaves by Close, Cancel or its own escape gesture.
+  const backdrop = (
+    <Pressable testID="backdrop" aria-hidden accessible={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
+  );
 
   return (
     <Modal
@@ -67,13 +83,11 @@ export default function Overlay({
       deviceHeight={height}
       statusBarTranslucent
       navigationBarTranslucent
-      onBackdropPress={dismiss}
+      customBackdrop={backdrop}
       onBackButtonPress={dismiss}
       onAccessibilityEscape={dismiss}
-      onModalHide={() => {
-        onClosed();
-        afterwards.current();
-      }}
+      onModalShow={onShown}
+      {...{ [GONE_EVENT]: finish }}
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[`${kind}Stage`]]}>
@@ -82,7 +96,9 @@ export default function Overlay({
             <AppText preset="title" accessibilityRole="header" style={styles.title}>{title}</AppText>
             {isSheet && <IconButton icon="close" label="Close" testID="close" onPress={dismiss} />}
           </View>
-          {children(close)}
+          <RevealContext.Provider value={NOTHING_TO_REVEAL}>
+            {children(close)}
+          </RevealContext.Provider>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -92,6 +108,7 @@ export default function Overlay({
 Overlay.propTypes = {
   title: PropTypes.string.isRequired,
   kind: PropTypes.oneOf(['sheet', 'dialog']).isRequired,
+  onShown: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
   children: PropTypes.func.isRequired,
 };

@@ -10,6 +10,7 @@ import { toneShape } from '../propShapes';
 import { useReveal } from '../reveal';
 import { space, TOUCH_SIZE } from '../tokens';
 import { FONTS, MAX_FONT_SCALE } from '../typography';
+import useAnnouncement from '../useAnnouncement';
 import AppText from './AppText';
 
 const useStyles = themedStyles((palette) => ({
@@ -37,6 +38,7 @@ function TextField({
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const fieldRef = useReveal(isFocused, error);
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
       <AppText preset="detail" tone={labelTone}>{label}</AppText>
@@ -56,7 +58,7 @@ function TextField({
         style={[styles.input, isFocused && styles.focused, error && styles.invalid]}
         {...inputProps}
       />
-      {error && <AppText preset="detail" tone="bad" role="alert" aria-live="polite">{error}</AppText>}
+      {error && <AppText preset="detail" tone="bad" role="alert">{error}</AppText>}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import Screen from '../../design-system/components/Screen';
 import TightText from '../../design-system/components/TightText';
 import { sideTone } from '../../design-system/palettes';
 import { inRow } from '../../design-system/tokens';
+import useAnnouncement from '../../design-system/useAnnouncement';
 import { openRoundOf } from '../../game/progress';
 import { biddingOrder, sideIndexOfSeat, sidesOf } from '../../game/table';
 import { tick } from '../../services/haptics';
@@ -30,6 +31,8 @@ export default function EntryLayout({
 }) {
   const { latestPlayerId, moveTo, moveOnFrom } = cursor;
   const sideCount = sidesOf(game).length;
+  useAnnouncement(prompt);
+  useAnnouncement(hint);
 
   const pressPad = useCallback((count) => {
     const playerId = latestPlayerId();
@@ -46,7 +49,7 @@ export default function EntryLayout({
   const dock = (
     <ActionDock actions={actions}>
       <View style={styles.prompt}>
-        <View aria-live="polite" style={styles.words}>
+        <View role="status" style={styles.words}>
           <AppText testID="entry-prompt" preset="detail">{prompt}</AppText>
           {hint !== '' && (
             <AppText testID="entry-hint" preset="label" tone="warning">{hint}</AppText>

@@ -15,7 +15,8 @@ const schema = z.object({ name: templateNameSchema });
 export default function TemplateNameDialog({ onSave, onClosed }) {
   const form = useForm({ initial: { name: '' }, schema, textPaths: () => ['name'] });
   return (
-    <Overlay kind="dialog" title="Name this template" onClosed={onClosed}>
+    // Android shows no keyboard for a field that takes the focus before its dialog is up.
+    <Overlay kind="dialog" title="Name this template" onShown={() => form.focus('name')} onClosed={onClosed}>
       {(close) => {
         const save = () => form.submit(({ name }) => close(() => onSave(name)));
         return (
@@ -23,7 +24,6 @@ export default function TemplateNameDialog({ onSave, onClosed }) {
             <TextField
               label="Template name"
               testID="template-name"
-              autoFocus
               {...form.field('name')}
               onSubmitEditing={save}
             />
