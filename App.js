@@ -6,7 +6,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
-import { storeShape } from './src/components/shapes';
+import { storeShape } from './src/components/recordShapes';
 import ToastHost from './src/components/ToastHost';
 import { SchemeContext } from './src/design-system/appearance';
 import { palettes } from './src/design-system/palettes';

@@ -4,7 +4,7 @@ import {
 import { createGame, endGame, renameAll } from '../../src/game/lifecycle';
 import { openRoundOf } from '../../src/game/progress';
 import { updateRules } from '../../src/game/ruleChange';
-import { dealerOf } from '../../src/game/table';
+import { dealerOf } from '../../src/game/seating';
 import {
   BIG_HAND, newGame, PLAIN_HAND, play, setupOf, toBid, totalsOf, withBids, withTricks,
 } from '../support/games';

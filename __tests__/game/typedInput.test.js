@@ -1,5 +1,5 @@
-import { draftRules, moveSeat, readRules } from '../../src/game/drafts';
-import { nameSchema, templateNameSchema } from '../../src/game/fields';
+import { draftRules, moveSeat, readRules } from '../../src/game/formValues';
+import { nameSchema, templateNameSchema } from '../../src/game/valueSchemas';
 import { DEFAULT_RULES, rulesSchema } from '../../src/game/rules';
 import { inlineName } from '../../src/game/text/words';
 

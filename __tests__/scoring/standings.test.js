@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { sidesOf } from '../../src/game/table';
+import { sidesOf } from '../../src/game/seating';
 import { replayRounds } from '../../src/scoring';
 import { anyTable, SEEDED } from '../support/arbitraries';
 import {

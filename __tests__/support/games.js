@@ -8,7 +8,7 @@ import {
 } from '../../src/game/entry';
 import { createGame } from '../../src/game/lifecycle';
 import { DEFAULT_RULES } from '../../src/game/rules';
-import { sidesOf } from '../../src/game/table';
+import { sidesOf } from '../../src/game/seating';
 
 const NAMES = ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo'];
 

@@ -6,7 +6,7 @@ import AppText from '../design-system/components/AppText';
 import SplitRow from '../design-system/components/SplitRow';
 import { ruleSummary, setupSidesText } from '../game/text/ruleText';
 import { MODE_LABELS } from '../game/text/words';
-import { templateShape } from './shapes';
+import { templateShape } from './recordShapes';
 
 export default function TemplateSummary({ template }) {
   return (

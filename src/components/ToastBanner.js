@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import Glyph from '../design-system/components/Glyph';
-import TightText from '../design-system/components/TightText';
+import CappedTextScale from '../design-system/components/CappedTextScale';
 import { inRow, RADIUS, space } from '../design-system/tokens';
 import useAnnouncement from '../design-system/useAnnouncement';
 import { useStoreApi } from '../store/StoreContext';
@@ -42,9 +42,9 @@ export default function ToastBanner({ id, text, tone }) {
   return (
     <View style={[styles.banner, styles[tone]]}>
       {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
-      <TightText>
+      <CappedTextScale>
         <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>{text}</AppText>
-      </TightText>
+      </CappedTextScale>
     </View>
   );
 }

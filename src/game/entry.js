@@ -5,13 +5,13 @@
 import {
   itemiseRound, sumOf, TRICKS_PER_HAND,
 } from '../scoring';
-import { bidSchema, trickCountSchema } from './fields';
+import { bidSchema, trickCountSchema } from './valueSchemas';
 import {
   openRoundOf, replaceRound, requireActive, settle,
 } from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
 import { allowsBid, MAX_ROUNDS } from './rules';
-import { biddingOrder, playerById, sidesOf } from './table';
+import { biddingOrder, playerById, sidesOf } from './seating';
 import { listNames, NIL_LABELS } from './text/words';
 
 export const GAME_FULL = `A game holds at most ${MAX_ROUNDS} rounds`;

@@ -5,8 +5,8 @@
 import { finalizedRoundsOf, requireActive, settle } from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
 import { namesSchema, setupSchema } from './setup';
-import { newId, timestamp } from './stamps';
-import { seatedOnSide } from './table';
+import { newId, timestamp } from './idsAndClock';
+import { seatedOnSide } from './seating';
 
 export function createGame(setup) {
   const {

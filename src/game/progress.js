@@ -7,8 +7,8 @@ import {
 } from '../scoring';
 import { refuseIf } from './Refusal';
 import { MAX_ROUNDS } from './rules';
-import { newId, timestamp } from './stamps';
-import { sidesOf } from './table';
+import { newId, timestamp } from './idsAndClock';
+import { sidesOf } from './seating';
 
 export const isActive = (game) => game?.status === 'active';
 

@@ -3,7 +3,7 @@
  */
 
 import * as z from 'zod/mini';
-import { wholeNumber } from './fields';
+import { wholeNumber } from './valueSchemas';
 
 export const MAX_ROUNDS = 500;
 

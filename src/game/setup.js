@@ -5,11 +5,11 @@
 import * as z from 'zod/mini';
 import {
   idSchema, nameSchema, templateNameSchema, timestampSchema,
-} from './fields';
+} from './valueSchemas';
 import { parseOrRefuse } from './Refusal';
 import { rulesSchema } from './rules';
-import { newId, timestamp } from './stamps';
-import { isTableShape, SIDE_COUNTS } from './table';
+import { newId, timestamp } from './idsAndClock';
+import { isTableShape, SIDE_COUNTS } from './seating';
 
 export const modeSchema = z.enum(Object.keys(SIDE_COUNTS));
 

@@ -6,13 +6,13 @@ import * as z from 'zod/mini';
 import { isFinalized } from '../scoring';
 import {
   bidSchema, idSchema, nameSchema, timestampSchema, trickCountSchema,
-} from './fields';
+} from './valueSchemas';
 import { isActive, rescore, settle } from './progress';
 import { allowsBid, MAX_ROUNDS, rulesSchema } from './rules';
 import { modeSchema } from './setup';
 import {
   isTableShape, seatedOnSide, sideIndexOfSeat, sidesOf,
-} from './table';
+} from './seating';
 
 const count = z.int().check(z.gte(0));
 

@@ -7,7 +7,7 @@ import PropTypes from 'prop-types';
 import ActionDock from '../../design-system/components/ActionDock';
 import Screen from '../../design-system/components/Screen';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 
 export default function FormScreen({
   title, form, onSave, disabled = false, children,

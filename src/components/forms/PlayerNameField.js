@@ -5,9 +5,9 @@
 import PropTypes from 'prop-types';
 import TextField from '../../design-system/components/TextField';
 import { sideTone } from '../../design-system/palettes';
-import { sideIndexOfSeat } from '../../game/table';
+import { sideIndexOfSeat } from '../../game/seating';
 import { inlineName, joinParts } from '../../game/text/words';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 
 export default function PlayerNameField({ form, seat }) {
   const { teamNames, playerNames } = form.values;

@@ -8,11 +8,11 @@ import Section from '../../design-system/components/Section';
 import Segments from '../../design-system/components/Segments';
 import SwitchRow from '../../design-system/components/SwitchRow';
 import TextField from '../../design-system/components/TextField';
-import { rulePaths } from '../../game/drafts';
+import { rulePaths } from '../../game/formValues';
 import { hasTarget } from '../../game/rules';
 import { PROGRESSIVE_ENDING, validationAdvice } from '../../game/text/ruleText';
 import { ROUND_STYLE_LABELS } from '../../game/text/words';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 
 export default function RulesFields({ form, sideCount, offered = undefined }) {
   const { rules } = form.draft;

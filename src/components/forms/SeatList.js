@@ -4,9 +4,9 @@
 
 import { useRef, useState } from 'react';
 import { announce } from '../../design-system/useAnnouncement';
-import { moveSeat } from '../../game/drafts';
+import { moveSeat } from '../../game/formValues';
 import { tick } from '../../services/haptics';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 import PlayerNameField from './PlayerNameField';
 import SeatRow from './SeatRow';
 

@@ -5,9 +5,9 @@
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
 import Segments from '../../design-system/components/Segments';
-import { SIDE_COUNTS } from '../../game/table';
+import { SIDE_COUNTS } from '../../game/seating';
 import { MODE_LABELS } from '../../game/text/words';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 import RulesFields from './RulesFields';
 import SeatList from './SeatList';
 import TeamNameFields from './TeamNameFields';

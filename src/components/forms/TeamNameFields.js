@@ -5,7 +5,7 @@
 import Section from '../../design-system/components/Section';
 import TextField from '../../design-system/components/TextField';
 import { sideTone } from '../../design-system/palettes';
-import { formShape } from '../shapes';
+import { formShape } from '../recordShapes';
 
 export default function TeamNameFields({ form }) {
   const { length } = form.values.teamNames;

@@ -8,7 +8,7 @@ import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import { inRow, space } from '../../design-system/tokens';
 import { bagStatus } from '../../game/text/gameText';
-import { gameShape } from '../shapes';
+import { gameShape } from '../recordShapes';
 
 const useStyles = themedStyles((palette) => ({
   meter: { gap: space.xs },

@@ -12,7 +12,7 @@ import { pointsTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
 import { bagsAddedText, lineText } from '../../game/text/roundText';
 import { deltaText } from '../../game/text/words';
-import { resultShape } from '../shapes';
+import { resultShape } from '../recordShapes';
 
 const useStyles = themedStyles((palette) => ({
   sum: {

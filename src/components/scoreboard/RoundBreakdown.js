@@ -10,10 +10,10 @@ import Panel from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
-import { playerById, sidesOf } from '../../game/table';
+import { playerById, sidesOf } from '../../game/seating';
 import { playerRoundText } from '../../game/text/roundText';
 import { countOf, joinParts, totalText } from '../../game/text/words';
-import { gameShape, sheetEntryShape } from '../shapes';
+import { gameShape, sheetEntryShape } from '../recordShapes';
 import ResultLines from './ResultLines';
 
 const styles = StyleSheet.create({ sides: { gap: space.sm } });

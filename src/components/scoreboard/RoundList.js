@@ -10,7 +10,7 @@ import PushButton from '../../design-system/components/PushButton';
 import { space } from '../../design-system/tokens';
 import { penaltyText, resultSummary } from '../../game/text/roundText';
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
-import { sheetEntryShape, sideShape } from '../shapes';
+import { sheetEntryShape, sideShape } from '../recordShapes';
 import RoundRow, { tableColumns } from './RoundRow';
 
 // Drawing only the latest rounds keeps a long game as fast as one of the usual length.

@@ -9,11 +9,11 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import { panelLook } from '../../design-system/components/Panel';
-import TightText from '../../design-system/components/TightText';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { sideTone } from '../../design-system/palettes';
 import { replayGame } from '../../game/progress';
-import { sidesOf } from '../../game/table';
-import { gameShape } from '../shapes';
+import { sidesOf } from '../../game/seating';
+import { gameShape } from '../recordShapes';
 import RoundBreakdown from './RoundBreakdown';
 import RoundList from './RoundList';
 import { tableColumns } from './RoundRow';
@@ -41,7 +41,7 @@ function RoundTable({ game, onCorrect = undefined }) {
 
   return (
     <View style={styles.table}>
-      <TightText>
+      <CappedTextScale>
         <View style={styles.head}>
           <View style={[styles.row, styles.inset]}>
             <AppText preset="caption" tone="muted" style={styles.index}>#</AppText>
@@ -58,7 +58,7 @@ function RoundTable({ game, onCorrect = undefined }) {
             </View>
           </View>
         </View>
-      </TightText>
+      </CappedTextScale>
       {openIndex !== null && (
         <RoundBreakdown
           game={game}

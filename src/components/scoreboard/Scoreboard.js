@@ -4,11 +4,11 @@
 
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import TightText from '../../design-system/components/TightText';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { PAGE_WIDTH, space } from '../../design-system/tokens';
-import { sidesOf } from '../../game/table';
+import { sidesOf } from '../../game/seating';
 import { totalText } from '../../game/text/words';
-import { gameShape } from '../shapes';
+import { gameShape } from '../recordShapes';
 import SideScore from './SideScore';
 
 // The width of one of Inter Bold's tabular figures, in ems, rounded up.
@@ -33,7 +33,7 @@ function Scoreboard({ game }) {
 
   return (
     <View style={isRow ? styles.rows : styles.cards}>
-      <TightText>
+      <CappedTextScale>
         {sides.map((side, index) => (
           <SideScore
             key={side.id}
@@ -44,7 +44,7 @@ function Scoreboard({ game }) {
             totalSize={totalSize}
           />
         ))}
-      </TightText>
+      </CappedTextScale>
     </View>
   );
 }

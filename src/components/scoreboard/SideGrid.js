@@ -7,8 +7,8 @@ import PropTypes from 'prop-types';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
-import { sidesOf } from '../../game/table';
-import { gameShape } from '../shapes';
+import { sidesOf } from '../../game/seating';
+import { gameShape } from '../recordShapes';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

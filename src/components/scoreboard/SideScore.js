@@ -13,7 +13,7 @@ import { isActive } from '../../game/progress';
 import { hasTarget } from '../../game/rules';
 import { partnersText, targetProgress } from '../../game/text/gameText';
 import { totalText } from '../../game/text/words';
-import { gameShape, sideShape } from '../shapes';
+import { gameShape, sideShape } from '../recordShapes';
 import BagMeter from './BagMeter';
 
 const useStyles = themedStyles((palette) => ({

@@ -5,9 +5,9 @@
 import AppText from '../../design-system/components/AppText';
 import SplitRow from '../../design-system/components/SplitRow';
 import { sideTone } from '../../design-system/palettes';
-import { sidesOf } from '../../game/table';
+import { sidesOf } from '../../game/seating';
 import { totalText } from '../../game/text/words';
-import { gameShape } from '../shapes';
+import { gameShape } from '../recordShapes';
 
 export default function TotalsList({ game }) {
   return sidesOf(game).map(({ id, name }, index) => (

@@ -9,7 +9,7 @@ import { themedStyles } from '../appearance';
 import { TONES } from '../palettes';
 import { styleShape, toneShape } from '../propShapes';
 import { isLarge, MAX_FONT_SCALE, textPresets } from '../typography';
-import { IsTightContext } from './TightText';
+import { IsScaleCappedContext } from './CappedTextScale';
 
 const presets = StyleSheet.create(textPresets);
 
@@ -21,7 +21,7 @@ function AppText({
   preset = 'body', tone = 'text', style = undefined, ...textProps
 }) {
   const tones = useTones();
-  const isTight = useContext(IsTightContext) || isLarge(preset);
+  const isTight = useContext(IsScaleCappedContext) || isLarge(preset);
   return (
     <Text
       maxFontSizeMultiplier={isTight ? MAX_FONT_SCALE.tight : MAX_FONT_SCALE.roomy}

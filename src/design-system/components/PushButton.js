@@ -8,7 +8,7 @@ import { styleShape } from '../propShapes';
 import { centred, RADIUS, space } from '../tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
-import TightText from './TightText';
+import CappedTextScale from './CappedTextScale';
 
 const LABEL_TONES = {
   primary: 'onPrimary',
@@ -50,9 +50,9 @@ export default function PushButton({
       onPress={() => onPress()}
       style={[styles.button, styles[look], style]}
     >
-      <TightText>
+      <CappedTextScale>
         <AppText preset="strong" tone={LABEL_TONES[look]} style={styles.label}>{label}</AppText>
-      </TightText>
+      </CappedTextScale>
     </Tappable>
   );
 }

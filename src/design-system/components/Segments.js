@@ -10,7 +10,7 @@ import { themedStyles } from '../appearance';
 import { centred, RADIUS, space } from '../tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
-import TightText from './TightText';
+import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.key },
@@ -37,11 +37,11 @@ function Segments({
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.chosen]}
         >
-          <TightText>
+          <CappedTextScale>
             <AppText preset="label" tone={option === value ? 'card' : 'text'} style={styles.label}>
               {optionLabel}
             </AppText>
-          </TightText>
+          </CappedTextScale>
         </Tappable>
       ))}
     </View>

@@ -7,7 +7,7 @@ import PropTypes from 'prop-types';
 import { styleShape, toneShape } from '../propShapes';
 import { inRow, space } from '../tokens';
 import AppText from './AppText';
-import TightText from './TightText';
+import CappedTextScale from './CappedTextScale';
 
 const styles = StyleSheet.create({
   row: { ...inRow, gap: space.sm },
@@ -19,10 +19,10 @@ export default function SplitRow({
 }) {
   return (
     <View style={[styles.row, style]}>
-      <TightText>
+      <CappedTextScale>
         <AppText preset={preset} tone={tone} style={styles.label}>{label}</AppText>
         {children}
-      </TightText>
+      </CappedTextScale>
     </View>
   );
 }

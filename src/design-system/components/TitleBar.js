@@ -11,7 +11,7 @@ import { themedStyles } from '../appearance';
 import { inRow, pageColumn, space } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
-import TightText from './TightText';
+import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
@@ -31,11 +31,11 @@ function TitleBar({ title, hasBack, action = null }) {
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={styles.row}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
-        <TightText>
+        <CappedTextScale>
           <AppText preset="title" accessibilityRole="header" style={[styles.title, !hasBack && styles.titleAlone]}>
             {title}
           </AppText>
-        </TightText>
+        </CappedTextScale>
         {action}
       </View>
     </View>

@@ -5,7 +5,7 @@
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { finalizedRoundsOf, openRoundOf } from '../progress';
 import { hasTarget } from '../rules';
-import { playerById, sidesOf } from '../table';
+import { playerById, sidesOf } from '../seating';
 import {
   countOf, deltaText, inlineName, joinParts, listNames, totalText,
 } from './words';

@@ -9,7 +9,7 @@ import { bidOf, GAME_FULL } from '../entry';
 import { openRoundOf } from '../progress';
 import {
   biddingOrder, dealerOf, playerById, sidesOf,
-} from '../table';
+} from '../seating';
 import {
   bidText, countOf, deltaText, inlineName, joinParts, NIL_LABELS, NOT_ENTERED,
 } from './words';

@@ -6,7 +6,7 @@ import {
   POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS, TRICKS_PER_HAND,
 } from '../../scoring';
 import { allowedNilKinds, hasTarget } from '../rules';
-import { seatedOnSide } from '../table';
+import { seatedOnSide } from '../seating';
 import {
   countOf, deltaText, inlineName, joinParts, listNames, NIL_LABELS, ROUND_STYLE_LABELS,
 } from './words';

@@ -5,12 +5,12 @@
 import { useCallback, useMemo, useRef } from 'react';
 import PropTypes from 'prop-types';
 import SideGrid from '../../components/scoreboard/SideGrid';
-import { gameShape, storeShape } from '../../components/shapes';
+import { gameShape, storeShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import { bidOf, bidsProblem } from '../../game/entry';
 import { openRoundOf } from '../../game/progress';
 import { allowedNilKinds } from '../../game/rules';
-import { dealerOf, playerById } from '../../game/table';
+import { dealerOf, playerById } from '../../game/seating';
 import { contractText, outOfHand, overbidText } from '../../game/text/roundText';
 import { inlineName, joinParts, totalText } from '../../game/text/words';
 import { contractOf, isNil } from '../../scoring';

@@ -6,16 +6,16 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import Screen from '../../design-system/components/Screen';
-import TightText from '../../design-system/components/TightText';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { sideTone } from '../../design-system/palettes';
 import { inRow } from '../../design-system/tokens';
 import useAnnouncement from '../../design-system/useAnnouncement';
 import { openRoundOf } from '../../game/progress';
-import { biddingOrder, sideIndexOfSeat, sidesOf } from '../../game/table';
+import { biddingOrder, sideIndexOfSeat, sidesOf } from '../../game/seating';
 import { tick } from '../../services/haptics';
 import EntryRow from './EntryRow';
 import NumberPad from './NumberPad';
@@ -62,7 +62,7 @@ export default function EntryLayout({
   );
 
   return (
-    <TightText>
+    <CappedTextScale>
       <Screen title={title} dock={dock}>
         {biddingOrder(game, openRoundOf(game)).map((player) => (
           <EntryRow
@@ -80,7 +80,7 @@ export default function EntryLayout({
         ))}
         {children}
       </Screen>
-    </TightText>
+    </CappedTextScale>
   );
 }
 

@@ -2,12 +2,12 @@
  * The game's totals now and after a correction. There is no `after` while the tricks are invalid.
  */
 
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import SplitRow from '../../design-system/components/SplitRow';
 import { sideTone } from '../../design-system/palettes';
-import { sidesOf } from '../../game/table';
+import { sidesOf } from '../../game/seating';
 import { NOT_ENTERED, totalText } from '../../game/text/words';
 
 export default function TotalsChange({ before, after = undefined }) {

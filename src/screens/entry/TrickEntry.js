@@ -6,13 +6,13 @@
 import PropTypes from 'prop-types';
 import ResultLines from '../../components/scoreboard/ResultLines';
 import SideGrid from '../../components/scoreboard/SideGrid';
-import { gameShape, storeShape } from '../../components/shapes';
+import { gameShape, storeShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import {
   previewRound, tricksCounted, tricksLeftFor, tricksProblem,
 } from '../../game/entry';
 import { openRoundOf } from '../../game/progress';
-import { playerById } from '../../game/table';
+import { playerById } from '../../game/seating';
 import { bidStatus, contractText, outOfHand } from '../../game/text/roundText';
 import { inlineName } from '../../game/text/words';
 import EntryLayout from './EntryLayout';

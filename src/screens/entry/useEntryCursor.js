@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import { openRoundOf } from '../../game/progress';
-import { biddingOrder } from '../../game/table';
+import { biddingOrder } from '../../game/seating';
 
 function createCursor(store, hasValue) {
   function nextEmptyAfter(playerId) {

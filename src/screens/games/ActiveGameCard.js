@@ -4,7 +4,7 @@
 
 import PropTypes from 'prop-types';
 import TotalsList from '../../components/scoreboard/TotalsList';
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import Glyph from '../../design-system/components/Glyph';
 import PanelButton from '../../design-system/components/PanelButton';

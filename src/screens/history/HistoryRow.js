@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Swipeable } from 'react-native-gesture-handler';
 import PropTypes from 'prop-types';
 import TotalsList from '../../components/scoreboard/TotalsList';
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import PanelButton from '../../design-system/components/PanelButton';
 import PushButton from '../../design-system/components/PushButton';
 import { space } from '../../design-system/tokens';

@@ -4,7 +4,7 @@
 
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import ShelfList from '../../components/ShelfList';
+import PagedRecordList from '../../components/PagedRecordList';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import Notice from '../../design-system/components/Notice';
 import Screen from '../../design-system/components/Screen';
@@ -18,7 +18,7 @@ export default function HistoryScreen() {
   return (
     <GestureHandlerRootView>
       <Screen title="History" isTab isList>
-        <ShelfList
+        <PagedRecordList
           shelf="history"
           empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
           renderItem={({ item, index }) => (

@@ -2,7 +2,7 @@
  * How a past game ended, its mode, and when it was played.
  */
 
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import SplitRow from '../../design-system/components/SplitRow';
 import { outcomeText } from '../../game/text/gameText';

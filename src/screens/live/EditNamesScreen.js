@@ -6,7 +6,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import PlayerNameField from '../../components/forms/PlayerNameField';
 import TeamNameFields from '../../components/forms/TeamNameFields';
 import Section from '../../design-system/components/Section';
-import { namePaths } from '../../game/drafts';
+import { namePaths } from '../../game/formValues';
 import { namesOf } from '../../game/lifecycle';
 import { namesSchema } from '../../game/setup';
 import useForm from '../../hooks/useForm';

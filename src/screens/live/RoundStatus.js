@@ -2,7 +2,7 @@
  * The round in progress: who deals, and the bids once they are in.
  */
 
-import { gameShape } from '../../components/shapes';
+import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { roundStatusText } from '../../game/text/roundText';

@@ -4,7 +4,7 @@
 
 import { StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
-import ShelfList from '../../components/ShelfList';
+import PagedRecordList from '../../components/PagedRecordList';
 import TemplateSummary from '../../components/TemplateSummary';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
@@ -17,7 +17,7 @@ export default function LoadTemplateSheet({ onPick, onClosed }) {
   return (
     <Overlay kind="sheet" title="Choose a template" onClosed={onClosed}>
       {(close) => (
-        <ShelfList
+        <PagedRecordList
           shelf="templates"
           contentStyle={styles.flush}
           empty={<AppText tone="muted">{NO_TEMPLATES}</AppText>}

@@ -11,7 +11,7 @@ import SetupFields from '../../components/forms/SetupFields';
 import ActionDock from '../../design-system/components/ActionDock';
 import PushButton from '../../design-system/components/PushButton';
 import Screen from '../../design-system/components/Screen';
-import { draftSetup, readSetup, setupPaths } from '../../game/drafts';
+import { draftSetup, readSetup, setupPaths } from '../../game/formValues';
 import { isActive } from '../../game/progress';
 import { setupSchema } from '../../game/setup';
 import useDiscardGuard from '../../hooks/useDiscardGuard';

@@ -7,7 +7,7 @@ import * as z from 'zod/mini';
 import DialogButtons from '../../design-system/components/DialogButtons';
 import Overlay from '../../design-system/components/Overlay';
 import TextField from '../../design-system/components/TextField';
-import { templateNameSchema } from '../../game/fields';
+import { templateNameSchema } from '../../game/valueSchemas';
 import useForm from '../../hooks/useForm';
 
 const schema = z.object({ name: templateNameSchema });

@@ -6,7 +6,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { templateShape } from '../../components/shapes';
+import { templateShape } from '../../components/recordShapes';
 import TemplateSummary from '../../components/TemplateSummary';
 import Panel from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';

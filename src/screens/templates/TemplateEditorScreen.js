@@ -8,7 +8,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
 import Panel from '../../design-system/components/Panel';
 import TextField from '../../design-system/components/TextField';
-import { draftSetup, readSetup, setupPaths } from '../../game/drafts';
+import { draftSetup, readSetup, setupPaths } from '../../game/formValues';
 import { namedSetupSchema } from '../../game/setup';
 import useForm from '../../hooks/useForm';
 import { useStoreApi } from '../../store/StoreContext';

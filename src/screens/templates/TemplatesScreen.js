@@ -4,7 +4,7 @@
 
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import ShelfList from '../../components/ShelfList';
+import PagedRecordList from '../../components/PagedRecordList';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
@@ -24,7 +24,7 @@ export default function TemplatesScreen() {
       isList
       action={<PushButton label="New template" kind="link" onPress={() => navigation.navigate('TemplateEditor')} />}
     >
-      <ShelfList
+      <PagedRecordList
         shelf="templates"
         empty={<Notice icon="bookmarks" title={NO_TEMPLATES} detail="A template keeps the names, seats and rules." />}
         renderItem={({ item, index }) => (

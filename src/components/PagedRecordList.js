@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function ShelfList({
+export default function PagedRecordList({
   shelf, renderItem, empty, contentStyle = undefined,
 }) {
   const { items, hasMore, hasUnreadable } = useAppState((state) => state[shelf]);
@@ -49,7 +49,7 @@ export default function ShelfList({
   );
 }
 
-ShelfList.propTypes = {
+PagedRecordList.propTypes = {
   shelf: PropTypes.oneOf(['history', 'templates']).isRequired,
   renderItem: PropTypes.func.isRequired,
   empty: PropTypes.node.isRequired,

@@ -6,10 +6,10 @@
 import { createContext } from 'react';
 import PropTypes from 'prop-types';
 
-export const IsTightContext = createContext(false);
+export const IsScaleCappedContext = createContext(false);
 
-export default function TightText({ children }) {
-  return <IsTightContext.Provider value>{children}</IsTightContext.Provider>;
+export default function CappedTextScale({ children }) {
+  return <IsScaleCappedContext.Provider value>{children}</IsScaleCappedContext.Provider>;
 }
 
-TightText.propTypes = { children: PropTypes.node.isRequired };
+CappedTextScale.propTypes = { children: PropTypes.node.isRequired };

@@ -3,7 +3,7 @@
  */
 
 import { DEFAULT_RULES, numbersInUse, rulesSchema } from './rules';
-import { seatCount, SIDE_COUNTS } from './table';
+import { seatCount, SIDE_COUNTS } from './seating';
 
 const NUMBER_RULES = Object.keys(numbersInUse(DEFAULT_RULES));
 const MOST_TEAMS = Math.max(...SIDE_COUNTS.teams);
