@@ -104,7 +104,7 @@ test('both platforms carry the app’s name and start its component', () => {
   expect(read(`${ANDROID}/res/values/strings.xml`)).toContain(`>${displayName}<`);
   expect(read(`${IOS}/Info.plist`)).toContain(`<string>${displayName}</string>`);
   expect(read(`${ANDROID}/java/app/spadesscorekeeper/MainActivity.kt`)).toContain(`"${componentName}"`);
-  expect(read(`${IOS}/AppDelegate.swift`)).toContain(`withModuleName: "${componentName}"`);
+  expect(read(`${IOS}/SceneDelegate.swift`)).toContain(`withModuleName: "${componentName}"`);
 });
 
 test.each(Object.values(FONTS))('%s is linked on both platforms', (font) => {
