@@ -72,7 +72,7 @@ describe('an Android release', () => {
   test('refers only to resources that exist', () => {
     const resources = filesIn(`${ANDROID}/res`, /\.(xml|png)$/);
     const xml = [`${ANDROID}/AndroidManifest.xml`, ...resources].filter((path) => path.endsWith('.xml')).map(read).join();
-    const missing = [...xml.matchAll(/@(color|drawable|mipmap|string|style)\/(?!abc_)(\w+)/g)]
+    const missing = [...xml.matchAll(/@(color|drawable|mipmap|string|style|xml)\/(?!abc_)(\w+)/g)]
       .filter(([, type, name]) => (
         !xml.includes(`<${type} name="${name}"`)
       && !resources.some((path) => path.includes(type) && path.includes(`${name}.`))
