@@ -61,6 +61,14 @@ module.exports = {
       rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: true }] },
     },
     {
+      files: ['hermes/**'],
+      env: { es2020: true },
+      rules: {
+        'import/no-extraneous-dependencies': ['error', { devDependencies: true }],
+        'max-len': ['error', { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true }],
+      },
+    },
+    {
       files: ['*.mjs'],
       rules: { 'import/extensions': ['error', 'ignorePackages'], 'no-console': 'off' },
     },

@@ -1,0 +1,118 @@
+/**
+ * The native modules of each platform. One that is not listed is missing, as is a method, so a
+ * call that the app has not made before fails until it is added here.
+ */
+
+import { after, cancel, queueMicrotask } from './clock';
+import { report } from './faults';
+import storageModule from './storage';
+import { nativeDom, SCREEN } from './views';
+
+const BASE64 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
+const ANIMATION_MS = 200;
+const INSETS = {
+  top: 47, right: 0, bottom: 34, left: 0,
+};
+const DISPLAY = { ...SCREEN, scale: 3, fontScale: 1 };
+
+export const announcements = [];
+
+const ignoring = (names) => Object.fromEntries(names.split(/\s+/).map((name) => [name, () => {}]));
+const constants = (values) => ({ ...values, getConstants: () => values });
+const emitter = ignoring('addListener removeListeners');
+const announce = (words) => { announcements.push(words); };
+const answerNo = (done) => done(false);
+
+function getRandomBase64(byteCount) {
+  const digits = Array.from(
+    { length: Math.ceil((byteCount * 4) / 3) },
+    () => BASE64[Math.floor(Math.random() * BASE64.length)],
+  );
+  return digits.join('').padEnd(Math.ceil(byteCount / 3) * 4, '=');
+}
+
+const animated = {
+  ...emitter,
+  ...ignoring(`startOperationBatch finishOperationBatch createAnimatedNode dropAnimatedNode getValue
+    updateAnimatedNodeConfig connectAnimatedNodes disconnectAnimatedNodes stopAnimation
+    setAnimatedNodeValue setAnimatedNodeOffset flattenAnimatedNodeOffset extractAnimatedNodeOffset
+    connectAnimatedNodeToView disconnectAnimatedNodeFromView restoreDefaultValues
+    addAnimatedEventToView removeAnimatedEventFromView
+    startListeningToAnimatedNodeValue stopListeningToAnimatedNodeValue`),
+  startAnimatingNode: (id, node, { toValue }, done) => (
+    after(ANIMATION_MS, () => done({ finished: true, value: toValue }))
+  ),
+};
+
+const reactNative = {
+  AppState: { ...emitter, ...constants({ initialAppState: 'active' }), getCurrentAppState: (done) => done({ app_state: 'active' }) },
+  Appearance: { ...emitter, getColorScheme: () => 'light' },
+  DeviceInfo: constants({ Dimensions: { window: DISPLAY, screen: DISPLAY } }),
+  ExceptionsManager: { reportException: ({ message }) => report(message) },
+  ImageLoader: {},
+  NativeDOMCxx: nativeDom,
+  NativeIdleCallbacksCxx: {
+    requestIdleCallback: (task) => (
+      after(0, () => task({ didTimeout: false, timeRemaining: () => 50 }))
+    ),
+    cancelIdleCallback: cancel,
+  },
+  NativeMicrotasksCxx: { queueMicrotask },
+  // A flag with no answer takes its default.
+  NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => undefined }),
+  SourceCode: constants({ scriptURL: 'file:///app/index.bundle' }),
+  StatusBarManager: {
+    ...emitter,
+    ...constants({ HEIGHT: INSETS.top, DEFAULT_BACKGROUND_COLOR: 0 }),
+    ...ignoring('setStyle setHidden setColor setTranslucent setNetworkActivityIndicatorVisible'),
+  },
+};
+
+const libraries = {
+  ReactNativeKCKeepAwake: ignoring('activate deactivate'),
+  RNCSafeAreaContext: constants({ initialWindowMetrics: { frame: SCREEN, insets: INSETS } }),
+  RNGestureHandlerModule: {
+    install: () => true,
+    ...ignoring(`createGestureHandler attachGestureHandler updateGestureHandler dropGestureHandler
+      flushOperations handleSetJSResponder handleClearJSResponder`),
+  },
+  RNGetRandomValues: { getRandomBase64 },
+  RNHapticFeedback: ignoring('trigger'),
+  RNSModule: {},
+};
+
+const reactNativeVersion = { major: 0, minor: 86, patch: 3 };
+
+const platforms = {
+  android: {
+    AccessibilityInfo: {
+      announceForAccessibility: announce,
+      isReduceMotionEnabled: answerNo,
+      isTouchExplorationEnabled: answerNo,
+    },
+    DeviceEventManager: ignoring('invokeDefaultBackPressHandler'),
+    IntentAndroid: { getInitialURL: () => Promise.resolve(null) },
+    NativeAnimatedModule: animated,
+    PlatformConstants: constants({ reactNativeVersion, Version: 36, uiMode: 'normal' }),
+    SoundManager: ignoring('playTouchSound'),
+  },
+  ios: {
+    AccessibilityManager: {
+      announceForAccessibility: announce,
+      announceForAccessibilityWithOptions: announce,
+      getCurrentReduceMotionState: answerNo,
+      getCurrentVoiceOverState: answerNo,
+    },
+    KeyboardObserver: emitter,
+    LinkingManager: { ...emitter, getInitialURL: () => Promise.resolve(null) },
+    NativeAnimatedTurboModule: animated,
+    PlatformConstants: constants({ reactNativeVersion, osVersion: '27.0', interfaceIdiom: 'phone' }),
+  },
+};
+
+export const nativeModules = (platform, stored) => ({
+  ...reactNative,
+  ...libraries,
+  ...platforms[platform],
+  RNCAsyncStorage: storageModule(stored),
+});
