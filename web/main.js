@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
+import followBrowserBack from './browserBack';
 import './pressOnLift';
 
 // A phone knows these before the first render. Without them, that render would draw nothing.
@@ -13,6 +14,7 @@ const windowMetrics = {
   },
 };
 
+followBrowserBack();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {
   rootTag: document.getElementById('root'),

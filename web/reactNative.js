@@ -3,10 +3,9 @@
  */
 
 export * from 'react-native-web';
+export { BackHandler } from './appBack';
 
 export const InteractionManager = {
   createInteractionHandle: () => null,
   clearInteractionHandle: () => {},
 };
-
-export const BackHandler = { addEventListener: () => ({ remove: () => {} }) };

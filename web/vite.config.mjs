@@ -19,7 +19,10 @@ export default defineConfig(({ mode }) => ({
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions: ['.web.js', '.web.mjs', '.mjs', '.js', '.json'],
-    alias: [{ find: /^react-native$/, replacement: here('reactNative.js') }],
+    alias: [
+      { find: /^react-native$/, replacement: here('reactNative.js') },
+      { find: /^\.\/useBackButton$/, replacement: here('appBack.js') },
+    ],
   },
   // Screens are loaded with `require`, which only a bundle can serve.
   experimental: { bundledDev: true },
