@@ -4,8 +4,11 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FAFBFC" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#121212" />
     <title>Spades Score</title>
     <link rel="icon" href="../assets/icon.svg" />
+    <link rel="apple-touch-icon" href="/icon-180.png" />
     <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Regular.ttf" />
     <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Bold.ttf" />
     <link rel="stylesheet" href="./page.css" />

@@ -3,6 +3,8 @@ import App from '../App';
 import { name } from '../app.json';
 import followBrowserBack from './browserBack';
 import './pressOnLift';
+import { followOtherTabs, isSiteDataBlocked } from './siteData';
+import SiteDataBlocked from './SiteDataBlocked';
 
 // A phone knows these before the first render. Without them, that render would draw nothing.
 const windowMetrics = {
@@ -14,12 +16,20 @@ const windowMetrics = {
   },
 };
 
+const isBlocked = isSiteDataBlocked();
+
 followBrowserBack();
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, () => (isBlocked ? SiteDataBlocked : App));
 AppRegistry.runApplication(name, {
   rootTag: document.getElementById('root'),
   initialProps: { windowMetrics },
 });
 
-// Another tab has changed the games: reload, so that this one never saves over them.
-window.addEventListener('storage', () => window.location.reload());
+if (!isBlocked) {
+  followOtherTabs();
+  // A page served over plain http has neither of these.
+  navigator.storage?.persist();
+  if (import.meta.env.PROD) {
+    window.addEventListener('load', () => navigator.serviceWorker?.register('./sw.js'));
+  }
+}

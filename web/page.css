@@ -21,6 +21,8 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  /* A pull at the top of a list must not reload the page. */
+  overscroll-behavior-y: none;
 }
 
 /* As on a phone, fast taps neither zoom nor select text. */

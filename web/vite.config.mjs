@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
+import offlineSite from './offlineSite.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
@@ -15,13 +16,14 @@ const jsxInJsFiles = {
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: './',
-  plugins: [jsxInJsFiles],
+  plugins: [jsxInJsFiles, offlineSite],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions: ['.web.js', '.web.mjs', '.mjs', '.js', '.json'],
     alias: [
       { find: /^react-native$/, replacement: here('reactNative.js') },
       { find: /^\.\/useBackButton$/, replacement: here('appBack.js') },
+      { find: /^@sayem314\/react-native-keep-awake$/, replacement: here('keepAwake.js') },
     ],
   },
   // Screens are loaded with `require`, which only a bundle can serve.

@@ -11,7 +11,7 @@ import { preview } from 'vite';
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
 
-const BUILT_SITE = fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const BUILT_SITE = process.env.SITE_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 const CHROMIUM_FLAGS = [
   '--disable-quic',
@@ -30,16 +30,24 @@ function findChromium() {
   return found;
 }
 
-export async function startBrowser(site = process.env.SITE_DIR ?? BUILT_SITE) {
+export const launchOptions = () => ({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+
+export async function serve(site = BUILT_SITE) {
   if (!existsSync(site)) throw new Error(`${site} is missing. Run "npm run build:web" first.`);
   const server = await preview({
     configFile: false, build: { outDir: site }, preview: { host: '127.0.0.1', port: 0 },
   });
-  const [url] = server.resolvedUrls.local;
-  const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+  return { url: server.resolvedUrls.local[0], close: () => server.close() };
+}
+
+export async function startBrowser(site = BUILT_SITE, launch = {}) {
+  const server = await serve(site);
+  const { url } = server;
+  const browser = await chromium.launch({ ...launchOptions(), ...launch });
 
   return {
     url,
+    stopServer: server.close,
 
     /** A blank page on a phone whose storage holds `stored`, an object of key to text. */
     async newPhone({ stored = {}, viewport = PHONE, ...options } = {}) {

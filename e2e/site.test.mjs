@@ -1,0 +1,235 @@
+/**
+ * The built site as a phone's browser meets it: installing, offline, updates, storage, the screen.
+ */
+
+import assert from 'node:assert/strict';
+import {
+  cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile,
+} from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { chromium } from 'playwright-core';
+import {
+  BUILT_SITE, launchOptions, PHONE, serve, startBrowser,
+} from './support/browser.mjs';
+import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import scorekeeper from './support/scorekeeper.mjs';
+
+const { PLAIN_HAND, newGame } = games;
+
+const scratch = await mkdtemp(join(tmpdir(), 'spades-site-'));
+after(() => rm(scratch, { recursive: true }));
+
+/** A host with the site in its folder `spades`, and another page beside it. */
+async function makeHost() {
+  const root = await mkdtemp(join(scratch, 'host-'));
+  await cp(BUILT_SITE, join(root, 'spades'), { recursive: true });
+  await writeFile(join(root, 'other.html'), '<!doctype html><title>Other</title>');
+  return root;
+}
+
+async function phoneOnHost(t, options, launch) {
+  const root = await makeHost();
+  const browser = await startBrowser(root, launch);
+  t.after(() => browser.stop());
+  const page = await browser.newPhone(options);
+  const url = `${browser.url}spades/`;
+  await page.goto(url);
+  return {
+    browser, page, url, folder: join(root, 'spades'), me: scorekeeper(page),
+  };
+}
+
+/** A browser with a profile on disk, which private windows lack. */
+async function phoneWithProfile(t, preferences = {}) {
+  const profile = await mkdtemp(join(scratch, 'profile-'));
+  await mkdir(join(profile, 'Default'));
+  await writeFile(join(profile, 'Default', 'Preferences'), JSON.stringify(preferences));
+  const server = await serve(await makeHost());
+  const context = await chromium.launchPersistentContext(profile, {
+    ...launchOptions(), viewport: PHONE, hasTouch: true,
+  });
+  t.after(() => context.close().then(server.close));
+  return { page: await context.newPage(), url: `${server.url}spades/` };
+}
+
+async function openTab(page, url) {
+  const tab = await page.context().newPage();
+  await tab.goto(url);
+  return tab;
+}
+
+const storedOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+const markPage = (page) => page.evaluate(() => { window.isMarked = true; });
+const isSamePage = (page) => page.evaluate(() => window.isMarked === true);
+
+test('the site can be installed from a sub-folder', async (t) => {
+  const { page, url } = await phoneWithProfile(t);
+  await page.goto(url);
+  await storedOffline(page);
+  const session = await page.context().newCDPSession(page);
+  assert.deepEqual(await session.send('Page.getInstallabilityErrors'), { installabilityErrors: [] });
+  const { manifest } = await session.send('Page.getAppManifest');
+  assert.deepEqual([manifest.startUrl, manifest.scope], [url, url]);
+  const appleIconWidth = await page.evaluate(async () => {
+    const response = await fetch(document.querySelector('[rel=apple-touch-icon]').href);
+    return (await createImageBitmap(await response.blob())).width;
+  });
+  assert.equal(appleIconWidth, 180);
+});
+
+test('with the server stopped, a reload plays a round and every file is at hand', async (t) => {
+  const {
+    browser, page, folder, me,
+  } = await phoneOnHost(t);
+  await storedOffline(page);
+  await browser.stopServer();
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.reload();
+  await me.start();
+  await me.play(...PLAIN_HAND);
+  await me.seesEach('total', [71, 50]);
+
+  const files = await readdir(join(folder, 'assets'));
+  const served = await page.evaluate((names) => Promise.all(
+    names.map((name) => fetch(`assets/${name}`).then(({ ok }) => ok && name, () => false)),
+  ), files);
+  assert.deepEqual(served, files);
+});
+
+test('an update waits for the next launch', async (t) => {
+  const {
+    browser, page, url, folder, me,
+  } = await phoneOnHost(t, holding(newGame()));
+  await storedOffline(page);
+  const oldTitle = await page.title();
+  const edit = async (name, ...change) => {
+    await writeFile(join(folder, name), (await readFile(join(folder, name), 'utf8')).replace(...change));
+  };
+  await edit('index.html', /<title>[^<]*/, '<title>Next version');
+  await edit('sw.js', /(url:"index.html",revision:")\w+/, '$1next');
+
+  await markPage(page);
+  const registration = await page.evaluateHandle(async () => (await navigator.serviceWorker.ready).update());
+  await page.waitForFunction(({ waiting }) => waiting, registration);
+  await me.play(...PLAIN_HAND);
+  assert.ok(await isSamePage(page));
+  await page.reload();
+  assert.equal(await page.title(), oldTitle);
+
+  const other = await openTab(page, `${browser.url}other.html`);
+  const seenFromOutside = await other.evaluateHandle((scope) => navigator.serviceWorker.getRegistration(scope), url);
+  await page.close();
+  await other.waitForFunction(({ waiting, active }) => !waiting && active.state === 'activated', seenFromOutside);
+  const relaunched = await openTab(other, url);
+  assert.equal(await relaunched.title(), 'Next version');
+  await scorekeeper(relaunched).seesEach('total', [71, 50]);
+});
+
+test('only our own keys reload the app', async (t) => {
+  const { browser, page, me } = await phoneOnHost(t);
+  await me.press('New Game');
+  await me.byId('name-0').fill('Maya');
+  const other = await openTab(page, `${browser.url}other.html`);
+  await other.evaluate(() => ['theme', 'gamesPlayed', 'my/games'].forEach((key) => localStorage.setItem(key, '1')));
+  await page.waitForFunction(() => localStorage.getItem('my/games'));
+  await page.waitForTimeout(500);
+  assert.equal(await me.byId('name-0').inputValue(), 'Maya');
+
+  for (const write of [() => localStorage.setItem('templates', '[]'), () => localStorage.clear()]) {
+    await Promise.all([page.waitForEvent('load'), other.evaluate(write)]);
+    await me.button('New Game').waitFor();
+  }
+});
+
+phoneTest('a second tab takes up the first one’s round', holding(newGame()), async (me) => {
+  await me.bid(PLAIN_HAND[0]);
+  await me.count(PLAIN_HAND[1]);
+  const second = scorekeeper(await openTab(me.page, me.page.url()));
+  await second.button('Enter Tricks').waitFor();
+  await me.press('Finalize');
+  await second.button('Enter Bids').waitFor();
+  await me.page.close();
+  await second.seesEach('total', [71, 50]);
+  await second.play(...PLAIN_HAND);
+  await second.seesEach('total', [142, 100]);
+});
+
+test('a tab out of the back/forward cache reloads only if its game has moved on', async (t) => {
+  const withCache = { ignoreDefaultArgs: ['--disable-back-forward-cache'] };
+  const {
+    browser, page, url, me,
+  } = await phoneOnHost(t, holding(newGame()), withCache);
+  await storedOffline(page);
+  // Playwright loses track of a restored page, so the page is asked directly.
+  const session = await page.context().newCDPSession(page);
+  const ask = async (expression) => (await session.send('Runtime.evaluate', { expression })).result.value;
+  async function awayAndBack(meanwhile) {
+    await ask(`location.href = '${browser.url}other.html'`);
+    await page.waitForTimeout(500);
+    await meanwhile();
+    await ask('history.back()');
+    await page.waitForTimeout(2000);
+  }
+
+  await me.button('Enter Bids').waitFor();
+  await markPage(page);
+  await awayAndBack(() => {});
+  assert.equal(await ask('window.isMarked'), true);
+  await awayAndBack(async () => scorekeeper(await openTab(page, url)).play(...PLAIN_HAND));
+  assert.equal(await ask('document.querySelector("[data-testid=total-0]").textContent'), '71');
+});
+
+test('with site data blocked, the page says so and how to allow it', async (t) => {
+  const blockAll = { profile: { default_content_setting_values: { cookies: 2 } } };
+  const { page, url } = await phoneWithProfile(t, blockAll);
+  const errors = [];
+  page.on('pageerror', ({ message }) => errors.push(message));
+  await page.goto(url);
+  const me = scorekeeper(page);
+  await me.sees('Site data is blocked');
+  await me.sees(/Allow cookies and site data for this site/);
+  await Promise.all([page.waitForEvent('load'), me.press('Reload')]);
+  assert.deepEqual(errors, []);
+});
+
+phoneTest('the site asks for persistent storage', {}, async ({ page }) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => { window.hasAsked = true; };
+  });
+  await page.reload();
+  assert.equal(await page.evaluate(() => window.hasAsked), true);
+});
+
+phoneTest('the screen stays awake in a game, also after the page was hidden', { permissions: ['screen-wake-lock'] }, async (me) => {
+  const { page } = me;
+  await page.addInitScript(() => {
+    const request = navigator.wakeLock.request.bind(navigator.wakeLock);
+    window.locks = [];
+    navigator.wakeLock.request = async (type) => {
+      const lock = await request(type);
+      window.locks.push(lock);
+      return lock;
+    };
+  });
+  await page.reload();
+  const holds = (count) => page.waitForFunction(
+    (wanted) => window.locks.filter(({ released }) => !released).length === wanted,
+    count,
+  );
+
+  await me.start();
+  await holds(1);
+  await me.press('Enter Bids');
+  await holds(1);
+  // A headless page cannot be hidden, so this does what hiding and showing it would.
+  await page.evaluate(async () => {
+    await Promise.all(window.locks.map((lock) => lock.release()));
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await holds(1);
+  await me.press('Back');
+  await me.press('Back');
+  await holds(0);
+});

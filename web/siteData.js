@@ -1,0 +1,46 @@
+/**
+ * localStorage, which holds the games and is shared with every other page of the origin.
+ */
+
+const OUR_KEY = /^(schemaVersion|(games|templates)(\/.+)?)$/;
+
+export function isSiteDataBlocked() {
+  try {
+    localStorage.getItem('schemaVersion');
+    return false;
+  } catch {
+    return true;
+  }
+}
+
+const ourData = () => JSON.stringify(
+  Object.keys(localStorage).filter((key) => OUR_KEY.test(key)).sort()
+    .map((key) => [key, localStorage.getItem(key)]),
+);
+
+const reload = () => window.location.reload();
+
+function startAfresh() {
+  // Until the new page arrives, a tap would save the outdated game.
+  document.body.inert = true;
+  // A hidden tab waits, or it would reload at every tap in the other.
+  if (document.hidden) document.addEventListener('visibilitychange', reload);
+  else reload();
+}
+
+/** Reloads when another tab has changed our data, so that this one never saves over it. */
+export function followOtherTabs() {
+  window.addEventListener('storage', ({ storageArea, key }) => {
+    const wasCleared = key === null;
+    if (storageArea === localStorage && (wasCleared || OUR_KEY.test(key))) startAfresh();
+  });
+
+  // A page in the back/forward cache may miss those events.
+  let dataWhenLeft;
+  window.addEventListener('pagehide', ({ persisted }) => {
+    if (persisted) dataWhenLeft = ourData();
+  });
+  window.addEventListener('pageshow', ({ persisted }) => {
+    if (persisted && ourData() !== dataWhenLeft) startAfresh();
+  });
+}
