@@ -17,8 +17,6 @@ const CHROMIUM_FLAGS = [
   '--disable-quic',
   // Nothing but localhost is reached, whichever site is served.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
-  // Under a debugger, the first exception, even a caught one, would have V8 parse the bundle again.
-  '--js-flags=--no-enable-lazy-source-positions',
 ];
 
 function findChromium() {
