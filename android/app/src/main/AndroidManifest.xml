@@ -3,6 +3,8 @@
 
     <!-- The haptics library asks for this, but the one kind in use works without it. -->
     <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
+    <!-- The file library asks for this for its downloads, which the app never starts. -->
+    <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" tools:node="remove" />
 
     <application
       android:name=".MainApplication"
