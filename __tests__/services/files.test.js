@@ -1,0 +1,87 @@
+import { Platform } from 'react-native';
+import { pickTextFile, saveTextFile } from '../../src/services/files';
+import memoryFiles from '../support/memoryFiles';
+
+async function* piecesOf(...texts) {
+  yield* texts;
+}
+
+const leftBehind = () => [...memoryFiles.appFiles.keys()];
+
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(['android', 'ios'])('on %s', (platform) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', platform);
+  });
+
+  describe('saving', () => {
+    test('joins the pieces in order under any name, and leaves no draft', async () => {
+      expect(await saveTextFile('Zoë #1 100%.json', piecesOf('["♠",', '', '"🂡"]'))).toBe(true);
+      expect(memoryFiles.saved).toEqual([{ name: 'Zoë #1 100%.json', text: '["♠","🂡"]' }]);
+      expect(leftBehind()).toEqual([]);
+    });
+
+    test('resolves false when the dialog is cancelled', async () => {
+      memoryFiles.cancelsSave = true;
+      expect(await saveTextFile('a.json', piecesOf('{}'))).toBe(false);
+      expect([memoryFiles.saved, leftBehind()]).toEqual([[], []]);
+    });
+
+    test('passes on what the pieces throw, and offers no half file', async () => {
+      const tooLarge = new Error('too large');
+      async function* cutShort() {
+        yield '[';
+        throw tooLarge;
+      }
+      await expect(saveTextFile('a.json', cutShort())).rejects.toBe(tooLarge);
+      expect([memoryFiles.saved, leftBehind()]).toEqual([[], []]);
+    });
+
+    test('rejects when the disk fills halfway', async () => {
+      memoryFiles.freeBytes = 5;
+      await expect(saveTextFile('a.json', piecesOf('1234', '5678'))).rejects.toThrow('No space');
+      expect([memoryFiles.saved, leftBehind()]).toEqual([[], []]);
+    });
+
+    test('rejects when the chosen place cannot be written', async () => {
+      memoryFiles.saveError = 'No output stream';
+      await expect(saveTextFile('a.json', piecesOf('{}'))).rejects.toThrow('No output stream');
+      expect(leftBehind()).toEqual([]);
+    });
+
+    test('clears the draft of a save that was killed', async () => {
+      await new Promise((kill) => {
+        saveTextFile('old.json', (async function* neverEnding() {
+          yield 'old';
+          await new Promise(() => { kill(); });
+        }()));
+      });
+      expect([...memoryFiles.appFiles.values()]).toContain('old');
+      await saveTextFile('new.json', piecesOf('new'));
+      expect([memoryFiles.saved, leftBehind()]).toEqual([[{ name: 'new.json', text: 'new' }], []]);
+    });
+  });
+
+  describe('picking', () => {
+    test('gives any file’s name, size in bytes and text, and makes no copy', async () => {
+      memoryFiles.toPick = { name: 'renamed.bin', text: '"♠"' };
+      const file = await pickTextFile();
+      expect(file).toMatchObject({ name: 'renamed.bin', size: 5 });
+      expect(await file.read()).toBe('"♠"');
+      expect(leftBehind()).toEqual([]);
+    });
+
+    test('lets go of a file that was never read', async () => {
+      memoryFiles.toPick = { name: 'film.mp4', text: '', size: 2 ** 32 };
+      const file = await pickTextFile();
+      expect([file.size, memoryFiles.isPickedOpen]).toEqual([2 ** 32, true]);
+      await file.release();
+      expect([memoryFiles.isPickedOpen, leftBehind()]).toEqual([false, []]);
+    });
+
+    test('resolves null when the dialog is cancelled', async () => {
+      expect(await pickTextFile()).toBeNull();
+    });
+  });
+});

@@ -1,0 +1,21 @@
+/**
+ * Stands in for the file libraries' native modules. A test reads and sets `memoryFiles`, whose
+ * fields are those of `emptyDevice`; it is emptied before each test.
+ */
+
+import { emptyDevice, fileModules } from '../../hermes/phone/files';
+
+const memoryFiles = emptyDevice();
+const mockModules = fileModules(memoryFiles);
+
+// By path, since neither package exports its native module.
+jest.mock('../../node_modules/react-native-file-access/lib/module/NativeFileAccess', () => mockModules.FileAccess);
+jest.mock('../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker', () => (
+  { NativeDocumentPicker: mockModules.RNDocumentPicker }
+));
+
+beforeEach(() => {
+  Object.assign(memoryFiles, emptyDevice());
+});
+
+export default memoryFiles;

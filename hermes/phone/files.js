@@ -1,0 +1,100 @@
+/**
+ * The native modules of the two file libraries, over files kept in memory. Jest uses them too.
+ * Where the platforms differ, this is as strict as the stricter one.
+ */
+
+const CACHE = '/app data/cache';
+const PICKED_URI = 'content://documents/picked';
+
+const byteCount = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
+
+function fail(code, message) {
+  throw Object.assign(new Error(message), { code });
+}
+
+const promising = (methods) => Object.fromEntries(Object.entries(methods).map(([name, method]) => (
+  [name, (...args) => Promise.resolve().then(() => method(...args))]
+)));
+
+/** What a test reads and sets. */
+export const emptyDevice = () => ({
+  /** The app's own files by path. A folder's text is null. */
+  appFiles: new Map(),
+  /** Each `{ name, text }` that left through the save dialog. */
+  saved: [],
+  /** The `{ name, text, size? }` that the user picks. With null, they cancel. */
+  toPick: null,
+  cancelsSave: false,
+  /** The app's writes fail once they pass this many bytes. */
+  freeBytes: Infinity,
+  /** What Android answers when it cannot write to the chosen place. */
+  saveError: null,
+  isPickedOpen: false,
+});
+
+export function fileModules(device, onDialog = () => {}) {
+  const textAt = (path) => device.appFiles.get(path) ?? fail('ERR', `No file at ${path}`);
+  let androidRequest;
+
+  function write(path, before, added) {
+    if (!device.appFiles.has(path.replace(/\/[^/]*$/, ''))) fail('ERR', `No folder for ${path}`);
+    const freeBytes = device.freeBytes - byteCount(added);
+    if (freeBytes < 0) fail('ERR', 'No space left on device');
+    Object.assign(device, { freeBytes }).appFiles.set(path, before + added);
+  }
+
+  function showDialog(isCancelled) {
+    onDialog('A file dialog');
+    if (isCancelled) fail('OPERATION_CANCELED', 'user canceled');
+  }
+
+  function exportFile({ sourceUris: [uri], fileName }) {
+    const path = decodeURIComponent(uri.match(/^file:\/\/([^\s?#]+)$/)[1]);
+    const name = fileName ?? path.split('/').pop();
+    if (!device.saveError) device.saved.push({ name, text: textAt(path) });
+    return [{ uri: 'content://documents/saved', name, error: device.saveError }];
+  }
+
+  const FileAccess = {
+    getConstants: () => ({ CacheDir: CACHE }),
+    ...promising({
+      exists: (path) => device.appFiles.has(path),
+      mkdir: (path) => (device.appFiles.has(path) ? fail('EEXIST', path) : device.appFiles.set(path, null) && path),
+      writeFile: (path, text) => write(path, '', text),
+      appendFile: (path, text) => write(path, textAt(path), text),
+      readFile: (path) => (path === PICKED_URI && device.isPickedOpen ? device.toPick.text : textAt(path)),
+      unlink(path) {
+        if (!device.appFiles.delete(path)) fail('ERR', `Nothing at ${path}`);
+        [...device.appFiles.keys()].filter((inner) => inner.startsWith(`${path}/`))
+          .forEach((inner) => device.appFiles.delete(inner));
+      },
+    }),
+  };
+
+  const RNDocumentPicker = promising({
+    pick({ mode, type }) {
+      if (!['*/*', 'public.item'].includes(type[0])) fail('ERR', 'The file is greyed out');
+      showDialog(!device.toPick);
+      const { name, text, size = byteCount(text) } = device.toPick;
+      if (mode === 'import') device.appFiles.set(`/app data/inbox/${name}`, text);
+      Object.assign(device, { isPickedOpen: true });
+      return [{ uri: PICKED_URI, name, size }];
+    },
+    releaseSecureAccess(uris) {
+      if (uris.includes(PICKED_URI)) Object.assign(device, { isPickedOpen: false });
+    },
+    // Android asks where, and then writes. iOS does both in writeDocuments, and takes no name.
+    saveDocument(request) {
+      showDialog(device.cancelsSave);
+      androidRequest = request;
+      return { uri: 'content://documents/saved' };
+    },
+    writeDocuments({ uri, sourceUris }) {
+      if (uri) return exportFile(androidRequest);
+      showDialog(device.cancelsSave);
+      return exportFile({ sourceUris });
+    },
+  });
+
+  return { FileAccess, RNDocumentPicker };
+}

@@ -1,0 +1,62 @@
+/**
+ * Text files, through the system's dialogs. iOS cannot present one while a modal is closing.
+ */
+
+import {
+  errorCodes, pick, releaseSecureAccess, saveDocuments,
+} from '@react-native-documents/picker';
+import { Dirs, FileSystem } from 'react-native-file-access';
+
+const DRAFT_FOLDER = `${Dirs.CacheDir}/saving`;
+
+function nullIfCancelled(error) {
+  if (error.code === errorCodes.OPERATION_CANCELED) return null;
+  throw error;
+}
+
+async function removeDraft() {
+  if (await FileSystem.exists(DRAFT_FOLDER)) await FileSystem.unlink(DRAFT_FOLDER);
+}
+
+async function writeDraft(fileName, pieces) {
+  // iOS offers the draft under its own name.
+  const path = `${DRAFT_FOLDER}/${fileName}`;
+  // A kill during an earlier save leaves its draft.
+  await removeDraft();
+  await FileSystem.mkdir(DRAFT_FOLDER);
+  // iOS appends only to a file that exists.
+  await FileSystem.writeFile(path, '');
+  for await (const piece of pieces) await FileSystem.appendFile(path, piece);
+  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+/** Saves an async iterable of strings as one JSON file. Resolves false if the user cancels. */
+export async function saveTextFile(fileName, pieces) {
+  try {
+    const draftUri = await writeDraft(fileName, pieces);
+    const saved = await saveDocuments({
+      sourceUris: [draftUri], fileName, mimeType: 'application/json', copy: true,
+    }).catch(nullIfCancelled);
+    // Android reports some failed writes in the result.
+    if (saved?.[0].error) throw new Error(saved[0].error);
+    return saved !== null;
+  } finally {
+    await removeDraft();
+  }
+}
+
+/**
+ * Resolves null if the user cancels. The file is read where it lies, so no copy is made; call
+ * `release` when done with it. `size` is in bytes, or null if the file's provider does not tell.
+ */
+export async function pickTextFile() {
+  const picked = await pick({ mode: 'open' }).catch(nullIfCancelled);
+  if (picked === null) return null;
+  const [{ name, size, uri }] = picked;
+  return {
+    name,
+    size,
+    read: () => FileSystem.readFile(uri),
+    release: () => releaseSecureAccess([uri]),
+  };
+}

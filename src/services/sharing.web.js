@@ -1,0 +1,16 @@
+/* eslint-env browser */
+
+/** Resolves 'shared' or 'dismissed', or 'copied' in a browser with no share sheet. */
+export async function shareText(text) {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'copied';
+  }
+  try {
+    await navigator.share({ text });
+    return 'shared';
+  } catch (error) {
+    if (error.name === 'AbortError') return 'dismissed';
+    throw error;
+  }
+}
