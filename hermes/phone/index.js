@@ -6,7 +6,8 @@ import { addBuiltIns } from './builtIns';
 import { runTask, startClock, wait } from './clock';
 import { faults, report, watchForFaults } from './faults';
 import { updateModals } from './modals';
-import { announcements, nativeModules } from './modules';
+import { announcements, fileDevice, nativeModules } from './modules';
+import { shareSheet } from './sharing';
 import { fabricUIManager, sendEvent, viewTree } from './views';
 
 const ROOT_TAG = 1;
@@ -45,6 +46,11 @@ const commands = {
     runTask(() => callableModules.RCTDeviceEventEmitter().emit(...event))
   ),
   announcements: () => announcements,
+  savedFiles: () => fileDevice.saved,
+  temporaryFiles: () => [...fileDevice.appFiles.keys()],
+  setFiles: (fields) => { Object.assign(fileDevice, fields); },
+  sharedTexts: () => shareSheet.shared,
+  setShareSheet: (fields) => { Object.assign(shareSheet, fields); },
   uptime: () => globalThis.nativePerformanceNow(),
   sendEvent,
   viewTree,

@@ -5,6 +5,9 @@
 
 import { after, cancel, queueMicrotask } from './clock';
 import { report } from './faults';
+import { emptyDevice, fileModules } from './files';
+import { requireNoModal } from './modals';
+import { ActionSheetManager, ShareModule } from './sharing';
 import storageModule from './storage';
 import { nativeDom, SCREEN } from './views';
 
@@ -16,6 +19,7 @@ const INSETS = {
 const DISPLAY = { ...SCREEN, scale: 3, fontScale: 1 };
 
 export const announcements = [];
+export const fileDevice = emptyDevice();
 
 const ignoring = (names) => Object.fromEntries(names.split(/\s+/).map((name) => [name, () => {}]));
 const constants = (values) => ({ ...values, getConstants: () => values });
@@ -69,6 +73,7 @@ const reactNative = {
 };
 
 const libraries = {
+  ...fileModules(fileDevice, requireNoModal),
   ReactNativeKCKeepAwake: ignoring('activate deactivate'),
   RNCSafeAreaContext: constants({ initialWindowMetrics: { frame: SCREEN, insets: INSETS } }),
   RNGestureHandlerModule: {
@@ -79,6 +84,8 @@ const libraries = {
   RNGetRandomValues: { getRandomBase64 },
   RNHapticFeedback: ignoring('trigger'),
   RNSModule: {},
+  RNSVGRenderableModule: {},
+  RNSVGSvgViewModule: {},
 };
 
 const reactNativeVersion = { major: 0, minor: 86, patch: 3 };
@@ -94,6 +101,8 @@ const platforms = {
     IntentAndroid: { getInitialURL: () => Promise.resolve(null) },
     NativeAnimatedModule: animated,
     PlatformConstants: constants({ reactNativeVersion, Version: 36, uiMode: 'normal' }),
+    RNSVGSoundModule: ignoring('playTouchSound'),
+    ShareModule,
     SoundManager: ignoring('playTouchSound'),
   },
   ios: {
@@ -103,6 +112,7 @@ const platforms = {
       getCurrentReduceMotionState: answerNo,
       getCurrentVoiceOverState: answerNo,
     },
+    ActionSheetManager,
     KeyboardObserver: emitter,
     LinkingManager: { ...emitter, getInitialURL: () => Promise.resolve(null) },
     NativeAnimatedTurboModule: animated,

@@ -57,6 +57,13 @@ export default function driver(platform, bundle = readFileSync(`dist/${platform}
     has: async (name) => viewsNamed(await tree(), name).length > 0,
     stored: async () => (await vm.call('memory')).stored,
     announcements: () => vm.call('announcements'),
+    savedFiles: () => vm.call('savedFiles'),
+    temporaryFiles: () => vm.call('temporaryFiles'),
+    sharedTexts: () => vm.call('sharedTexts'),
+    /** Call these before the tap that opens the dialog. They hold until changed, or a relaunch. */
+    willPick: (file) => vm.call('setFiles', { toPick: file }),
+    willCancelSave: (cancelsSave = true) => vm.call('setFiles', { cancelsSave }),
+    willDismissShare: (isDismissed = true) => vm.call('setShareSheet', { isDismissed }),
     settle: () => wait(LAST_FAULTS_MS),
     kill: () => vm?.kill(),
 
