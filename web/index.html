@@ -9,8 +9,8 @@
     <title>Spades Score</title>
     <link rel="icon" href="../assets/icon.svg" />
     <link rel="apple-touch-icon" href="/icon-180.png" />
-    <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Regular.ttf" />
-    <link rel="preload" as="font" crossorigin href="../assets/fonts/Inter-Bold.ttf" />
+    <link rel="preload" as="font" crossorigin href="./generated/Inter-Regular-latin.woff2" />
+    <link rel="preload" as="font" crossorigin href="./generated/Inter-Bold-latin.woff2" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

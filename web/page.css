@@ -1,19 +1,4 @@
-@font-face {
-  font-family: Inter-Regular;
-  src: url('../assets/fonts/Inter-Regular.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Inter-Bold;
-  src: url('../assets/fonts/Inter-Bold.ttf');
-  font-display: swap;
-}
-
-@font-face {
-  font-family: Ionicons;
-  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
-}
+@import './generated/fonts.css';
 
 html,
 body,

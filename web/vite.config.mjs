@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, transformWithOxc } from 'vite';
+import fontSubsets from './fontSubsets.mjs';
 import offlineSite from './offlineSite.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
@@ -16,7 +17,7 @@ const jsxInJsFiles = {
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: './',
-  plugins: [jsxInJsFiles, offlineSite],
+  plugins: [jsxInJsFiles, fontSubsets, offlineSite],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions: ['.web.js', '.web.mjs', '.mjs', '.js', '.json'],
