@@ -2,3 +2,4 @@ export const TRICKS_PER_HAND = 13;
 export const POINTS_PER_BID_TRICK = 10;
 export const POINTS_PER_OVERTRICK = 1;
 export const PROGRESSIVE_ROUNDS = 13;
+export const TEN_BID = 10;

@@ -1,70 +1,87 @@
 /**
  * One round's score, line by line. Every score in the app is a sum of these lines.
+ * A house rule that is left out of `rules` is off.
  */
 
-import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK } from './constants';
+import {
+  bidsOfSide, contractOf, isNil, isNilMade, takenBy, takenBySide,
+} from './bids';
+import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, TEN_BID } from './constants';
+import { bySide, sumOf } from './sums';
 
-export const sumOf = (items, valueOf = (item) => item) => (
-  items.reduce((sum, item) => sum + valueOf(item), 0)
+const overtrickPoints = (count, { overtricksScore = true }) => (
+  overtricksScore ? count * POINTS_PER_OVERTRICK : 0
 );
 
-export const isNil = (bid) => bid.kind !== 'normal';
+/** The rule that doubles this contract, if any. The two never stack. */
+function doublingOf(bids, made, rules) {
+  const doubles = (when) => when === 'both' || (when === 'made' && made);
+  if (bids.some(({ kind }) => kind === 'blind') && doubles(rules.blindBid)) return 'blindBid';
+  return contractOf(bids) >= TEN_BID && doubles(rules.tenBid) ? 'tenBid' : undefined;
+}
 
-export const isNilMade = (tricksTaken) => tricksTaken === 0;
-
-export const bidsOfSide = (side, bids) => (
-  side.playerIds.flatMap((id) => bids.filter((bid) => bid.playerId === id))
-);
-
-export const contractOf = (bids) => sumOf(bids, (bid) => (isNil(bid) ? 0 : bid.amount));
-
-function contractLines(bids, takenBy) {
-  if (bids.length === 0) return [];
+function contractLines(bids, taken, rules) {
   const contract = contractOf(bids);
-  const taken = sumOf(bids, takenBy);
   const made = taken >= contract;
-  const worth = contract * POINTS_PER_BID_TRICK;
-  const lines = [{
-    type: 'contract', contract, taken, made, points: made ? worth : -worth, bags: 0,
-  }];
+  const doubledBy = doublingOf(bids, made, rules);
+  const worth = contract * POINTS_PER_BID_TRICK * (doubledBy ? 2 : 1);
   const over = taken - contract;
-  if (over > 0) lines.push({ type: 'overtricks', points: over * POINTS_PER_OVERTRICK, bags: over });
-  return lines;
+  return [
+    !bids.every(isNil) && {
+      type: 'contract', contract, taken, made, doubledBy, points: made ? worth : -worth, bags: 0,
+    },
+    over > 0 && { type: 'overtricks', points: overtrickPoints(over, rules), bags: over },
+  ];
 }
 
 function nilLines({ playerId, kind }, taken, rules) {
   const made = isNilMade(taken);
   const worth = kind === 'blindNil' ? rules.blindNilValue : rules.nilValue;
-  const lines = [{
-    type: 'nil', playerId, kind, made, points: made ? worth : -worth, bags: 0,
-  }];
-  if (!made) {
-    lines.push({
-      type: 'nilTricks', playerId, points: 0, bags: taken,
-    });
-  }
-  return lines;
+  const use = rules.failedNilTricks ?? 'bags';
+  return [
+    {
+      type: 'nil', playerId, kind, made, points: made ? worth : -worth, bags: 0,
+    },
+    !made && {
+      type: 'nilTricks',
+      playerId,
+      taken,
+      use,
+      points: use === 'points' ? overtrickPoints(taken, rules) : 0,
+      bags: use === 'bags' || use === 'points' ? taken : 0,
+    },
+  ];
 }
 
-function itemiseSide({
-  bids, tricks, rules, bagsHeld,
-}) {
-  const takenBy = (bid) => tricks[bid.playerId] ?? 0;
-  const played = [
-    ...contractLines(bids.filter((bid) => !isNil(bid)), takenBy),
-    ...bids.filter(isNil).flatMap((bid) => nilLines(bid, takenBy(bid), rules)),
-  ];
-  const bagsAdded = sumOf(played, (line) => line.bags);
+function playedLines(side, bids, tricks, rules) {
+  const taken = takenBySide(side, tricks);
+  if (rules.firstHandBidsItself && bids.length === 0) {
+    return [{
+      type: 'firstHand', taken, points: taken * POINTS_PER_BID_TRICK, bags: 0,
+    }];
+  }
+  const nils = bids.filter(isNil);
+  const takenByNil = ({ playerId }) => takenBy(playerId, tricks);
+  const setAside = rules.failedNilTricks === 'help' ? 0 : sumOf(nils, takenByNil);
+  return [
+    ...contractLines(bids, taken - setAside, rules),
+    ...nils.flatMap((bid) => nilLines(bid, takenByNil(bid), rules)),
+  ].filter(Boolean);
+}
+
+/** Adds a penalty line each time the bags reach the limit, and sums up. */
+function resultOf(earned, bagsHeld, rules) {
+  const bagsAdded = sumOf(earned, (line) => line.bags);
   const strikes = rules.bagPenaltyOn ? Math.floor((bagsHeld + bagsAdded) / rules.bagLimit) : 0;
   const lines = [
-    ...played,
+    ...earned,
     ...Array.from({ length: strikes }, () => (
       { type: 'penalty', points: -rules.bagPenaltyPoints, bags: -rules.bagLimit }
     )),
   ];
   return {
     lines,
-    points: sumOf(played, (line) => line.points),
+    points: sumOf(earned, (line) => line.points),
     bagsAdded,
     penalty: strikes * rules.bagPenaltyPoints,
     delta: sumOf(lines, (line) => line.points),
@@ -72,18 +89,26 @@ function itemiseSide({
   };
 }
 
-export const bySide = (sides, valueOf) => (
-  Object.fromEntries(sides.map((side) => [side.id, valueOf(side)]))
-);
-
-/** `bags` holds each side's bags before the round. Missing tricks count as 0. */
+/** `bags` holds each side's bags before the round. */
 export function itemiseRound({
   sides, bids, tricks, rules, bags,
 }) {
-  return bySide(sides, (side) => itemiseSide({
-    bids: bidsOfSide(side, bids), tricks, rules, bagsHeld: bags[side.id] ?? 0,
-  }));
+  return bySide(sides, (side) => (
+    resultOf(playedLines(side, bidsOfSide(side, bids), tricks, rules), bags[side.id] ?? 0, rules)
+  ));
 }
+
+/** An adjustment touches one side, and takes away no more bags than that side holds. */
+export function itemiseAdjustment({
+  sides, adjustment, rules, bags,
+}) {
+  return bySide(sides, ({ id }) => {
+    const line = { type: 'adjustment', points: adjustment.points, bags: Math.max(adjustment.bags, -bags[id]) };
+    return resultOf(id === adjustment.sideId ? [line] : [], bags[id], rules);
+  });
+}
+
+export const isSet = (result) => result.lines.some((line) => line.type === 'contract' && !line.made);
 
 export const sideDeltasOf = (sides, results) => bySide(sides, ({ id }) => {
   const { points, bagsAdded, penalty } = results[id];

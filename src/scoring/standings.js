@@ -1,35 +1,50 @@
 /**
- * What the finalized rounds add up to: totals, bags, winners and the rules lock.
+ * What the finalized rounds and the adjustments add up to, and the rules lock.
  */
 
-import { PROGRESSIVE_ROUNDS } from './constants';
-import { bySide, itemiseRound } from './itemise';
+import { isSet, itemiseAdjustment, itemiseRound } from './itemise';
+import { bySide } from './sums';
 
 export const isFinalized = (round) => round.state === 'finalized';
 
 export const areRulesLocked = (rounds) => rounds.some(isFinalized);
 
-/** `sheet` has an entry for each finalized round: its itemised results and the totals after it. */
-export function replayRounds({ sides, rounds, rules }) {
-  let totals = bySide(sides, () => 0);
-  let bags = bySide(sides, () => 0);
-  const sheet = rounds.filter(isFinalized).map((round) => {
-    const results = itemiseRound({
-      sides, bids: round.bids, tricks: round.tricks, rules, bags,
-    });
-    totals = bySide(sides, ({ id }) => totals[id] + results[id].delta);
-    bags = bySide(sides, ({ id }) => results[id].bagsAfter);
-    return { round, results, totals };
-  });
-  return { sheet, totals, bags };
+function inOrderOfPlay(rounds, adjustments) {
+  const madeAfter = (index) => adjustments
+    .filter(({ afterRound }) => afterRound === index)
+    .map((adjustment) => ({ adjustment }));
+  return [
+    ...madeAfter(0),
+    ...rounds.filter(isFinalized).flatMap((round) => [{ round }, ...madeAfter(round.index)]),
+  ];
 }
 
-/** The ids of the winning sides, or none while play goes on. */
-export function findWinners({ totals, roundsPlayed, rules }) {
-  const best = Math.max(...Object.values(totals));
-  const leaders = Object.keys(totals).filter((id) => totals[id] === best);
-  const isOver = rules.roundStyle === 'progressive'
-    ? roundsPlayed >= PROGRESSIVE_ROUNDS
-    : best >= rules.targetScore && leaders.length === 1;
-  return isOver ? leaders : [];
+/**
+ * `sheet` has an entry for each finalized `round` and each `adjustment`: its itemised `results`,
+ * and the `totals` after it. `sets` counts the contracts that each side has missed.
+ */
+export function replayRounds({
+  sides, rounds, adjustments = [], rules,
+}) {
+  let totals = bySide(sides, () => 0);
+  let bags = totals;
+  let sets = totals;
+  const sheet = inOrderOfPlay(rounds, adjustments).map(({ round, adjustment }) => {
+    const results = round
+      ? itemiseRound({
+        sides, bids: round.bids, tricks: round.tricks, rules, bags,
+      })
+      : itemiseAdjustment({
+        sides, adjustment, rules, bags,
+      });
+    totals = bySide(sides, ({ id }) => totals[id] + results[id].delta);
+    bags = bySide(sides, ({ id }) => results[id].bagsAfter);
+    sets = bySide(sides, ({ id }) => sets[id] + Number(isSet(results[id])));
+    return {
+      round, adjustment, results, totals,
+    };
+  });
+  return {
+    sheet, totals, bags, sets,
+  };
 }
