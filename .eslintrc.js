@@ -8,7 +8,8 @@ const OUT_OF_REACH = {
   store: UI,
   'design-system': ['scoring', 'game', 'store', 'components', 'navigation', 'screens'],
   components: ['navigation', 'screens', 'services/storage'],
-  screens: ['services/storage'],
+  hooks: ['navigation', 'screens', 'services/storage'],
+  screens: ['navigation', 'services/storage'],
 };
 
 const banImports = (files, group, message) => ({
@@ -29,7 +30,7 @@ module.exports = {
       }))),
     }],
     // The resolver reads neither `exports` maps nor libraries' TypeScript.
-    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '/ionicons/', '/NativeKCKeepAwake$'] }],
+    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '^unicode-segmenter/', '/ionicons/', '/NativeKCKeepAwake$'] }],
     'import/prefer-default-export': 'off',
     // Storage calls and taps must run one after another.
     'no-await-in-loop': 'off',
@@ -37,6 +38,8 @@ module.exports = {
     'react/jsx-filename-extension': ['error', { extensions: ['.js'] }],
     // Primitives pass props through, and a form hands each field its own.
     'react/jsx-props-no-spreading': 'off',
+    // React Compiler memoises them.
+    'react/jsx-no-constructed-context-values': 'off',
     'react/require-default-props': ['error', { functions: 'defaultArguments' }],
   },
   overrides: [

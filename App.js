@@ -2,14 +2,16 @@
  * Spades Score: the providers around the app.
  */
 
-import { StatusBar, useColorScheme } from 'react-native';
+import { useEffect } from 'react';
+import { AppState, StatusBar, useColorScheme } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { storeShape } from './src/components/recordShapes';
-import ToastHost from './src/components/ToastHost';
 import { SchemeContext } from './src/design-system/appearance';
+import SpotShield from './src/design-system/components/SpotShield';
 import { palettes } from './src/design-system/palettes';
+import useToastLifetimes from './src/hooks/useToastLifetimes';
 import LaunchGate from './src/navigation/LaunchGate';
 import createAppStore from './src/store/createAppStore';
 import { StoreContext } from './src/store/StoreContext';
@@ -20,6 +22,14 @@ deviceStore.getState().load();
 
 export default function App({ store = deviceStore, windowMetrics = initialWindowMetrics }) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  useToastLifetimes(store);
+
+  // In the background the app may be ended before its next retry.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', store.getState().saveUnsaved);
+    return () => subscription.remove();
+  }, [store]);
+
   return (
     <SafeAreaProvider
       initialMetrics={windowMetrics}
@@ -29,7 +39,7 @@ export default function App({ store = deviceStore, windowMetrics = initialWindow
         <StoreContext.Provider value={store}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
           <LaunchGate />
-          <ToastHost />
+          <SpotShield />
         </StoreContext.Provider>
       </SchemeContext.Provider>
     </SafeAreaProvider>

@@ -27,3 +27,9 @@ body,
 input {
   outline: none;
 }
+
+/* A switch takes taps over the whole height of its line. */
+input[role='switch'] {
+  top: -9px;
+  height: 44px;
+}

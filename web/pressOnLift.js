@@ -8,9 +8,10 @@ const restingOn = new WeakSet();
 document.addEventListener('touchstart', ({ target }) => restingOn.add(target));
 document.addEventListener('touchmove', ({ target }) => restingOn.delete(target));
 document.addEventListener('touchend', (event) => {
-  const button = event.target.closest('button, [role=checkbox]');
+  const button = event.target.closest('button, [role=checkbox], [role=radio]');
   // A touch that only stops a scroll cannot be cancelled.
   if (!button || !event.cancelable || !restingOn.has(event.target)) return;
   event.preventDefault();
-  button.click();
+  const [{ clientX, clientY }] = event.changedTouches;
+  button.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
 });

@@ -1,23 +1,32 @@
 import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
 import fontSubsets from './fontSubsets.mjs';
 import offlineSite from './offlineSite.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
-const jsxInJsFiles = {
-  name: 'jsx-in-js-files',
+/** Our `.js` files hold JSX, and go through React Compiler as they do in Metro and Jest. */
+const ourSource = {
+  name: 'our-source',
   enforce: 'pre',
-  transform(code, id) {
-    const isOurs = id.endsWith('.js') && !id.includes('/node_modules/');
-    return isOurs ? transformWithOxc(code, id, { lang: 'jsx' }) : null;
+  async transform(source, id) {
+    if (!id.endsWith('.js') || id.includes('/node_modules/')) return null;
+    const { code, map } = await transformAsync(source, {
+      filename: id,
+      configFile: false,
+      sourceMaps: true,
+      parserOpts: { plugins: ['jsx'] },
+      plugins: ['babel-plugin-react-compiler'],
+    });
+    return transformWithOxc(code, id, { lang: 'jsx' }, map);
   },
 };
 
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: './',
-  plugins: [jsxInJsFiles, fontSubsets, offlineSite],
+  plugins: [ourSource, fontSubsets, offlineSite],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions: ['.web.js', '.web.mjs', '.mjs', '.js', '.json'],

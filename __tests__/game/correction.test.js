@@ -69,5 +69,9 @@ test('a correction obeys the rules of the game', () => {
   expect(() => correct(game, 1, [['nil', 2, 3, 3], [0, 6, 4, 3]])).toThrow('Nil is not allowed');
   expect(() => correct(game, 1, [[4, 2, 3, 3], [4, 2, 4, 2]])).toThrow('Tricks must total 13');
   expect(() => correct(game, 2, PLAIN_HAND)).toThrow('Only a finalized round');
-  expect(() => correct(endGame(game), 1, BIG_HAND)).toThrow('No game is in progress');
+});
+
+test('a game that was ended early is rescored, and stays ended with no winner', () => {
+  const corrected = correct(endGame(play(newGame({ targetScore: 100 }), PLAIN_HAND)), 1, BIG_HAND);
+  expect([corrected.status, totalsOf(corrected), winnersOf(corrected)]).toEqual(['ended', [120, 10], []]);
 });

@@ -1,10 +1,10 @@
 import {
-  finalizeRound, reopenBids, saveBids, setBid, setTricks, stepBid, stepTricks,
+  finalizeRound, reopenBids, saveBids, setBid, setTricks, stepNumber,
 } from '../../src/game/entry';
 import { createGame, endGame, renameAll } from '../../src/game/lifecycle';
 import { openRoundOf } from '../../src/game/progress';
 import { updateRules } from '../../src/game/ruleChange';
-import { dealerOf } from '../../src/game/seating';
+import { dealerOf } from '../../src/game/roundShape';
 import {
   BIG_HAND, newGame, PLAIN_HAND, play, setupOf, toBid, totalsOf, withBids, withTricks,
 } from '../support/games';
@@ -54,7 +54,7 @@ describe('entry', () => {
   test('refuses a nil with an amount, and a stranger', () => {
     const game = newGame();
     expect(() => setBid(game, first(game), { kind: 'nil', amount: 2 })).toThrow('0 tricks');
-    expect(() => setBid(game, 'nobody', toBid(2))).toThrow('not in this game');
+    expect(() => setBid(game, 'nobody', toBid(2))).toThrow('has no row');
   });
 
   test('keeps the steps in order', () => {
@@ -67,9 +67,9 @@ describe('entry', () => {
 
   test('steps stop at 0 and 13', () => {
     const game = newGame();
-    expect(stepBid(game, first(game), -1).rounds[0].bids[0].amount).toBe(0);
+    expect(stepNumber(game, first(game), -1).rounds[0].bids[0].amount).toBe(0);
     const full = withTricks(withBids(game, BIDS), [13, 0, 0, 0]);
-    expect(stepTricks(full, first(game), 1).rounds[0].tricks[first(game)]).toBe(13);
+    expect(stepNumber(full, first(game), 1).rounds[0].tricks[first(game)]).toBe(13);
   });
 
   test('Back to bids keeps the tricks', () => {
@@ -106,7 +106,7 @@ describe('updating the rules', () => {
   });
 
   test.each(['nilValue', 'blindNilValue', 'bagPenaltyPoints'])('cannot change %s', (key) => {
-    expect(() => updateRules(newGame(), { [key]: 55 })).toThrow('Point values are set when a game starts');
+    expect(() => updateRules(newGame(), { [key]: 55 })).toThrow('Point values and house rules are set when a game starts');
   });
 
   test('clears only the bids of a kind now disallowed', () => {
@@ -122,8 +122,8 @@ test('renaming changes only the name strings', () => {
   expect(() => renameAll(game, { teamNames: [], playerNames: ['Ann'] })).toThrow('needs one name');
 });
 
-test('End Game keeps the totals, drops the unfinished round and names no winner', () => {
+test('End Game keeps the totals, keeps the unfinished round for Resume, and names no winner', () => {
   const ended = endGame(withBids(play(newGame(), PLAIN_HAND), BIDS));
-  expect(ended).toMatchObject({ status: 'ended', winnerSideIds: [], rounds: [{ index: 1 }] });
+  expect(ended).toMatchObject({ status: 'ended', winnerSideIds: [], rounds: [{ index: 1 }, { state: 'bidsEntered' }] });
   expect(totalsOf(ended)).toEqual([71, 50]);
 });

@@ -1,4 +1,4 @@
-import { draftRules, moveSeat, readRules } from '../../src/game/formValues';
+import { rulesForm, moveSeat, readRules } from '../../src/game/formValues';
 import { nameSchema, templateNameSchema } from '../../src/game/valueSchemas';
 import { DEFAULT_RULES, rulesSchema } from '../../src/game/rules';
 import { inlineName } from '../../src/game/text/words';
@@ -14,6 +14,11 @@ describe('a name', () => {
     ['👩‍👩‍👧', '👩‍👩‍👧'],
     ['🂡'.repeat(20), '🂡'.repeat(20)],
     [` ${'x'.repeat(20)} `, 'x'.repeat(20)],
+    ['The Rodriguezes👨‍👩‍👧‍👦', 'The Rodriguezes👨‍👩‍👧‍👦'],
+    ['👨‍👩‍👧‍👦'.repeat(20), '👨‍👩‍👧‍👦'.repeat(20)],
+    ['e\u0301'.repeat(20), 'e\u0301'.repeat(20)],
+    ['e\u0301'.repeat(21), 'Name must be 20 characters or fewer'],
+    [`e${'\u0301'.repeat(400)}`, 'Name must be 20 characters or fewer'],
     ['x'.repeat(21), 'Name must be 20 characters or fewer'],
     ['', 'Name cannot be empty'],
     [' \t', 'Name cannot be empty'],
@@ -29,22 +34,26 @@ describe('a name', () => {
   });
 
   test('written right to left is isolated from the score beside it', () => {
-    expect(inlineName('ليلى')).toBe('\u2068ليلى\u2069');
+    expect(inlineName('ليلى')).toBe('\u200E\u2068ليلى\u2069');
     expect(inlineName('Zoë 🂡')).toBe('Zoë 🂡');
   });
 });
 
 describe('a typed target', () => {
   const read = (changes) => outcome(
-    rulesSchema.safeParse(readRules({ ...draftRules(DEFAULT_RULES), ...changes })),
+    rulesSchema.safeParse(readRules({ ...rulesForm(DEFAULT_RULES), ...changes })),
   );
 
-  test.each([[' 300 ', 300], ['0300', 300], ['３００', 300], ['1,000', 1000], ['100', 100]])('%j is %i', (typed, value) => {
+  test.each([[' 300 ', 300], ['0300', 300], ['３００', 300], ['1,000', 1000], ['100', 100], ['+100', 100], ['٣٠٠', 300], ['۴۵۰', 450], ['२५०', 250], ['১০০০', 1000], ['\u200F١٬٠٠٠', 1000]])('%j is %i', (typed, value) => {
     expect(read({ targetScore: typed }).targetScore).toBe(value);
   });
 
   test.each(['', '99', '1001', '-300', '300.5', '3e2', '0x12C', '30 0', '3,00', 'abc', '9'.repeat(400)])('%j is refused with the range', (typed) => {
     expect(read({ targetScore: typed })).toBe('Enter a whole number from 100 to 1000');
+  });
+
+  test.each(['100', '-100', '−100', '+100'])('%j is a penalty of 100', (typed) => {
+    expect(read({ bagPenaltyPoints: typed }).bagPenaltyPoints).toBe(100);
   });
 
   test('is kept while hidden, and cannot block the form if it is bad', () => {

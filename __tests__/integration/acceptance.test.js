@@ -3,7 +3,7 @@ import {
   BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, times,
 } from '../support/games';
 import {
-  button, enterBids, enterHand, launch, launchWith, openMenuItem, playHand, press, relaunch,
+  button, enterBids, enterHand, launch, flip, launchWith, openMenuItem, playHand, press, relaunch,
   shownBags, shownTotals, startDefaultGame, tap, textOf, type, valueOf,
 } from '../support/phone';
 
@@ -68,7 +68,7 @@ test('7. Progressive end', async () => {
   await playHand(BIG_HAND);
   expect(screen.getByText('Game Over')).toBeVisible();
   await press('Back to Games', 'History');
-  expect(textOf('history-0')).toMatch(/Team A wins.*Team A1560Team B130/);
+  expect(textOf('history-0')).toMatch(/Team A wins.*Ann & Cy1560Team BBen & Di130/);
 });
 
 test('8. Fixed target end', async () => {
@@ -84,13 +84,13 @@ test('9. Edit Names validation', async () => {
   const { store } = await startDefaultGame();
   await playHand(PLAIN_HAND);
   await openMenuItem('Edit Names');
-  type('name-0', '');
+  await type('name-0', '');
   expect(screen.getByText('Name cannot be empty')).toBeVisible();
   expect(button('Save')).toBeDisabled();
-  type('name-0', 'x'.repeat(21));
+  await type('name-0', 'x'.repeat(21));
   expect(screen.getByText('Name must be 20 characters or fewer')).toBeVisible();
   expect(button('Save')).toBeDisabled();
-  type('name-0', '  Ann  ');
+  await type('name-0', '  Ann  ');
   await press('Save');
   expect(store.getState().game.players[0].name).toBe('Ann');
   expect(screen.getByText('Ann & Player 3')).toBeVisible();
@@ -100,7 +100,7 @@ test('9. Edit Names validation', async () => {
 test('10. Update Rules lock', async () => {
   await startDefaultGame();
   await openMenuItem('Update Rules');
-  type('target-score', '300');
+  await type('target-score', '300');
   await press('Save');
   await playHand(PLAIN_HAND);
   expect(screen.getByText('229 to go')).toBeVisible();
@@ -113,18 +113,18 @@ test('10. Update Rules lock', async () => {
 test('11. Template reuse', async () => {
   const { device } = await launch();
   await press('New Game');
-  type('team-name-1', 'Sharks');
-  type('name-2', 'Cy');
-  type('target-score', '350');
-  await tap('rule-allowBlindNil');
+  await type('team-name-1', 'Sharks');
+  await type('name-2', 'Cy');
+  await type('target-score', '350');
+  await flip('allowBlindNil');
   await press('Save as template');
-  type('template-name', 'Friday');
+  await type('template-name', 'Friday');
   await press('Save');
 
   await relaunch(device);
   await press('Templates', 'Start game');
   expect(['team-name-1', 'name-2', 'target-score'].map(valueOf)).toEqual(['Sharks', 'Cy', '350']);
-  expect(screen.getByTestId('rule-allowBlindNil')).not.toBeChecked();
+  expect(valueOf('rule-allowBlindNil')).toBe(false);
   await press('Start');
   expect(screen.getByText('Player 1 & Cy')).toBeVisible();
 });
@@ -137,8 +137,9 @@ test('12. Resume after kill', async () => {
   const { store } = await relaunch(device);
   expect(store.getState().game.rounds[1].state).toBe('bidsEntered');
   expect(screen.getByText('Round 2')).toBeVisible();
-  expect(screen.getByText('Player 2 Nil · Player 3 3 · Player 4 5 · Player 1 4 (dealer)')).toBeVisible();
+  expect(textOf('score-0')).toContain('Bid 7Player 1: 4, Player 3: 3');
+  expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2: Nil, Player 4: 5');
   expect(button('Enter Tricks')).toBeEnabled();
   await press('Back');
-  expect(textOf('active-game')).toMatch(/Round 2.*Team A71Team B50/);
+  expect(textOf('active-game')).toMatch(/Round 2.*Team A.*71Team B.*50/);
 });

@@ -30,14 +30,14 @@ describe('in a live game', () => {
   beforeEach(() => launchWith(play(newGame(), PLAIN_HAND)));
 
   test.each([
-    ['Round 2 · Bids', () => press('Enter Bids')],
+    ['Bids · 2', () => press('Enter Bids')],
     ['This game', () => press('Game menu')],
     ['Edit Names', () => openMenuItem('Edit Names')],
     ['View Rules', () => openMenuItem('View Rules')],
     ['Update Rules', () => openMenuItem('Update Rules')],
     ['End this game?', () => openMenuItem('End Game')],
     ['Round 1', () => tap('round-1')],
-    ['Correct round 1 · Tricks', () => tap('round-1').then(() => press('Correct round'))],
+    ['Correct round 1', () => tap('round-1').then(() => press('Correct round'))],
   ])('Back leaves "%s" and changes nothing', async (title, open) => {
     await open();
     expectTitle(title);
@@ -72,7 +72,7 @@ test.each([
 ])('Back from %s asks before typed text is lost', async (title, path) => {
   await launchWith();
   await press(...path);
-  type('name-0', 'Ann');
+  await type('name-0', 'Ann');
   await pressBackButton();
   expectTitle('Discard changes?');
   await pressBackButton();

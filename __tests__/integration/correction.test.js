@@ -32,7 +32,7 @@ describe('correcting a round of a live game', () => {
     expect(shownTotals()).toEqual(['99', '71']);
     expect(shownBags()).toEqual([9, 1]);
     expect(textOf('round-2')).not.toContain('Bag penalty');
-    expect(textOf('round-status')).toContain('Bids are in · 10 of 13');
+    expect(textOf('round-status')).toContain('10 of 13 bid');
   });
 
   test('can change the bids too', async () => {
@@ -42,9 +42,27 @@ describe('correcting a round of a live game', () => {
     expect(shownTotals()).toEqual(['181', '70']);
   });
 
-  test('is discarded by leaving', async () => {
-    await retype({ 0: 5, 1: 2 });
+  test('asks before Back throws away bids that were changed and saved', async () => {
+    await press('Back to bids');
+    await tap('plus-0');
+    await press('Save bids', 'Back');
+    expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  test('that changes nothing leaves without asking, and claims no correction', async () => {
     await press('Back');
+    await correctRound(1);
+    await retype({ 0: 6 });
+    await press('Save correction');
+    expect(textsOf('toast')).toEqual(['Nothing was changed']);
+    expect(device.writtenKeys()).toEqual([]);
+  });
+
+  test('is discarded by leaving, after asking', async () => {
+    await retype({ 0: 5, 1: 2 });
+    await press('Back', 'Cancel');
+    expect(textOf('value-0')).toBe('5');
+    await press('Back', 'Discard');
     expect(shownTotals()).toEqual(['0', '70']);
     expect(device.writtenKeys()).toEqual([]);
     await correctRound(1);
@@ -87,6 +105,6 @@ describe('a game-ending round', () => {
     await press('Save correction');
     expect(shownTotals()).toEqual(['121', '−10']);
     await press('Back to Games', 'History');
-    expect(textsOf(/^history-\d/)).toEqual([expect.stringContaining('Team A121')]);
+    expect(textsOf(/^history-\d/)).toEqual([expect.stringContaining('Ann & Cy121')]);
   });
 });

@@ -1,12 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/lifecycle';
+import { toTemplate } from '../../src/game/setup';
 import {
-  newGame, PLAIN_HAND, play, storedWith,
+  newGame, PLAIN_HAND, play, setupOf, storedWith,
 } from '../support/games';
 import memoryDevice, { READS, WRITES } from '../support/memoryDevice';
 import {
-  launch, launchWith, press, shownTotals, tap, textOf, textsOf,
+  isShown, launch, launchWith, press, relaunch, settle, shownTotals, tap, textOf, textsOf,
 } from '../support/phone';
+import { takeConsoleErrors } from '../support/strictRendering';
 
 const live = play(newGame(), PLAIN_HAND);
 const past = endGame(newGame());
@@ -40,7 +42,7 @@ test('a record that never reads does not lock the user out, nor pass for an empt
 });
 
 test('data from a newer version is left alone, with a message', async () => {
-  const { device } = await launch(memoryDevice({ ...storedWith([live]), schemaVersion: '2' }));
+  const { device } = await launch(memoryDevice({ ...storedWith([live]), schemaVersion: '99' }));
   expect(screen.getByText('Your games were saved by a newer version')).toBeVisible();
   expect(device.writtenKeys()).toEqual([]);
 });
@@ -55,7 +57,6 @@ test('a failed write keeps the tap on screen, with a toast', async () => {
 });
 
 test('a crash in a screen offers a way back, and the game is still there', async () => {
-  const silenced = jest.spyOn(console, 'error').mockImplementation(() => {});
   const { store } = await launchWith(live);
   const { game } = store.getState();
   act(() => store.setState({ game: { ...game, bags: null } }));
@@ -64,5 +65,52 @@ test('a crash in a screen offers a way back, and the game is still there', async
   await press('Back to Games');
   await tap('active-game');
   expect(shownTotals()).toEqual(['71', '50']);
-  silenced.mockRestore();
+  expect(takeConsoleErrors().join()).toContain('TypeError');
+});
+
+test('History goes on past a long run of damaged games', async () => {
+  const games = Array.from({ length: 40 }, () => endGame(newGame()));
+  const damage = games.slice(3, 26).map(({ id }) => [`games/${id}`, '{']);
+  const { store } = await launch(memoryDevice({ ...storedWith(games), ...Object.fromEntries(damage) }));
+  await press('History');
+  fireEvent(screen.getByTestId('history-list'), 'endReached');
+  await settle();
+  expect(store.getState().history.items).toHaveLength(17);
+  expect(isShown('23 saved games could not be read')).toBe(true);
+});
+
+test.each([
+  ['History', 'game', past.id],
+  ['Templates', 'template', 'broken'],
+])('%s counts its damaged records, and deletes them after asking', async (tab, noun, id) => {
+  const stored = storedWith([live, past], [{ ...toTemplate({ ...setupOf(), name: 'Friday' }), id: 'broken' }]);
+  const { device } = await launch(memoryDevice({ ...stored, [`${noun}s/${id}`]: '{"id":' }));
+  await press('Back', tab);
+  expect(textsOf('toast')).toEqual([`A saved ${noun} could not be read`]);
+  expect(isShown(`1 saved ${noun} could not be read`)).toBe(true);
+  await press('Delete', 'Cancel');
+  expect(device.writtenKeys()).toEqual([]);
+  await press('Delete', 'Delete');
+  await relaunch(device);
+  await press('Back', tab);
+  expect(isShown(/could not be read/)).toBe(false);
+  expect(Object.keys(device.snapshot())).toHaveLength(Object.keys(stored).length - 1);
+});
+
+test('a damaged schemaVersion is repaired once the records have been read', async () => {
+  const { device } = await launch(memoryDevice({ ...storedWith([live]), schemaVersion: 'zz' }));
+  await press('Try again', 'Open anyway');
+  await relaunch(device);
+  expect(shownTotals()).toEqual(['71', '50']);
+});
+
+test('a game that was unreadable along with its list appears on Try again', async () => {
+  const device = memoryDevice(storedWith([live, past]));
+  ['games', `games/${past.id}`].forEach((key) => device.unreadableKeys.add(key));
+  await launch(device);
+  await press('Try again', 'Open anyway', 'Back', 'History');
+  device.unreadableKeys.clear();
+  await press('Try again');
+  expect(textOf('history-0')).toContain('Ended early');
+  expect(device.record('games')).toEqual([live.id, past.id]);
 });

@@ -23,14 +23,14 @@ test('End Game asks, then moves the game to History with its totals and no winne
   await press('End Game');
   expect(screen.getByText('No game in progress')).toBeVisible();
   await press('History');
-  expect(textOf('history-0')).toMatch(/^Ended earlyTeams.*Team A71Team B50$/);
+  expect(textOf('history-0')).toMatch(/^Ended earlyTeams.*Team AAnn & Cy71Team BBen & Di50$/);
 });
 
 test('History lists games newest first, with date, mode, scores and winners', async () => {
   await launchWith(shared, won);
   await press('History');
-  expect(textOf('history-0')).toMatch(/^Ann & Ben share the winIndividual.*Ann650Ben650Cy390$/);
-  expect(textOf('history-1')).toBe('Team A winsTeamsMar 14, 2026 7:05 PM – 8:30 PMTeam A191Team B60');
+  expect(textOf('history-0')).toMatch(/^Ann & Ben share the winIndividual.*Ann · Winner650Ben · Winner650Cy390$/);
+  expect(textOf('history-1')).toBe('Team A winsTeamsMar 14, 2026 7:05 PM – 8:30 PMTeam A · WinnerAnn & Cy191Team BBen & Di60');
 });
 
 test('a past game opens read-only, with its breakdowns', async () => {

@@ -30,7 +30,7 @@ test('the entry prompt and a field’s error are spoken', async () => {
   await tap('pad-4');
   expect(spoken()).toContainEqual(expect.stringMatching(/^Ben bids/));
   await press('Back', 'Game menu', 'Edit Names');
-  type('name-0', '');
+  await type('name-0', '');
   await settle();
   expect(spoken().at(-1)).toBe('Seat 1 · Team A: Name cannot be empty');
 });

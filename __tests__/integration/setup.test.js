@@ -6,7 +6,7 @@ import {
 } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
-  launch, launchWith, playHand, press, shownTotals, tap, textOf, textsOf, type, valueOf,
+  launch, flip, launchWith, playHand, press, shownTotals, tap, textOf, textsOf, type, valueOf, wait,
 } from '../support/phone';
 
 const seatNames = () => screen.getAllByTestId(/^name-/).map(({ props }) => props.value);
@@ -37,12 +37,14 @@ describe('setup', () => {
   });
 
   test('takes every rule', async () => {
-    Object.entries({
-      'target-score': ' 0250 ', 'nil-value': '50', 'blind-nil-value': '150', 'bag-limit': '5', 'penalty-points': '40',
-    }).forEach(([testId, text]) => type(testId, text));
-    await tap('rule-allowNil', 'rule-validateTricks');
+    const typed = {
+      'target-score': ' 0250 ', 'rule-nilValue': '50', 'rule-blindNilValue': '150', 'rule-bagLimit': '5', 'rule-bagPenaltyPoints': '40',
+    };
+    for (const [testId, text] of Object.entries(typed)) await type(testId, text);
+    await flip('allowNil', 'validateTricks');
     await press('Start');
     expect(store.getState().game.rules).toEqual({
+      ...setupOf().rules,
       roundStyle: 'fixed',
       targetScore: 250,
       allowNil: false,
@@ -57,8 +59,8 @@ describe('setup', () => {
   });
 
   test('names the range of a bad value, keeps what was typed and goes to the field', async () => {
-    type('target-score', '5oo');
-    type('nil-value', '0');
+    await type('target-score', '5oo');
+    await type('rule-nilValue', '0');
     await press('Start');
     expect(screen.getByText('Enter a whole number from 100 to 1000')).toBeVisible();
     expect(screen.getByText('Enter a whole number from 1 to 1000')).toBeVisible();
@@ -69,17 +71,17 @@ describe('setup', () => {
 
   test('moves to the next visible field with Next', async () => {
     await press('Progressive');
-    const focusAfter = (testId) => {
-      fireEvent(screen.getByTestId(testId), 'submitEditing');
-      return lastFocused();
-    };
-    expect(['team-name-0', 'team-name-1', 'name-3'].map(focusAfter)).toEqual(['team-name-1', 'name-0', 'nil-value']);
-    expect(screen.getByTestId('penalty-points').props.returnKeyType).toBe('done');
+    for (const [from, to] of [['name-0', 'name-1'], ['name-3', 'team-name-0'], ['team-name-1', 'rule-nilValue']]) {
+      fireEvent(screen.getByTestId(from), 'submitEditing');
+      await wait(10);
+      expect(lastFocused()).toBe(to);
+    }
+    expect(screen.getByTestId('rule-tricksPerRound').props.returnKeyType).toBe('done');
   });
 
   test('keeps names through a change of mode', async () => {
-    type('name-3', 'Di');
-    type('team-name-0', 'Us');
+    await type('name-3', 'Di');
+    await type('team-name-0', 'Us');
     await press('Individual', '2 players', 'Teams');
     expect([valueOf('name-3'), valueOf('team-name-0')]).toEqual(['Di', 'Us']);
   });
@@ -88,6 +90,7 @@ describe('setup', () => {
     moveByScreenReader(0, 'moveUp');
     moveByScreenReader(3, 'moveDown');
     moveByScreenReader(0, 'moveDown');
+    await wait(0);
     expect(seatNames()).toEqual(['Player 2', 'Player 1', 'Player 3', 'Player 4']);
     expect(screen.getByLabelText('Seat 2 · Team B')).toHaveDisplayValue('Player 1');
     await press('Start');
@@ -95,7 +98,7 @@ describe('setup', () => {
   });
 
   test('asks before typed text is thrown away', async () => {
-    type('name-0', 'Ann');
+    await type('name-0', 'Ann');
     await press('Back', 'Cancel');
     expect(valueOf('name-0')).toBe('Ann');
     await press('Back', 'Discard');
@@ -106,7 +109,7 @@ describe('setup', () => {
 test('a second game asks to end the first, and Cancel keeps both', async () => {
   const { device } = await launchWith(play(newGame(), PLAIN_HAND));
   await press('Back', 'New Game');
-  type('team-name-0', 'Sharks');
+  await type('team-name-0', 'Sharks');
   await press('Start');
   expect(screen.getByText('End the current game first?')).toBeVisible();
   await press('Cancel');
@@ -116,7 +119,7 @@ test('a second game asks to end the first, and Cancel keeps both', async () => {
   await press('Start', 'End Game');
   expect(shownTotals()).toEqual(['0', '0']);
   await press('Back', 'History');
-  expect(textOf('history-0')).toMatch(/Ended early.*Team A71Team B50/);
+  expect(textOf('history-0')).toMatch(/Ended early.*Ann & Cy71.*Ben & Di50/);
 });
 
 describe('templates', () => {
@@ -126,9 +129,9 @@ describe('templates', () => {
     await launch();
     await press('Templates', 'New template', 'Save');
     expect(screen.getByText('Name cannot be empty')).toBeVisible();
-    type('template-name', 'x'.repeat(31));
+    await type('template-name', 'x'.repeat(31));
     expect(screen.getByText('Name must be 30 characters or fewer')).toBeVisible();
-    type('template-name', ' <b>Club</b> ');
+    await type('template-name', ' <b>Club</b> ');
     await press('Save');
     expect(textOf('template-0')).toContain('<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 · Nil 100');
   });
@@ -139,7 +142,7 @@ describe('templates', () => {
     await tap('pick-template-0');
     expect(seatNames()).toEqual(['Ann', 'Ben', 'Cy']);
     expect(screen.getByRole('radio', { name: 'Progressive' })).toBeChecked();
-    expect(screen.getByTestId('rule-allowNil')).not.toBeChecked();
+    expect(valueOf('rule-allowNil')).toBe(false);
   });
 
   test('are edited and deleted without touching a game started from them', async () => {
@@ -147,7 +150,7 @@ describe('templates', () => {
     await press('Templates', 'Start game', 'Start');
     const { game } = store.getState();
     await press('Back', 'Templates', 'Edit');
-    type('name-0', 'Zed');
+    await type('name-0', 'Zed');
     await press('Save');
     expect(textsOf(/^template-\d/)).toEqual([expect.stringContaining('Zed, Ben & CyProgressive · No Nil')]);
 

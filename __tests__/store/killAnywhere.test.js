@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { anyHand, anyShape, SEEDED } from '../support/arbitraries';
-import { roundAs, setupOf } from '../support/games';
+import { roundAs, setupOf, toAdjustment } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
   launchStore, readAll, settled, stepsOfHand,
@@ -9,6 +9,7 @@ import {
 /** All that a user can see. When a game ended is left out: a launch may be what ends it. */
 async function visibleState(app) {
   const history = await readAll(app, 'history');
+  expect(history.filter(({ status }) => status === 'active')).toEqual([]);
   return {
     active: app.game?.status === 'active' ? app.game : null,
     history: history.map((game) => ({ ...game, endedAt: '' })),
@@ -32,11 +33,20 @@ function eveningOfPlay(shape, [first, second, fix]) {
     ...stepsOfHand(second),
     correct(allSet),
     correct(fix),
+    (app) => app.chooseDealer(app.game.players[0].id),
+    (app) => app.adjustScore(toAdjustment(app.game, { side: 0, points: -50, bags: 2 })),
+    (app) => app.adjustScore(toAdjustment(app.game, { side: 1, points: 5 }), app.game.adjustments[0].id),
+    (app) => app.deleteRound(app.game.rounds[0].id),
+    (app) => app.deleteAdjustment(app.game.adjustments[0].id),
+    (app) => app.endGame(),
+    (app) => app.resumeGame(),
     (app) => app.startGame(setup, { endCurrent: true }),
     ...stepsOfHand(winning),
     correct(allSet),
     correct(winning),
-    (app) => app.saveTemplate({ ...setup, name: 'Edited' }, app.templates.items[1].id),
+    (app) => app.deleteRound(app.game.rounds[0].id),
+    (app) => app.adjustScore(toAdjustment(app.game, { side: 1, points: 1000 })),
+    (app) => app.saveTemplate({ ...setup, name: 'Edited' }, app.templates.items[1]),
     (app) => app.startGame(longSetup),
     (app) => app.deleteGame(app.history.items[1].id),
     ...stepsOfHand(first).slice(0, 2),

@@ -8,6 +8,8 @@ import {
   launchStore, playInStore, readAll, settled, toastsOf,
 } from '../support/stores';
 
+jest.useFakeTimers();
+
 const UNREADABLE_GAME = 'A saved game could not be read';
 
 const playedOn = (game, day) => ({ ...game, createdAt: new Date(Date.UTC(2026, 0, day)).toISOString() });
@@ -45,6 +47,19 @@ describe('a damaged game', () => {
     ['a stranger as the winner', edited((game) => [game, { winnerSideIds: ['ghost'] }])],
     ['no teams', edited((game) => [game, { teams: [] }])],
     ['a missing bid', edited((game) => [game.rounds[0], { bids: game.rounds[0].bids.slice(1) }])],
+    ['a finalized round with no tricks', edited((game) => [game.rounds[0], { tricks: {} }])],
+    ['a missing count', edited((game) => [game.rounds[0], { tricks: { [game.players[0].id]: 13 } }])],
+    ['counts that do not add up', edited((game) => [game.rounds[0].tricks, { [game.players[0].id]: 9 }])],
+    ['a bid of a disallowed kind', edited((game) => [game.rounds[0].bids[0], { kind: 'blind', amount: 6 }])],
+    ['a nil where none is allowed', edited((game) => {
+      Object.assign(game.rules, { allowNil: false });
+      return [game.rounds[0].bids[0], { kind: 'nil', amount: 0 }];
+    })],
+    ['a team’s row that holds its players’ bids', edited((game) => [game.rounds[0].joined, { bids: [game.teams[0].id] }])],
+    ['a dealer with no seat', edited((game) => [game.rounds[0], { dealerSeat: 4 }])],
+    ['a result with a side missing', edited((game) => [game, { totals: {} }])],
+    ['of a newer format', edited((game) => [game, { format: 99 }])],
+    ['of format 1, with no rounds to upgrade', edited((game) => [game, { format: undefined, rounds: 7 }])],
     ['rounds out of order', edited((game) => [game.rounds[0], { index: 2 }])],
     ['finished with no winner', edited((game) => [game, { status: 'finished' }])],
     ['too big for Android', `${text}${' '.repeat(2 ** 21)}`],
@@ -151,13 +166,13 @@ describe('a read that fails at launch', () => {
     await app.load({ skipUnreadable: true });
     expect(await readAll(app, 'history')).toEqual(past);
     device.unreadableKeys.clear();
-    await app.retryUnreadable('history');
+    await app.historyActions.retryUnreadable();
     expect(app.game).toEqual(active);
     expect(device.snapshot()).toEqual(healthy());
   });
 });
 
-test.each([['2', 'newer'], ['one', 'unreadable']])('schemaVersion %j stops the launch as %s, and nothing is written', async (version, launch) => {
+test.each([['3', 'newer'], ['one', 'unreadable']])('schemaVersion %j stops the launch as %s, and nothing is written', async (version, launch) => {
   const device = memoryDevice({ ...healthy(), schemaVersion: version, games: 'in another format' });
   expect((await launchStore(device)).launch).toBe(launch);
   expect(device.writtenKeys()).toEqual([]);
@@ -233,7 +248,7 @@ describe('writing', () => {
   test('does not happen for a refused move', async () => {
     expect(app.setBid(ann, toBid(3))).toBeUndefined();
     expect(app.startGame(setupOf())).toBeUndefined();
-    expect(app.deleteGame(active.id)).toBeUndefined();
+    expect(await app.deleteGame(active.id)).toBeUndefined();
     await settled();
     expect(toastsOf(app)).toEqual(['The bids are already saved', 'End the current game first']);
     expect(device.writtenKeys()).toEqual([]);
@@ -251,7 +266,7 @@ test('with more history than one Android value can hold, a launch reads one game
   expect(gamesRead()).toEqual([`games/${active.id}`]);
   expect(device.writtenKeys()).toEqual([`games/${active.id}`]);
 
-  await app.readMore('history');
+  await app.historyActions.readMore();
   expect(gamesRead().length).toBeLessThan(20);
   expect(idsOf(await readAll(app, 'history'))).toEqual(idsOf(many));
 });

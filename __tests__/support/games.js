@@ -1,12 +1,15 @@
 /**
  * Builds games through the real moves. Bids and tricks are in seat order; a bid is a number,
- * 'nil' or 'blindNil'.
+ * 'nil', 'blindNil' or such as 'blind 8'. A list with one entry for each team is entered by team.
  */
 
 import {
-  finalizeRound, saveBids, setBid, setTricks,
+  enterByTeam, finalizeRound, saveBids, setBid, setTricks,
 } from '../../src/game/entry';
+import { FORMAT } from '../../src/game/formats';
+import { adjustScore } from '../../src/game/adjustments';
 import { createGame } from '../../src/game/lifecycle';
+import { openRoundOf } from '../../src/game/progress';
 import { DEFAULT_RULES } from '../../src/game/rules';
 import { sidesOf } from '../../src/game/seating';
 
@@ -26,22 +29,39 @@ export const setupOf = (rules = {}, shape = '2 teams') => (
 
 export const newGame = (rules, shape) => createGame(setupOf(rules, shape));
 
-export const toBid = (bid) => (
-  typeof bid === 'number' ? { kind: 'normal', amount: bid } : { kind: bid, amount: 0 }
+export function toBid(bid) {
+  if (typeof bid === 'number') return { kind: 'normal', amount: bid };
+  const [kind, amount = 0] = bid.split(' ');
+  return { kind, amount: Number(amount) };
+}
+
+const isByTeam = (game, values) => values.length === game.teams.length;
+const rowsFor = (game, values) => (isByTeam(game, values) ? game.teams : game.players);
+
+function enter(game, step, values, set) {
+  const needsSwitch = openRoundOf(game)?.joined[step].length > 0 !== isByTeam(game, values);
+  const arranged = needsSwitch ? enterByTeam(game, isByTeam(game, values)) : game;
+  return rowsFor(game, values).reduce((next, { id }, row) => set(next, id, values[row]), arranged);
+}
+
+/** No bids at all is a first hand that bids itself. */
+export const withBids = (game, bids) => (
+  bids.length === 0 ? game : saveBids(enter(game, 'bids', bids.map(toBid), setBid))
 );
 
-export const withBids = (game, bids) => saveBids(
-  game.players.reduce((next, { id, seat }) => setBid(next, id, toBid(bids[seat])), game),
-);
+export const withTricks = (game, tricks) => enter(game, 'tricks', tricks, setTricks);
 
-export const withTricks = (game, tricks) => (
-  game.players.reduce((next, { id, seat }) => setTricks(next, id, tricks[seat]), game)
-);
+/** An adjustment as the paper sheet writes it: `{ side, points, bags }`. */
+export const toAdjustment = (game, {
+  side, points = 0, bags = 0, note = '',
+}) => ({
+  sideId: sidesOf(game)[side].id, points, bags, note,
+});
 
-export const play = (game, ...hands) => hands.reduce(
-  (next, [bids, tricks]) => finalizeRound(withTricks(withBids(next, bids), tricks)),
-  game,
-);
+/** Each line is a hand, `[bids, tricks]`, or an adjustment. */
+export const play = (game, ...lines) => lines.reduce((next, line) => (Array.isArray(line)
+  ? finalizeRound(withTricks(withBids(next, line[0]), line[1]))
+  : adjustScore(next, toAdjustment(next, line))), game);
 
 export const times = (count, hand) => Array(count).fill(hand);
 
@@ -52,11 +72,16 @@ export const winnersOf = (game) => (
 );
 
 /** A bare round with these bids and tricks, as a correction hands it in. */
-export const roundAs = (game, index, [bids, tricks]) => ({
-  id: game.rounds[index - 1].id,
-  bids: game.players.map(({ id, seat }) => ({ playerId: id, ...toBid(bids[seat]) })),
-  tricks: Object.fromEntries(game.players.map(({ id, seat }) => [id, tricks[seat]])),
-});
+export function roundAs(game, index, [bids, tricks]) {
+  const joinedFor = (values) => (values.length > 0 && isByTeam(game, values) ? game.teams.map(({ id }) => id) : []);
+  const bidder = isByTeam(game, bids) ? 'teamId' : 'playerId';
+  return {
+    id: game.rounds[index - 1].id,
+    joined: { bids: joinedFor(bids), tricks: joinedFor(tricks) },
+    bids: bids.map((bid, row) => ({ [bidder]: rowsFor(game, bids)[row].id, ...toBid(bid) })),
+    tricks: Object.fromEntries(rowsFor(game, tricks).map(({ id }, row) => [id, tricks[row]])),
+  };
+}
 
 /** Storage holding these records, which are given newest first. */
 export function storedWith(games, templates = []) {
@@ -64,7 +89,7 @@ export function storedWith(games, templates = []) {
     [name, JSON.stringify(records.map(({ id }) => id))],
     ...records.map((record) => [`${name}/${record.id}`, JSON.stringify(record)]),
   ]);
-  return { schemaVersion: '1', ...Object.fromEntries(entries) };
+  return { schemaVersion: `${FORMAT}`, ...Object.fromEntries(entries) };
 }
 
 // Hands for two teams, with what each gives Team A and Team B by the rules.

@@ -57,11 +57,22 @@ export async function tap(...testIds) {
   await settle();
 }
 
-export const type = (testId, text) => fireEvent.changeText(screen.getByTestId(testId), text);
+export async function type(testId, text) {
+  fireEvent.changeText(screen.getByTestId(testId), text);
+  await wait(0);
+}
+
+export async function flip(...ruleKeys) {
+  for (const key of ruleKeys) {
+    const toggle = screen.getByTestId(`rule-${key}`);
+    fireEvent(toggle, 'valueChange', !toggle.props.value);
+    await wait(0);
+  }
+}
 
 export const valueOf = (testId) => screen.getByTestId(testId).props.value;
 
-const flatten = (node) => (typeof node === 'string' ? node : node.children.map(flatten).join(''));
+const flatten = (node) => (typeof node === 'string' ? node.replaceAll('\u00A0', ' ') : node.children.map(flatten).join(''));
 
 export const textOf = (testId) => flatten(screen.getByTestId(testId));
 
@@ -70,6 +81,10 @@ export const textsOf = (testId) => screen.queryAllByTestId(testId).map(flatten);
 export const shownTotals = () => textsOf(/^total-\d/);
 
 export const shownBags = () => textsOf(/^bags-\d/).map((text) => parseInt(text, 10));
+
+export const shownValues = () => textsOf(/^value-/);
+
+export const isShown = (text) => screen.queryAllByText(text).length > 0;
 
 export const seatsInRowOrder = () => (
   screen.getAllByTestId(/^entry-\d/).map(({ props }) => Number(props.testID.slice(-1)))

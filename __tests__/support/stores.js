@@ -1,23 +1,33 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { adjustScore, deleteAdjustment } from '../../src/game/adjustments';
+import { correctRound, deleteRound } from '../../src/game/correction';
+import * as entryMoves from '../../src/game/entry';
+import { endGame, resumeGame } from '../../src/game/lifecycle';
+import { updateRules } from '../../src/game/ruleChange';
 import createAppStore from '../../src/store/createAppStore';
 import { toBid } from './games';
+
+const MOVES = {
+  ...entryMoves, adjustScore, deleteAdjustment, correctRound, deleteRound, endGame, resumeGame, updateRules,
+};
 
 /** Lets every queued storage call finish. */
 export const settled = () => nextTurn();
 
-/** A launch. The result reads the store's current state: `app.game`, `app.saveBids()`. */
+/** A launch. The result reads the store's current state, `app.game`, and plays moves: `app.saveBids()`. */
 export async function launchStore(device) {
   const store = createAppStore(device);
   await store.getState().load();
   await settled();
-  return new Proxy({}, { get: (_, key) => store.getState()[key] });
+  const moveNamed = (key) => MOVES[key] && ((...args) => store.getState().play(MOVES[key], ...args));
+  return new Proxy({}, { get: (_, key) => (key in store.getState() ? store.getState()[key] : moveNamed(key)) });
 }
 
 export const toastsOf = (app) => app.toasts.map(({ text }) => text);
 
-export async function readAll(app, shelf) {
-  while (app[shelf].hasMore) await app.readMore(shelf);
-  return app[shelf].items;
+export async function readAll(app, list) {
+  while (app[list].hasMore) await app[`${list}Actions`].readMore();
+  return app[list].items;
 }
 
 /** The store's actions for one hand, as separate steps. */

@@ -2,23 +2,14 @@
  * Asks before a game in progress is ended.
  */
 
-import PropTypes from 'prop-types';
 import ConfirmDialog from '../design-system/components/ConfirmDialog';
 
-export default function EndGameDialog({ title, onConfirm, onClosed }) {
+export default function EndGameDialog(props) {
   return (
     <ConfirmDialog
-      title={title}
-      message="It moves to History with its current totals and no winner. An unfinished round is dropped."
+      message="It moves to History with its current totals and no winner."
       confirmLabel="End Game"
-      onConfirm={onConfirm}
-      onClosed={onClosed}
+      {...props}
     />
   );
 }
-
-EndGameDialog.propTypes = {
-  title: PropTypes.string.isRequired,
-  onConfirm: PropTypes.func.isRequired,
-  onClosed: PropTypes.func.isRequired,
-};

@@ -5,11 +5,9 @@
 import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
-import PushButton from '../design-system/components/PushButton';
-import SplitRow from '../design-system/components/SplitRow';
 import { styleShape } from '../design-system/propShapes';
 import { pageColumn, space } from '../design-system/tokens';
-import { useAppState, useStoreApi } from '../store/StoreContext';
+import { useAppState } from '../store/StoreContext';
 
 const styles = StyleSheet.create({
   column: {
@@ -18,40 +16,37 @@ const styles = StyleSheet.create({
 });
 
 export default function PagedRecordList({
-  shelf, renderItem, empty, contentStyle = undefined,
+  list, renderItem, empty, header = null, contentStyle = undefined,
 }) {
-  const { items, hasMore, hasUnreadable } = useAppState((state) => state[shelf]);
-  const { readMore, retryUnreadable } = useStoreApi().getState();
+  const { items, hasMore, unreadableCount } = useAppState((state) => state[list]);
+  const { readMore } = useAppState((state) => state[`${list}Actions`]);
 
-  // The list asks for more as its end nears, but not while it has nothing to show.
+  // The list asks for more as its end nears, but not while it has next to nothing to show.
   const isStarved = hasMore && items.length <= 1;
   useEffect(() => {
-    if (isStarved) readMore(shelf);
-  }, [isStarved, items, readMore, shelf]);
+    if (isStarved) readMore();
+  }, [isStarved, readMore]);
 
   return (
     <FlatList
-      testID={`${shelf}-list`}
+      testID={`${list}-list`}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={6}
+      initialNumToRender={5}
       windowSize={5}
-      onEndReached={() => hasMore && readMore(shelf)}
+      onEndReached={() => hasMore && readMore()}
       onEndReachedThreshold={1}
       contentContainerStyle={[styles.column, contentStyle]}
-      ListEmptyComponent={hasMore || hasUnreadable ? null : empty}
-      ListFooterComponent={hasUnreadable ? (
-        <SplitRow label="The device could not read everything. Nothing was deleted.">
-          <PushButton label="Try again" kind="link" onPress={() => retryUnreadable(shelf)} />
-        </SplitRow>
-      ) : null}
+      ListHeaderComponent={header}
+      ListEmptyComponent={hasMore || unreadableCount > 0 ? null : empty}
     />
   );
 }
 
 PagedRecordList.propTypes = {
-  shelf: PropTypes.oneOf(['history', 'templates']).isRequired,
+  list: PropTypes.oneOf(['history', 'templates']).isRequired,
   renderItem: PropTypes.func.isRequired,
   empty: PropTypes.node.isRequired,
+  header: PropTypes.node,
   contentStyle: styleShape,
 };

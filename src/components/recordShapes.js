@@ -19,14 +19,21 @@ export const gameShape = shape({
 
 export const resultShape = shape({ delta: number, bagsAdded: number, penalty: number });
 
+export const roundShape = shape({ id: string, index: number });
+
 export const sheetEntryShape = shape({
-  round: shape({ id: string, index: number }),
+  round: roundShape,
+  adjustment: shape({ id: string, note: string }),
   results: objectOf(resultShape),
   totals: objectOf(number),
 });
 
 export const templateShape = shape({ id: string, name: string, mode: string });
 
-export const formShape = shape({ field: func, setterOf: func });
+export const ruleShape = shape({ key: string, label: string });
+
+export const formShape = shape({ submit: func, change: func });
+
+export const entryShape = shape({ game: gameShape, round: roundShape, highlightedId: string });
 
 export const storeShape = shape({ getState: func });

@@ -1,15 +1,14 @@
-import {
-  createContext, useContext, useEffect, useRef,
-} from 'react';
+import { createContext, useContext, useEffect } from 'react';
 
 export const NOTHING_TO_REVEAL = () => {};
 
 export const RevealContext = createContext(NOTHING_TO_REVEAL);
 
-/** A ref for a view that the screen keeps scrolled into sight while `isWanted`. */
-export function useReveal(isWanted, contentKey) {
+/** Keeps a view scrolled into sight while `isWanted`, and looks again when `contentKey` changes. */
+export function useReveal(viewRef, isWanted, { contentKey, roomBelow = 0 } = {}) {
   const reveal = useContext(RevealContext);
-  const ref = useRef(null);
-  useEffect(() => (isWanted ? reveal(ref.current) : undefined), [isWanted, contentKey, reveal]);
-  return ref;
+  useEffect(
+    () => (isWanted ? reveal(viewRef.current, roomBelow) : undefined),
+    [viewRef, isWanted, contentKey, roomBelow, reveal],
+  );
 }

@@ -13,3 +13,4 @@ export const pageColumn = {
 
 export const centred = { alignItems: 'center', justifyContent: 'center' };
 export const inRow = { flexDirection: 'row', alignItems: 'center' };
+export const wrapping = { ...inRow, flexWrap: 'wrap' };

@@ -1,14 +1,16 @@
 /**
- * Moves on a game as a whole: start it, rename its players, end it early.
+ * Moves on a game as a whole: start it, rename its players, end it early, resume it.
  */
 
-import { finalizedRoundsOf, requireActive, settle } from './progress';
+import { FORMAT } from './formats';
+import { requireActive, settle } from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
 import { namesSchema, setupSchema } from './setup';
 import { newId, timestamp } from './idsAndClock';
 import { seatedOnSide } from './seating';
 
-export function createGame(setup) {
+/** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
+export function createGame(setup, { byTeam, dealerSeat = null, series = null } = {}) {
   const {
     mode, playerNames, teamNames, rules,
   } = parseOrRefuse(setupSchema, setup);
@@ -22,9 +24,21 @@ export function createGame(setup) {
     seat,
     teamId: teams.find((team) => team.playerIds.includes(id))?.id ?? null,
   }));
-  return settle({
-    id: newId(), mode, players, teams, rules, rounds: [], createdAt: timestamp(),
+  const isBlindTable = mode === 'teams' && rules.blindBid !== 'off';
+  const game = settle({
+    format: FORMAT,
+    id: newId(),
+    mode,
+    players,
+    teams,
+    rules,
+    byTeam: (mode === 'teams' && byTeam) || { bids: isBlindTable, tricks: isBlindTable },
+    series,
+    rounds: [],
+    adjustments: [],
+    createdAt: timestamp(),
   });
+  return { ...game, rounds: [{ ...game.rounds[0], dealerSeat }] };
 }
 
 export const namesOf = ({ teams, players }) => ({
@@ -46,7 +60,10 @@ export function renameAll(game, names) {
 
 export function endGame(game) {
   requireActive(game);
-  return {
-    ...game, rounds: finalizedRoundsOf(game), status: 'ended', winnerSideIds: [], endedAt: timestamp(),
-  };
+  return { ...game, status: 'ended', endedAt: timestamp() };
+}
+
+export function resumeGame(game) {
+  refuseIf(game?.status !== 'ended' && 'Only a game that was ended early can be resumed');
+  return settle({ ...game, status: 'active', endedAt: null });
 }

@@ -3,29 +3,36 @@
  */
 
 import { areRulesLocked } from '../scoring';
-import { openRoundOf, replaceRound, requireActive } from './progress';
+import {
+  openRoundOf, replaceRound, requireActive, settle,
+} from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
-import { allowsBid, rulesSchema, UPDATABLE_RULES } from './rules';
+import { bidProblem, bidsProblem, countProblem } from './roundChecks';
+import { RULES, rulesSchema } from './rules';
 
 export const RULES_LOCKED = 'Rules are locked after the first round';
 
-export const bidsDisallowedBy = (game, rules) => (
-  openRoundOf(game).bids.filter((bid) => !allowsBid(rules, bid))
-);
-
-/** Bids of a kind that the new rules disallow are cleared, and the round returns to bidding. */
-export function updateRules(game, changes) {
+/**
+ * The game, not yet rescored, under other rules. Numbers that those do not allow are cleared, and
+ * the round returns to bidding if its bids no longer do.
+ */
+export function withRules(game, changes) {
   requireActive(game);
   refuseIf(areRulesLocked(game.rounds) && RULES_LOCKED);
   const rules = parseOrRefuse(rulesSchema, { ...game.rules, ...changes });
-  const changed = Object.keys(rules).filter((key) => rules[key] !== game.rules[key]);
-  refuseIf(changed.some((key) => !UPDATABLE_RULES.includes(key)) && 'Point values are set when a game starts');
+  const isFixed = ({ key, isUpdatable }) => !isUpdatable && rules[key] !== game.rules[key];
+  refuseIf(RULES.some(isFixed) && 'Point values and house rules are set when a game starts');
 
-  const round = openRoundOf(game);
-  const cleared = bidsDisallowedBy(game, rules);
-  return replaceRound({ ...game, rules }, {
-    ...round,
-    bids: round.bids.filter((bid) => !cleared.includes(bid)),
-    state: cleared.length > 0 ? 'bidding' : round.state,
-  });
+  const changed = { ...game, rules };
+  const before = openRoundOf(game);
+  const round = {
+    ...before,
+    bids: before.bids.filter((bid) => !bidProblem(changed, before, bid)),
+    tricks: Object.fromEntries(
+      Object.entries(before.tricks).filter(([, count]) => !countProblem(changed, before, count)),
+    ),
+  };
+  return replaceRound(changed, bidsProblem(changed, round) ? { ...round, state: 'bidding' } : round);
 }
+
+export const updateRules = (game, changes) => settle(withRules(game, changes));

@@ -1,5 +1,5 @@
 /**
- * Who sits where: table shapes, sides, the dealer and the order of bidding.
+ * Who sits where: table shapes, sides and partners.
  */
 
 export const SIDE_COUNTS = { teams: [2, 3], individual: [2, 3, 4] };
@@ -25,12 +25,13 @@ export function sidesOf({ mode, teams, players }) {
   return mode === 'teams' ? teams : players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
 }
 
-/** The dealer comes last: the last seat deals round 1, and the deal moves one seat a round. */
-export function biddingOrder({ players }, round) {
-  const first = (round.index - 1) % players.length;
-  return [...players.slice(first), ...players.slice(0, first)];
-}
-
-export const dealerOf = (game, round) => biddingOrder(game, round).at(-1);
-
 export const playerById = ({ players }, playerId) => players.find(({ id }) => id === playerId);
+
+export const defaultNameAt = (seat) => `Player ${seat + 1}`;
+
+export const isDefaultName = (name) => /^Player [1-6]$/.test(name);
+
+/** Names that differ only in case or Unicode form have the same key. */
+export const nameKeyOf = (name) => name.normalize('NFKC').trim().toUpperCase().toLowerCase();
+
+export const teamLetter = (index) => 'ABC'[index];

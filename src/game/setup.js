@@ -6,6 +6,7 @@ import * as z from 'zod/mini';
 import {
   idSchema, nameSchema, templateNameSchema, timestampSchema,
 } from './valueSchemas';
+import { FORMAT, upgrade } from './formats';
 import { parseOrRefuse } from './Refusal';
 import { rulesSchema } from './rules';
 import { newId, timestamp } from './idsAndClock';
@@ -27,14 +28,15 @@ export const setupSchema = setupWith({});
 export const namedSetupSchema = setupWith({ name: templateNameSchema });
 
 const templateSchema = setupWith({
-  id: idSchema, name: templateNameSchema, createdAt: timestampSchema,
+  format: z.literal(FORMAT), id: idSchema, name: templateNameSchema, createdAt: timestampSchema,
 });
 
 /** A named setup as a new template, or as the new content of `existing`. */
 export const toTemplate = (namedSetup, existing) => parseOrRefuse(templateSchema, {
   ...namedSetup,
+  format: FORMAT,
   id: existing?.id ?? newId(),
   createdAt: existing?.createdAt ?? timestamp(),
 });
 
-export const parseStoredTemplate = (stored) => templateSchema.safeParse(stored).data;
+export const parseStoredTemplate = (stored) => templateSchema.safeParse(upgrade('template', stored)).data;

@@ -4,48 +4,67 @@
 
 import * as z from 'zod/mini';
 import { isFinalized } from '../scoring';
-import {
-  bidSchema, idSchema, nameSchema, timestampSchema, trickCountSchema,
-} from './valueSchemas';
-import { isActive, rescore, settle } from './progress';
-import { allowsBid, MAX_ROUNDS, rulesSchema } from './rules';
-import { modeSchema } from './setup';
+import { adjustmentFields, MAX_ADJUSTMENTS } from './adjustments';
+import { FORMAT, upgrade } from './formats';
+import { finalizedRoundsOf, isActive, settle } from './progress';
+import { countingProblem, entriesProblem, tricksProblem } from './roundChecks';
+import { bidsItself, rowIdsOf } from './roundShape';
+import { MAX_ROUNDS, rulesSchema } from './rules';
 import {
   isTableShape, seatedOnSide, sideIndexOfSeat, sidesOf,
 } from './seating';
+import { modeSchema } from './setup';
+import { idSchema, nameSchema, timestampSchema } from './valueSchemas';
 
 const count = z.int().check(z.gte(0));
+const ids = z.array(idSchema);
+const forEachStep = (schema) => z.object({ bids: schema, tricks: schema });
+const sideDelta = z.object({ points: z.int(), bagsAdded: z.int(), penalty: count });
+const sideDeltas = z.record(idSchema, sideDelta);
 
 const roundSchema = z.object({
   id: idSchema,
   index: count,
   state: z.enum(['bidding', 'bidsEntered', 'finalized']),
-  bids: z.array(bidSchema),
-  tricks: z.record(idSchema, trickCountSchema),
-  sideDeltas: z.record(idSchema, z.object({ points: z.int(), bagsAdded: count, penalty: count })),
+  dealerSeat: z.nullable(count),
+  joined: forEachStep(ids),
+  bids: z.array(z.object({
+    playerId: z.optional(idSchema),
+    teamId: z.optional(idSchema),
+    amount: count,
+    kind: z.enum(['normal', 'nil', 'blindNil', 'blind']),
+  })),
+  tricks: z.record(idSchema, count),
+  sideDeltas,
 });
 
 const gameSchema = z.object({
+  format: z.literal(FORMAT),
   id: idSchema,
   mode: modeSchema,
   players: z.array(z.object({
     id: idSchema, name: nameSchema, seat: count, teamId: z.nullable(idSchema),
   })),
-  teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: z.array(idSchema) })),
+  teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: ids })),
   rules: rulesSchema,
+  byTeam: forEachStep(z.boolean()),
+  series: z.nullable(z.object({ id: idSchema, startedAt: timestampSchema })),
   rounds: z.array(roundSchema).check(z.maxLength(MAX_ROUNDS)),
+  adjustments: z.array(z.object({
+    id: idSchema, ...adjustmentFields, afterRound: count, sideDeltas,
+  })).check(z.maxLength(MAX_ADJUSTMENTS)),
   status: z.enum(['active', 'finished', 'ended']),
   totals: z.record(idSchema, z.int()),
   bags: z.record(idSchema, count),
-  winnerSideIds: z.array(idSchema),
+  winnerSideIds: ids,
   createdAt: timestampSchema,
   endedAt: z.nullable(timestampSchema),
 });
 
 const idsOf = (items) => items.map(({ id }) => id);
-const areDistinct = (ids) => new Set(ids).size === ids.length;
-const areAmong = (ids, known) => areDistinct(ids) && ids.every((id) => known.includes(id));
-const areAllOf = (ids, known) => ids.length === known.length && areAmong(ids, known);
+const areDistinct = (some) => new Set(some).size === some.length;
+const areAmong = (some, known) => areDistinct(some) && some.every((id) => known.includes(id));
+const areAllOf = (some, known) => some.length === known.length && areAmong(some, known);
 
 function isSeatingSound({ mode, players, teams }) {
   const teamIdAt = (seat) => (mode === 'teams' ? teams[sideIndexOfSeat(seat, teams.length)].id : null);
@@ -58,27 +77,46 @@ function isSeatingSound({ mode, players, teams }) {
 }
 
 function isRoundSound(game, round, position) {
-  const playerIds = idsOf(game.players);
-  const bidders = round.bids.map((bid) => bid.playerId);
-  const mayBeOpen = isActive(game) && position === game.rounds.length - 1;
+  const hasNoBids = bidsItself(game, round);
+  const areBidsIn = round.bids.length === (hasNoBids ? 0 : rowIdsOf(game, round, 'bids').length)
+    && !countingProblem(game, round);
+  const areTricksIn = areAllOf(Object.keys(round.tricks), rowIdsOf(game, round, 'tricks'))
+    && !tricksProblem(game, round);
+  const mayBeOpen = game.status !== 'finished' && position === game.rounds.length - 1;
   return round.index === position + 1
-    && (round.state === 'bidding' ? areAmong : areAllOf)(bidders, playerIds)
-    && round.bids.every((bid) => allowsBid(game.rules, bid))
-    && areAmong(Object.keys(round.tricks), playerIds)
-    && (isFinalized(round) || mayBeOpen);
+    && (round.dealerSeat ?? 0) < game.players.length
+    && Object.values(round.joined).every((teamIds) => areAmong(teamIds, idsOf(game.teams)))
+    && !entriesProblem(game, round)
+    && (round.state === 'bidding' ? !hasNoBids : areBidsIn)
+    && (isFinalized(round) ? areTricksIn : mayBeOpen);
 }
 
-const isSound = (game) => isSeatingSound(game)
-  && areDistinct(idsOf(game.rounds))
-  && game.rounds.every((round, position) => isRoundSound(game, round, position))
-  && areAmong(game.winnerSideIds, idsOf(sidesOf(game)))
-  && (game.endedAt === null) === isActive(game);
+/** A past game is not rescored, so its stored result must be complete. */
+function isResultSound(game, sideIds) {
+  const scored = [...finalizedRoundsOf(game), ...game.adjustments];
+  return [game.totals, game.bags, ...scored.map((one) => one.sideDeltas)]
+    .every((bySideId) => areAllOf(Object.keys(bySideId), sideIds));
+}
 
-/** The game, or undefined if it is damaged. Scores come from the rounds, not from stored sums. */
+function isSound(game) {
+  if (!isSeatingSound(game)) return false;
+  const sideIds = idsOf(sidesOf(game));
+  const played = finalizedRoundsOf(game).length;
+  return areDistinct(idsOf([...game.rounds, ...game.adjustments]))
+    && game.rounds.every((round, position) => isRoundSound(game, round, position))
+    && game.adjustments.every((one) => sideIds.includes(one.sideId) && one.afterRound <= played)
+    && areAmong(game.winnerSideIds, sideIds)
+    && game.winnerSideIds.length > 0 === (game.status === 'finished')
+    && (game.endedAt === null) === isActive(game)
+    && (isActive(game) || isResultSound(game, sideIds));
+}
+
+/**
+ * The game in today's format, or undefined if it is damaged. A game in progress is rescored from
+ * its rounds. A past game keeps the result that it was given.
+ */
 export function parseStoredGame(stored) {
-  const game = gameSchema.safeParse(stored).data;
+  const game = gameSchema.safeParse(upgrade('game', stored)).data;
   if (!game || !isSound(game)) return undefined;
-  if (game.status === 'ended') return { ...rescore(game), winnerSideIds: [] };
-  const settled = settle(game);
-  return settled.status === game.status ? settled : undefined;
+  return isActive(game) ? settle(game) : game;
 }

@@ -1,14 +1,14 @@
 import { useRef, useState } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import ConfirmDialog from '../design-system/components/ConfirmDialog';
+import DiscardDialog from '../components/DiscardDialog';
 
-/** Asks before leaving a form that holds typed text. Call `release` once the text is saved. */
-export default function useDiscardGuard(hasTypedText) {
+/** Asks before leaving a screen that holds unsaved changes. Call `release` once they are saved. */
+export default function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
   const [heldAction, setHeldAction] = useState(null);
 
-  usePreventRemove(hasTypedText, ({ data: { action } }) => {
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isReleased.current) navigation.dispatch(action);
     else setHeldAction(action);
   });
@@ -16,10 +16,7 @@ export default function useDiscardGuard(hasTypedText) {
   return {
     release: () => { isReleased.current = true; },
     dialog: heldAction && (
-      <ConfirmDialog
-        title="Discard changes?"
-        message="What you typed here has not been saved."
-        confirmLabel="Discard"
+      <DiscardDialog
         onConfirm={() => navigation.dispatch(heldAction)}
         onClosed={() => setHeldAction(null)}
       />

@@ -2,16 +2,15 @@
  * The native stack over the tabs. With `resumesGame`, it opens on the game in progress.
  */
 
-import {
-  useContext, useMemo, useRef, useState,
-} from 'react';
+import { useContext, useRef, useState } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
 import { SchemeContext, usePalette } from '../design-system/appearance';
 import { FONTS } from '../design-system/typography';
+import { isActive } from '../game/progress';
+import { stackFor, TABS_ALONE } from '../screens/gameRoutes';
 import { useStoreApi } from '../store/StoreContext';
-import { stackFor } from './gameRoutes';
 import STACK_SCREENS from './stackScreens';
 import TopScreenFirst from './TopScreenFirst';
 
@@ -30,7 +29,7 @@ const layoutOf = ({ children }) => <TopScreenFirst>{children}</TopScreenFirst>;
 function useNavigationTheme() {
   const scheme = useContext(SchemeContext);
   const palette = usePalette();
-  return useMemo(() => ({
+  return {
     dark: scheme === 'dark',
     colors: {
       ...DefaultTheme.colors,
@@ -41,15 +40,18 @@ function useNavigationTheme() {
       border: palette.line,
     },
     fonts: { ...DefaultTheme.fonts, medium: { fontFamily: FONTS.regular, fontWeight: 'normal' } },
-  }), [scheme, palette]);
+  };
 }
 
 export default function AppStack({ resumesGame }) {
   const store = useStoreApi();
-  const [initialState] = useState(() => stackFor(resumesGame ? store.getState().game : null));
+  const [initialState] = useState(() => {
+    const { game } = store.getState();
+    return resumesGame && isActive(game) ? stackFor(game) : TABS_ALONE;
+  });
   const depth = useRef(initialState.index);
 
-  // News lies over the title bar, so it gives way when another screen is opened.
+  // News is about the screen that it appeared on, so it gives way when another screen is opened.
   const onStateChange = ({ index }) => {
     if (index > depth.current) store.getState().dismissNews();
     depth.current = index;

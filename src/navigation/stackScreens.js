@@ -10,6 +10,8 @@ export default {
   LiveGame: () => require('../screens/live/LiveGameScreen').default,
   Entry: () => require('../screens/entry/EntryScreen').default,
   CorrectRound: () => require('../screens/entry/CorrectRoundScreen').default,
+  AdjustScore: () => require('../screens/live/AdjustScoreScreen').default,
+  HouseRules: () => require('../screens/rules/HouseRulesScreen').default,
   EditNames: () => require('../screens/live/EditNamesScreen').default,
   ViewRules: () => require('../screens/rules/ViewRulesScreen').default,
   UpdateRules: () => require('../screens/rules/UpdateRulesScreen').default,

@@ -1,4 +1,3 @@
-export const TRICKS_PER_HAND = 13;
 export const POINTS_PER_BID_TRICK = 10;
 export const POINTS_PER_OVERTRICK = 1;
 export const PROGRESSIVE_ROUNDS = 13;

@@ -6,3 +6,7 @@ export function playedText({ createdAt, endedAt }) {
   const end = moment(endedAt);
   return `${start.format('lll')} – ${end.format(end.isSame(start, 'day') ? 'LT' : 'lll')}`;
 }
+
+export const recentTimeText = (time) => moment(time).calendar(null, {
+  sameDay: '[Today], LT', lastDay: '[Yesterday], LT', lastWeek: 'dddd, LT', nextDay: 'll', nextWeek: 'll', sameElse: 'll',
+});

@@ -1,26 +1,30 @@
 /**
- * A form that ends in Save. It goes back once `onSave` has stored the values.
+ * A form with one main button. Leaving it with unsaved changes asks first. `onSave(values, leave)`
+ * stores the values, and then calls `leave`, which goes back or goes wherever its argument does.
  */
 
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useFormState } from 'react-hook-form';
 import ActionDock from '../../design-system/components/ActionDock';
-import Screen from '../../design-system/components/Screen';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import { formShape } from '../recordShapes';
+import Screen from '../Screen';
 
 export default function FormScreen({
-  title, form, onSave, disabled = false, children,
+  title, form, saveLabel = 'Save', onSave, disabled = false, preview = null, children,
 }) {
   const navigation = useNavigation();
-  const guard = useDiscardGuard(form.hasTypedText);
-  const save = () => form.submit((values) => {
-    if (!onSave(values)) return;
+  const { isDirty } = useFormState({ control: form.control });
+  const guard = useDiscardGuard(isDirty);
+  const leave = (go) => {
     guard.release();
-    navigation.goBack();
-  });
+    (go ?? navigation.goBack)();
+  };
+  const save = () => form.submit((values) => onSave(values, leave));
+  const actions = [{ label: saveLabel, disabled, onPress: save }];
   return (
-    <Screen title={title} dock={<ActionDock actions={[{ label: 'Save', disabled, onPress: save }]} />}>
+    <Screen title={title} dock={<ActionDock actions={actions}>{preview}</ActionDock>}>
       {children}
       {guard.dialog}
     </Screen>
@@ -30,7 +34,9 @@ export default function FormScreen({
 FormScreen.propTypes = {
   title: PropTypes.string.isRequired,
   form: formShape.isRequired,
+  saveLabel: PropTypes.string,
   onSave: PropTypes.func.isRequired,
   disabled: PropTypes.bool,
+  preview: PropTypes.node,
   children: PropTypes.node.isRequired,
 };

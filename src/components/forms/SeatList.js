@@ -3,11 +3,13 @@
  */
 
 import { useRef, useState } from 'react';
+import PropTypes from 'prop-types';
 import { announce } from '../../design-system/useAnnouncement';
 import { moveSeat } from '../../game/formValues';
 import { tick } from '../../services/haptics';
 import { formShape } from '../recordShapes';
 import PlayerNameField from './PlayerNameField';
+import RecentNames from './RecentNames';
 import SeatRow from './SeatRow';
 
 /** How far a row steps aside while another is dragged past it. */
@@ -17,14 +19,15 @@ function shiftOf(seat, drag) {
   return seat < drag.from && seat >= drag.to ? drag.pitch : 0;
 }
 
-export default function SeatList({ form }) {
-  const names = form.values.playerNames;
-  const seats = [...names.keys()];
-  const middles = useRef([]).current;
+export default function SeatList({ form, seatCount, teamCount }) {
+  const seats = [...Array(seatCount).keys()];
+  const middles = useRef([]);
   const [drag, setDrag] = useState(null);
+  // The seat last typed in, since a tap on a recent name may take the focus from its field.
+  const [namingSeat, setNamingSeat] = useState(null);
 
   const seatUnder = (from, offset) => {
-    const distanceTo = (seat) => Math.abs(middles[seat] - middles[from] - offset);
+    const distanceTo = (seat) => Math.abs(middles.current[seat] - middles.current[from] - offset);
     return seats.reduce((best, seat) => (distanceTo(seat) < distanceTo(best) ? seat : best), from);
   };
 
@@ -32,23 +35,30 @@ export default function SeatList({ form }) {
     const to = seatUnder(from, offset);
     if (drag?.to === to) return;
     tick();
-    setDrag({ from, to, pitch: middles[1] - middles[0] });
+    setNamingSeat(null);
+    setDrag({ from, to, pitch: middles.current[1] - middles.current[0] });
   };
 
   const move = (from, to) => {
     if (to === from || !seats.includes(to)) return;
-    form.setterOf('playerNames')(moveSeat(form.draft.playerNames, from, to));
+    const names = form.getValues('playerNames');
     announce(`${names[from]} is now in seat ${to + 1}`);
+    form.change('playerNames', moveSeat(names, from, to));
+  };
+
+  const seatName = (seat, name) => {
+    form.change(`playerNames.${seat}`, name);
+    if (seat + 1 < seatCount) form.setFocus(`playerNames.${seat + 1}`);
+    else setNamingSeat(null);
   };
 
   return seats.map((seat) => (
     <SeatRow
       key={seat}
       seat={seat}
-      name={names[seat]}
       isLifted={drag?.from === seat}
       shift={shiftOf(seat, drag)}
-      onMeasured={(middle) => { middles[seat] = middle; }}
+      onMeasured={(middle) => { middles.current[seat] = middle; }}
       onDrag={(offset) => hover(seat, offset)}
       onDrop={(offset) => {
         setDrag(null);
@@ -56,9 +66,32 @@ export default function SeatList({ form }) {
       }}
       onStep={(step) => move(seat, seat + step)}
     >
-      <PlayerNameField form={form} seat={seat} />
+      {(handle) => (
+        <>
+          <PlayerNameField
+            form={form}
+            seat={seat}
+            teamCount={teamCount}
+            onFocus={() => setNamingSeat(seat)}
+          >
+            {handle}
+          </PlayerNameField>
+          {namingSeat === seat && (
+            <RecentNames
+              form={form}
+              seat={seat}
+              seatCount={seatCount}
+              onPick={(name) => seatName(seat, name)}
+            />
+          )}
+        </>
+      )}
     </SeatRow>
   ));
 }
 
-SeatList.propTypes = { form: formShape.isRequired };
+SeatList.propTypes = {
+  form: formShape.isRequired,
+  seatCount: PropTypes.number.isRequired,
+  teamCount: PropTypes.number.isRequired,
+};

@@ -1,5 +1,6 @@
 /**
  * A row with a drag handle. Only the handle drags, so the rest of the row still scrolls the page.
+ * `children` is a function of the handle.
  */
 
 import { useState } from 'react';
@@ -14,14 +15,13 @@ const STEPS = { moveUp: -1, moveDown: 1 };
 const STEP_ACTIONS = [{ name: 'moveUp', label: 'Move up' }, { name: 'moveDown', label: 'Move down' }];
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', gap: space.xs, backgroundColor: palette.card },
+  row: { gap: space.xs, backgroundColor: palette.card },
   lifted: { zIndex: 1, borderRadius: space.sm, boxShadow: `0 0 0 2px ${palette.primary}` },
-  field: { flex: 1 },
-  handle: { ...centred, width: TOUCH_SIZE, paddingTop: space.xl },
+  handle: { ...centred, width: TOUCH_SIZE, height: TOUCH_SIZE },
 }));
 
 export default function SeatRow({
-  seat, name, isLifted, shift, onMeasured, onDrag, onDrop, onStep, children,
+  seat, isLifted, shift, onMeasured, onDrag, onDrop, onStep, children,
 }) {
   const styles = useStyles();
   const [offset] = useState(() => new Animated.Value(0));
@@ -41,42 +41,44 @@ export default function SeatRow({
       onDrop(wasReleased ? translationY : 0);
     });
 
+  const handle = (
+    <GestureDetector gesture={pan}>
+      <View
+        testID={`seat-handle-${seat}`}
+        accessible
+        accessibilityRole="button"
+        accessibilityLabel={`Reorder seat ${seat + 1}`}
+        accessibilityActions={STEP_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
+        collapsable={false}
+        style={styles.handle}
+      >
+        <Glyph name="reorder-three" size={28} tone="muted" />
+      </View>
+    </GestureDetector>
+  );
+
   return (
     <Animated.View
-      onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.y + layout.height / 2)}
+      onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.y + TOUCH_SIZE / 2)}
       style={[
         styles.row,
         isLifted && styles.lifted,
         { transform: [{ translateY: isLifted ? offset : shift }] },
       ]}
     >
-      <View style={styles.field}>{children}</View>
-      <GestureDetector gesture={pan}>
-        <View
-          testID={`seat-handle-${seat}`}
-          accessible
-          accessibilityRole="button"
-          accessibilityLabel={`Reorder ${name}, seat ${seat + 1}`}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
-          collapsable={false}
-          style={styles.handle}
-        >
-          <Glyph name="reorder-three" size={28} tone="muted" />
-        </View>
-      </GestureDetector>
+      {children(handle)}
     </Animated.View>
   );
 }
 
 SeatRow.propTypes = {
   seat: PropTypes.number.isRequired,
-  name: PropTypes.string.isRequired,
   isLifted: PropTypes.bool.isRequired,
   shift: PropTypes.number.isRequired,
   onMeasured: PropTypes.func.isRequired,
   onDrag: PropTypes.func.isRequired,
   onDrop: PropTypes.func.isRequired,
   onStep: PropTypes.func.isRequired,
-  children: PropTypes.node.isRequired,
+  children: PropTypes.func.isRequired,
 };

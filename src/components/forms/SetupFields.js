@@ -1,44 +1,39 @@
 /**
- * The form of setup and the template editor: mode, sides, names and every rule.
+ * The form of setup and the template editor: the table, its names, and every rule.
  */
 
+import { useWatch } from 'react-hook-form';
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
-import Segments from '../../design-system/components/Segments';
-import { SIDE_COUNTS } from '../../game/seating';
-import { MODE_LABELS } from '../../game/text/words';
+import { seatCount } from '../../game/seating';
 import { formShape } from '../recordShapes';
+import HouseRulesRow from './HouseRulesRow';
 import RulesFields from './RulesFields';
 import SeatList from './SeatList';
+import TableShapeFields from './TableShapeFields';
 import TeamNameFields from './TeamNameFields';
 
+const isOnTheForm = (rule) => !rule.isHouse;
+
 export default function SetupFields({ form }) {
-  const { mode, sideCounts } = form.draft;
-  const sideNoun = mode === 'teams' ? 'teams' : 'players';
+  const { mode, sideCount } = useWatch({
+    control: form.control,
+    compute: (typed) => ({ mode: typed.mode, sideCount: typed.sideCounts[typed.mode] }),
+  });
+  const teamCount = mode === 'teams' ? sideCount : 0;
   return (
     <>
-      <Section title="Mode">
-        <Segments
-          label="Mode"
-          options={Object.entries(MODE_LABELS)}
-          value={mode}
-          onChange={form.setterOf('mode')}
-        />
-        <Segments
-          label={`Number of ${sideNoun}`}
-          options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}
-          value={sideCounts[mode]}
-          onChange={form.setterOf(`sideCounts.${mode}`)}
-        />
-      </Section>
-      <TeamNameFields form={form} />
-      <Section title="Players">
-        <AppText preset="detail" tone="muted">
-          {`Drag a handle to change seats. ${mode === 'teams' ? 'Partners sit opposite. ' : ''}The last seat deals first.`}
+      <TableShapeFields form={form} />
+      <Section>
+        <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
+        <AppText preset="caption" tone="muted">
+          {`Drag a handle to change seats. ${teamCount > 0 ? 'Partners sit opposite. ' : ''}The last seat deals first.`}
         </AppText>
-        <SeatList form={form} />
+        <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
-      <RulesFields form={form} sideCount={sideCounts[mode]} />
+      <RulesFields form={form} isOffered={isOnTheForm}>
+        <HouseRulesRow form={form} />
+      </RulesFields>
     </>
   );
 }

@@ -1,28 +1,39 @@
 /**
- * A name field for each team, or nothing in individual mode.
+ * A name field for each team, side by side.
  */
 
-import Section from '../../design-system/components/Section';
-import TextField from '../../design-system/components/TextField';
+import { StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
 import { sideTone } from '../../design-system/palettes';
+import { space } from '../../design-system/tokens';
+import { teamLetter } from '../../game/seating';
 import { formShape } from '../recordShapes';
+import LabelledField from './LabelledField';
 
-export default function TeamNameFields({ form }) {
-  const { length } = form.values.teamNames;
-  if (length === 0) return null;
-  return (
-    <Section title="Team names">
-      {Array.from({ length }, (_, index) => (
-        <TextField
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  field: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
+});
+
+export default function TeamNameFields({ form, teamCount }) {
+  return teamCount > 0 && (
+    <View style={styles.line}>
+      {Array.from({ length: teamCount }, (_, index) => (
+        <LabelledField
           key={index}
-          label={`Team ${index + 1}`}
-          labelTone={sideTone(index)}
+          form={form}
+          path={`teamNames.${index}`}
+          label={`Name of team ${teamLetter(index)}`}
+          tone={sideTone(index)}
           testID={`team-name-${index}`}
-          {...form.field(`teamNames.${index}`)}
+          style={styles.field}
         />
       ))}
-    </Section>
+    </View>
   );
 }
 
-TeamNameFields.propTypes = { form: formShape.isRequired };
+TeamNameFields.propTypes = {
+  form: formShape.isRequired,
+  teamCount: PropTypes.number.isRequired,
+};

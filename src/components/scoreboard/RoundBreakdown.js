@@ -1,47 +1,59 @@
 /**
- * How one round was scored, for each side. With `onCorrect`, it offers to correct the round.
+ * How one round or adjustment was scored, for each side that it touched. `children` is a function
+ * of `close`, for the actions beneath.
  */
 
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import PropTypes from 'prop-types';
+import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
 import Panel from '../../design-system/components/Panel';
-import PushButton from '../../design-system/components/PushButton';
+import SplitRow from '../../design-system/components/SplitRow';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
-import { playerById, sidesOf } from '../../game/seating';
-import { playerRoundText } from '../../game/text/roundText';
-import { countOf, joinParts, totalText } from '../../game/text/words';
+import { sidesOf } from '../../game/seating';
+import { adjustmentTitle, bagsAddedText, enteredText } from '../../game/text/resultText';
+import { dealerText } from '../../game/text/roundText';
+import {
+  countOf, deltaText, joinParts, totalText,
+} from '../../game/text/words';
 import { gameShape, sheetEntryShape } from '../recordShapes';
 import ResultLines from './ResultLines';
 
-const styles = StyleSheet.create({ sides: { gap: space.sm } });
+const useStyles = themedStyles((palette) => ({
+  sides: { gap: space.sm },
+  sum: { paddingTop: space.xs, borderTopWidth: 1, borderColor: palette.line },
+}));
 
 export default function RoundBreakdown({
-  game, entry: { round, results, totals }, onCorrect = undefined, onClosed,
+  game, entry, onClosed, children = undefined,
 }) {
+  const styles = useStyles();
+  const {
+    round, adjustment, results, totals,
+  } = entry;
   return (
-    <Overlay kind="sheet" title={`Round ${round.index}`} onClosed={onClosed}>
+    <Overlay kind="sheet" title={round ? `Round ${round.index}` : adjustmentTitle(adjustment)} onClosed={onClosed}>
       {(close) => (
         <>
           <ScrollView tabIndex={0} contentContainerStyle={styles.sides}>
-            {sidesOf(game).map(({ id, name, playerIds }, index) => (
-              <Panel key={id} testID={`breakdown-${index}`}>
-                <AppText preset="strong" tone={sideTone(index)}>{name}</AppText>
-                <AppText preset="detail">
-                  {playerIds.map((playerId) => playerRoundText(round, playerById(game, playerId))).join('\n')}
-                </AppText>
-                <ResultLines players={game.players} result={results[id]} />
+            {round && <AppText preset="detail" tone="muted">{dealerText(game, round)}</AppText>}
+            {sidesOf(game).map((side, index) => (round || side.id === adjustment.sideId) && (
+              <Panel key={side.id} testID={`breakdown-${index}`}>
+                <AppText preset="strong" tone={sideTone(index)}>{side.name}</AppText>
+                {round && <AppText preset="detail">{enteredText(game, round, side)}</AppText>}
+                <ResultLines players={game.players} result={results[side.id]} />
+                <SplitRow label={bagsAddedText(results[side.id])} style={styles.sum}>
+                  <AppText preset="figure">{deltaText(results[side.id].delta)}</AppText>
+                </SplitRow>
                 <AppText preset="caption" tone="muted">
-                  {joinParts([`Total ${totalText(totals[id])}`, `${countOf(results[id].bagsAfter, 'bag')} held`])}
+                  {joinParts([`Total ${totalText(totals[side.id])}`, `${countOf(results[side.id].bagsAfter, 'bag')} held`])}
                 </AppText>
               </Panel>
             ))}
           </ScrollView>
-          {onCorrect && (
-            <PushButton label="Correct round" kind="outline" onPress={() => close(() => onCorrect(round.id))} />
-          )}
+          {children?.(close)}
         </>
       )}
     </Overlay>
@@ -51,6 +63,6 @@ export default function RoundBreakdown({
 RoundBreakdown.propTypes = {
   game: gameShape.isRequired,
   entry: sheetEntryShape.isRequired,
-  onCorrect: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
+  children: PropTypes.func,
 };

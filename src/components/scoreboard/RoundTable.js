@@ -1,79 +1,79 @@
 /**
- * The finalized rounds under a fixed head, in the height that the screen has left.
- * A tap opens a round's breakdown.
+ * The finalized rounds and the adjustments, oldest first. While the game is live its rows scroll
+ * under a fixed head; afterwards they are part of the page.
  */
 
-import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
-import { panelLook } from '../../design-system/components/Panel';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
+import PushButton from '../../design-system/components/PushButton';
 import { sideTone } from '../../design-system/palettes';
-import { replayGame } from '../../game/progress';
+import { isActive, sheetOf } from '../../game/progress';
 import { sidesOf } from '../../game/seating';
+import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { gameShape } from '../recordShapes';
-import RoundBreakdown from './RoundBreakdown';
-import RoundList from './RoundList';
-import { tableColumns } from './RoundRow';
+import NewestInView from './NewestInView';
+import RoundRow from './RoundRow';
+import useTableStyles from './tableStyles';
 
-const useStyles = themedStyles((palette) => {
-  const card = { ...panelLook(palette), padding: 0 };
-  return {
-    ...tableColumns,
-    table: { flexGrow: 1 },
-    head: {
-      ...card, borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0,
-    },
-    room: { flexGrow: 1, minHeight: 110 },
-    body: {
-      ...card, flexShrink: 1, borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0,
-    },
-  };
-});
+// Drawing only the latest rows keeps a long game as fast as one of the usual length.
+const ROWS_AT_A_TIME = PROGRESSIVE_ROUNDS;
 
-function RoundTable({ game, onCorrect = undefined }) {
-  const styles = useStyles();
-  const { sheet } = useMemo(() => replayGame(game), [game]);
+export default function RoundTable({ game, onOpen }) {
+  const styles = useTableStyles();
+  const sheet = sheetOf(game);
   const sides = sidesOf(game);
-  const [openIndex, setOpenIndex] = useState(null);
+  // Earlier rows stay open until the table grows.
+  const [opened, setOpened] = useState({ rowCount: 0, earlierCount: 0 });
+  const earlierCount = opened.rowCount === sheet.length ? opened.earlierCount : 0;
+  const shownCount = ROWS_AT_A_TIME + earlierCount;
+  const showEarlier = () => setOpened({ rowCount: sheet.length, earlierCount: shownCount });
+
+  const testIdOf = ({ round, adjustment }) => (
+    round ? `round-${round.index}` : `adjustment-${game.adjustments.indexOf(adjustment) + 1}`
+  );
+  const rows = (
+    <>
+      {sheet.length === 0 && (
+        <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>No rounds scored</AppText>
+      )}
+      {sheet.length > shownCount && <PushButton label="Show earlier rounds" kind="link" onPress={showEarlier} style={styles.row} />}
+      {sheet.slice(-shownCount).map((entry) => (
+        <RoundRow
+          key={(entry.round ?? entry.adjustment).id}
+          sides={sides}
+          entry={entry}
+          testID={testIdOf(entry)}
+          onOpen={onOpen}
+        />
+      ))}
+    </>
+  );
 
   return (
-    <View style={styles.table}>
+    <View style={styles.frame}>
       <CappedTextScale>
         <View style={styles.head}>
-          <View style={[styles.row, styles.inset]}>
-            <AppText preset="caption" tone="muted" style={styles.index}>#</AppText>
-            {sides.map(({ id, name }, index) => (
-              <AppText key={id} preset="smallLabel" tone={sideTone(index)} style={styles.cell}>{name}</AppText>
-            ))}
-          </View>
-        </View>
-        <View style={styles.room}>
-          {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
-          <View style={StyleSheet.absoluteFill}>
-            <View style={styles.body}>
-              <RoundList sides={sides} sheet={sheet} onOpen={setOpenIndex} />
+          <AppText preset="caption" tone="muted" allowFontScaling={false} style={styles.index}>#</AppText>
+          {sides.map(({ id, name }, index) => (
+            <View key={id} style={styles.cell}>
+              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>{name}</AppText>
             </View>
-          </View>
+          ))}
         </View>
+        {isActive(game) ? (
+          <NewestInView rowCount={sheet.length} isFollowing={earlierCount === 0}>
+            {rows}
+          </NewestInView>
+        ) : rows}
       </CappedTextScale>
-      {openIndex !== null && (
-        <RoundBreakdown
-          game={game}
-          entry={sheet[openIndex - 1]}
-          onCorrect={onCorrect}
-          onClosed={() => setOpenIndex(null)}
-        />
-      )}
     </View>
   );
 }
 
 RoundTable.propTypes = {
   game: gameShape.isRequired,
-  onCorrect: PropTypes.func,
+  onOpen: PropTypes.func.isRequired,
 };
-
-export default memo(RoundTable);

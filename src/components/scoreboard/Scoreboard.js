@@ -2,7 +2,6 @@
  * Every side's total and bags, as large as the screen allows.
  */
 
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { PAGE_WIDTH, space } from '../../design-system/tokens';
@@ -19,7 +18,7 @@ const styles = StyleSheet.create({
   rows: { gap: space.xs },
 });
 
-function Scoreboard({ game }) {
+export default function Scoreboard({ game }) {
   const { width, height } = useWindowDimensions();
   const sides = sidesOf(game);
   const isRow = sides.length > 2;
@@ -27,7 +26,7 @@ function Scoreboard({ game }) {
   const halfPage = (Math.min(width, PAGE_WIDTH) - 2 * space.lg - space.sm) / 2 - 2 * (space.md + 1);
   const longest = Math.max(3, ...sides.map(({ id }) => totalText(game.totals[id]).length));
   const totalSize = Math.floor(Math.min(
-    halfPage / (longest * FIGURE_WIDTH),
+    (halfPage * (isRow ? 0.8 : 1)) / (longest * FIGURE_WIDTH),
     height / (isRow ? 18 : 11),
   ));
 
@@ -50,5 +49,3 @@ function Scoreboard({ game }) {
 }
 
 Scoreboard.propTypes = { game: gameShape.isRequired };
-
-export default memo(Scoreboard);

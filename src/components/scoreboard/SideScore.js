@@ -8,23 +8,28 @@ import { themedStyles, usePalette } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
-import { inRow, space } from '../../design-system/tokens';
-import { isActive } from '../../game/progress';
+import { inRow, space, wrapping } from '../../design-system/tokens';
+import { isActive, openRoundOf } from '../../game/progress';
 import { hasTarget } from '../../game/rules';
-import { partnersText, targetProgress } from '../../game/text/gameText';
+import {
+  bagStatus, dangerText, partnersText, targetProgress,
+} from '../../game/text/gameText';
+import { contractText, partnerBidsText } from '../../game/text/roundText';
 import { totalText } from '../../game/text/words';
 import { gameShape, sideShape } from '../recordShapes';
-import BagMeter from './BagMeter';
+import SideContract from './SideContract';
+import SideName from './SideName';
 
 const useStyles = themedStyles((palette) => ({
-  card: { flex: 1, minWidth: 0 },
-  row: { ...inRow, gap: space.md, paddingVertical: space.sm },
-  grow: { flex: 1, gap: 2 },
-  names: { flexGrow: 1, gap: 2 },
-  nameLine: {
-    flexDirection: 'row', alignItems: 'baseline', flexWrap: 'wrap', columnGap: space.sm,
-  },
-  name: { maxWidth: '100%' },
+  card: { flex: 1, minWidth: 0, gap: 2 },
+  row: { paddingVertical: space.xs, gap: 2 },
+  winner: { borderColor: palette.primary, boxShadow: `0 0 0 2px ${palette.primary}` },
+  columns: { ...inRow, gap: space.sm },
+  about: { flex: 1 },
+  names: { flexGrow: 1 },
+  line: { ...wrapping, columnGap: space.sm },
+  words: { maxWidth: '100%' },
+  beside: { maxWidth: '36%' },
   track: {
     height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.line,
   },
@@ -34,14 +39,21 @@ export default function SideScore({
   game, side, index, isRow, totalSize,
 }) {
   const styles = useStyles();
-  const tone = sideTone(index);
-  const colour = usePalette()[tone];
-  const total = game.totals[side.id];
+  const colour = usePalette()[sideTone(index)];
+  const isWinner = game.winnerSideIds.includes(side.id);
+  const round = isActive(game) && openRoundOf(game);
+  const progress = isActive(game) && hasTarget(game.rules) && targetProgress(game, side.id);
   const partners = partnersText(game, side);
-  const progress = isActive(game) && hasTarget(game.rules) && targetProgress(game.rules, total);
+  const danger = dangerText(game, side.id);
+  const bags = bagStatus(game, side.id);
+  const bid = round ? contractText(side, round) : '';
 
-  const name = <AppText preset="strong" tone={tone} style={styles.name}>{side.name}</AppText>;
-  const players = partners !== '' && <AppText preset="caption" tone="muted">{partners}</AppText>;
+  const names = (
+    <View style={isRow ? styles.line : styles.names}>
+      <SideName name={side.name} index={index} isWinner={isWinner} />
+      {partners !== '' && <AppText preset="detail" style={styles.words}>{partners}</AppText>}
+    </View>
+  );
   const score = (
     <AppText
       testID={`total-${index}`}
@@ -49,41 +61,54 @@ export default function SideScore({
       allowFontScaling={false}
       style={{ fontSize: totalSize, lineHeight: Math.round(totalSize * 1.15) }}
     >
-      {totalText(total)}
+      {totalText(game.totals[side.id])}
     </AppText>
   );
-  const distance = progress && <AppText preset="caption" tone="muted">{progress.text}</AppText>;
-  const bags = <BagMeter game={game} bags={game.bags[side.id]} isInline={isRow} testID={`bags-${index}`} />;
+  const standing = (
+    <View style={isRow && styles.line}>
+      {progress && <AppText preset="caption" tone="muted">{progress.text}</AppText>}
+      <AppText testID={`bags-${index}`} preset="label" tone={bags.isNear ? 'warning' : 'text'} style={styles.words}>
+        {bags.text}
+      </AppText>
+      {danger !== '' && <AppText preset="label" tone="bad" style={styles.words}>{danger}</AppText>}
+    </View>
+  );
+  const contract = bid !== '' && (
+    <SideContract
+      contract={bid}
+      partnerBids={partnerBidsText(game, side, round)}
+      index={index}
+      isInline={isRow}
+    />
+  );
 
   if (isRow) {
+    const isTeam = partners !== '';
     return (
-      <Panel style={styles.row}>
-        <View style={styles.grow}>
-          <View style={styles.nameLine}>
-            {name}
-            {distance}
+      <Panel testID={`score-${index}`} style={[styles.row, isWinner && styles.winner]}>
+        <View style={styles.columns}>
+          <View style={styles.about}>
+            {names}
+            {standing}
           </View>
-          {players}
-          {bags}
+          {!isTeam && contract && <View style={styles.beside}>{contract}</View>}
+          {score}
         </View>
-        {score}
+        {isTeam && contract}
       </Panel>
     );
   }
   return (
-    <Panel style={styles.card}>
-      <View style={styles.names}>
-        {name}
-        {players}
-      </View>
+    <Panel testID={`score-${index}`} style={[styles.card, isWinner && styles.winner]}>
+      {names}
       {score}
       {progress && (
         <View style={styles.track}>
           <View style={{ flex: 1, width: `${progress.fraction * 100}%`, backgroundColor: colour }} />
         </View>
       )}
-      {distance}
-      {bags}
+      {standing}
+      {contract}
     </Panel>
   );
 }

@@ -1,20 +1,35 @@
 /**
- * Each side's name and total, for a game in a list.
+ * Each side's name, players and total, for a game in a list.
  */
 
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../design-system/components/AppText';
-import SplitRow from '../../design-system/components/SplitRow';
-import { sideTone } from '../../design-system/palettes';
+import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
+import { partnersText } from '../../game/text/gameText';
 import { totalText } from '../../game/text/words';
 import { gameShape } from '../recordShapes';
+import SideName from './SideName';
+
+const styles = StyleSheet.create({
+  row: { ...inRow, gap: space.sm },
+  names: { flex: 1 },
+});
 
 export default function TotalsList({ game }) {
-  return sidesOf(game).map(({ id, name }, index) => (
-    <SplitRow key={id} label={name} preset="strong" tone={sideTone(index)}>
-      <AppText preset="figure">{totalText(game.totals[id])}</AppText>
-    </SplitRow>
-  ));
+  return sidesOf(game).map((side, index) => {
+    const isWinner = game.winnerSideIds.includes(side.id);
+    const hasLost = game.status === 'finished' && !isWinner;
+    return (
+      <View key={side.id} style={styles.row}>
+        <View style={styles.names}>
+          <SideName name={side.name} index={index} isWinner={isWinner} />
+          {game.mode === 'teams' && <AppText preset="detail" tone="muted">{partnersText(game, side)}</AppText>}
+        </View>
+        <AppText preset="figure" tone={hasLost ? 'muted' : 'text'}>{totalText(game.totals[side.id])}</AppText>
+      </View>
+    );
+  });
 }
 
 TotalsList.propTypes = { game: gameShape.isRequired };

@@ -2,7 +2,7 @@
  * All text in the app: a preset for the type, a tone for the colour.
  */
 
-import { memo, useContext } from 'react';
+import { useContext } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
@@ -17,7 +17,7 @@ const useTones = themedStyles((palette) => (
   Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }]))
 ));
 
-function AppText({
+export default function AppText({
   preset = 'body', tone = 'text', style = undefined, ...textProps
 }) {
   const tones = useTones();
@@ -36,5 +36,3 @@ AppText.propTypes = {
   tone: toneShape,
   style: styleShape,
 };
-
-export default memo(AppText);

@@ -2,20 +2,26 @@
  * Asks before something that cannot be undone.
  */
 
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
+import { space } from '../tokens';
 import AppText from './AppText';
 import DialogButtons from './DialogButtons';
 import Overlay from './Overlay';
 
+const styles = StyleSheet.create({ body: { gap: space.sm } });
+
 export default function ConfirmDialog({
-  title, message, confirmLabel, onConfirm, onClosed,
+  title, message, confirmLabel, onConfirm, onClosed, children = null,
 }) {
   return (
     <Overlay kind="dialog" title={title} onClosed={onClosed}>
       {(close) => (
         <>
-          <ScrollView><AppText tone="muted">{message}</AppText></ScrollView>
+          <ScrollView contentContainerStyle={styles.body}>
+            <AppText tone="muted">{message}</AppText>
+            {children}
+          </ScrollView>
           <DialogButtons label={confirmLabel} kind="danger" onPress={() => close(onConfirm)} onCancel={close} />
         </>
       )}
@@ -29,4 +35,5 @@ ConfirmDialog.propTypes = {
   confirmLabel: PropTypes.string.isRequired,
   onConfirm: PropTypes.func.isRequired,
   onClosed: PropTypes.func.isRequired,
+  children: PropTypes.node,
 };

@@ -2,7 +2,6 @@
  * A button that shows only an icon.
  */
 
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { styleShape } from '../propShapes';
@@ -12,16 +11,11 @@ import Tappable from './Tappable';
 
 const styles = StyleSheet.create({ centred });
 
-function IconButton({
-  icon, label, testID, onPress, style = undefined,
+export default function IconButton({
+  icon, label, style = undefined, ...tappableProps
 }) {
   return (
-    <Tappable
-      testID={testID}
-      accessibilityLabel={label}
-      onPress={() => onPress()}
-      style={[styles.centred, style]}
-    >
+    <Tappable accessibilityLabel={label} style={[styles.centred, style]} {...tappableProps}>
       <Glyph name={icon} />
     </Tappable>
   );
@@ -30,9 +24,5 @@ function IconButton({
 IconButton.propTypes = {
   icon: PropTypes.string.isRequired,
   label: PropTypes.string.isRequired,
-  testID: PropTypes.string.isRequired,
-  onPress: PropTypes.func.isRequired,
   style: styleShape,
 };
-
-export default memo(IconButton);

@@ -2,7 +2,8 @@
  * A sheet or a dialog, shown for as long as it is mounted.
  *
  * `children` is a function of `close(then)`. Only the first call counts, and `then` runs once the
- * overlay has gone, since iOS cannot present a modal while another is still up.
+ * overlay has gone, since iOS cannot present a modal while another is still up. While it
+ * `holdsInput`, a stray tap outside does not close it.
  */
 
 import { useRef, useState } from 'react';
@@ -13,11 +14,13 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { NOTHING_TO_REVEAL, RevealContext } from '../reveal';
+import { shieldSpotOf } from '../tapShield';
 import {
   inRow, pageColumn, space, TOUCH_SIZE,
 } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import SpotShield from './SpotShield';
 
 const FADE_MS = 140;
 
@@ -40,7 +43,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function Overlay({
-  title, kind, onShown = () => {}, onClosed, children,
+  title, kind, holdsInput = false, onShown = () => {}, onClosed, children,
 }) {
   // eslint-disable-next-line global-require -- loading it builds every animation, slowing a launch
   const Modal = require('react-native-modal').default;
@@ -54,7 +57,7 @@ export default function Overlay({
   const paddingBottom = space.lg + (isSheet ? bottom : 0);
 
   const close = (then = () => {}) => {
-    afterwards.current ??= then;
+    if (!afterwards.current) afterwards.current = then;
     setIsVisible(false);
   };
   const dismiss = () => close();
@@ -63,9 +66,14 @@ export default function Overlay({
     afterwards.current();
   };
 
+  const pressBackdrop = (event) => {
+    shieldSpotOf(event);
+    if (!holdsInput) dismiss();
+  };
+
   // A screen reader leaves by Close, Cancel or its own escape gesture.
   const backdrop = (
-    <Pressable testID="backdrop" aria-hidden accessible={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
+    <Pressable testID="backdrop" aria-hidden accessible={false} tabIndex={-1} onPress={pressBackdrop} style={styles.backdrop} />
   );
 
   return (
@@ -101,6 +109,7 @@ export default function Overlay({
           </RevealContext.Provider>
         </View>
       </KeyboardAvoidingView>
+      <SpotShield />
     </Modal>
   );
 }
@@ -108,6 +117,7 @@ export default function Overlay({
 Overlay.propTypes = {
   title: PropTypes.string.isRequired,
   kind: PropTypes.oneOf(['sheet', 'dialog']).isRequired,
+  holdsInput: PropTypes.bool,
   onShown: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
   children: PropTypes.func.isRequired,

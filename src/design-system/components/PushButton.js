@@ -1,5 +1,5 @@
 /**
- * A button with a label. Its testID is the label in kebab case.
+ * A button with a label. Unless given, its testID is the label in kebab case.
  */
 
 import PropTypes from 'prop-types';
@@ -37,17 +37,18 @@ const useStyles = themedStyles((palette) => {
 });
 
 export default function PushButton({
-  label, onPress, kind = 'primary', disabled = false, hint = undefined, style = undefined,
+  label, onPress, kind = 'primary', disabled = false, hint = undefined, testID = undefined,
+  style = undefined,
 }) {
   const styles = useStyles();
   const look = disabled ? 'disabled' : kind;
   return (
     <Tappable
-      testID={label.toLowerCase().replace(/ /g, '-')}
+      testID={testID ?? label.toLowerCase().replace(/ /g, '-')}
       accessibilityLabel={label}
       accessibilityHint={hint}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[look], style]}
     >
       <CappedTextScale>
@@ -63,5 +64,6 @@ PushButton.propTypes = {
   kind: PropTypes.oneOf(Object.keys(LABEL_TONES)),
   disabled: PropTypes.bool,
   hint: PropTypes.string,
+  testID: PropTypes.string,
   style: styleShape,
 };

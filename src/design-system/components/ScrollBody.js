@@ -3,7 +3,7 @@
  * also when the keyboard takes away height.
  */
 
-import { useCallback, useRef } from 'react';
+import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { RevealContext } from '../reveal';
@@ -19,24 +19,26 @@ const styles = StyleSheet.create({
 export default function ScrollBody({ children }) {
   const scroller = useRef(null);
   const column = useRef(null);
-  const viewport = useRef({ top: 0, height: 0, wanted: null }).current;
+  const viewport = useRef({ top: 0, height: 0, wanted: null });
 
-  const scrollToWanted = useCallback(() => {
-    if (viewport.height === 0) return;
-    viewport.wanted?.measureLayout(column.current, (x, y, width, height) => {
-      const showsBottom = y + height + space.sm - viewport.height;
-      const top = Math.max(0, Math.min(y - space.sm, Math.max(showsBottom, viewport.top)));
-      if (top !== viewport.top) scroller.current?.scrollTo({ y: top, animated: false });
+  const scrollToWanted = () => {
+    const { wanted, height: room } = viewport.current;
+    if (room === 0) return;
+    wanted?.view.measureLayout(column.current, (x, y, width, height) => {
+      const showsBottom = y + height + wanted.roomBelow + space.sm - room;
+      const top = Math.max(0, Math.min(y - space.sm, Math.max(showsBottom, viewport.current.top)));
+      if (top !== viewport.current.top) scroller.current?.scrollTo({ y: top, animated: false });
     });
-  }, [viewport]);
+  };
 
-  const reveal = useCallback((view) => {
-    viewport.wanted = view;
+  const reveal = (view, roomBelow) => {
+    const wanted = { view, roomBelow };
+    viewport.current.wanted = wanted;
     scrollToWanted();
     return () => {
-      if (viewport.wanted === view) viewport.wanted = null;
+      if (viewport.current.wanted === wanted) viewport.current.wanted = null;
     };
-  }, [viewport, scrollToWanted]);
+  };
 
   return (
     <ScrollView
@@ -44,9 +46,9 @@ export default function ScrollBody({ children }) {
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => { viewport.top = nativeEvent.contentOffset.y; }}
+      onScroll={({ nativeEvent }) => { viewport.current.top = nativeEvent.contentOffset.y; }}
       onLayout={({ nativeEvent }) => {
-        viewport.height = nativeEvent.layout.height;
+        viewport.current.height = nativeEvent.layout.height;
         scrollToWanted();
       }}
     >

@@ -1,5 +1,5 @@
 /**
- * A titled card of form controls.
+ * A card of form controls.
  */
 
 import { StyleSheet } from 'react-native';
@@ -10,16 +10,16 @@ import Panel from './Panel';
 
 const styles = StyleSheet.create({ section: { gap: space.sm } });
 
-export default function Section({ title, children }) {
+export default function Section({ title = undefined, children }) {
   return (
     <Panel style={styles.section}>
-      <AppText preset="strong" accessibilityRole="header">{title}</AppText>
+      {title && <AppText preset="strong" accessibilityRole="header">{title}</AppText>}
       {children}
     </Panel>
   );
 }
 
 Section.propTypes = {
-  title: PropTypes.string.isRequired,
+  title: PropTypes.string,
   children: PropTypes.node.isRequired,
 };

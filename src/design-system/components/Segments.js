@@ -2,31 +2,30 @@
  * One choice among a few, side by side. `options` holds `[value, label]` pairs.
  */
 
-import { memo } from 'react';
 import { View } from 'react-native';
-import isEqual from 'fast-deep-equal';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
+import { styleShape } from '../propShapes';
 import { centred, RADIUS, space } from '../tokens';
+import { MAX_FONT_SCALE } from '../typography';
 import AppText from './AppText';
 import Tappable from './Tappable';
-import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.key },
   segment: {
-    ...centred, flex: 1, padding: space.xs, borderRadius: RADIUS,
+    ...centred, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, borderRadius: RADIUS,
   },
   chosen: { backgroundColor: palette.text },
   label: { textAlign: 'center' },
 }));
 
-function Segments({
-  label, options, value, onChange,
+export default function Segments({
+  label, options, value, onChange, style = undefined,
 }) {
   const styles = useStyles();
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={styles.group}>
+    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.group, style]}>
       {options.map(([option, optionLabel]) => (
         <Tappable
           key={option}
@@ -37,24 +36,26 @@ function Segments({
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.chosen]}
         >
-          <CappedTextScale>
-            <AppText preset="label" tone={option === value ? 'card' : 'text'} style={styles.label}>
-              {optionLabel}
-            </AppText>
-          </CappedTextScale>
+          <AppText
+            preset="label"
+            tone={option === value ? 'card' : 'text'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
+            style={styles.label}
+          >
+            {optionLabel}
+          </AppText>
         </Tappable>
       ))}
     </View>
   );
 }
 
-const optionValue = PropTypes.oneOfType([PropTypes.string, PropTypes.number]);
+const optionValue = PropTypes.oneOfType([PropTypes.string, PropTypes.number, PropTypes.bool]);
 
 Segments.propTypes = {
   label: PropTypes.string.isRequired,
   options: PropTypes.arrayOf(PropTypes.arrayOf(optionValue)).isRequired,
   value: optionValue.isRequired,
   onChange: PropTypes.func.isRequired,
+  style: styleShape,
 };
-
-export default memo(Segments, isEqual);

@@ -1,9 +1,12 @@
 /**
- * The base of every control: big enough for a thumb, and dimmed while pressed.
+ * The base of every control: big enough for a thumb, dimmed while pressed, and safe from a double
+ * tap. One that `isRepeatable`, such as a key, counts every tap however fast.
  */
 
 import { Pressable, StyleSheet } from 'react-native';
+import PropTypes from 'prop-types';
 import { styleShape } from '../propShapes';
+import { shieldSpotOf } from '../tapShield';
 import { TOUCH_SIZE } from '../tokens';
 
 const styles = StyleSheet.create({
@@ -11,14 +14,25 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
 });
 
-export default function Tappable({ style = undefined, ...pressableProps }) {
+export default function Tappable({
+  onPress, isRepeatable = false, style = undefined, ...pressableProps
+}) {
+  const press = (event) => {
+    if (!isRepeatable) shieldSpotOf(event);
+    onPress();
+  };
   return (
     <Pressable
       accessibilityRole="button"
+      onPress={press}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
 }
 
-Tappable.propTypes = { style: styleShape };
+Tappable.propTypes = {
+  onPress: PropTypes.func.isRequired,
+  isRepeatable: PropTypes.bool,
+  style: styleShape,
+};

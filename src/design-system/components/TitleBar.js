@@ -2,7 +2,6 @@
  * A screen's title, with the way back and one optional action.
  */
 
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,7 +21,7 @@ const useStyles = themedStyles((palette) => ({
   titleAlone: { paddingHorizontal: space.md },
 }));
 
-function TitleBar({ title, hasBack, action = null }) {
+export default function TitleBar({ title, hasBack, action = null }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
@@ -47,5 +46,3 @@ TitleBar.propTypes = {
   hasBack: PropTypes.bool.isRequired,
   action: PropTypes.node,
 };
-
-export default memo(TitleBar);

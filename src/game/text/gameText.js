@@ -2,38 +2,56 @@
  * A game's standing and outcome in words.
  */
 
-import { PROGRESSIVE_ROUNDS } from '../../scoring';
-import { finalizedRoundsOf, openRoundOf } from '../progress';
+import { leadersAmong, PROGRESSIVE_ROUNDS, ruleThatOuts } from '../../scoring';
+import {
+  finalizedRoundsOf, isActive, openRoundOf, setsOf,
+} from '../progress';
+import { bidsItself, hasEntries } from '../roundShape';
 import { hasTarget } from '../rules';
-import { playerById, sidesOf } from '../seating';
+import { isDefaultName, playerById, sidesOf } from '../seating';
 import {
   countOf, deltaText, inlineName, joinParts, listNames, totalText,
 } from './words';
 
 const BAG_WARNING_DISTANCE = 2;
+const LOSING_WARNING_DISTANCE = 100;
 
 export function roundTitle(game) {
   const index = openRoundOf(game)?.index ?? game.rounds.length;
   return hasTarget(game.rules) ? `Round ${index}` : `Round ${index} of ${PROGRESSIVE_ROUNDS}`;
 }
 
-export const partnersText = (game, side) => (
-  game.mode === 'teams' ? listNames(side.playerIds.map((id) => playerById(game, id))) : ''
-);
+const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
+
+export const partnersText = (game, side) => (game.mode === 'teams' ? listNames(playersOf(game, side)) : '');
 
 /** A side at the target in a live game is tied for the lead, or behind sides that are. */
-export function targetProgress({ targetScore }, total) {
+export function targetProgress({ rules: { targetScore }, totals }, sideId) {
+  const total = totals[sideId];
+  const behind = Math.max(...Object.values(totals)) - total;
+  const pastTarget = behind > 0 ? `${behind} behind the lead` : 'Tie at the top: play on';
   return {
-    text: total < targetScore ? `${targetScore - total} to go` : 'Tie at the top: play on',
+    text: total < targetScore ? `${targetScore - total} to go` : pastTarget,
     fraction: Math.min(1, Math.max(0, total / targetScore)),
   };
 }
 
-export function bagStatus(rules, bags) {
+export function bagStatus(game, sideId) {
+  const { rules, bags: { [sideId]: bags } } = game;
   const toPenalty = rules.bagLimit - bags;
-  const isNear = rules.bagPenaltyOn && toPenalty <= BAG_WARNING_DISTANCE;
+  const isNear = isActive(game) && rules.bagPenaltyOn && toPenalty <= BAG_WARNING_DISTANCE;
   const warning = isNear && `${toPenalty} from ${deltaText(-rules.bagPenaltyPoints)}`;
   return { isNear, text: joinParts([countOf(bags, 'bag'), warning]) };
+}
+
+/** Warns a side that is close to being out. */
+export function dangerText(game, sideId) {
+  const { losingScore, setLimit } = game.rules;
+  const margin = game.totals[sideId] - losingScore;
+  return isActive(game) ? joinParts([
+    losingScore && margin <= LOSING_WARNING_DISTANCE && `${countOf(margin, 'point')} from out`,
+    setLimit - setsOf(game)[sideId] === 1 && 'One set from out',
+  ]) : '';
 }
 
 export function outcomeText(game) {
@@ -42,11 +60,36 @@ export function outcomeText(game) {
   return `${listNames(winners)} ${winners.length > 1 ? 'share the win' : 'wins'}`;
 }
 
+/** How long a past game ran, and why it ended. */
+export function endReasonText(game) {
+  const { rules, totals } = game;
+  const standing = { rules, totals, sets: setsOf(game) };
+  const outs = sidesOf(game).flatMap(({ id, name }) => {
+    const rule = ruleThatOuts(id, standing);
+    const how = rule === 'setLimit' ? `set ${countOf(standing.sets[id], 'time')}` : `down to ${totalText(totals[id])}`;
+    return rule ? `${inlineName(name)} is out: ${how}` : [];
+  });
+  const ending = hasTarget(rules) ? `Reached ${rules.targetScore}` : 'Highest total';
+  return joinParts([
+    `After ${countOf(finalizedRoundsOf(game).length, 'round')}`,
+    game.status === 'finished' && (joinParts(outs) || ending),
+  ]);
+}
+
+/** `wins` holds each side's wins in the series. Partners go by their names once they have any. */
+export function seriesText(game, wins) {
+  const score = Object.values(wins).sort((a, b) => b - a).join('–');
+  const leaders = leadersAmong(Object.keys(wins), wins);
+  if (leaders.length > 1) return `The series is tied ${score}`;
+  const side = sidesOf(game).find(({ id }) => id === leaders[0]);
+  const partners = playersOf(game, side);
+  const areNamed = partners.length > 1 && !partners.some(({ name }) => isDefaultName(name));
+  return areNamed ? `${listNames(partners)} lead ${score}` : `${inlineName(side.name)} leads ${score}`;
+}
+
 export const totalsText = (game) => (
   sidesOf(game).map(({ id, name }) => `${inlineName(name)} ${totalText(game.totals[id])}`).join(', ')
 );
-
-export const roundsPlayedText = (game) => countOf(finalizedRoundsOf(game).length, 'round');
 
 /** What a player should know before a move that turns `game` into `next`. */
 export function endingText(game, next) {
@@ -55,4 +98,23 @@ export function endingText(game, next) {
   }
   const lead = game.status === 'finished' ? 'The game is still over' : 'This ends the game';
   return `${lead}: ${outcomeText(next)}`;
+}
+
+/** As `endingText`, for a change to the past, which may also cost the open round its numbers. */
+export function consequenceText(game, next) {
+  const [before, after] = [game, next].map(openRoundOf);
+  const isDropped = before && hasEntries(before) && !(after && hasEntries(after));
+  return joinParts([
+    endingText(game, next),
+    isDropped && `The bids and tricks of round ${before.index} are dropped`,
+  ], '. ');
+}
+
+export function roundDeletionText(game, round) {
+  const isLast = round.index === finalizedRoundsOf(game).length;
+  if (isLast) return 'This cannot be undone';
+  return joinParts([
+    'Later rounds move up and are rescored',
+    bidsItself(game, round) && 'Round 2 becomes the first hand, and loses its bids',
+  ], '. ');
 }

@@ -1,103 +1,107 @@
 /**
- * A round in words. Results are all worded from the engine's itemised lines.
+ * The open round in words: its bids, its dealer, and what entry asks for next.
  */
 
 import {
-  bidsOfSide, contractOf, isNil, isNilMade, TRICKS_PER_HAND,
+  bidsOfSide, contractOf, isNil, isNilMade,
 } from '../../scoring';
-import { bidOf, GAME_FULL } from '../entry';
-import { openRoundOf } from '../progress';
 import {
-  biddingOrder, dealerOf, playerById, sidesOf,
-} from '../seating';
+  bidsProblem, minimumProblem, tricksCounted, tricksProblem,
+} from '../roundChecks';
 import {
-  bidText, countOf, deltaText, inlineName, joinParts, NIL_LABELS, NOT_ENTERED,
+  bidOf, dealerOf, emptyRowsOf, hasEntries, isEntered, rowsOf, stepOf, tricksInRound,
+} from '../roundShape';
+import { allowedNilKinds, hasRisingDeal } from '../rules';
+import { playerById, sidesOf } from '../seating';
+import { nilOutcome } from './resultText';
+import {
+  bidText, countOf, inlineName, joinParts, listNames,
 } from './words';
 
-const nilOutcome = ({ kind, made }) => `${NIL_LABELS[kind]} ${made ? 'made' : 'failed'}`;
-
-const linesOfType = (result, type) => result.lines.filter((line) => line.type === type);
-
-export function lineText(players, line) {
-  const player = () => inlineName(playerById({ players }, line.playerId).name);
-  switch (line.type) {
-    case 'contract':
-      return line.made ? `Made ${line.contract}` : `Set: ${line.taken} of ${line.contract}`;
-    case 'overtricks':
-      return countOf(line.bags, 'overtrick');
-    case 'nil':
-      return `${player()}: ${nilOutcome(line)}`;
-    case 'nilTricks':
-      return `${countOf(line.bags, 'nil trick')} to bags`;
-    default:
-      return 'Bag penalty';
-  }
+/** "Bid 5 + Nil", or '' before the side has bid. */
+export function contractText(side, round) {
+  const bids = bidsOfSide(side, round.bids);
+  const blind = bids.find(({ kind }) => kind === 'blind');
+  const contract = !bids.every(isNil) && bidText(blind ?? { amount: contractOf(bids) });
+  return bids.length > 0 ? `Bid ${joinParts([contract, ...bids.filter(isNil).map(bidText)], ' + ')}` : '';
 }
 
-export const bagsAddedText = ({ bagsAdded }) => (bagsAdded > 0 ? `+${countOf(bagsAdded, 'bag')}` : 'No bags');
+/** Each partner's own bid. A side that is one row has none. */
+export const partnerBidsText = (game, side, round) => (game.mode === 'teams'
+  ? bidsOfSide(side, round.bids).filter((bid) => bid.playerId).map((bid) => (
+    `${inlineName(playerById(game, bid.playerId).name)}:\u00A0${bidText(bid)}`
+  )).join(', ')
+  : '');
 
-export const penaltyText = ({ penalty }) => (penalty > 0 ? `Bag penalty ${deltaText(-penalty)}` : '');
-
-/** A side's round in a few words, for the round table. */
-export const resultSummary = (result) => joinParts([
-  ...linesOfType(result, 'nil').map(nilOutcome),
-  ...linesOfType(result, 'contract').map(({ made, contract, taken }) => (
-    joinParts([!made && 'Set', `Bid\u00A0${contract}`, `took\u00A0${taken}`])
-  )),
-]);
-
-/** Every side's delta, with the nils and penalties behind it. */
-export function roundToastText(game, results) {
-  const parts = sidesOf(game).map(({ id, name }) => {
-    const result = results[id];
-    const causes = [...linesOfType(result, 'nil').map(nilOutcome), penaltyText(result)].filter(Boolean);
-    const why = causes.length > 0 ? ` (${causes.join(', ')})` : '';
-    return `${inlineName(name)} ${deltaText(result.delta)}${why}`;
-  });
-  return parts.length > 2 ? joinParts(parts) : parts.join('\n');
-}
-
-/** A player's bid beside their tricks. `made` is set for a nil once its tricks are in. */
-export function bidStatus(round, playerId) {
-  const bid = bidOf(round, playerId);
-  const taken = round.tricks[playerId];
-  if (!isNil(bid) || taken === undefined) return { text: `Bid ${bidText(bid)}` };
-  const made = isNilMade(taken);
+/** A row's bid beside its tricks. `made` is set for a nil once its tricks are in. */
+export function bidStatus(game, round, row) {
+  if (row.isTeam) return { text: contractText(sidesOf(game)[row.sideIndex], round) };
+  const bid = bidOf(round, row.id);
+  if (!bid) return { text: '' };
+  if (!isNil(bid) || !isEntered(round, row.id)) return { text: `Bid ${bidText(bid)}` };
+  const made = isNilMade(round.tricks[row.id]);
   return { text: nilOutcome({ kind: bid.kind, made }), made };
 }
 
-export function contractText(side, round) {
-  const bids = bidsOfSide(side, round.bids);
-  const contract = bids.every(isNil) ? [] : [contractOf(bids)];
-  return [...contract, ...bids.filter(isNil).map(bidText)].join(' + ') || NOT_ENTERED;
-}
-
-export const overbidText = (side, round) => (
-  contractOf(bidsOfSide(side, round.bids)) > TRICKS_PER_HAND ? `More than ${TRICKS_PER_HAND} tricks` : ''
+/** Without validation a table may deal any number, so no count is "of" anything. */
+const outOfDeal = (game, round, count) => (
+  game.rules.validateTricks ? `${count} of ${tricksInRound(game, round)}` : `${count}`
 );
 
-export const outOfHand = (count) => `${count} of ${TRICKS_PER_HAND}`;
+export const dealerText = (game, round) => (
+  `${inlineName(dealerOf(game, round).name)} ${hasEntries(round) ? 'dealt' : 'deals'}`
+);
 
-function standingBidsText(game, round) {
-  const dealer = dealerOf(game, round);
-  return joinParts(biddingOrder(game, round).map((player) => (
-    `${inlineName(player.name)}\u00A0${bidText(bidOf(round, player.id))}${player === dealer ? ' (dealer)' : ''}`
-  )));
+export function dealText(game, round) {
+  if (stepOf(round) === 'tricks' && round.bids.length > 0) return `${outOfDeal(game, round, contractOf(round.bids))} bid`;
+  return joinParts([
+    hasRisingDeal(game.rules) && `Deal ${countOf(tricksInRound(game, round), 'card')}`,
+    stepOf(round) === 'bids' ? `${inlineName(rowsOf(game, round)[0].name)} bids first` : 'No bids this round',
+  ]);
 }
 
-export function roundStatusText(game) {
-  const round = openRoundOf(game);
-  if (!round) return { heading: GAME_FULL, detail: 'End this game to start another.' };
-  const bids = standingBidsText(game, round);
-  if (round.state === 'bidsEntered') {
-    return { heading: `Bids are in · ${outOfHand(contractOf(round.bids))}`, detail: bids };
-  }
-  return {
-    heading: `${inlineName(dealerOf(game, round).name)} deals`,
-    detail: round.bids.length > 0 ? bids : `${inlineName(biddingOrder(game, round)[0].name)} bids first`,
-  };
+/** Who the pad is for, and how far the step has come. */
+export function promptText(game, round, highlightedId) {
+  const isBidding = stepOf(round) === 'bids';
+  const row = rowsOf(game, round).find(({ id }) => id === highlightedId);
+  const count = outOfDeal(game, round, isBidding ? contractOf(round.bids) : tricksCounted(round));
+  if (!row) return { lead: '', rest: `${count} ${isBidding ? 'bid' : 'counted'}. Tap a row to change it.` };
+  return { lead: `${inlineName(row.name)} ${isBidding ? 'bids' : 'took'}…`, rest: `${count} so far` };
 }
 
-export const playerRoundText = (round, { id, name }) => (
-  `${inlineName(name)} bid ${bidText(bidOf(round, id))}, took ${round.tricks[id] ?? 0}`
+/** A plain 0 where a nil could have been bid is most often a slip, and costs the bonus. */
+export const isPlainZero = (game, bid) => (
+  bid?.kind === 'normal' && bid.amount === 0 && allowedNilKinds(game.rules).length > 0
+);
+
+function plainZeroText(game, round) {
+  const rows = rowsOf(game, round).filter(({ id }) => isPlainZero(game, bidOf(round, id)));
+  return rows.length > 0 && `${listNames(rows)} bid 0, not Nil: no bonus`;
+}
+
+function overbidText(game, round) {
+  const dealt = tricksInRound(game, round);
+  const side = sidesOf(game).find((one) => contractOf(bidsOfSide(one, round.bids)) > dealt);
+  return side && `${inlineName(side.name)} bid more than ${countOf(dealt, 'trick')}`;
+}
+
+/**
+ * What stands in the step's way: `{ text, isWrong }`. What is only not entered yet is not wrong,
+ * and goes unsaid while the pad is on its way to it.
+ */
+export function hintOf(game, round, highlightedId) {
+  const isBidding = stepOf(round) === 'bids';
+  const problem = isBidding ? bidsProblem(game, round) : tricksProblem(game, round);
+  const isCountOff = emptyRowsOf(game, round).length === 0
+    || tricksCounted(round) > tricksInRound(game, round);
+  const wrong = isBidding
+    ? minimumProblem(game, round) ?? overbidText(game, round) ?? plainZeroText(game, round)
+    : isCountOff && problem;
+  if (wrong) return { text: wrong, isWrong: true };
+  const isUnderWay = highlightedId && !isEntered(round, highlightedId);
+  return { text: isUnderWay ? '' : problem ?? '', isWrong: false };
+}
+
+export const dealOfferText = ({ risingDeal, tricksPerRound }) => (
+  risingDeal ? 'Use a rising deal' : `Play ${tricksPerRound} tricks`
 );

@@ -1,81 +1,70 @@
 /**
- * Rules in words, always made from the values in force.
+ * Rules in words, from their declarations and the values in force.
  */
 
+import { openRoundOf } from '../progress';
+import { isEntered, rowsOf } from '../roundShape';
 import {
-  POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS, TRICKS_PER_HAND,
-} from '../../scoring';
-import { allowedNilKinds, hasTarget } from '../rules';
+  applies, houseRulesInUse, isInUse, RULES,
+} from '../rules';
 import { seatedOnSide } from '../seating';
+import { consequenceText } from './gameText';
 import {
-  countOf, deltaText, inlineName, joinParts, listNames, NIL_LABELS, ROUND_STYLE_LABELS,
+  countOf, inlineName, joinParts, listNames, onOrOff, totalText,
 } from './words';
 
 export const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
-export const PROGRESSIVE_ENDING = `The game ends after round ${PROGRESSIVE_ROUNDS}. The highest total wins, and ties are shared.`;
 
-const onOrOff = (isOn) => (isOn ? 'On' : 'Off');
-
-const nilRule = (label, isAllowed, value) => ({
-  label,
-  value: isAllowed ? 'Allowed' : 'Not allowed',
-  detail: isAllowed ? `${deltaText(value)} if made, ${deltaText(-value)} if failed` : '',
-});
-
-export function describeRules(rules) {
-  const { bagLimit, bagPenaltyOn, validateTricks } = rules;
-  return [
-    { label: 'Round style', value: ROUND_STYLE_LABELS[rules.roundStyle] },
-    hasTarget(rules) ? {
-      label: 'End condition',
-      value: `${rules.targetScore} points`,
-      detail: 'The highest total at or above the target wins. After a tie at the top, play goes on.',
-    } : {
-      label: 'End condition',
-      value: countOf(PROGRESSIVE_ROUNDS, 'round'),
-      detail: PROGRESSIVE_ENDING,
-    },
-    {
-      label: 'Contract',
-      value: `${POINTS_PER_BID_TRICK} points a trick`,
-      detail: `Won if made, lost if set. Each overtrick is ${countOf(POINTS_PER_OVERTRICK, 'point')} and a bag.`,
-    },
-    nilRule(NIL_LABELS.nil, rules.allowNil, rules.nilValue),
-    nilRule(NIL_LABELS.blindNil, rules.allowBlindNil, rules.blindNilValue),
-    allowedNilKinds(rules).length > 0 && {
-      label: 'A failed nil’s tricks',
-      value: 'Bags',
-      detail: 'They earn no points and never count toward a partner’s contract.',
-    },
-    {
-      label: 'Bag penalty',
-      value: onOrOff(bagPenaltyOn),
-      detail: bagPenaltyOn
-        ? `Every ${bagLimit} bags: ${deltaText(-rules.bagPenaltyPoints)} points, bags reduced by ${bagLimit}`
-        : 'Bags are counted, and cost nothing.',
-    },
-    { label: 'Bag limit', value: bagPenaltyOn ? `${bagLimit}` : 'None' },
-    {
-      label: 'Trick validation',
-      value: onOrOff(validateTricks),
-      detail: validateTricks ? `Each round’s tricks must total ${TRICKS_PER_HAND}.` : 'Any total is accepted.',
-    },
-  ].filter(Boolean);
+export function ruleValueText({
+  options, range, suggestion, initial,
+}, value) {
+  if (options) return options.find(([option]) => option === value)[1];
+  if (!range) return onOrOff(value);
+  return suggestion && value === initial ? 'Off' : totalText(value);
 }
 
-export const ruleSummary = (rules) => joinParts([
-  hasTarget(rules) ? `To ${rules.targetScore}` : ROUND_STYLE_LABELS.progressive,
-  rules.allowNil ? `Nil ${rules.nilValue}` : 'No Nil',
-  rules.allowBlindNil ? `Blind Nil ${rules.blindNilValue}` : 'No Blind Nil',
-  rules.bagPenaltyOn ? `${rules.bagLimit} bags ${deltaText(-rules.bagPenaltyPoints)}` : 'No bag penalty',
-  !rules.validateTricks && 'Tricks not validated',
-]);
+function plainView(rule, rules) {
+  if (rule.beside || !isInUse(rule, rules)) return [];
+  const value = ruleValueText(rule, rules[rule.key]);
+  return [{ label: rule.label, value, detail: rule.explain?.(rules) }];
+}
 
-/** Three players, three teams and progressive tables often deal another number of tricks. */
-export function validationAdvice(rules, sideCount) {
-  if (sideCount !== 3 && hasTarget(rules)) return `A round’s tricks must add up to ${TRICKS_PER_HAND}.`;
-  const tables = sideCount === 3 ? 'Tables of three players or three teams' : 'Progressive tables';
-  return `${tables} often deal other than ${TRICKS_PER_HAND} tricks. If yours does, turn this off.`;
+export const describeRules = (rules) => RULES
+  .filter((rule) => applies(rule, rules))
+  .flatMap((rule) => rule.view?.(rules) ?? plainView(rule, rules));
+
+function summaryOf(rule, rules) {
+  if (rule.summary) return rule.summary(rules);
+  return plainView(rule, rules).map(({ label, value }) => (value === 'On' ? label : `${label} ${value}`))[0];
+}
+
+export function ruleSummary(rules) {
+  const { length } = houseRulesInUse(rules);
+  return joinParts([
+    ...RULES.filter((rule) => !rule.isHouse).map((rule) => summaryOf(rule, rules)),
+    length > 0 && countOf(length, 'house rule'),
+  ]);
+}
+
+/** What to ask before a change of rules that turns `game` into `changed`, if anything. */
+export function ruleChangeWarning(game, changed) {
+  if (changed.status === 'finished') {
+    return { title: 'Change the rules?', message: `${consequenceText(game, changed)}.`, confirmLabel: 'Change rules' };
+  }
+  const [before, after] = [game, changed].map(openRoundOf);
+  const clearedIn = (step) => rowsOf(game, before, step)
+    .filter(({ id }) => isEntered(before, id, step) && !isEntered(after, id, step));
+  const [bidders, takers] = ['bids', 'tricks'].map(clearedIn);
+  const step = bidders.length > 0 ? 'bids' : 'tricks';
+  const cleared = joinParts([
+    bidders.length > 0 && `what ${listNames(bidders)} bid`,
+    takers.length > 0 && `what ${listNames(takers)} took`,
+  ], ', or ');
+  return cleared && {
+    title: `Clear these ${step}?`,
+    message: `The new rules do not allow ${cleared}. ${step === 'bids' ? 'Round 1 goes back to bidding; other' : 'Other'} ${step} stay.`,
+    confirmLabel: `Clear ${step}`,
+  };
 }
 
 /** One line for each side of a setup. */

@@ -2,10 +2,8 @@
  * Small pieces of wording: numbers, names and labels.
  */
 
-export const NIL_LABELS = { nil: 'Nil', blindNil: 'Blind Nil' };
+export const BID_LABELS = { nil: 'Nil', blindNil: 'Blind Nil', blind: 'A blind bid' };
 export const MODE_LABELS = { teams: 'Teams', individual: 'Individual' };
-export const ROUND_STYLE_LABELS = { fixed: 'Fixed Target', progressive: 'Progressive' };
-export const NOT_ENTERED = '–';
 export const NO_TEMPLATES = 'Save a setup as a template to reuse it';
 
 export const totalText = (points) => (points < 0 ? `−${-points}` : `${points}`);
@@ -14,16 +12,25 @@ export const deltaText = (points) => (points > 0 ? `+${points}` : totalText(poin
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+export const onOrOff = (isOn) => (isOn ? 'On' : 'Off');
+
+export const joinParts = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
+
+export const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\u202A-\u202E\u2066-\u2069\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
-/** A name inside a sentence. Unless isolated, a right-to-left name reorders the score beside it. */
-export const inlineName = (name) => (RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name);
+/**
+ * A name inside a sentence. Unless isolated, a right-to-left name reorders the score beside it;
+ * and without the mark before it, one that starts a line turns the whole line.
+ */
+export const inlineName = (name) => (RIGHT_TO_LEFT.test(name) ? `\u200E\u2068${name}\u2069` : name);
 
 export function listNames(named) {
   const names = named.map(({ name }) => inlineName(name));
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' & ');
+  return joinParts([names.slice(0, -1).join(', '), names.at(-1)], ' & ');
 }
 
-export const bidText = (bid) => (bid ? NIL_LABELS[bid.kind] ?? `${bid.amount}` : NOT_ENTERED);
+export function bidText({ kind, amount }) {
+  return kind === 'blind' ? `blind ${amount}` : BID_LABELS[kind] ?? `${amount}`;
+}

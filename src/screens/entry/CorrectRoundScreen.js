@@ -2,51 +2,49 @@
  * Entry for a finalized round, on a draft. The game changes only with Save correction.
  */
 
-import { useState } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useStore } from 'zustand';
-import { correctRound } from '../../game/correction';
-import { tricksProblem } from '../../game/entry';
-import { openRoundOf } from '../../game/progress';
-import { endingText } from '../../game/text/gameText';
-import useShownGame from '../../hooks/useShownGame';
-import { leaveAfterMove } from '../../navigation/gameRoutes';
-import createCorrectionStore from '../../store/createCorrectionStore';
-import { useStoreApi } from '../../store/StoreContext';
-import BidEntry from './BidEntry';
-import TotalsChange from './TotalsChange';
-import TrickEntry from './TrickEntry';
+import TotalsChange from '../../components/scoreboard/TotalsChange';
+import { changesRound, correctRound, withCorrection } from '../../game/correction';
+import { isReadyToScore } from '../../game/outlook';
+import { judge } from '../../game/progress';
+import { consequenceText } from '../../game/text/gameText';
+import useDiscardGuard from '../../hooks/useDiscardGuard';
+import { useAppState } from '../../store/StoreContext';
+import { leaveAfterMove } from '../gameRoutes';
+import EntryLayout from './EntryLayout';
+import useEntry from './useEntry';
 
 export default function CorrectRoundScreen() {
   const navigation = useNavigation();
-  const { roundId } = useRoute().params;
-  const { correctRound: saveCorrection, showError, showNews } = useStoreApi().getState();
-  const game = useShownGame();
-  const [draftStore] = useState(() => createCorrectionStore(game, roundId, showError));
-  const draft = useStore(draftStore, (state) => state.game);
-  const round = openRoundOf(draft);
-
-  const title = `Correct round ${round.index}`;
-  if (round.state === 'bidding') return <BidEntry title={title} game={draft} store={draftStore} />;
+  const game = useAppState((state) => state.game);
+  const play = useAppState((state) => state.play);
+  const showNews = useAppState((state) => state.showNews);
+  const entry = useEntry(useRoute().params.roundId);
+  const { round, actions } = entry;
+  const guard = useDiscardGuard(changesRound(game, round));
+  const after = isReadyToScore(entry.game) ? judge(withCorrection(game, round)) : undefined;
 
   const save = () => {
-    const corrected = saveCorrection(openRoundOf(draftStore.getState().game));
+    const isChanged = changesRound(game, actions.latestRound());
+    const corrected = isChanged ? play(correctRound, actions.latestRound()) : game;
     if (!corrected) return;
-    showNews(`Round ${round.index} corrected`);
+    guard.release();
     leaveAfterMove(navigation, game, corrected);
+    showNews(isChanged ? `Round ${round.index} corrected` : 'Nothing was changed');
   };
-  const after = tricksProblem(draft, round) ? undefined : correctRound(game, round);
 
   return (
-    <TrickEntry
-      title={title}
-      game={draft}
-      store={draftStore}
+    <EntryLayout
+      title={`Correct round ${round.index}`}
+      entry={entry}
+      stakes={<TotalsChange before={game} after={after} />}
+      ending={after ? consequenceText(game, after) : ''}
       finishLabel="Save correction"
+      onSaveBids={actions.saveBids}
+      onReopenBids={actions.reopenBids}
       onFinish={save}
-      ending={after ? endingText(game, after) : ''}
     >
-      <TotalsChange before={game} after={after} />
-    </TrickEntry>
+      {guard.dialog}
+    </EntryLayout>
   );
 }

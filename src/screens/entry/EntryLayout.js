@@ -1,84 +1,95 @@
 /**
- * What bids and tricks share: a row for each player in bidding order, and the docked pad.
- * `setCount` and `stepCount` must be stable, or every row renders on every tap.
+ * Bids or tricks, live or correcting: the rows, and above the docked pad what is at stake.
+ * `ending` says what finishing will do to the game, and `offer` is a way out of a wrong count.
  */
 
-import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import PropTypes from 'prop-types';
-import { gameShape } from '../../components/recordShapes';
+import { entryShape } from '../../components/recordShapes';
+import Screen from '../../components/Screen';
 import ActionDock from '../../design-system/components/ActionDock';
-import AppText from '../../design-system/components/AppText';
-import Screen from '../../design-system/components/Screen';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
-import { sideTone } from '../../design-system/palettes';
-import { inRow } from '../../design-system/tokens';
-import useAnnouncement from '../../design-system/useAnnouncement';
-import { openRoundOf } from '../../game/progress';
-import { biddingOrder, sideIndexOfSeat, sidesOf } from '../../game/seating';
-import { tick } from '../../services/haptics';
-import EntryRow from './EntryRow';
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import { rangeOfRow } from '../../game/entry';
+import { tricksLeftFor } from '../../game/outlook';
+import { bidsProblem, tricksProblem } from '../../game/roundChecks';
+import { bidsItself, emptyRowsOf, stepOf } from '../../game/roundShape';
+import { partingClears } from '../../game/teamRows';
+import { hintOf, promptText } from '../../game/text/roundText';
+import { listNames } from '../../game/text/words';
+import BidRows from './BidRows';
+import EntryPrompt from './EntryPrompt';
 import NumberPad from './NumberPad';
-
-const styles = StyleSheet.create({
-  prompt: inRow,
-  words: { flex: 1, gap: 2 },
-});
+import TeamSwitch from './TeamSwitch';
+import TrickRows from './TrickRows';
 
 export default function EntryLayout({
-  title, game, cursor, noun, rowPropsOf, setCount, stepCount,
-  prompt, hint = '', hintLink = null, ringed = undefined, actions, children,
+  title, entry, stakes, ending = '', offer = null, finishLabel, onSaveBids, onReopenBids, onFinish,
+  children = null,
 }) {
-  const { latestPlayerId, moveTo, moveOnFrom } = cursor;
-  const sideCount = sidesOf(game).length;
-  useAnnouncement(prompt);
-  useAnnouncement(hint);
+  const {
+    game, round, highlightedId, actions,
+  } = entry;
+  const step = stepOf(round);
+  const hint = hintOf(game, round, highlightedId);
+  const [uncounted, setUncounted] = useState(null);
 
-  const pressPad = useCallback((count) => {
-    const playerId = latestPlayerId();
-    tick();
-    if (setCount(playerId, count)) moveOnFrom(playerId);
-  }, [latestPlayerId, setCount, moveOnFrom]);
+  // With validation on, the counts add up, so a row with none can only have taken none.
+  const finish = () => {
+    const rows = game.rules.validateTricks ? [] : emptyRowsOf(game, actions.latestRound());
+    if (rows.length > 0) setUncounted(rows);
+    else onFinish();
+  };
 
-  const pressStepper = useCallback((playerId, step) => {
-    tick();
-    stepCount(playerId, step);
-    moveTo(playerId);
-  }, [stepCount, moveTo]);
+  const buttons = step === 'bids'
+    ? [{ label: 'Save bids', disabled: Boolean(bidsProblem(game, round)), onPress: onSaveBids }]
+    : [
+      ...(bidsItself(game, round) ? [] : [{ label: 'Back to bids', kind: 'outline', onPress: onReopenBids }]),
+      { label: finishLabel, disabled: Boolean(tricksProblem(game, round)), onPress: finish },
+    ];
 
   const dock = (
-    <ActionDock actions={actions}>
-      <View style={styles.prompt}>
-        <View role="status" style={styles.words}>
-          <AppText testID="entry-prompt" preset="detail">{prompt}</AppText>
-          {hint !== '' && (
-            <AppText testID="entry-hint" preset="label" tone="warning">{hint}</AppText>
-          )}
-        </View>
-        {hintLink}
-      </View>
-      <NumberPad ringed={ringed} onPress={pressPad} />
+    <ActionDock actions={buttons}>
+      {offer}
+      {stakes}
+      <EntryPrompt
+        {...promptText(game, round, highlightedId)}
+        hint={hint.text || ending}
+        hintTone={(hint.isWrong && 'warning') || (hint.text ? 'muted' : 'text')}
+        onClear={actions.clear}
+      />
+      <NumberPad
+        {...rangeOfRow(game, highlightedId)}
+        ringed={step === 'tricks' ? tricksLeftFor(game, highlightedId) : undefined}
+        isIdle={!highlightedId}
+        onPress={actions.pressKey}
+      />
     </ActionDock>
+  );
+
+  const teamSwitch = game.mode === 'teams' && (
+    <TeamSwitch
+      step={step}
+      isByTeam={game.byTeam[step] || round.joined[step].length > 0}
+      wouldClear={partingClears(round, step)}
+      onChange={actions.enterByTeam}
+    />
   );
 
   return (
     <CappedTextScale>
-      <Screen title={title} dock={dock}>
-        {biddingOrder(game, openRoundOf(game)).map((player) => (
-          <EntryRow
-            key={player.id}
-            playerId={player.id}
-            seat={player.seat}
-            name={player.name}
-            tone={sideTone(sideIndexOfSeat(player.seat, sideCount))}
-            noun={noun}
-            isHighlighted={player.id === cursor.playerId}
-            onSelect={moveTo}
-            onStep={pressStepper}
-            {...rowPropsOf(player)}
-          />
-        ))}
+      <Screen title={title} action={teamSwitch} dock={dock}>
+        {step === 'bids' ? <BidRows entry={entry} /> : <TrickRows entry={entry} />}
         {children}
+        {uncounted && (
+          <ConfirmDialog
+            title="Score them as 0?"
+            message={`No tricks were entered for ${listNames(uncounted)}.`}
+            confirmLabel="Score as 0"
+            onConfirm={onFinish}
+            onClosed={() => setUncounted(null)}
+          />
+        )}
       </Screen>
     </CappedTextScale>
   );
@@ -86,21 +97,13 @@ export default function EntryLayout({
 
 EntryLayout.propTypes = {
   title: PropTypes.string.isRequired,
-  game: gameShape.isRequired,
-  cursor: PropTypes.shape({
-    playerId: PropTypes.string,
-    latestPlayerId: PropTypes.func,
-    moveTo: PropTypes.func,
-    moveOnFrom: PropTypes.func,
-  }).isRequired,
-  noun: PropTypes.string.isRequired,
-  rowPropsOf: PropTypes.func.isRequired,
-  setCount: PropTypes.func.isRequired,
-  stepCount: PropTypes.func.isRequired,
-  prompt: PropTypes.string.isRequired,
-  hint: PropTypes.string,
-  hintLink: PropTypes.node,
-  ringed: PropTypes.number,
-  actions: PropTypes.arrayOf(PropTypes.shape({ label: PropTypes.string })).isRequired,
-  children: PropTypes.node.isRequired,
+  entry: entryShape.isRequired,
+  stakes: PropTypes.node.isRequired,
+  ending: PropTypes.string,
+  offer: PropTypes.node,
+  finishLabel: PropTypes.string.isRequired,
+  onSaveBids: PropTypes.func.isRequired,
+  onReopenBids: PropTypes.func.isRequired,
+  onFinish: PropTypes.func.isRequired,
+  children: PropTypes.node,
 };

@@ -1,18 +1,16 @@
 /**
- * One player's bid or tricks. Its props are plain values, so a tap renders only changed rows.
+ * One player's or team's bid or tricks. `children` stand beneath the name.
  */
 
-import { memo, useCallback } from 'react';
+import { useRef } from 'react';
 import { Pressable, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import { panelLook } from '../../design-system/components/Panel';
-import { toneShape } from '../../design-system/propShapes';
+import { sideTone } from '../../design-system/palettes';
 import { useReveal } from '../../design-system/reveal';
-import { inRow, space } from '../../design-system/tokens';
-import { NIL_LABELS } from '../../game/text/words';
-import NilToggle from './NilToggle';
+import { inRow, space, wrapping } from '../../design-system/tokens';
 import Stepper from './Stepper';
 
 const useStyles = themedStyles((palette) => ({
@@ -27,28 +25,25 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: space.md - 2,
   },
   about: { flex: 1, minWidth: 0, gap: 2 },
-  nameLine: { ...inRow, flexWrap: 'wrap', columnGap: space.sm },
+  nameLine: { ...wrapping, columnGap: space.sm },
   words: { flexShrink: 1 },
   named: { ...inRow, gap: space.sm, maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
-  toggles: { ...inRow, flexWrap: 'wrap', gap: space.xs },
 }));
 
-function EntryRow({
-  playerId, seat, name, tone, noun, isHighlighted, onSelect, onStep,
-  count = undefined, kind = undefined, tag = '', note = '', noteTone = 'muted',
-  nilKinds = undefined, onToggle = undefined,
+export default function EntryRow({
+  rowId, slug, name, sideIndex, noun, isHighlighted, actions, most,
+  count = undefined, word = undefined, tag = '', warning = '', children = null,
 }) {
   const styles = useStyles();
   const palette = usePalette();
-  const rowRef = useReveal(isHighlighted, tag);
-  const select = useCallback(() => onSelect(playerId), [onSelect, playerId]);
-  const step = useCallback((by) => onStep(playerId, by), [onStep, playerId]);
-  const toggle = useCallback((nilKind) => onToggle(playerId, nilKind), [onToggle, playerId]);
+  const row = useRef(null);
+  useReveal(row, isHighlighted, { contentKey: warning });
+  const select = () => actions.highlight(rowId);
   return (
     <Pressable
-      ref={rowRef}
-      testID={`entry-${seat}`}
+      ref={row}
+      testID={`entry-${slug}`}
       accessible={false}
       tabIndex={-1}
       onPress={select}
@@ -57,33 +52,21 @@ function EntryRow({
       <View style={styles.about}>
         <View style={styles.nameLine}>
           <View style={styles.named}>
-            <View style={[styles.dot, { backgroundColor: palette[tone] }]} />
+            <View style={[styles.dot, { backgroundColor: palette[sideTone(sideIndex)] }]} />
             <AppText preset="strong" style={styles.words}>{name}</AppText>
           </View>
           {tag !== '' && <AppText preset="caption" tone="muted" style={styles.words}>{tag}</AppText>}
+          {warning !== '' && <AppText preset="smallLabel" tone="warning" style={styles.words}>{warning}</AppText>}
         </View>
-        {note !== '' && <AppText preset="detail" tone={noteTone}>{note}</AppText>}
-        {nilKinds?.length > 0 && (
-          <View style={styles.toggles}>
-            {nilKinds.map((nilKind) => (
-              <NilToggle
-                key={nilKind}
-                kind={nilKind}
-                seat={seat}
-                playerName={name}
-                isOn={kind === nilKind}
-                onToggle={toggle}
-              />
-            ))}
-          </View>
-        )}
+        {children}
       </View>
       <Stepper
-        seat={seat}
+        slug={slug}
         label={`${noun} of ${name}`}
         count={count}
-        word={NIL_LABELS[kind]}
-        onStep={step}
+        word={word}
+        most={most}
+        onStep={(by) => actions.step(rowId, by)}
         onSelect={select}
       />
     </Pressable>
@@ -91,21 +74,17 @@ function EntryRow({
 }
 
 EntryRow.propTypes = {
-  playerId: PropTypes.string.isRequired,
-  seat: PropTypes.number.isRequired,
+  rowId: PropTypes.string.isRequired,
+  slug: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
-  tone: toneShape.isRequired,
+  sideIndex: PropTypes.number.isRequired,
   noun: PropTypes.string.isRequired,
   isHighlighted: PropTypes.bool.isRequired,
-  onSelect: PropTypes.func.isRequired,
-  onStep: PropTypes.func.isRequired,
+  actions: PropTypes.objectOf(PropTypes.func).isRequired,
+  most: PropTypes.number.isRequired,
   count: PropTypes.number,
-  kind: PropTypes.string,
+  word: PropTypes.string,
   tag: PropTypes.string,
-  note: PropTypes.string,
-  noteTone: toneShape,
-  nilKinds: PropTypes.arrayOf(PropTypes.string),
-  onToggle: PropTypes.func,
+  warning: PropTypes.string,
+  children: PropTypes.node,
 };
-
-export default memo(EntryRow);

@@ -2,57 +2,68 @@
  * Entry for the live round. The round's own state decides between bids and tricks.
  */
 
+import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
-import { finalizeRound, tricksProblem } from '../../game/entry';
-import { openRoundOf } from '../../game/progress';
+import {
+  dealThatFits, isReadyToScore, previewRound, standingAfter,
+} from '../../game/outlook';
+import { stepOf } from '../../game/roundShape';
 import { endingText } from '../../game/text/gameText';
+import { dealOfferText, hintOf } from '../../game/text/roundText';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
-import useShownGame from '../../hooks/useShownGame';
-import { leaveAfterMove } from '../../navigation/gameRoutes';
+import useRuleChange from '../../hooks/useRuleChange';
 import { areRulesLocked } from '../../scoring';
-import { useStoreApi } from '../../store/StoreContext';
-import BidEntry from './BidEntry';
-import TrickEntry from './TrickEntry';
+import { useAppState } from '../../store/StoreContext';
+import { leaveAfterMove } from '../gameRoutes';
+import BidStakes from './BidStakes';
+import EntryLayout from './EntryLayout';
+import TrickStakes from './TrickStakes';
+import useEntry from './useEntry';
 
 export default function EntryScreen() {
   const navigation = useNavigation();
-  const store = useStoreApi();
-  const game = useShownGame();
-  const round = openRoundOf(game);
+  const finalizeRound = useAppState((state) => state.finalizeRound);
+  const entry = useEntry();
+  const ruleChange = useRuleChange();
+  const cameFromTricks = useRef(false);
+  const { game, round, actions } = entry;
   if (!round) return null;
 
-  const title = `Round ${round.index}`;
-  if (round.state === 'bidding') {
-    return <BidEntry title={title} game={game} store={store} onSaved={() => navigation.goBack()} />;
-  }
-
+  const saveBids = () => actions.saveBids() && !cameFromTricks.current && navigation.goBack();
+  const reopenBids = () => {
+    cameFromTricks.current = true;
+    actions.reopenBids();
+  };
   const finalize = () => {
-    const scored = store.getState().finalizeRound();
+    const scored = finalizeRound();
     if (scored) leaveAfterMove(navigation, game, scored);
   };
-  const isBlocked = Boolean(tricksProblem(game, round));
-  const isUnlocked = !areRulesLocked(game.rounds);
+
+  const isBidding = stepOf(round) === 'bids';
+  const isUnlocked = !isBidding && !areRulesLocked(game.rounds);
+  const deal = isUnlocked && dealThatFits(game);
+  const isMiscounted = isUnlocked && hintOf(game, round, null).isWrong;
+  const after = isReadyToScore(game) && standingAfter(game, previewRound(game));
 
   return (
-    <TrickEntry
-      title={title}
-      game={game}
-      store={store}
-      finishLabel="Finalize"
-      onFinish={finalize}
-      ending={isBlocked ? '' : endingText(game, finalizeRound(game))}
-      hintLink={isUnlocked && (
-        <PushButton label="Update Rules" kind="link" onPress={() => navigation.navigate('UpdateRules')} />
+    <EntryLayout
+      title={`${isBidding ? 'Bids' : 'Tricks'} · ${round.index}`}
+      entry={entry}
+      stakes={isBidding ? <BidStakes entry={entry} /> : <TrickStakes entry={entry} />}
+      ending={after ? endingText(game, { ...game, ...after }) : ''}
+      offer={deal && (
+        <PushButton label={dealOfferText(deal)} testID="adopt-deal" kind="outline" onPress={() => ruleChange.request(deal)} />
       )}
+      finishLabel="Finalize"
+      onSaveBids={saveBids}
+      onReopenBids={reopenBids}
+      onFinish={finalize}
     >
       {isUnlocked && <AppText preset="detail" tone="muted">{LOCK_NOTICE}</AppText>}
-      {isUnlocked && isBlocked && (
-        <AppText preset="detail" tone="muted">
-          If your table deals another number of tricks, turn validation off first.
-        </AppText>
-      )}
-    </TrickEntry>
+      {isMiscounted && <PushButton label="Update Rules" kind="link" onPress={() => navigation.navigate('UpdateRules')} />}
+      {ruleChange.dialog}
+    </EntryLayout>
   );
 }

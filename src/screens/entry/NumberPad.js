@@ -1,31 +1,38 @@
 /**
- * One key for each count from 0 to 13. `ringed` marks a key without pressing it.
+ * The keys 0 to 13; a larger deal's counts take the stepper. Keys outside `least` to `most` are
+ * disabled, and `ringed` marks a key without pressing it.
  */
 
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import { TRICKS_PER_HAND } from '../../scoring';
 import PadKey from './PadKey';
 
-const COUNTS = Array.from({ length: TRICKS_PER_HAND + 1 }, (_, count) => count);
-const KEY_ROWS = [COUNTS.slice(0, COUNTS.length / 2), COUNTS.slice(COUNTS.length / 2)];
+const KEY_ROWS = [[0, 1, 2, 3, 4, 5, 6], [7, 8, 9, 10, 11, 12, 13]];
 
 // Seven keys of 44 points fit a 360-point screen only with this gap.
 const KEY_GAP = 3;
 
 const styles = StyleSheet.create({
-  pad: { gap: KEY_GAP },
+  pad: { gap: KEY_GAP, paddingBottom: KEY_GAP },
+  idle: { opacity: 0.4 },
   row: { flexDirection: 'row', gap: KEY_GAP },
 });
 
-function NumberPad({ ringed = undefined, onPress }) {
+export default function NumberPad({
+  least, most, ringed = undefined, isIdle, onPress,
+}) {
   return (
-    <View style={styles.pad}>
+    <View testID="pad" aria-disabled={isIdle} style={[styles.pad, isIdle && styles.idle]}>
       {KEY_ROWS.map((counts) => (
         <View key={counts[0]} style={styles.row}>
           {counts.map((count) => (
-            <PadKey key={count} count={count} isRinged={count === ringed} onPress={onPress} />
+            <PadKey
+              key={count}
+              count={count}
+              isRinged={count === ringed}
+              disabled={count < least || count > most}
+              onPress={onPress}
+            />
           ))}
         </View>
       ))}
@@ -34,8 +41,9 @@ function NumberPad({ ringed = undefined, onPress }) {
 }
 
 NumberPad.propTypes = {
+  least: PropTypes.number.isRequired,
+  most: PropTypes.number.isRequired,
   ringed: PropTypes.number,
+  isIdle: PropTypes.bool.isRequired,
   onPress: PropTypes.func.isRequired,
 };
-
-export default memo(NumberPad);

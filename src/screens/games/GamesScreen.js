@@ -1,14 +1,15 @@
 /**
- * The Games tab: the game in progress, and the way to a new one.
+ * The Games tab: the game in progress or else the last one, and the way to a new one.
  */
 
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import Screen from '../../design-system/components/Screen';
+import Screen from '../../components/Screen';
 import { isActive } from '../../game/progress';
 import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
+import LastGameCard from './LastGameCard';
 
 export default function GamesScreen() {
   const navigation = useNavigation();
@@ -26,6 +27,7 @@ export default function GamesScreen() {
           <PushButton label="New Game" onPress={openSetup} />
         </Notice>
       )}
+      {game && !isActive(game) && <LastGameCard game={game} />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@
  * A past game in the list. A tap opens it; a swipe to the left shows Delete.
  */
 
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { Swipeable } from 'react-native-gesture-handler';
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
   button: { flex: 1 },
 });
 
-function HistoryRow({ game, testID, onDelete }) {
+export default function HistoryRow({ game, testID, onDelete }) {
   const navigation = useNavigation();
   const swipeable = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
@@ -42,6 +42,8 @@ function HistoryRow({ game, testID, onDelete }) {
       renderRightActions={renderDrawer}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      // A short swipe's spring can end, and report a close, in the middle of the next swipe.
+      onSwipeableWillOpen={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
       <PanelButton
@@ -49,7 +51,7 @@ function HistoryRow({ game, testID, onDelete }) {
         accessibilityHint="Shows its rounds"
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(game)}
-        onPress={() => !isSwiped && navigation.navigate('PastGame', { gameId: game.id })}
+        onPress={() => !isSwiped && navigation.navigate('PastGame', { game })}
       >
         <PastGameHeading game={game} />
         <TotalsList game={game} />
@@ -63,5 +65,3 @@ HistoryRow.propTypes = {
   testID: PropTypes.string.isRequired,
   onDelete: PropTypes.func.isRequired,
 };
-
-export default memo(HistoryRow);

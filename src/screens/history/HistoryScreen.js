@@ -2,38 +2,29 @@
  * The History tab: finished and ended games, newest first.
  */
 
-import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import PagedRecordList from '../../components/PagedRecordList';
-import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import ManagedRecordList from '../../components/ManagedRecordList';
+import Screen from '../../components/Screen';
 import Notice from '../../design-system/components/Notice';
-import Screen from '../../design-system/components/Screen';
 import { totalsText } from '../../game/text/gameText';
-import { useStoreApi } from '../../store/StoreContext';
+import { useAppState } from '../../store/StoreContext';
 import HistoryRow from './HistoryRow';
 
 export default function HistoryScreen() {
-  const { deleteGame } = useStoreApi().getState();
-  const [doomed, setDoomed] = useState(null);
+  const deleteGame = useAppState((state) => state.deleteGame);
   return (
     <GestureHandlerRootView>
       <Screen title="History" isTab isList>
-        <PagedRecordList
-          shelf="history"
+        <ManagedRecordList
+          list="history"
+          noun="game"
           empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
-          renderItem={({ item, index }) => (
-            <HistoryRow game={item} testID={`history-${index}`} onDelete={setDoomed} />
+          renderRow={(game, index, askToDelete) => (
+            <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
           )}
+          deletionText={(game) => `${totalsText(game)}. This cannot be undone.`}
+          onDelete={deleteGame}
         />
-        {doomed && (
-          <ConfirmDialog
-            title="Delete this game?"
-            message={`${totalsText(doomed)}. This cannot be undone.`}
-            confirmLabel="Delete"
-            onConfirm={() => deleteGame(doomed.id)}
-            onClosed={() => setDoomed(null)}
-          />
-        )}
       </Screen>
     </GestureHandlerRootView>
   );

@@ -2,22 +2,29 @@
  * A game from History, read-only.
  */
 
+import { useState } from 'react';
 import { useRoute } from '@react-navigation/native';
+import RoundBreakdown from '../../components/scoreboard/RoundBreakdown';
 import RoundTable from '../../components/scoreboard/RoundTable';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
+import Screen from '../../components/Screen';
+import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
-import Screen from '../../design-system/components/Screen';
-import { useAppState } from '../../store/StoreContext';
+import { endReasonText } from '../../game/text/gameText';
 import PastGameHeading from './PastGameHeading';
 
 export default function PastGameScreen() {
-  const { gameId } = useRoute().params;
-  const game = useAppState(({ history }) => history.items.find(({ id }) => id === gameId));
+  const { game } = useRoute().params;
+  const [opened, setOpened] = useState(null);
   return (
     <Screen title="Past Game">
-      <Panel><PastGameHeading game={game} /></Panel>
+      <Panel>
+        <PastGameHeading game={game} />
+        <AppText preset="caption" tone="muted">{endReasonText(game)}</AppText>
+      </Panel>
       <Scoreboard game={game} />
-      <RoundTable game={game} />
+      <RoundTable game={game} onOpen={setOpened} />
+      {opened && <RoundBreakdown game={game} entry={opened} onClosed={() => setOpened(null)} />}
     </Screen>
   );
 }

@@ -2,24 +2,32 @@
  * Renames the teams and players of the live game.
  */
 
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import FormScreen from '../../components/forms/FormScreen';
 import PlayerNameField from '../../components/forms/PlayerNameField';
 import TeamNameFields from '../../components/forms/TeamNameFields';
 import Section from '../../design-system/components/Section';
 import { namePaths } from '../../game/formValues';
-import { namesOf } from '../../game/lifecycle';
+import { namesOf, renameAll } from '../../game/lifecycle';
 import { namesSchema } from '../../game/setup';
-import useForm from '../../hooks/useForm';
+import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 
 export default function EditNamesScreen() {
-  const { game, renameAll } = useStoreApi().getState();
-  const form = useForm({ initial: () => namesOf(game), schema: namesSchema, textPaths: namePaths });
+  const [{ game, play }] = useState(useStoreApi().getState);
+  const form = useSchemaForm({ initial: namesOf(game), schema: namesSchema, textPaths: namePaths });
+  const isValid = useWatch({
+    control: form.control, compute: (names) => namesSchema.safeParse(names).success,
+  });
+  const teamCount = game.teams.length;
   return (
-    <FormScreen title="Edit Names" form={form} onSave={renameAll} disabled={!form.isValid}>
-      <TeamNameFields form={form} />
+    <FormScreen title="Edit Names" form={form} onSave={(names, leave) => play(renameAll, names) && leave()} disabled={!isValid}>
       <Section title="Players">
-        {game.players.map(({ id, seat }) => <PlayerNameField key={id} form={form} seat={seat} />)}
+        {game.players.map(({ id, seat }) => (
+          <PlayerNameField key={id} form={form} seat={seat} teamCount={teamCount} />
+        ))}
+        <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
     </FormScreen>
   );

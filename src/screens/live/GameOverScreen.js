@@ -1,43 +1,55 @@
 /**
- * The winner and the final totals, with a last chance to correct the deciding round.
+ * The last game's result. Any of its lines can still be put right, and the next game starts here.
  */
 
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import RoundTable from '../../components/scoreboard/RoundTable';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
+import Screen from '../../components/Screen';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
-import Glyph from '../../design-system/components/Glyph';
-import Screen from '../../design-system/components/Screen';
-import { space } from '../../design-system/tokens';
-import { outcomeText, roundsPlayedText } from '../../game/text/gameText';
+import PushButton from '../../design-system/components/PushButton';
+import { wrapping } from '../../design-system/tokens';
+import { finalizedRoundsOf } from '../../game/progress';
+import { endReasonText, outcomeText } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
+import useLastGameActions from '../useLastGameActions';
+import EditableRounds from './EditableRounds';
+import SeriesScore from './SeriesScore';
 
 const styles = StyleSheet.create({
-  banner: { alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
-  words: { maxWidth: '100%', textAlign: 'center' },
+  words: { textAlign: 'center' },
+  links: { ...wrapping, justifyContent: 'space-between' },
 });
 
 export default function GameOverScreen() {
   const navigation = useNavigation();
   const game = useShownGame();
-  const correct = () => navigation.navigate('CorrectRound', { roundId: game.rounds.at(-1).id });
+  const { resume, rematch, sheet } = useLastGameActions(game);
+  const lastRound = finalizedRoundsOf(game).at(-1);
+  const isEnded = game.status === 'ended';
   const actions = [
-    { label: 'Correct round', kind: 'outline', onPress: correct },
-    { label: 'Back to Games', onPress: () => navigation.goBack() },
+    { label: 'Back to Games', kind: 'outline', onPress: () => navigation.goBack() },
+    isEnded ? { label: 'Resume', onPress: resume } : { label: 'Rematch', onPress: rematch },
   ];
   return (
     <Screen title="Game Over" dock={<ActionDock actions={actions} />}>
-      <View style={styles.banner}>
-        <Glyph name="trophy" size={44} tone="primary" />
+      <View>
         <AppText testID="winner" preset="headline" accessibilityRole="header" style={styles.words}>
           {outcomeText(game)}
         </AppText>
-        <AppText preset="detail" tone="muted" style={styles.words}>{`After ${roundsPlayedText(game)}`}</AppText>
+        <AppText testID="end-reason" preset="detail" tone="muted" style={styles.words}>{endReasonText(game)}</AppText>
+        {game.series && <SeriesScore game={game} />}
       </View>
       <Scoreboard game={game} />
-      <RoundTable game={game} />
+      <EditableRounds game={game} />
+      <View style={styles.links}>
+        {lastRound && (
+          <PushButton label="Correct round" kind="link" onPress={() => navigation.navigate('CorrectRound', { roundId: lastRound.id })} />
+        )}
+        {isEnded && <PushButton label="Rematch" kind="link" onPress={rematch} />}
+      </View>
+      {sheet}
     </Screen>
   );
 }

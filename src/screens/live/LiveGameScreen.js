@@ -2,37 +2,49 @@
  * The scoreboard that the table reads.
  */
 
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import EndGameDialog from '../../components/EndGameDialog';
-import RoundTable from '../../components/scoreboard/RoundTable';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
+import Screen from '../../components/Screen';
 import ActionDock from '../../design-system/components/ActionDock';
+import AppText from '../../design-system/components/AppText';
 import IconButton from '../../design-system/components/IconButton';
-import Screen from '../../design-system/components/Screen';
+import PushButton from '../../design-system/components/PushButton';
+import { space } from '../../design-system/tokens';
+import { GAME_FULL } from '../../game/entry';
+import { endGame } from '../../game/lifecycle';
 import { openRoundOf } from '../../game/progress';
 import { roundTitle } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
-import { stackFor } from '../../navigation/gameRoutes';
-import { useStoreApi } from '../../store/StoreContext';
+import { useAppState } from '../../store/StoreContext';
+import { TABS_ALONE } from '../gameRoutes';
+import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import RoundStatus from './RoundStatus';
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: 150, marginBottom: -space.sm },
+  adjust: { alignSelf: 'flex-start' },
+});
 
 export default function LiveGameScreen() {
   // This screen stays mounted beneath the others of a game, so they stay awake too.
   useKeepAwake();
   const navigation = useNavigation();
-  const { endGame, showNews } = useStoreApi().getState();
+  const play = useAppState((state) => state.play);
+  const showNews = useAppState((state) => state.showNews);
   const game = useShownGame();
   const round = openRoundOf(game);
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
   const askToEnd = () => setOverlay('end');
-  const correct = useCallback((roundId) => navigation.navigate('CorrectRound', { roundId }), [navigation]);
 
   const end = () => {
-    navigation.reset(stackFor(endGame()));
+    if (!play(endGame)) return;
+    navigation.reset(TABS_ALONE);
     showNews('The game was moved to History');
   };
 
@@ -47,8 +59,14 @@ export default function LiveGameScreen() {
       dock={<ActionDock actions={[mainAction]} />}
     >
       <Scoreboard game={game} />
-      <RoundStatus game={game} />
-      <RoundTable game={game} onCorrect={correct} />
+      {round ? <RoundStatus game={game} round={round} /> : <AppText preset="label">{GAME_FULL}</AppText>}
+      <View style={styles.room}>
+        {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
+        <View style={StyleSheet.absoluteFill}>
+          <EditableRounds game={game} />
+          <PushButton label="Adjust score" kind="link" onPress={() => navigation.navigate('AdjustScore')} style={styles.adjust} />
+        </View>
+      </View>
       {overlay === 'menu' && <GameMenu onEndGame={askToEnd} onClosed={closeOverlay} />}
       {overlay === 'end' && <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />}
     </Screen>

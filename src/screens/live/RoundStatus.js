@@ -1,20 +1,64 @@
 /**
- * The round in progress: who deals, and the bids once they are in.
+ * The round in progress: who deals, what is dealt or bid, and the ways to change both.
  */
 
-import { gameShape } from '../../components/recordShapes';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { gameShape, roundShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
-import Panel from '../../design-system/components/Panel';
-import { roundStatusText } from '../../game/text/roundText';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
+import Glyph from '../../design-system/components/Glyph';
+import MenuSheet from '../../design-system/components/MenuSheet';
+import PushButton from '../../design-system/components/PushButton';
+import Tappable from '../../design-system/components/Tappable';
+import { inRow, space } from '../../design-system/tokens';
+import { chooseDealer, reopenBids } from '../../game/entry';
+import { dealerOf } from '../../game/roundShape';
+import { dealerText, dealText } from '../../game/text/roundText';
+import { useAppState } from '../../store/StoreContext';
 
-export default function RoundStatus({ game }) {
-  const { heading, detail } = roundStatusText(game);
+const styles = StyleSheet.create({
+  line: { ...inRow, gap: space.xs, marginVertical: -space.xs },
+  dealer: { ...inRow, flexShrink: 1, paddingLeft: space.xs },
+  name: { flexShrink: 1 },
+  deal: { flex: 1, minWidth: 64 },
+});
+
+export default function RoundStatus({ game, round }) {
+  const navigation = useNavigation();
+  const play = useAppState((state) => state.play);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const changeBids = () => navigation.isFocused() && play(reopenBids) && navigation.navigate('Entry');
+
   return (
-    <Panel testID="round-status">
-      <AppText preset="strong">{heading}</AppText>
-      <AppText preset="detail" tone="muted">{detail}</AppText>
-    </Panel>
+    <View testID="round-status" style={styles.line}>
+      <CappedTextScale>
+        <Tappable testID="dealer" accessibilityHint="Chooses the dealer" onPress={() => setIsChoosing(true)} style={styles.dealer}>
+          <AppText preset="label" tone="primary" style={styles.name}>{dealerText(game, round)}</AppText>
+          <Glyph name="chevron-forward" size={14} tone="primary" />
+        </Tappable>
+        <AppText preset="detail" tone="muted" style={styles.deal}>{dealText(game, round)}</AppText>
+      </CappedTextScale>
+      {round.state === 'bidsEntered' && round.bids.length > 0 && (
+        <PushButton label="Change bids" kind="link" onPress={changeBids} />
+      )}
+      {isChoosing && (
+        <MenuSheet
+          title={`Who deals round ${round.index}?`}
+          items={game.players.map((player) => ({
+            label: player.name,
+            isChosen: player === dealerOf(game, round),
+            onPress: () => play(chooseDealer, player.id),
+          }))}
+          onClosed={() => setIsChoosing(false)}
+        />
+      )}
+    </View>
   );
 }
 
-RoundStatus.propTypes = { game: gameShape.isRequired };
+RoundStatus.propTypes = {
+  game: gameShape.isRequired,
+  round: roundShape.isRequired,
+};

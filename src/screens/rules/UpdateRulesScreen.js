@@ -3,7 +3,7 @@
  */
 
 import Notice from '../../design-system/components/Notice';
-import Screen from '../../design-system/components/Screen';
+import Screen from '../../components/Screen';
 import { RULES_LOCKED } from '../../game/ruleChange';
 import useShownGame from '../../hooks/useShownGame';
 import { areRulesLocked } from '../../scoring';

@@ -4,7 +4,7 @@
 
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
-import Screen from '../../design-system/components/Screen';
+import Screen from '../../components/Screen';
 import SplitRow from '../../design-system/components/SplitRow';
 import { describeRules } from '../../game/text/ruleText';
 import useShownGame from '../../hooks/useShownGame';

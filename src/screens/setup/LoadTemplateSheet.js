@@ -18,7 +18,7 @@ export default function LoadTemplateSheet({ onPick, onClosed }) {
     <Overlay kind="sheet" title="Choose a template" onClosed={onClosed}>
       {(close) => (
         <PagedRecordList
-          shelf="templates"
+          list="templates"
           contentStyle={styles.flush}
           empty={<AppText tone="muted">{NO_TEMPLATES}</AppText>}
           renderItem={({ item, index }) => (

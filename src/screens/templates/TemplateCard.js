@@ -2,7 +2,6 @@
  * A template in the list, with its actions.
  */
 
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
@@ -19,7 +18,7 @@ const styles = StyleSheet.create({
   start: { flexGrow: 1 },
 });
 
-function TemplateCard({ template, testID, onDelete }) {
+export default function TemplateCard({ template, testID, onDelete }) {
   const navigation = useNavigation();
   const open = (screen) => () => navigation.navigate(screen, { template });
   return (
@@ -39,5 +38,3 @@ TemplateCard.propTypes = {
   testID: PropTypes.string.isRequired,
   onDelete: PropTypes.func.isRequired,
 };
-
-export default memo(TemplateCard);

@@ -5,19 +5,19 @@
 import { useRoute } from '@react-navigation/native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import FormScreen from '../../components/forms/FormScreen';
+import LabelledField from '../../components/forms/LabelledField';
 import SetupFields from '../../components/forms/SetupFields';
 import Panel from '../../design-system/components/Panel';
-import TextField from '../../design-system/components/TextField';
-import { draftSetup, readSetup, setupPaths } from '../../game/formValues';
+import { readSetup, setupForm, setupPaths } from '../../game/formValues';
 import { namedSetupSchema } from '../../game/setup';
-import useForm from '../../hooks/useForm';
-import { useStoreApi } from '../../store/StoreContext';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import { useAppState } from '../../store/StoreContext';
 
 export default function TemplateEditorScreen() {
   const template = useRoute().params?.template;
-  const { saveTemplate } = useStoreApi().getState();
-  const form = useForm({
-    initial: () => draftSetup(template),
+  const saveTemplate = useAppState((state) => state.saveTemplate);
+  const form = useSchemaForm({
+    initial: setupForm(template),
     read: readSetup,
     schema: namedSetupSchema,
     textPaths: (setup) => ['name', ...setupPaths(setup)],
@@ -27,9 +27,9 @@ export default function TemplateEditorScreen() {
       <FormScreen
         title={template ? 'Edit Template' : 'New Template'}
         form={form}
-        onSave={(setup) => saveTemplate(setup, template?.id)}
+        onSave={(setup, leave) => saveTemplate(setup, template) && leave()}
       >
-        <Panel><TextField label="Template name" testID="template-name" {...form.field('name')} /></Panel>
+        <Panel><LabelledField form={form} path="name" label="Template name" testID="template-name" /></Panel>
         <SetupFields form={form} />
       </FormScreen>
     </GestureHandlerRootView>

@@ -2,21 +2,18 @@
  * The Templates tab.
  */
 
-import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
-import PagedRecordList from '../../components/PagedRecordList';
-import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import ManagedRecordList from '../../components/ManagedRecordList';
+import Screen from '../../components/Screen';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import Screen from '../../design-system/components/Screen';
 import { inlineName, NO_TEMPLATES } from '../../game/text/words';
-import { useStoreApi } from '../../store/StoreContext';
+import { useAppState } from '../../store/StoreContext';
 import TemplateCard from './TemplateCard';
 
 export default function TemplatesScreen() {
   const navigation = useNavigation();
-  const { deleteTemplate } = useStoreApi().getState();
-  const [doomed, setDoomed] = useState(null);
+  const deleteTemplate = useAppState((state) => state.deleteTemplate);
   return (
     <Screen
       title="Templates"
@@ -24,22 +21,16 @@ export default function TemplatesScreen() {
       isList
       action={<PushButton label="New template" kind="link" onPress={() => navigation.navigate('TemplateEditor')} />}
     >
-      <PagedRecordList
-        shelf="templates"
+      <ManagedRecordList
+        list="templates"
+        noun="template"
         empty={<Notice icon="bookmarks" title={NO_TEMPLATES} detail="A template keeps the names, seats and rules." />}
-        renderItem={({ item, index }) => (
-          <TemplateCard template={item} testID={`template-${index}`} onDelete={setDoomed} />
+        renderRow={(template, index, askToDelete) => (
+          <TemplateCard template={template} testID={`template-${index}`} onDelete={askToDelete} />
         )}
+        deletionText={({ name }) => `“${inlineName(name)}” will be gone for good. Games started from it stay as they are.`}
+        onDelete={deleteTemplate}
       />
-      {doomed && (
-        <ConfirmDialog
-          title="Delete this template?"
-          message={`“${inlineName(doomed.name)}” will be gone for good. Games started from it stay as they are.`}
-          confirmLabel="Delete"
-          onConfirm={() => deleteTemplate(doomed.id)}
-          onClosed={() => setDoomed(null)}
-        />
-      )}
     </Screen>
   );
 }

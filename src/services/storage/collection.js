@@ -3,105 +3,186 @@
  * The keys are the truth. The list only gives the order, and can always be rebuilt.
  */
 
+import createPacer from '../../utils/createPacer';
 import { parseJson, readKeys } from './reading';
+import createRecordOrder from './recordOrder';
 
 export const PAGE_SIZE = 12;
 
 /**
- * `parse` gives a record, or undefined for a damaged one.
- * `rank` gives a number that is higher for records nearer the front of the list.
+ * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list.
+ * `onChange` is called whenever `contents()` may have changed.
  */
 export default function createCollection({
-  name, device, queue, parse, rank,
+  name, device, queue, parse, isPinned = () => false, onChange,
 }) {
   const prefix = `${name}/`;
+  const order = createRecordOrder(isPinned);
   const loaded = new Map();
   const damaged = new Set();
   const unreadable = new Set();
-  let ids = [];
-  let isListStale = false;
+  let present = new Set();
+  let storedListText;
 
-  const isUnread = (id) => !loaded.has(id) && !damaged.has(id) && !unreadable.has(id);
+  const isSkipped = (id) => damaged.has(id) || unreadable.has(id);
+  const isUnread = (id) => !loaded.has(id) && !isSkipped(id);
+  const frontId = () => order.listed().find((id) => !isSkipped(id));
 
-  async function read(wanted) {
-    const texts = await readKeys(device, wanted.map((id) => prefix + id));
-    return wanted.flatMap((id) => {
-      const record = parse(parseJson(texts.get(prefix + id)));
-      if (record?.id === id) return [record];
-      (texts.has(prefix + id) ? damaged : unreadable).add(id);
+  async function read(ids) {
+    const wanted = ids.filter(isUnread);
+    const keys = wanted.map((id) => prefix + id);
+    const texts = keys.length > 0 ? await readKeys(device, keys) : null;
+    return ids.filter((id) => present.has(id) && !isSkipped(id)).flatMap((id) => {
+      const record = loaded.get(id) ?? parse(parseJson(texts?.get(prefix + id)));
+      if (record?.id === id) {
+        order.rank(record);
+        return record;
+      }
+      (texts?.has(prefix + id) ? damaged : unreadable).add(id);
       return [];
     });
   }
 
-  async function readInOrder(wanted) {
-    const ranked = [];
-    for (let start = 0; start < wanted.length; start += PAGE_SIZE) {
-      const page = await read(wanted.slice(start, start + PAGE_SIZE));
-      ranked.push(...page.map((record) => ({ id: record.id, rank: rank(record) })));
+  /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
+  async function* scan(ids = order.all()) {
+    const pause = createPacer();
+    for (let start = 0; start < ids.length; start += PAGE_SIZE) {
+      yield await read(ids.slice(start, start + PAGE_SIZE));
+      await pause();
     }
-    return ranked.sort((a, b) => b.rank - a.rank).map(({ id }) => id);
   }
 
-  async function withUnlisted(listed, unlisted) {
-    const front = await readInOrder([...unlisted, ...listed.slice(0, 1)]);
-    const found = front.filter((id) => id !== listed[0]);
-    if (found.length === 0) return listed;
-    // A kill between a record and its list leaves only newer records unlisted.
-    if (listed.length === 0 || front.at(-1) === listed[0]) return [...found, ...listed];
-    const readable = await readInOrder([...found, ...listed]);
-    return [...readable, ...listed.filter((id) => damaged.has(id) || unreadable.has(id))];
+  async function learnDates(ids) {
+    const pages = scan(ids.filter((id) => id && !order.isRanked(id)));
+    while (!(await pages.next()).done);
   }
 
-  const writeList = () => queue.write(name, ids);
+  /** A kill between a record and its list leaves only the newest loose, which costs one read. */
+  async function placeLoose() {
+    await learnDates(order.loose());
+    if (!order.loose().some(order.isRanked)) return;
+    await learnDates([frontId()]);
+    if (order.placeAhead(frontId())) return;
+    await learnDates(order.listed());
+    order.sort();
+  }
+
+  function writeList() {
+    const text = JSON.stringify(order.listed());
+    if (text !== storedListText) queue.write(name, order.listed());
+    storedListText = text;
+  }
+
+  /** Reads on, past any that are skipped, until the first `count` records are loaded. */
+  async function readFirst(count) {
+    const readable = () => order.all().filter((id) => !isSkipped(id));
+    const wanted = () => readable().slice(0, count).filter(isUnread);
+    for (let ids = wanted(); ids.length > 0; ids = wanted()) {
+      for (const record of await read(ids)) loaded.set(record.id, loaded.get(record.id) ?? record);
+    }
+    onChange();
+  }
+
+  function contents() {
+    const ids = order.all();
+    const firstUnread = ids.findIndex(isUnread);
+    const readIds = firstUnread < 0 ? ids : ids.slice(0, firstUnread);
+    return {
+      items: readIds.flatMap((id) => loaded.get(id) ?? []),
+      hasMore: firstUnread >= 0,
+      damagedCount: damaged.size,
+      unreadableCount: unreadable.size,
+    };
+  }
+
+  async function tidy() {
+    const shown = loaded.size;
+    await placeLoose();
+    writeList();
+    await readFirst(Math.max(1, shown));
+  }
+
+  async function readAgain(skipped) {
+    const ids = [...skipped];
+    skipped.clear();
+    for await (const page of scan(ids)) page.forEach((record) => loaded.set(record.id, record));
+    await tidy();
+  }
+
+  function drop(id) {
+    [present, loaded, damaged].forEach((ids) => ids.delete(id));
+    order.remove(id);
+    queue.remove(prefix + id);
+  }
 
   return {
+    contents,
+    scan,
+    readFirst,
+    writeList,
+    ids: order.all,
+    has: (id) => present.has(id),
+
     /** Reconciles the stored list with the keys present. Writes nothing. */
     async open(allKeys, listText) {
-      const present = new Set(
+      present = new Set(
         allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
       );
-      const stored = parseJson(listText ?? '[]');
-      // Deleting as we go drops duplicates, and leaves the unlisted ids behind.
-      const listed = Array.isArray(stored) ? stored.filter((id) => present.delete(id)) : [];
-      ids = present.size > 0 ? await withUnlisted(listed, [...present]) : listed;
-      isListStale = JSON.stringify(ids) !== (listText ?? '[]');
+      storedListText = listText ?? '[]';
+      order.open(present, parseJson(storedListText));
+      await placeLoose();
     },
 
-    repairList() {
-      if (isListStale) writeList();
-    },
-
-    async readMore(count) {
-      const wanted = ids.filter(isUnread).slice(0, count);
-      if (wanted.length === 0) return;
-      for (const record of await read(wanted)) loaded.set(record.id, record);
-    },
-
-    retryUnreadable: () => unreadable.clear(),
-
-    skippedCount: () => damaged.size + unreadable.size,
-
-    contents: () => ({
-      items: ids.filter((id) => loaded.has(id)).map((id) => loaded.get(id)),
-      hasMore: ids.some(isUnread),
-      hasUnreadable: unreadable.size > 0,
-    }),
+    retryUnreadable: () => readAgain(unreadable),
 
     save(record) {
-      const isNew = !loaded.has(record.id);
-      loaded.set(record.id, record);
-      queue.write(prefix + record.id, record);
-      if (isNew) {
-        ids = [record.id, ...ids];
+      const { id } = record;
+      const isNew = !present.has(id);
+      present.add(id);
+      loaded.set(id, record);
+      order.rank(record);
+      queue.write(prefix + id, record);
+      if (isPinned(record) && order.listed()[0] !== id) {
+        order.moveToFront(id);
         writeList();
+      } else if (isNew) {
+        order.add(id);
+        if (order.placeAhead(frontId())) writeList();
+        else tidy();
       }
+      onChange();
     },
 
+    /**
+     * Stores a record that has a copy elsewhere, without loading it, and resolves to whether there
+     * was room. It may replace only a damaged record. Call `tidy` after the last one.
+     */
+    async adopt(record) {
+      if (!await queue.tryWrite(prefix + record.id, record)) return false;
+      if (damaged.delete(record.id)) order.remove(record.id);
+      present.add(record.id);
+      order.rank(record);
+      order.add(record.id);
+      return true;
+    },
+
+    isDamaged: (id) => damaged.has(id),
+
+    tidy,
+
     remove(id) {
-      if (!loaded.delete(id)) return;
-      ids = ids.filter((other) => other !== id);
-      queue.remove(prefix + id);
+      drop(id);
       writeList();
+      onChange();
+    },
+
+    /** Each is read once more first, in case it was only misread. */
+    async removeDamaged() {
+      const doomed = [...damaged];
+      await readAgain(damaged);
+      doomed.filter((id) => damaged.has(id)).forEach(drop);
+      writeList();
+      onChange();
     },
   };
 }

@@ -1,0 +1,168 @@
+import { screen } from '@testing-library/react-native';
+import { newGame, play, withBids } from '../support/games';
+import {
+  button, enterHand, fillRows, flip, isShown, launch, launchWith, openMenuItem, playHand, press,
+  shownTotals, shownValues, tap, textOf, textsOf, type, valueOf,
+} from '../support/phone';
+
+const choose = (key, option) => tap(`rule-${key}`).then(() => press(option));
+
+describe('in setup', () => {
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await launch());
+    await press('New Game');
+  });
+
+  test('each house rule shows an example from the engine, and View Rules lists those in force', async () => {
+    await type('rule-nilValue', '50');
+    await press('House rules');
+    expect(textOf('rule-failedNilTricks')).toContain('Nil takes 1, partner bids 4 and takes 3: −90 and 1 bag');
+    await choose('failedNilTricks', 'Help partner');
+    expect(textOf('rule-failedNilTricks')).toContain('takes 3: −10Help partner');
+    await choose('tenBid', 'Double either way');
+    expect(textOf('rule-tenBid')).toContain('Bid 10, take 10: +200. Take 9: −200');
+    await tap('rule-losingScore');
+    await type('house-rule-number', '20');
+    expect(isShown('Enter a whole number from −1000 to −50')).toBe(true);
+    await type('house-rule-number', '250');
+    await press('Save', 'Back');
+    expect(textOf('house-rules')).toContain('3 in use');
+    await press('Start');
+    expect(store.getState().game.rules).toMatchObject({ failedNilTricks: 'help', tenBid: 'both', losingScore: -250 });
+    await openMenuItem('View Rules');
+    expect(['Help partner', 'Ten for 200', 'A side at −250 or lower is out', 'Minimum bid'].map(isShown))
+      .toEqual([true, true, true, false]);
+  });
+
+  test('rules that cannot work together get a message, and no game', async () => {
+    await type('rule-tricksPerRound', '8');
+    await press('House rules');
+    await choose('tenBid', 'Double if made');
+    expect(isShown('Ten for 200 needs at least 10 tricks per round')).toBe(true);
+    await press('Back', 'Start');
+    expect([isShown('Ten for 200 needs at least 10 tricks per round'), store.getState().game]).toEqual([true, null]);
+    await type('rule-tricksPerRound', '10');
+    await press('Start');
+    expect(isShown('Round 1')).toBe(true);
+  });
+
+  test('three sides have their deals a tap away, and Progressive its rising deal', async () => {
+    expect([isShown('17'), isShown('Rising deal')]).toEqual([false, false]);
+    await press('3 teams', '17');
+    expect(valueOf('rule-tricksPerRound')).toBe('17');
+    await press('Progressive');
+    await flip('risingDeal');
+    expect(screen.queryByTestId('rule-tricksPerRound')).toBeNull();
+    await press('Start');
+    expect(textOf('round-status')).toContain('Deal 1 card');
+  });
+});
+
+describe('the deal', () => {
+  test('of three players is adopted in round 1 with one tap, and the hints and stepper follow it', async () => {
+    await launchWith(newGame({}, '3 players'));
+    await enterHand([[5, 6, 4], [6, 6, 5]]);
+    await press('Play 17 tricks', 'Finalize');
+    expect(shownTotals()).toEqual(['51', '60', '41']);
+    await enterHand([[1, 1, 1], [13, 1, 1]]);
+    expect([textOf('entry-hint'), isShown(/^Play/)]).toEqual(['Tricks must total 17', false]);
+    await tap('plus-0', 'plus-0');
+    expect(textOf('value-0')).toBe('15');
+    expect(button('Finalize')).toBeEnabled();
+  });
+
+  test('is not offered for an ordinary miscount', async () => {
+    await launchWith(newGame());
+    await enterHand([[3, 3, 3, 3], [5, 4, 4, 4]]);
+    expect(screen.queryByTestId('adopt-deal')).toBeNull();
+  });
+
+  test('rises in Progressive once adopted: larger keys are disabled, and only the last round can be deleted', async () => {
+    await launchWith(newGame({ roundStyle: 'progressive' }, '2 players'));
+    await enterHand([[1, 'nil'], [1, 0]]);
+    await press('Use a rising deal', 'Finalize');
+    expect(textOf('round-status')).toContain('Deal 2 cards');
+    await press('Enter Bids');
+    expect(screen.getByTestId('pad-2')).toBeEnabled();
+    expect(screen.getByTestId('pad-3')).toBeDisabled();
+    await press('Back');
+    await playHand([[1, 1], [1, 1]]);
+    await tap('round-1');
+    expect([isShown('Delete round'), isShown(/only the last round can be deleted/)]).toEqual([false, true]);
+  });
+
+  test('that is made smaller asks before it clears the numbers that no longer fit', async () => {
+    await launchWith(withBids(newGame(), [7, 2, 1, 3]));
+    await openMenuItem('Update Rules');
+    await type('rule-tricksPerRound', '6');
+    await press('Save', 'Clear bids', 'Enter Bids');
+    expect(shownValues()).toEqual(['', '2', '1', '3']);
+  });
+});
+
+test('a bid under the minimum is refused with the reason, unless the side bids only nils', async () => {
+  await launchWith(newGame({ minimumBid: 4 }));
+  await press('Enter Bids');
+  await fillRows(['nil', 'nil', 3, 'nil']);
+  expect(textOf('entry-hint')).toBe('Team A must bid at least 4');
+  expect(button('Save bids')).toBeDisabled();
+  await tap('plus-2');
+  expect(button('Save bids')).toBeEnabled();
+});
+
+describe('a blind bid', () => {
+  const behind = play(newGame({ blindBid: 'made', blindDeficit: 100 }), { side: 1, points: 100 });
+
+  test('is offered by team, only to a side far enough behind, and is named in the score', async () => {
+    await launchWith(behind);
+    await press('Enter Bids');
+    expect(screen.queryByTestId('blind-bid-team-1')).toBeNull();
+    expect(textOf('entry-team-1')).toContain('Blind only when 100 behind');
+    await tap('blind-bid-team-0');
+    expect(screen.getByTestId('pad-5')).toBeDisabled();
+    await tap('pad-8', 'pad-4');
+    await press('Save bids');
+    expect(textOf('contract-0')).toBe('Bid blind 8');
+    await press('Enter Tricks');
+    await tap('pad-9', 'pad-4');
+    expect(textOf('side-0')).toBe('Team AMade 8, blind, doubled+1601 overtrick+1');
+  });
+
+  test('that was scored stands when the past changes, and its round can still be corrected', async () => {
+    await launchWith(play(behind, [['blind 8', 4], [9, 4]]));
+    await tap('adjustment-1');
+    await press('Delete', 'Delete');
+    await tap('round-1');
+    await press('Correct round', 'Back to bids');
+    await tap('blind-bid-team-0');
+    await tap('blind-bid-team-0');
+    await tap('pad-9');
+    await press('Save bids', 'Save correction');
+    expect(shownTotals()).toEqual(['180', '40']);
+  });
+});
+
+test('a first hand that bids itself goes straight to the tricks', async () => {
+  await launchWith(newGame({ firstHandBidsItself: true }));
+  await press('Enter Tricks');
+  expect(isShown('Back to bids')).toBe(false);
+  await fillRows([4, 2, 4, 3]);
+  expect(textOf('side-0')).toContain('First hand: 8 tricks+80');
+  await press('Finalize');
+  expect([shownTotals(), isShown('Enter Bids')]).toEqual([['80', '50'], true]);
+});
+
+test.each([
+  [{ setLimit: 2 }, 'One set from out', 'Team A is out: set 2 times'],
+  [{ losingScore: -160 }, '80 points from out', 'Team A is out: down to −160'],
+])('with %j a side is warned, and Game Over says why', async (rules, warning, reason) => {
+  const hand = [[4, 3, 4, 3], [3, 3, 3, 4]];
+  await launchWith(newGame(rules));
+  expect(isShown(/from out/)).toBe(false);
+  await playHand(hand);
+  expect(textsOf(/^score-/).map((text) => text.includes(warning))).toEqual([true, false]);
+  await playHand(hand);
+  expect([textOf('winner'), textOf('end-reason')]).toEqual(['Team B wins', `After 2 rounds · ${reason}`]);
+});

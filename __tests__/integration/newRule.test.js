@@ -1,0 +1,40 @@
+// All that a new rule takes: its declaration, and an upgrade that gives it to stored records.
+
+import { screen } from '@testing-library/react-native';
+import RULES from '../../src/game/rules/declarations';
+import UPGRADES from '../../src/game/upgrades';
+import format1 from '../fixtures/format-1.json';
+import memoryDevice from '../support/memoryDevice';
+
+RULES.push({
+  key: 'renegePenalty', label: 'Renege penalty', initial: 30, range: [10, 90],
+});
+const withRenegePenalty = (record) => ({ ...record, rules: { ...record.rules, renegePenalty: 40 } });
+UPGRADES.push({ game: withRenegePenalty, template: withRenegePenalty });
+
+// The app makes its schemas as it loads, so it loads after the rule is declared.
+const {
+  launch, openMenuItem, press, type, valueOf,
+} = jest.requireActual('../support/phone');
+const { launchStore, readAll } = jest.requireActual('../support/stores');
+
+test('a made-up rule is in setup, with its range, and in View Rules', async () => {
+  await launch();
+  await press('New Game');
+  expect(valueOf('rule-renegePenalty')).toBe('30');
+  await type('rule-renegePenalty', '91');
+  expect(screen.getByText('Enter a whole number from 10 to 90')).toBeVisible();
+  await type('rule-renegePenalty', '55');
+  await press('Start');
+  await openMenuItem('View Rules');
+  expect(screen.getByText('Renege penalty')).toBeVisible();
+  expect(screen.getByText('55')).toBeVisible();
+  await press('Back', 'Back');
+  expect(screen.getByText(/Renege penalty 55/)).toBeVisible();
+});
+
+test('a made-up rule is in every record of format 1', async () => {
+  const app = await launchStore(memoryDevice(format1));
+  const records = [app.game, ...await readAll(app, 'history'), ...await readAll(app, 'templates')];
+  expect(records.map(({ format, rules }) => [format, rules.renegePenalty])).toEqual(Array(8).fill([3, 40]));
+});

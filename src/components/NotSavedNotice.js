@@ -1,0 +1,30 @@
+/**
+ * Stays under the title of every screen for as long as a change has not reached the device.
+ */
+
+import { View } from 'react-native';
+import { themedStyles } from '../design-system/appearance';
+import AppText from '../design-system/components/AppText';
+import CappedTextScale from '../design-system/components/CappedTextScale';
+import { pageColumn, space } from '../design-system/tokens';
+import { useAppState } from '../store/StoreContext';
+
+const useStyles = themedStyles((palette) => ({
+  band: { backgroundColor: palette.bad },
+  column: { ...pageColumn, paddingVertical: space.xs },
+}));
+
+export default function NotSavedNotice() {
+  const styles = useStyles();
+  if (!useAppState((state) => state.hasUnsaved)) return null;
+  return (
+    <View testID="not-saved" accessible style={styles.band}>
+      <View style={styles.column}>
+        <CappedTextScale>
+          <AppText preset="label" tone="onPrimary">Not saved</AppText>
+          <AppText preset="caption" tone="onPrimary">Keep the app open and free some storage. It keeps trying.</AppText>
+        </CappedTextScale>
+      </View>
+    </View>
+  );
+}

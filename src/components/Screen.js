@@ -1,0 +1,48 @@
+/**
+ * The frame of every screen: title bar, body and dock, clear of system bars and the keyboard.
+ */
+
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PropTypes from 'prop-types';
+import { themedStyles } from '../design-system/appearance';
+import ScrollBody from '../design-system/components/ScrollBody';
+import TitleBar from '../design-system/components/TitleBar';
+import NotSavedNotice from './NotSavedNotice';
+import ToastStack from './ToastStack';
+
+const useStyles = themedStyles((palette) => ({
+  frame: { flex: 1, backgroundColor: palette.card },
+  body: { flex: 1, backgroundColor: palette.ground },
+}));
+
+export default function Screen({
+  title, isTab = false, isList = false, action = null, dock = null, children,
+}) {
+  const styles = useStyles();
+  const { left, right, bottom } = useSafeAreaInsets();
+  const insets = { paddingLeft: left, paddingRight: right, paddingBottom: isTab ? 0 : bottom };
+  return (
+    <View style={[dock ? styles.frame : styles.body, insets]}>
+      {/* Padding on Android too: an edge-to-edge window is not resized for the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.body}>
+        <TitleBar title={title} hasBack={!isTab} action={action} />
+        <NotSavedNotice />
+        <View style={styles.body}>
+          {isList ? children : <ScrollBody>{children}</ScrollBody>}
+          <ToastStack />
+        </View>
+        {dock}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+Screen.propTypes = {
+  title: PropTypes.string.isRequired,
+  isTab: PropTypes.bool,
+  isList: PropTypes.bool,
+  action: PropTypes.node,
+  dock: PropTypes.node,
+  children: PropTypes.node.isRequired,
+};

@@ -1,0 +1,49 @@
+/**
+ * The toasts, just above the dock or tab bar of the screen that is up. Taps pass through them.
+ */
+
+import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { themedStyles } from '../design-system/appearance';
+import AppText from '../design-system/components/AppText';
+import CappedTextScale from '../design-system/components/CappedTextScale';
+import Glyph from '../design-system/components/Glyph';
+import {
+  inRow, pageColumn, RADIUS, space,
+} from '../design-system/tokens';
+import { useAppState } from '../store/StoreContext';
+
+const useStyles = themedStyles((palette) => ({
+  stack: {
+    ...pageColumn, position: 'absolute', bottom: space.xs, gap: space.xs, pointerEvents: 'none',
+  },
+  banner: {
+    ...inRow,
+    minHeight: 44,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
+  },
+  news: { backgroundColor: palette.text },
+  error: { backgroundColor: palette.bad },
+  words: { flex: 1 },
+}));
+
+export default function ToastStack() {
+  const styles = useStyles();
+  const toasts = useAppState((state) => state.toasts);
+  if (!useIsFocused()) return null;
+  return toasts.length > 0 && (
+    <View role="alert" style={styles.stack}>
+      {toasts.map(({ id, text, tone }) => (
+        <View key={id} style={[styles.banner, styles[tone]]}>
+          {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
+          <CappedTextScale>
+            <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>{text}</AppText>
+          </CappedTextScale>
+        </View>
+      ))}
+    </View>
+  );
+}

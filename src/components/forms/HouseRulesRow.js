@@ -1,0 +1,43 @@
+/**
+ * Opens the house rules. That screen hands each change back as this route's `houseRules`.
+ */
+
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import LinkRow from '../../design-system/components/LinkRow';
+import { readRules } from '../../game/formValues';
+import { houseRulesInUse } from '../../game/rules';
+import { formShape } from '../recordShapes';
+
+export default function HouseRulesRow({ form }) {
+  const navigation = useNavigation();
+  const { key: formKey, params } = useRoute();
+  const count = useWatch({
+    control: form.control, compute: ({ rules }) => houseRulesInUse(rules).length,
+  });
+
+  const chosen = params?.houseRules;
+  useEffect(() => {
+    Object.entries(chosen ?? {}).forEach(([key, value]) => form.change(`rules.${key}`, value));
+  }, [chosen, form]);
+
+  const open = () => {
+    Keyboard.dismiss();
+    // The examples need numbers, so one that is half typed gives way to its starting value.
+    navigation.navigate('HouseRules', { formKey, rules: readRules(form.getValues('rules'), () => false) });
+  };
+  return (
+    <LinkRow
+      testID="house-rules"
+      label="House rules"
+      value={count > 0 ? `${count} in use` : 'None'}
+      accessibilityLabel="House rules"
+      accessibilityHint={`${count} in use`}
+      onPress={open}
+    />
+  );
+}
+
+HouseRulesRow.propTypes = { form: formShape.isRequired };

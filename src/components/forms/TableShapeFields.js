@@ -1,0 +1,71 @@
+/**
+ * The mode and the number of sides. Three sides rarely deal 13, so they get their deals here too.
+ */
+
+import { StyleSheet, View } from 'react-native';
+import { useWatch } from 'react-hook-form';
+import AppText from '../../design-system/components/AppText';
+import Segments from '../../design-system/components/Segments';
+import { space, wrapping } from '../../design-system/tokens';
+import { reseatForTeams } from '../../game/formValues';
+import { THREE_SIDED_DEALS } from '../../game/outlook';
+import { hasRisingDeal, USUAL_TRICKS } from '../../game/rules';
+import { SIDE_COUNTS } from '../../game/seating';
+import { MODE_LABELS } from '../../game/text/words';
+import { formShape } from '../recordShapes';
+
+const MODES = Object.entries(MODE_LABELS);
+const DEALS = [USUAL_TRICKS, ...THREE_SIDED_DEALS].map((count) => [`${count}`, `${count}`]);
+
+const styles = StyleSheet.create({
+  line: { ...wrapping, gap: space.sm },
+  grow: { flexGrow: 1, maxWidth: '100%' },
+});
+
+export default function TableShapeFields({ form }) {
+  const { mode, sideCount, deal } = useWatch({
+    control: form.control,
+    compute: (typed) => ({
+      mode: typed.mode,
+      sideCount: typed.sideCounts[typed.mode],
+      deal: hasRisingDeal(typed.rules) ? null : typed.rules.tricksPerRound,
+    }),
+  });
+  const sideNoun = mode === 'teams' ? 'teams' : 'players';
+
+  const changeCount = (count) => {
+    const names = form.getValues('playerNames');
+    const before = form.getValues(`sideCounts.${mode}`);
+    form.change(`sideCounts.${mode}`, count);
+    if (mode === 'teams') form.change('playerNames', reseatForTeams(names, before, count));
+  };
+
+  return (
+    <>
+      <View style={styles.line}>
+        <Segments label="Mode" options={MODES} value={mode} onChange={(next) => form.change('mode', next)} style={styles.grow} />
+        <Segments
+          label={`Number of ${sideNoun}`}
+          options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}
+          value={sideCount}
+          onChange={changeCount}
+          style={styles.grow}
+        />
+      </View>
+      {sideCount === 3 && deal !== null && (
+        <View style={styles.line}>
+          <AppText>Tricks per round</AppText>
+          <Segments
+            label="Usual deals"
+            options={DEALS}
+            value={deal}
+            onChange={(count) => form.change('rules.tricksPerRound', count)}
+            style={styles.grow}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+TableShapeFields.propTypes = { form: formShape.isRequired };

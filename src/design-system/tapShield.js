@@ -1,0 +1,21 @@
+/**
+ * The second half of a double tap would press whatever the first half has put under the finger.
+ * So for a moment a shield lies over that spot, and over nothing else.
+ */
+
+import { create } from 'zustand';
+
+const DOUBLE_TAP_MS = 500;
+
+export const useShieldedSpot = create(() => null);
+
+let timer;
+
+/** A press by keyboard or screen reader has no spot. */
+export function shieldSpotOf(pressEvent) {
+  const { pageX, pageY } = pressEvent?.nativeEvent ?? {};
+  if (!pageX && !pageY) return;
+  clearTimeout(timer);
+  timer = setTimeout(() => useShieldedSpot.setState(null, true), DOUBLE_TAP_MS);
+  useShieldedSpot.setState({ x: pageX, y: pageY }, true);
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+const asTyped = (typed) => typed;
+
+/**
+ * A form that a zod schema checks as it is typed. `read` turns what was typed into the values to
+ * check, and `textPaths` lists their text fields in the order of Next.
+ * What it gives never changes: components follow the form with `useWatch` and `useFormState`.
+ */
+export default function useSchemaForm({
+  initial, read = asTyped, schema, textPaths,
+}) {
+  const navigation = useNavigation();
+  const methods = useForm({
+    defaultValues: initial,
+    mode: 'onChange',
+    shouldFocusError: false,
+    resolver: zodResolver(z.pipe(z.transform(read), schema)),
+  });
+
+  const [form] = useState(() => {
+    const pathsIn = (typed) => textPaths(read(typed));
+    const focusFirstError = () => {
+      const path = pathsIn(methods.getValues()).find((one) => methods.getFieldState(one).invalid);
+      if (path) methods.setFocus(path);
+    };
+    return {
+      control: methods.control,
+      getValues: methods.getValues,
+      reset: methods.reset,
+      setFocus: methods.setFocus,
+      pathsIn,
+
+      /** Sets what is not typed. Other fields of its group may become right or wrong with it. */
+      change(path, value) {
+        methods.setValue(path, value, { shouldDirty: true });
+        methods.trigger(path.split('.')[0]);
+      },
+
+      /** Checking takes a moment, in which a second tap may already have left the screen. */
+      submit: (onValid) => methods.handleSubmit(
+        (values) => navigation.isFocused() && onValid(values),
+        focusFirstError,
+      )(),
+    };
+  });
+  return form;
+}

@@ -1,0 +1,49 @@
+/**
+ * The last game played. The card opens its Game Over.
+ */
+
+import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { gameShape } from '../../components/recordShapes';
+import TotalsList from '../../components/scoreboard/TotalsList';
+import AppText from '../../design-system/components/AppText';
+import Glyph from '../../design-system/components/Glyph';
+import Panel from '../../design-system/components/Panel';
+import PushButton from '../../design-system/components/PushButton';
+import SplitRow from '../../design-system/components/SplitRow';
+import Tappable from '../../design-system/components/Tappable';
+import { space, wrapping } from '../../design-system/tokens';
+import { outcomeText } from '../../game/text/gameText';
+import { recentTimeText } from '../../utils/dates';
+import useLastGameActions from '../useLastGameActions';
+
+const styles = StyleSheet.create({
+  summary: { gap: space.xs },
+  actions: { ...wrapping, gap: space.sm, paddingTop: space.xs },
+  grow: { flexGrow: 1 },
+});
+
+export default function LastGameCard({ game }) {
+  const navigation = useNavigation();
+  const { resume, rematch, sheet } = useLastGameActions(game);
+  const isEnded = game.status === 'ended';
+  return (
+    <Panel>
+      <Tappable testID="last-game" accessibilityHint="Opens its result" onPress={() => navigation.navigate('GameOver')} style={styles.summary}>
+        <SplitRow label="Last game" preset="strong" tone="text">
+          <AppText preset="caption" tone="muted">{recentTimeText(game.endedAt)}</AppText>
+          <Glyph name="chevron-forward" size={14} tone="muted" />
+        </SplitRow>
+        <TotalsList game={game} />
+        {isEnded && <AppText preset="detail" tone="muted">{outcomeText(game)}</AppText>}
+      </Tappable>
+      <View style={styles.actions}>
+        {isEnded && <PushButton label="Resume" kind="outline" onPress={resume} style={styles.grow} />}
+        <PushButton label="Rematch" kind="outline" onPress={rematch} style={styles.grow} />
+      </View>
+      {sheet}
+    </Panel>
+  );
+}
+
+LastGameCard.propTypes = { game: gameShape.isRequired };

@@ -1,0 +1,93 @@
+/**
+ * Setup's Load template and Save as template, with what each must ask first.
+ */
+
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
+import { useFormState } from 'react-hook-form';
+import DiscardDialog from '../../components/DiscardDialog';
+import FieldDialog from '../../components/forms/FieldDialog';
+import { formShape } from '../../components/recordShapes';
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import PushButton from '../../design-system/components/PushButton';
+import { space, wrapping } from '../../design-system/tokens';
+import { readSetup, setupForm } from '../../game/formValues';
+import { inlineName } from '../../game/text/words';
+import { templateNameSchema } from '../../game/valueSchemas';
+import { useStoreApi } from '../../store/StoreContext';
+import LoadTemplateSheet from './LoadTemplateSheet';
+
+const styles = StyleSheet.create({
+  line: { ...wrapping, justifyContent: 'space-between', marginVertical: -space.sm },
+});
+
+export default function TemplateActions({ form, initialName }) {
+  const store = useStoreApi();
+  const { isDirty } = useFormState({ control: form.control });
+  const [name, setName] = useState(initialName);
+  const [overlay, setOverlay] = useState(null);
+  const onClosed = () => setOverlay(null);
+  const open = (kind, template) => {
+    Keyboard.dismiss();
+    setOverlay({ kind, template });
+  };
+
+  const load = (template) => {
+    form.reset(setupForm(template));
+    setName(template.name);
+  };
+
+  const save = (newName, replaces) => {
+    const { saveTemplate, showNews } = store.getState();
+    if (!saveTemplate({ ...readSetup(form.getValues()), name: newName }, replaces)) return;
+    form.reset(form.getValues());
+    showNews('Template saved');
+  };
+
+  const askToSave = async (newName) => {
+    setName(newName);
+    const namesake = await store.getState().findTemplateNamed(newName);
+    if (namesake) open('replace', namesake);
+    else save(newName);
+  };
+
+  return (
+    <View style={styles.line}>
+      <PushButton label="Load template" kind="link" onPress={() => open('load')} />
+      <PushButton label="Save as template" kind="link" onPress={() => form.submit(() => open('name'))} />
+      {overlay?.kind === 'load' && (
+        <LoadTemplateSheet
+          onPick={(template) => (isDirty ? open('discard', template) : load(template))}
+          onClosed={onClosed}
+        />
+      )}
+      {overlay?.kind === 'discard' && <DiscardDialog onConfirm={() => load(overlay.template)} onClosed={onClosed} />}
+      {overlay?.kind === 'name' && (
+        <FieldDialog
+          title="Name this template"
+          label="Template name"
+          testID="template-name"
+          initial={name}
+          schema={templateNameSchema}
+          onSave={askToSave}
+          onClosed={onClosed}
+        />
+      )}
+      {overlay?.kind === 'replace' && (
+        <ConfirmDialog
+          title={`Replace “${inlineName(overlay.template.name)}”?`}
+          message="A template has that name already. To keep both, cancel and save under another name."
+          confirmLabel="Replace"
+          onConfirm={() => save(name, overlay.template)}
+          onClosed={onClosed}
+        />
+      )}
+    </View>
+  );
+}
+
+TemplateActions.propTypes = {
+  form: formShape.isRequired,
+  initialName: PropTypes.string.isRequired,
+};

@@ -1,0 +1,67 @@
+// A pinned record outranks the rest even if the clock was set back before it was made.
+const PINNED_HEAD_START = 1e15;
+
+/**
+ * The order of a collection's ids: a pinned record first, then the newest. An id is loose until
+ * its date has given it a place. Loose ids come last, and are left out of the stored list.
+ */
+export default function createRecordOrder(isPinned) {
+  const ranks = new Map();
+  const loose = new Set();
+  let listed = [];
+
+  const byRank = (a, b) => ranks.get(b) - ranks.get(a);
+
+  function takeRankedLoose() {
+    const ids = [...loose].filter((id) => ranks.has(id)).reverse();
+    ids.forEach((id) => loose.delete(id));
+    return ids.sort(byRank);
+  }
+
+  return {
+    listed: () => listed,
+    loose: () => [...loose],
+    all: () => (loose.size > 0 ? [...listed, ...loose] : listed),
+    isRanked: (id) => ranks.has(id),
+
+    /** Takes the stored list's order for the ids that are `present`. The rest are loose. */
+    open(present, storedList) {
+      present.forEach((id) => loose.add(id));
+      listed = Array.isArray(storedList) ? storedList.filter((id) => loose.delete(id)) : [];
+    },
+
+    rank(record) {
+      const headStart = isPinned(record) ? PINNED_HEAD_START : 0;
+      ranks.set(record.id, Date.parse(record.createdAt) + headStart);
+    },
+
+    add(id) {
+      loose.add(id);
+    },
+
+    remove(id) {
+      listed = listed.filter((other) => other !== id);
+      loose.delete(id);
+    },
+
+    moveToFront(id) {
+      this.remove(id);
+      listed = [id, ...listed];
+    },
+
+    /** Puts the ranked loose ids in front, unless one may be older than `frontId`. */
+    placeAhead(frontId) {
+      const mayBeOlder = (id) => ranks.has(id) && !(ranks.get(id) >= ranks.get(frontId));
+      if (frontId && [...loose].some(mayBeOlder)) return false;
+      listed = [...takeRankedLoose(), ...listed];
+      return true;
+    },
+
+    /** Sorts all ranked ids. One that could not be read has no rank, and keeps its position. */
+    sort() {
+      const slots = [...listed, ...takeRankedLoose()];
+      const sorted = slots.filter((id) => ranks.has(id)).sort(byRank).reverse();
+      listed = slots.map((id) => (ranks.has(id) ? sorted.pop() : id));
+    },
+  };
+}
