@@ -13,16 +13,28 @@ phoneTest('1. Empty app', {}, async (me) => {
   await me.sees('Save a setup as a template to reuse it');
 });
 
-phoneTest('2. Standard teams round, in 12 taps', {}, async (me) => {
-  await me.start();
+async function tapsFor(me, hand) {
   await me.page.evaluate(() => {
     window.taps = 0;
     window.addEventListener('touchend', () => { window.taps += 1; }, true);
   });
-  await me.play([4, 2, 3, 3], [4, 2, 4, 3]);
+  await me.play(...hand);
+  return me.page.evaluate(() => window.taps);
+}
+
+phoneTest('2. Standard teams round, in 12 taps', {}, async (me) => {
+  await me.start();
+  assert.equal(await tapsFor(me, [[4, 2, 3, 3], [4, 2, 4, 3]]), 12);
   await me.seesEach('total', [71, 50]);
   await me.seesEach('bags', ['1 bag', '0 bags']);
-  assert.equal(await me.page.evaluate(() => window.taps), 12);
+});
+
+phoneTest('2. The same round by team, in 8 taps', holding(newGame()), async (me) => {
+  await me.press('Enter Bids');
+  await me.choose('By team');
+  await me.press('Back');
+  assert.equal(await tapsFor(me, [[7, 5], [8, 5]]), 8);
+  await me.seesEach('total', [71, 50]);
 });
 
 phoneTest('3. Successful nil, 4. Failed blind nil, 5. Bag penalty, and the lock after a reload', {}, async (me) => {
@@ -114,6 +126,6 @@ phoneTest('12. Resume after kill', holding(play(newGame(), PLAIN_HAND)), async (
   await me.bid([4, 'nil', 3, 5]);
   await me.page.reload();
   await me.sees('Round 2');
-  await me.sees('Bids are in · 12 of 13');
+  await me.seesEach('contract', ['Bid 7', 'Bid 5 + Nil']);
   assert.equal(await me.button('Enter Tricks').isEnabled(), true);
 });

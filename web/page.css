@@ -23,8 +23,9 @@ body,
   content-visibility: hidden;
 }
 
-/* Text fields draw their own focus ring. */
-input {
+/* Text fields draw their own focus ring, and a finger needs none. */
+input,
+[data-touch] :focus-visible {
   outline: none;
 }
 

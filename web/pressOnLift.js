@@ -5,7 +5,14 @@
 
 const restingOn = new WeakSet();
 
-document.addEventListener('touchstart', ({ target }) => restingOn.add(target));
+// With no mouse acted out, a browser would draw focus rings as if for a keyboard.
+const markTouch = (isTouch) => document.body.toggleAttribute('data-touch', isTouch);
+
+document.addEventListener('keydown', () => markTouch(false), true);
+document.addEventListener('touchstart', ({ target }) => {
+  restingOn.add(target);
+  markTouch(true);
+});
 document.addEventListener('touchmove', ({ target }) => restingOn.delete(target));
 document.addEventListener('touchend', (event) => {
   const button = event.target.closest('button, [role=checkbox], [role=radio]');

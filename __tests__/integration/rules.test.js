@@ -14,7 +14,7 @@ const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
 test('the menu has its four items', async () => {
   await launchWith(newGame());
   await tap('game-menu');
-  expect(screen.getAllByTestId(/^menu-/).map(({ props }) => props.accessibilityLabel))
+  expect(textsOf(/^menu-/).map((text) => text.slice(1)))
     .toEqual(['Edit Names', 'View Rules', 'Update Rules', 'End Game']);
   expect(screen.getByText('End Game')).toHaveStyle({ color: '#C62828' });
 });

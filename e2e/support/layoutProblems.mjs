@@ -18,7 +18,7 @@ export default function layoutProblems() {
     return box.left < Math.max(0, parent.left) - 1
       || box.right > Math.min(window.innerWidth, parent.right) + 1
       || box.bottom > parent.bottom + 1
-      || element.scrollWidth > element.clientWidth + 1;
+      || (element.scrollWidth > element.clientWidth + 1 && getComputedStyle(element).textOverflow !== 'ellipsis');
   };
 
   const isSplitNumber = ({ element, box }) => /^[−+]?\d+$/.test(element.textContent)
@@ -39,7 +39,9 @@ export default function layoutProblems() {
     ...texts.filter(isCut).map(({ element }) => `clipped: ${nameOf(element)}`),
     ...texts.filter(isSplitNumber).map(({ element }) => `wrapped: ${nameOf(element)}`),
     ...texts.flatMap((text, index) => texts.slice(index + 1)
-      .filter((other) => other.scroller === text.scroller && overlap(text, other))
+      .filter(
+        (other) => other.scroller === text.scroller && !text.element.contains(other.element) && overlap(text, other),
+      )
       .map((other) => `overlap: ${nameOf(text.element)} / ${nameOf(other.element)}`)),
     ...elements.filter((element) => scrolls(element) && element.scrollWidth > element.clientWidth)
       .map((element) => `scrolls sideways: ${nameOf(element)}`),

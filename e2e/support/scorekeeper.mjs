@@ -1,5 +1,5 @@
 /**
- * The person holding the phone. Bids and tricks are given in seat order.
+ * The person holding the phone. Bids and tricks are given in seat order, or one for each team.
  */
 
 import assert from 'node:assert/strict';
@@ -32,6 +32,11 @@ export default function scorekeeper(page) {
       await dialogGone();
     },
 
+    async pick(option) {
+      await me.choose(option);
+      await dialogGone();
+    },
+
     async menu(item) {
       await me.tap('game-menu');
       await button(item, dialog()).tap();
@@ -46,13 +51,21 @@ export default function scorekeeper(page) {
       assert.deepEqual(await shown(), wanted);
     },
 
-    async start({ choices = [], switches = [], fields = {} } = {}) {
+    async start({
+      choices = [], switches = [], fields = {}, houseRules = [],
+    } = {}) {
       await me.press('New Game');
       for (const choice of choices) await me.choose(choice);
       for (const rule of switches) await me.tap(`rule-${rule}`);
       for (const [testId, value] of Object.entries(fields)) await byId(testId).fill(value);
+      if (houseRules.length > 0) await me.press('House rules');
+      for (const [key, option] of houseRules) {
+        await me.tap(`rule-${key}`);
+        await me.pick(option);
+      }
+      if (houseRules.length > 0) await me.press('Back');
       await me.press('Start');
-      await button('Enter Bids').waitFor();
+      await byId('game-menu').waitFor();
     },
 
     /** Follows the pad from row to row, as it moves by itself. */
@@ -60,6 +73,7 @@ export default function scorekeeper(page) {
       const rows = page.locator('[data-testid^="value-"]');
       await rows.first().waitFor();
       const seats = await rows.evaluateAll((all) => all.map((row) => row.dataset.testid.slice(-1)));
+      assert.equal(seats.length, values.length);
       for (const seat of seats) {
         const toggle = NIL_TOGGLES[values[seat]];
         await me.tap(toggle ? `${toggle}-${seat}` : `pad-${values[seat]}`);

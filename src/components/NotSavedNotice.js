@@ -22,7 +22,7 @@ export default function NotSavedNotice() {
       <View style={styles.column}>
         <CappedTextScale>
           <AppText preset="label" tone="onPrimary">Not saved</AppText>
-          <AppText preset="caption" tone="onPrimary">Keep the app open and free some storage. It keeps trying.</AppText>
+          <AppText preset="caption" tone="onPrimary">Free some storage, and keep the app open.</AppText>
         </CappedTextScale>
       </View>
     </View>

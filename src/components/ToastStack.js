@@ -39,7 +39,7 @@ export default function ToastStack() {
       {toasts.map(({ id, text, tone }) => (
         <View key={id} style={[styles.banner, styles[tone]]}>
           {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
-          <CappedTextScale>
+          <CappedTextScale cap="slot">
             <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>{text}</AppText>
           </CappedTextScale>
         </View>

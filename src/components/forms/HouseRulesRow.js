@@ -33,8 +33,6 @@ export default function HouseRulesRow({ form }) {
       testID="house-rules"
       label="House rules"
       value={count > 0 ? `${count} in use` : 'None'}
-      accessibilityLabel="House rules"
-      accessibilityHint={`${count} in use`}
       onPress={open}
     />
   );

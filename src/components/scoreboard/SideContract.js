@@ -7,6 +7,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import { space, wrapping } from '../../design-system/tokens';
+import { linesForNames } from '../../design-system/typography';
 
 const useStyles = themedStyles((palette) => ({
   box: {
@@ -26,7 +27,7 @@ export default function SideContract({
   return (
     <View style={[styles.box, isInline && styles.inline]}>
       <AppText testID={`contract-${index}`} preset="figure" style={styles.words}>{contract}</AppText>
-      {partnerBids !== '' && <AppText preset="detail" tone="muted" style={styles.words}>{partnerBids}</AppText>}
+      {partnerBids !== '' && <AppText preset="detail" tone="muted" numberOfLines={linesForNames(partnerBids)} style={styles.words}>{partnerBids}</AppText>}
     </View>
   );
 }

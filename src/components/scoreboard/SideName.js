@@ -1,21 +1,25 @@
 /**
- * A side's name, and the mark of a winner.
+ * A side's name, on one line, and the mark of a winner.
  */
 
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { sideTone } from '../../design-system/palettes';
+import { wrapping } from '../../design-system/tokens';
 import { inlineName } from '../../game/text/words';
 
-const styles = StyleSheet.create({ name: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  line: { ...wrapping, maxWidth: '100%' },
+  name: { maxWidth: '100%' },
+});
 
 export default function SideName({ name, index, isWinner }) {
   return (
-    <AppText preset="strong" tone={sideTone(index)} style={styles.name}>
-      {inlineName(name)}
-      {isWinner && <AppText testID={`winner-${index}`} preset="detail"> ·&nbsp;Winner</AppText>}
-    </AppText>
+    <View style={styles.line}>
+      <AppText preset="strong" tone={sideTone(index)} numberOfLines={1} style={styles.name}>{inlineName(name)}</AppText>
+      {isWinner && <AppText testID={`winner-${index}`} preset="detail">&nbsp;· Winner</AppText>}
+    </View>
   );
 }
 

@@ -22,12 +22,12 @@ const styles = StyleSheet.create({
 export default function SidePanes({ game, factsOf, children: renderSide }) {
   return (
     <View style={styles.panes}>
-      <CappedTextScale>
+      <CappedTextScale cap="slot">
         {sidesOf(game).map((side, index) => (
           <View key={side.id} testID={`stake-${index}`} accessible style={styles.pane}>
             <View style={styles.head}>
               <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1} style={styles.name}>{side.name}</AppText>
-              <AppText preset="caption" allowFontScaling={false} style={styles.facts}>{`\u00A0· ${factsOf(side)}`}</AppText>
+              <AppText preset="caption" style={styles.facts}>{`\u00A0· ${factsOf(side)}`}</AppText>
             </View>
             {renderSide(side, index)}
           </View>

@@ -9,6 +9,7 @@ import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
+import { linesForNames } from '../../design-system/typography';
 import { isActive, openRoundOf } from '../../game/progress';
 import { hasTarget } from '../../game/rules';
 import {
@@ -21,7 +22,9 @@ import SideContract from './SideContract';
 import SideName from './SideName';
 
 const useStyles = themedStyles((palette) => ({
-  card: { flex: 1, minWidth: 0, gap: 2 },
+  card: {
+    flex: 1, minWidth: 0, gap: 2, paddingHorizontal: space.sm, paddingVertical: space.sm,
+  },
   row: { paddingVertical: space.xs, gap: 2 },
   winner: { borderColor: palette.primary, boxShadow: `0 0 0 2px ${palette.primary}` },
   columns: { ...inRow, gap: space.sm },
@@ -51,7 +54,7 @@ export default function SideScore({
   const names = (
     <View style={isRow ? styles.line : styles.names}>
       <SideName name={side.name} index={index} isWinner={isWinner} />
-      {partners !== '' && <AppText preset="detail" style={styles.words}>{partners}</AppText>}
+      {partners !== '' && <AppText preset="detail" numberOfLines={linesForNames(partners)} style={styles.words}>{partners}</AppText>}
     </View>
   );
   const score = (

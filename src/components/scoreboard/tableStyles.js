@@ -7,10 +7,15 @@ export default themedStyles((palette) => ({
   frame: {
     ...panelLook(palette), flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden',
   },
-  head: { flexDirection: 'row' },
+  // Its rule lies on the first row's, and stays when that row scrolls away.
+  head: {
+    flexDirection: 'row', marginBottom: -1, borderBottomWidth: 1, borderColor: palette.line,
+  },
   row: { borderTopWidth: 1, borderColor: palette.line },
   columns: { flexDirection: 'row', flexGrow: 1 },
-  index: { width: 30, paddingTop: space.sm, textAlign: 'center' },
+  index: {
+    width: 30, marginTop: space.sm, alignSelf: 'flex-start', textAlign: 'center',
+  },
   cell: {
     flex: 1,
     minWidth: 0,

@@ -7,6 +7,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { pageColumn, space } from '../tokens';
+import CappedTextScale from './CappedTextScale';
 import PushButton from './PushButton';
 
 const useStyles = themedStyles((palette) => ({
@@ -22,7 +23,7 @@ export default function ActionDock({ actions, children = null }) {
   return (
     <View style={styles.dock}>
       <View style={styles.column}>
-        {children}
+        {children && <CappedTextScale cap="slot">{children}</CappedTextScale>}
         <View style={styles.buttons}>
           {actions.map(({
             label, kind, disabled, onPress,

@@ -9,7 +9,7 @@ import { themedStyles } from '../appearance';
 import { TONES } from '../palettes';
 import { styleShape, toneShape } from '../propShapes';
 import { isLarge, MAX_FONT_SCALE, textPresets } from '../typography';
-import { IsScaleCappedContext } from './CappedTextScale';
+import { ScaleCapContext } from './CappedTextScale';
 
 const presets = StyleSheet.create(textPresets);
 
@@ -21,10 +21,10 @@ export default function AppText({
   preset = 'body', tone = 'text', style = undefined, ...textProps
 }) {
   const tones = useTones();
-  const isTight = useContext(IsScaleCappedContext) || isLarge(preset);
+  const cap = useContext(ScaleCapContext);
   return (
     <Text
-      maxFontSizeMultiplier={isTight ? MAX_FONT_SCALE.tight : MAX_FONT_SCALE.roomy}
+      maxFontSizeMultiplier={isLarge(preset) ? Math.min(cap, MAX_FONT_SCALE.tight) : cap}
       style={[presets[preset], tones[tone], style]}
       {...textProps}
     />

@@ -3,13 +3,18 @@
  * effect on the text inside, so that words stay whole and scores stay on the screen.
  */
 
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import PropTypes from 'prop-types';
+import { MAX_FONT_SCALE } from '../typography';
 
-export const IsScaleCappedContext = createContext(false);
+export const ScaleCapContext = createContext(MAX_FONT_SCALE.roomy);
 
-export default function CappedTextScale({ children }) {
-  return <IsScaleCappedContext.Provider value>{children}</IsScaleCappedContext.Provider>;
+export default function CappedTextScale({ cap = 'tight', children }) {
+  const lowest = Math.min(MAX_FONT_SCALE[cap], useContext(ScaleCapContext));
+  return <ScaleCapContext.Provider value={lowest}>{children}</ScaleCapContext.Provider>;
 }
 
-CappedTextScale.propTypes = { children: PropTypes.node.isRequired };
+CappedTextScale.propTypes = {
+  cap: PropTypes.oneOf(Object.keys(MAX_FONT_SCALE)),
+  children: PropTypes.node.isRequired,
+};

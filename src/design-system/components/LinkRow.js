@@ -1,37 +1,26 @@
 /**
- * A setting that opens to be changed: its name, a line about it, and its value.
+ * A setting that opens to be changed, with its value.
  */
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
-import { inRow, space } from '../tokens';
+import { space } from '../tokens';
 import AppText from './AppText';
+import DescribedButton from './DescribedButton';
 import Glyph from './Glyph';
-import Tappable from './Tappable';
 
 const styles = StyleSheet.create({
-  row: { ...inRow, gap: space.xs, paddingVertical: space.xs },
-  words: { flex: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  value: { maxWidth: '40%', marginRight: -space.xs, textAlign: 'right' },
 });
 
-export default function LinkRow({
-  label, detail = '', value, ...tappableProps
-}) {
-  return (
-    <Tappable style={styles.row} {...tappableProps}>
-      <View style={styles.words}>
-        <AppText preset="strong">{label}</AppText>
-        {detail !== '' && <AppText preset="detail" tone="muted">{detail}</AppText>}
-      </View>
+export default function LinkRow({ value, ...buttonProps }) {
+  const after = (
+    <>
       <AppText preset="label" tone="primary" style={styles.value}>{value}</AppText>
       <Glyph name="chevron-forward" size={16} tone="primary" />
-    </Tappable>
+    </>
   );
+  return <DescribedButton accessibilityHint={value} after={after} {...buttonProps} />;
 }
 
-LinkRow.propTypes = {
-  label: PropTypes.string.isRequired,
-  detail: PropTypes.string,
-  value: PropTypes.string.isRequired,
-};
+LinkRow.propTypes = { value: PropTypes.string.isRequired };

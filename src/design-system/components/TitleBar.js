@@ -30,7 +30,7 @@ export default function TitleBar({ title, hasBack, action = null }) {
     <View style={[styles.bar, { paddingTop: top }]}>
       <View style={styles.row}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
-        <CappedTextScale>
+        <CappedTextScale cap={action ? 'slot' : 'tight'}>
           <AppText preset="title" accessibilityRole="header" style={[styles.title, !hasBack && styles.titleAlone]}>
             {title}
           </AppText>

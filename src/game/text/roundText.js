@@ -22,14 +22,14 @@ import {
 export function contractText(side, round) {
   const bids = bidsOfSide(side, round.bids);
   const blind = bids.find(({ kind }) => kind === 'blind');
-  const contract = !bids.every(isNil) && bidText(blind ?? { amount: contractOf(bids) });
-  return bids.length > 0 ? `Bid ${joinParts([contract, ...bids.filter(isNil).map(bidText)], ' + ')}` : '';
+  const contract = !bids.every(isNil) && `Bid ${bidText(blind ?? { amount: contractOf(bids) })}`;
+  return joinParts([contract, ...bids.filter(isNil).map(bidText)], ' + ');
 }
 
 /** Each partner's own bid. A side that is one row has none. */
 export const partnerBidsText = (game, side, round) => (game.mode === 'teams'
   ? bidsOfSide(side, round.bids).filter((bid) => bid.playerId).map((bid) => (
-    `${inlineName(playerById(game, bid.playerId).name)}:\u00A0${bidText(bid)}`
+    `${inlineName(playerById(game, bid.playerId).name)}: ${bidText(bid)}`
   )).join(', ')
   : '');
 

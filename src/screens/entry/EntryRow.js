@@ -53,7 +53,7 @@ export default function EntryRow({
         <View style={styles.nameLine}>
           <View style={styles.named}>
             <View style={[styles.dot, { backgroundColor: palette[sideTone(sideIndex)] }]} />
-            <AppText preset="strong" style={styles.words}>{name}</AppText>
+            <AppText preset="strong" numberOfLines={1} style={styles.words}>{name}</AppText>
           </View>
           {tag !== '' && <AppText preset="caption" tone="muted" style={styles.words}>{tag}</AppText>}
           {warning !== '' && <AppText preset="smallLabel" tone="warning" style={styles.words}>{warning}</AppText>}
