@@ -5,6 +5,7 @@
 import { useEffect } from 'react';
 import { AppState, StatusBar, useColorScheme } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { storeShape } from './src/components/recordShapes';
@@ -38,7 +39,7 @@ export default function App({ store = deviceStore, windowMetrics = initialWindow
       <SchemeContext.Provider value={scheme}>
         <StoreContext.Provider value={store}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <LaunchGate />
+          <GestureHandlerRootView><LaunchGate /></GestureHandlerRootView>
           <SpotShield />
         </StoreContext.Provider>
       </SchemeContext.Provider>

@@ -17,12 +17,6 @@ body,
   user-select: none;
 }
 
-/* As on a phone, a covered screen keeps its layout, so going back does not lay it out again. */
-[aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  content-visibility: hidden;
-}
-
 /* Text fields draw their own focus ring, and a finger needs none. */
 input,
 [data-touch] :focus-visible {

@@ -6,6 +6,9 @@ import offlineSite from './offlineSite.mjs';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 
+const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
+const moduleTypes = { '.js': 'jsx' };
+
 /** Our `.js` files hold JSX, and go through React Compiler as they do in Metro and Jest. */
 const ourSource = {
   name: 'our-source',
@@ -29,21 +32,32 @@ export default defineConfig(({ mode }) => ({
   plugins: [ourSource, fontSubsets, offlineSite],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
-    extensions: ['.web.js', '.web.mjs', '.mjs', '.js', '.json'],
+    extensions,
     alias: [
       { find: /^react-native$/, replacement: here('reactNative.js') },
       { find: /^\.\/useBackButton$/, replacement: here('appBack.js') },
       { find: /^@sayem314\/react-native-keep-awake$/, replacement: here('keepAwake.js') },
     ],
   },
-  // Screens are loaded with `require`, which only a bundle can serve.
-  experimental: { bundledDev: true },
+  // The dev server bundles libraries apart, and must leave React Navigation the app's own Back.
+  optimizeDeps: {
+    rolldownOptions: {
+      moduleTypes,
+      resolve: { extensions },
+      plugins: [{
+        name: 'one-app-back',
+        resolveId: (id) => (/^\.\/(useBackButton|appBack)$/.test(id) ? { id: here('appBack.js'), external: 'absolute' } : null),
+      }],
+    },
+  },
   build: {
     outDir: here('../dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 1500,
     rolldownOptions: {
-      moduleTypes: { '.js': 'jsx' },
+      moduleTypes,
+      // Of the gesture library a launch needs only the root view.
+      treeshake: { moduleSideEffects: [{ test: /react-native-gesture-handler/, sideEffects: false }] },
       // The libraries' 'use client' directives mean nothing in a plain bundle.
       checks: { moduleLevelDirective: false },
     },

@@ -7,12 +7,12 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import PropTypes from 'prop-types';
 import { SchemeContext, usePalette } from '../design-system/appearance';
+import { loadDeferred } from '../design-system/deferred';
 import { FONTS } from '../design-system/typography';
 import { isActive } from '../game/progress';
 import { stackFor, TABS_ALONE } from '../screens/gameRoutes';
 import { useStoreApi } from '../store/StoreContext';
 import STACK_SCREENS from './stackScreens';
-import TopScreenFirst from './TopScreenFirst';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,7 +24,8 @@ const optionsOf = ({ route }) => ({
   animation: route.name === 'Entry' ? 'none' : 'default',
 });
 
-const layoutOf = ({ children }) => <TopScreenFirst>{children}</TopScreenFirst>;
+// The timer runs once the first screen has been drawn.
+const loadTheRest = () => requestAnimationFrame(() => setTimeout(loadDeferred));
 
 function useNavigationTheme() {
   const scheme = useContext(SchemeContext);
@@ -61,12 +62,13 @@ export default function AppStack({ resumesGame }) {
     <NavigationContainer
       theme={useNavigationTheme()}
       initialState={initialState}
+      onReady={loadTheRest}
       onStateChange={onStateChange}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={optionsOf} screenLayout={layoutOf}>
-        {Object.entries(STACK_SCREENS).map(([name, load]) => (
-          <Stack.Screen key={name} name={name} getComponent={load} />
+      <Stack.Navigator screenOptions={optionsOf}>
+        {Object.entries(STACK_SCREENS).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,18 +7,18 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../design-system/appearance';
 import Glyph from '../design-system/components/Glyph';
+import deferred from '../design-system/deferred';
 import { textPresets } from '../design-system/typography';
+import GamesScreen from '../screens/games/GamesScreen';
 import { useStoreApi } from '../store/StoreContext';
 
 const Tab = createBottomTabNavigator();
 
-/* eslint-disable global-require -- a tab is loaded when first opened */
 const TABS = [
-  ['Games', 'albums', () => require('../screens/games/GamesScreen').default],
-  ['History', 'time', () => require('../screens/history/HistoryScreen').default],
-  ['Templates', 'bookmarks', () => require('../screens/templates/TemplatesScreen').default],
+  ['Games', 'albums', GamesScreen],
+  ['History', 'time', deferred(() => import('../screens/history/HistoryScreen'))],
+  ['Templates', 'bookmarks', deferred(() => import('../screens/templates/TemplatesScreen'))],
 ];
-/* eslint-enable global-require */
 
 const BAR_HEIGHT = 58;
 
@@ -47,8 +47,8 @@ export default function HomeTabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(([name, icon, load]) => (
-        <Tab.Screen key={name} name={name} getComponent={load} options={tabOptions(name, icon)} />
+      {TABS.map(([name, icon, screen]) => (
+        <Tab.Screen key={name} name={name} component={screen} options={tabOptions(name, icon)} />
       ))}
     </Tab.Navigator>
   );

@@ -1,21 +1,24 @@
 /**
- * The stack's screens by route name. Each is loaded when first opened, to keep a launch short.
+ * The stack's screens by route name. A launch opens on one of the first two. The rest are loaded
+ * after it, in this order.
  */
 
-/* eslint-disable global-require */
+import deferred from '../design-system/deferred';
+import LiveGameScreen from '../screens/live/LiveGameScreen';
+import HomeTabs from './HomeTabs';
 
 export default {
-  Tabs: () => require('./HomeTabs').default,
-  Setup: () => require('../screens/setup/SetupScreen').default,
-  LiveGame: () => require('../screens/live/LiveGameScreen').default,
-  Entry: () => require('../screens/entry/EntryScreen').default,
-  CorrectRound: () => require('../screens/entry/CorrectRoundScreen').default,
-  AdjustScore: () => require('../screens/live/AdjustScoreScreen').default,
-  HouseRules: () => require('../screens/rules/HouseRulesScreen').default,
-  EditNames: () => require('../screens/live/EditNamesScreen').default,
-  ViewRules: () => require('../screens/rules/ViewRulesScreen').default,
-  UpdateRules: () => require('../screens/rules/UpdateRulesScreen').default,
-  GameOver: () => require('../screens/live/GameOverScreen').default,
-  PastGame: () => require('../screens/history/PastGameScreen').default,
-  TemplateEditor: () => require('../screens/templates/TemplateEditorScreen').default,
+  Tabs: HomeTabs,
+  LiveGame: LiveGameScreen,
+  Entry: deferred(() => import('../screens/entry/EntryScreen')),
+  Setup: deferred(() => import('../screens/setup/SetupScreen')),
+  GameOver: deferred(() => import('../screens/live/GameOverScreen')),
+  CorrectRound: deferred(() => import('../screens/entry/CorrectRoundScreen')),
+  AdjustScore: deferred(() => import('../screens/live/AdjustScoreScreen')),
+  EditNames: deferred(() => import('../screens/live/EditNamesScreen')),
+  ViewRules: deferred(() => import('../screens/rules/ViewRulesScreen')),
+  UpdateRules: deferred(() => import('../screens/rules/UpdateRulesScreen')),
+  HouseRules: deferred(() => import('../screens/rules/HouseRulesScreen')),
+  PastGame: deferred(() => import('../screens/history/PastGameScreen')),
+  TemplateEditor: deferred(() => import('../screens/templates/TemplateEditorScreen')),
 };

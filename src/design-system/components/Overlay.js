@@ -10,6 +10,7 @@ import { useRef, useState } from 'react';
 import {
   KeyboardAvoidingView, Platform, Pressable, View,
 } from 'react-native';
+import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
@@ -45,8 +46,6 @@ const useStyles = themedStyles((palette) => ({
 export default function Overlay({
   title, kind, holdsInput = false, onShown = () => {}, onClosed, children,
 }) {
-  // eslint-disable-next-line global-require -- loading it builds every animation, slowing a launch
-  const Modal = require('react-native-modal').default;
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // The library misses a turned tablet or a resized window, and would shade only a part of it.

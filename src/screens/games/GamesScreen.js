@@ -6,10 +6,12 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
 import Screen from '../../components/Screen';
+import deferred from '../../design-system/deferred';
 import { isActive } from '../../game/progress';
 import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
-import LastGameCard from './LastGameCard';
+
+const LastGameCard = deferred(() => import('./LastGameCard'));
 
 export default function GamesScreen() {
   const navigation = useNavigation();

@@ -5,7 +5,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import EndGameDialog from '../../components/EndGameDialog';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
@@ -38,7 +37,6 @@ export default function SetupScreen() {
   };
 
   return (
-    <GestureHandlerRootView>
       <FormScreen title="New Game" form={form} saveLabel="Start" onSave={askToStart}>
         <TemplateActions form={form} initialName={template?.name ?? ''} />
         <SetupFields form={form} />
@@ -46,6 +44,5 @@ export default function SetupScreen() {
           <EndGameDialog title="End the current game first?" onConfirm={pending.start} onClosed={() => setPending(null)} />
         )}
       </FormScreen>
-    </GestureHandlerRootView>
   );
 }

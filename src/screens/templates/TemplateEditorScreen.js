@@ -3,7 +3,6 @@
  */
 
 import { useRoute } from '@react-navigation/native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import FormScreen from '../../components/forms/FormScreen';
 import LabelledField from '../../components/forms/LabelledField';
 import SetupFields from '../../components/forms/SetupFields';
@@ -23,7 +22,6 @@ export default function TemplateEditorScreen() {
     textPaths: (setup) => ['name', ...setupPaths(setup)],
   });
   return (
-    <GestureHandlerRootView>
       <FormScreen
         title={template ? 'Edit Template' : 'New Template'}
         form={form}
@@ -32,6 +30,5 @@ export default function TemplateEditorScreen() {
         <Panel><LabelledField form={form} path="name" label="Template name" testID="template-name" /></Panel>
         <SetupFields form={form} />
       </FormScreen>
-    </GestureHandlerRootView>
   );
 }
