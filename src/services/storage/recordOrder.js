@@ -49,11 +49,17 @@ export default function createRecordOrder(isPinned) {
       listed = [id, ...listed];
     },
 
-    /** Puts the ranked loose ids in front, unless one may be older than `frontId`. */
+    /**
+     * Puts the ranked loose ids just ahead of `frontId`, unless one may be older than it. Only a
+     * pinned one passes the unread ids before that, since one of those may be pinned itself.
+     */
     placeAhead(frontId) {
       const mayBeOlder = (id) => ranks.has(id) && !(ranks.get(id) >= ranks.get(frontId));
       if (frontId && [...loose].some(mayBeOlder)) return false;
-      listed = [...takeRankedLoose(), ...listed];
+      const placed = takeRankedLoose();
+      const front = frontId ? listed.indexOf(frontId) : listed.length;
+      const at = ranks.get(placed[0]) >= PINNED_HEAD_START ? 0 : front;
+      listed = [...listed.slice(0, at), ...placed, ...listed.slice(at)];
       return true;
     },
 
