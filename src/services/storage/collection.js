@@ -4,7 +4,8 @@
  */
 
 import createPacer from '../../utils/createPacer';
-import { parseJson, readKeys } from './reading';
+import parseJson from '../../utils/parseJson';
+import { readKeys } from './reading';
 import createRecordOrder from './recordOrder';
 
 export const PAGE_SIZE = 12;
@@ -166,7 +167,18 @@ export default function createCollection({
       return true;
     },
 
-    isDamaged: (id) => damaged.has(id),
+    /**
+     * Whether `adopt` may use this id: nothing has it, or what has it is damaged on a second read
+     * too. `isWorthKeeping` may speak for a stored value that `parse` refuses.
+     */
+    async isVacant(id, isWorthKeeping) {
+      if (!present.has(id)) return true;
+      await read([id]);
+      if (!damaged.has(id)) return false;
+      const texts = await readKeys(device, [prefix + id]);
+      const stored = parseJson(texts.get(prefix + id));
+      return texts.size > 0 && parse(stored)?.id !== id && !isWorthKeeping(stored);
+    },
 
     tidy,
 

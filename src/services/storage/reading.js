@@ -1,11 +1,3 @@
-export function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 /** A Map of key to text. A key that the device failed to read is left out. */
 export async function readKeys(device, keys) {
   try {
