@@ -3,7 +3,8 @@
  *
  * `children` is a function of `close(then)`. Only the first call counts, and `then` runs once the
  * overlay has gone, since iOS cannot present a modal while another is still up. While it
- * `holdsInput`, a stray tap outside does not close it.
+ * `holdsInput`, a stray tap outside does not close it. Given `onLeave`, Back and a tap outside call
+ * that instead of closing it. `onShown` gets `close` too.
  */
 
 import { useRef, useState } from 'react';
@@ -44,7 +45,7 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function Overlay({
-  title, kind, holdsInput = false, onShown = () => {}, onClosed, children,
+  title, kind, holdsInput = false, onShown = () => {}, onLeave = undefined, onClosed, children,
 }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -59,7 +60,7 @@ export default function Overlay({
     if (!afterwards.current) afterwards.current = then;
     setIsVisible(false);
   };
-  const dismiss = () => close();
+  const dismiss = onLeave ?? (() => close());
   const finish = () => {
     onClosed();
     afterwards.current();
@@ -93,7 +94,7 @@ export default function Overlay({
       customBackdrop={backdrop}
       onBackButtonPress={dismiss}
       onAccessibilityEscape={dismiss}
-      onModalShow={onShown}
+      onModalShow={() => onShown(close)}
       {...{ [GONE_EVENT]: finish }}
       style={styles.modal}
     >
@@ -118,6 +119,7 @@ Overlay.propTypes = {
   kind: PropTypes.oneOf(['sheet', 'dialog']).isRequired,
   holdsInput: PropTypes.bool,
   onShown: PropTypes.func,
+  onLeave: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
   children: PropTypes.func.isRequired,
 };
