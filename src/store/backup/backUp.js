@@ -1,0 +1,54 @@
+/**
+ * Saves every game and template as one file.
+ */
+
+import moment from 'moment';
+import { LISTS, writeBackup } from '../../game/backup/backupFile';
+import Refusal, { refuseIf } from '../../game/Refusal';
+import { saveTextFile } from '../../services/files';
+
+const NOTHING_TO_SAVE = 'There are no games or templates to back up.';
+
+const totalOf = ({ games, templates }) => games + templates;
+
+/**
+ * Resolves to an `outcome`: 'done' with the counts `saved` and `leftOut`, 'cancelled', or 'refused'
+ * with a `reason`. It never rejects. The system's dialog opens once `clearScreen()` has resolved.
+ */
+export default async function backUp(store, { signal, onProgress, clearScreen }) {
+  const { storage } = store.getState();
+  const stored = { games: storage.games.ids().length, templates: storage.templates.ids().length };
+  const saved = { games: 0, templates: 0 };
+
+  async function* pagesOf(list) {
+    for await (const page of storage[list].scan()) {
+      saved[list] += page.length;
+      onProgress('Gathering games', totalOf(saved) / totalOf(stored));
+      yield page;
+    }
+  }
+
+  // Throwing here keeps the system's dialog from opening.
+  async function* pieces() {
+    for await (const piece of writeBackup(pagesOf)) {
+      yield piece;
+      refuseIf(signal.aborted && 'Cancelled');
+    }
+    // On a new phone, an empty backup could replace the one that its owner meant to restore.
+    refuseIf(totalOf(saved) === 0 && NOTHING_TO_SAVE);
+    await clearScreen();
+  }
+
+  try {
+    const fileName = `spades-score-${moment().format('YYYY-MM-DD')}.json`;
+    if (!await saveTextFile(fileName, pieces())) return { outcome: 'cancelled' };
+    const leftOut = Object.fromEntries(LISTS.map((list) => [list, stored[list] - saved[list]]));
+    return { outcome: 'done', saved, leftOut };
+  } catch (error) {
+    if (error instanceof Refusal) return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };
+    return { outcome: 'refused', reason: `The file could not be written. Storage may be full. (${error.message})` };
+  } finally {
+    // Shows any damage that was met now, not at the next tap of a round.
+    await storage.games.readFirst(1);
+  }
+}

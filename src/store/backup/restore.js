@@ -1,0 +1,45 @@
+/**
+ * Restores a backup file: checks all of it, then merges its records.
+ */
+
+import { readBackup, requireReadableSize } from '../../game/backup/backupFile';
+import Refusal from '../../game/Refusal';
+import createPacer from '../../utils/createPacer';
+import mergeRecords from './mergeRecords';
+
+const whenAborted = (signal) => new Promise((resolve) => {
+  if (signal.aborted) resolve();
+  else signal.addEventListener('abort', resolve);
+});
+
+/** The file's entries, or none if cancelled. */
+async function entriesOf(file, { signal, onProgress }) {
+  let text;
+  try {
+    requireReadableSize(file.size);
+    onProgress('Reading the file', 0);
+    // A file in a cloud drive can take minutes to arrive.
+    text = await Promise.race([file.read(), whenAborted(signal)]);
+  } finally {
+    await file.release();
+  }
+  const pause = createPacer();
+  const reading = readBackup(text);
+  while (!signal.aborted) {
+    const { done, value } = reading.next();
+    if (done) return value;
+    onProgress('Reading the file', value);
+    await pause();
+  }
+  return [];
+}
+
+export const refusedFor = (error) => ({
+  outcome: 'refused',
+  reason: error instanceof Refusal ? error.message : `This file could not be read. (${error.message})`,
+});
+
+/** `file` is from `pickTextFile`. Resolves as `mergeRecords` does, or 'refused' with a `reason`. */
+export default function restore(store, file, work) {
+  return entriesOf(file, work).then((entries) => mergeRecords(store, entries, work), refusedFor);
+}
