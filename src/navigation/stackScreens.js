@@ -21,4 +21,5 @@ export default {
   HouseRules: deferred(() => import('../screens/rules/HouseRulesScreen')),
   PastGame: deferred(() => import('../screens/history/PastGameScreen')),
   TemplateEditor: deferred(() => import('../screens/templates/TemplateEditorScreen')),
+  About: deferred(() => import('../screens/about/AppInfoScreen')),
 };

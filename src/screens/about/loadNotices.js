@@ -1,0 +1,2 @@
+// eslint-disable-next-line global-require -- only About needs them
+export default async () => require('./notices.json');
