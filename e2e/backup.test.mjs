@@ -1,0 +1,112 @@
+/**
+ * Back up, Restore and About in Chromium, with a real download and a real file chooser.
+ */
+
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import auditScreen from './support/auditScreen.mjs';
+import { games, holding, phoneTest } from './support/phoneTest.mjs';
+
+const SAMPLE = await readFile('__tests__/fixtures/backup-2.json', 'utf8');
+
+async function choose(me, item) {
+  await me.tap('history-menu');
+  await me.press(item);
+}
+
+async function restore(me, text) {
+  const [chooser] = await Promise.all([me.page.waitForEvent('filechooser'), choose(me, 'Restore')]);
+  await chooser.setFiles({ name: 'copy (1).txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+async function backUp(me) {
+  const [download] = await Promise.all([me.page.waitForEvent('download'), choose(me, 'Back up')]);
+  assert.match(download.suggestedFilename(), /^spades-score-[\d-]+\.json$/);
+  return readFile(await download.path(), 'utf8');
+}
+
+async function dismiss(me, words) {
+  await me.sees(words);
+  await me.answer('Done');
+}
+
+function sampleWithGames(count) {
+  const file = JSON.parse(SAMPLE);
+  const copies = Array.from({ length: count }, (_, index) => ({ ...file.games[0], id: `copy-${index}` }));
+  return JSON.stringify({ ...file, games: copies });
+}
+
+phoneTest('the sample that the phones also open is restored once, and written back the same', {}, async (me) => {
+  const problems = [];
+  const check = async (screen) => problems.push(...await auditScreen(me.page, screen));
+  await me.openTab('History');
+  await me.tap('history-menu');
+  await check('history-menu');
+  await me.answer('Close');
+
+  await restore(me, SAMPLE.slice(0, 3000));
+  await me.sees(/cut off/);
+  await check('restore-refused');
+  await me.answer('Done');
+  await restore(me, `\uFEFF${SAMPLE.replaceAll('\n', '\r\n')}`);
+  await me.sees('Added: 2 games and 1 template');
+  await check('restore-report');
+  await me.answer('Done');
+  await me.byId('history-1').waitFor();
+  await restore(me, SAMPLE);
+  await dismiss(me, 'Added: nothing');
+
+  const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
+  assert.equal(undated(await backUp(me)), undated(SAMPLE));
+  await me.sees('Backup saved');
+  await check('backup-report');
+  assert.deepEqual(problems, []);
+});
+
+phoneTest('the file chooser opens while the tap still counts as the user’s', {}, async (me) => {
+  await me.openTab('History');
+  await me.page.evaluate(() => {
+    document.addEventListener('click', ({ target }) => {
+      if (target.type === 'file') window.wasActivated = navigator.userActivation.isActive;
+    });
+  });
+  await restore(me, '');
+  await me.sees(/is empty/);
+  assert.equal(await me.page.evaluate(() => window.wasActivated), true);
+});
+
+phoneTest('the browser’s Back cancels a restore', {}, async (me) => {
+  await me.openTab('History');
+  await me.page.evaluate(() => { Blob.prototype.text = () => new Promise(() => {}); });
+  await restore(me, SAMPLE);
+  await me.sees('Reading the file');
+  assert.deepEqual(await auditScreen(me.page, 'restore-progress'), []);
+  await me.page.goBack();
+  await dismiss(me, 'Restore cancelled');
+});
+
+phoneTest('a backup too large for the browser leaves room to play on', holding(games.newGame()), async (me) => {
+  await me.press('Back');
+  await me.openTab('History');
+  await restore(me, sampleWithGames(2500));
+  await dismiss(me, 'Storage is full');
+  await me.page.reload();
+  await me.play(...games.PLAIN_HAND);
+  await me.page.reload();
+  await me.seesEach('total', [71, 50]);
+});
+
+phoneTest('About fetches its notices only when opened', { serviceWorkers: 'block' }, async (me) => {
+  const hasNotices = () => me.page.evaluate(() => (
+    performance.getEntriesByType('resource').some(({ name }) => name.includes('/notices-'))
+  ));
+  await me.openTab('History');
+  assert.equal(await hasNotices(), false);
+  await choose(me, 'About');
+  await me.byId('notice-Inter').waitFor();
+  assert.equal(await hasNotices(), true);
+  const problems = await auditScreen(me.page, 'about');
+  await me.tap('notice-Inter');
+  await me.sees(/SIL OPEN FONT LICENSE/);
+  assert.deepEqual([...problems, ...await auditScreen(me.page, 'about-notice')], []);
+});

@@ -1,0 +1,62 @@
+/**
+ * History's ⋯ button, with its sheet and the dialogs of Back up and Restore.
+ */
+
+import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import IconButton from '../../design-system/components/IconButton';
+import MenuSheet from '../../design-system/components/MenuSheet';
+import { backupReport, restoreReport } from '../../game/text/backupText';
+import { pickTextFile } from '../../services/files';
+import backUp from '../../store/backup/backUp';
+import restore, { refusedFor } from '../../store/backup/restore';
+import { useStoreApi } from '../../store/StoreContext';
+import ProgressDialog from '../backup/ProgressDialog';
+import ReportDialog from '../backup/ReportDialog';
+
+export default function HistoryMenu() {
+  const store = useStoreApi();
+  const navigation = useNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [job, setJob] = useState(null);
+  const [report, setReport] = useState(null);
+
+  const finishJob = (result) => {
+    setJob(null);
+    setReport(result);
+  };
+
+  const startBackup = () => setJob({
+    title: 'Backing up', run: (work) => backUp(store, work).then(backupReport),
+  });
+
+  const startRestore = (file) => setJob({
+    title: 'Restoring', run: (work) => restore(store, file, work).then(restoreReport),
+  });
+
+  const chooseBackup = () => pickTextFile().then(
+    (file) => file && startRestore(file),
+    (error) => store.getState().showError(refusedFor(error).reason),
+  );
+
+  const items = [
+    { label: 'Back up', icon: 'download-outline', onPress: startBackup },
+    { label: 'Restore', icon: 'folder-open-outline', onPress: chooseBackup },
+    { label: 'About', icon: 'information-circle-outline', onPress: () => navigation.navigate('About') },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="History menu"
+        testID="history-menu"
+        disabled={job !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <MenuSheet title="Your games" items={items} onClosed={() => setIsOpen(false)} />}
+      {job && <ProgressDialog {...job} onResult={finishJob} />}
+      {report && <ReportDialog {...report} onClosed={() => setReport(null)} />}
+    </>
+  );
+}
