@@ -7,7 +7,9 @@ import { useRoute } from '@react-navigation/native';
 import RoundBreakdown from '../../components/scoreboard/RoundBreakdown';
 import RoundTable from '../../components/scoreboard/RoundTable';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
+import ScoreChart from '../../components/scoreboard/ScoreChart';
 import Screen from '../../components/Screen';
+import ShareButton from '../../components/ShareButton';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { endReasonText } from '../../game/text/gameText';
@@ -17,12 +19,13 @@ export default function PastGameScreen() {
   const { game } = useRoute().params;
   const [opened, setOpened] = useState(null);
   return (
-    <Screen title="Past Game">
+    <Screen title="Past Game" action={<ShareButton game={game} />}>
       <Panel>
         <PastGameHeading game={game} />
         <AppText preset="caption" tone="muted">{endReasonText(game)}</AppText>
       </Panel>
       <Scoreboard game={game} />
+      <ScoreChart game={game} />
       <RoundTable game={game} onOpen={setOpened} />
       {opened && <RoundBreakdown game={game} entry={opened} onClosed={() => setOpened(null)} />}
     </Screen>

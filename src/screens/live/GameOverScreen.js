@@ -5,7 +5,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
+import ScoreChart from '../../components/scoreboard/ScoreChart';
 import Screen from '../../components/Screen';
+import ShareButton from '../../components/ShareButton';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
@@ -33,7 +35,7 @@ export default function GameOverScreen() {
     isEnded ? { label: 'Resume', onPress: resume } : { label: 'Rematch', onPress: rematch },
   ];
   return (
-    <Screen title="Game Over" dock={<ActionDock actions={actions} />}>
+    <Screen title="Game Over" action={<ShareButton game={game} />} dock={<ActionDock actions={actions} />}>
       <View>
         <AppText testID="winner" preset="headline" accessibilityRole="header" style={styles.words}>
           {outcomeText(game)}
@@ -42,6 +44,7 @@ export default function GameOverScreen() {
         {game.series && <SeriesScore game={game} />}
       </View>
       <Scoreboard game={game} />
+      <ScoreChart game={game} />
       <EditableRounds game={game} />
       <View style={styles.links}>
         {lastRound && (

@@ -1,0 +1,64 @@
+/**
+ * Each side's running total, round by round, with the target. With nothing scored there is none.
+ */
+
+import { useWindowDimensions } from 'react-native';
+import { G, Line, Svg } from 'react-native-svg';
+import { usePalette } from '../../design-system/appearance';
+import Panel from '../../design-system/components/Panel';
+import { sideTone } from '../../design-system/palettes';
+import { PAGE_WIDTH, space } from '../../design-system/tokens';
+import { hasTarget } from '../../game/rules';
+import scoreLinesOf from '../../game/scoreLines';
+import { chartText } from '../../game/text/chartText';
+import { totalText } from '../../game/text/words';
+import { gameShape } from '../recordShapes';
+import chartLayout, { CHART_HEIGHT, LABEL_GAP } from './chartLayout';
+import ScoreChartKey from './ScoreChartKey';
+import ScoreChartLabel from './ScoreChartLabel';
+import ScoreChartLine from './ScoreChartLine';
+
+export default function ScoreChart({ game }) {
+  const palette = usePalette();
+  const width = Math.min(useWindowDimensions().width, PAGE_WIDTH) - 2 * (space.lg + space.md + 1);
+  const lines = scoreLinesOf(game);
+  if (lines[0].points.length === 1) return null;
+
+  const target = hasTarget(game.rules) ? game.rules.targetScore : null;
+  const {
+    left, right, levels, paths, tagHeights, rounds, roundsHeight,
+  } = chartLayout({ lines, target, width });
+  const targetLook = { testID: 'chart-target', stroke: palette.muted, strokeDasharray: [2, 2] };
+  const lookAt = (total) => (total === target ? targetLook : { stroke: palette.line });
+
+  return (
+    <Panel testID="score-chart" accessible accessibilityRole="image" accessibilityLabel={chartText(lines, target)}>
+      <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${width} ${CHART_HEIGHT}`}>
+        {levels.map(({ total, y }) => (
+          <G key={total}>
+            <Line x1={left} x2={right} y1={y} y2={y} {...lookAt(total)} />
+            <ScoreChartLabel text={totalText(total)} x={left - LABEL_GAP} y={y} anchor="end" />
+          </G>
+        ))}
+        {rounds.map(({ round, x }) => (
+          <ScoreChartLabel key={round} text={`${round}`} x={x} y={roundsHeight} anchor="middle" />
+        ))}
+        {lines.map(({ id, tag }, index) => (
+          <G key={id}>
+            <ScoreChartLine testID={`chart-line-${index}`} sideIndex={index} path={paths[index]} />
+            <ScoreChartLabel
+              text={tag}
+              x={paths[index].at(-1).x + LABEL_GAP}
+              y={tagHeights[index]}
+              anchor="start"
+              tone={sideTone(index)}
+            />
+          </G>
+        ))}
+      </Svg>
+      <ScoreChartKey lines={lines} />
+    </Panel>
+  );
+}
+
+ScoreChart.propTypes = { game: gameShape.isRequired };
