@@ -2,14 +2,16 @@
  * The rules, scored as a player would on paper: one trick and one bag at a time. It shares no code
  * with the engine, and gives tests their expected scores. `hands` is written as for `play`.
  */
-function keepSheet({ sideCount, rules, hands }) {
+export function keepSheet({ sideCount, rules, hands }) {
   const totals = Array(sideCount).fill(0);
   const bags = Array(sideCount).fill(0);
   const sets = Array(sideCount).fill(0);
+  const bagsTaken = Array(sideCount).fill(0);
   const repeat = (count, action) => Array.from({ length: Math.max(0, count) }).forEach(action);
 
   function addBag(side) {
     bags[side] += 1;
+    bagsTaken[side] += 1;
     if (rules.bagPenaltyOn && bags[side] === rules.bagLimit) {
       bags[side] = 0;
       totals[side] -= rules.bagPenaltyPoints;
@@ -63,7 +65,9 @@ function keepSheet({ sideCount, rules, hands }) {
     if (Array.isArray(line)) totals.forEach((_, side) => scoreSide(side, ...ofSide(side)));
     else adjust(line);
   }
-  return { totals, bags, sets };
+  return {
+    totals, bags, sets, bagsTaken,
+  };
 }
 
 export default function paperSheet(table) {

@@ -1,0 +1,108 @@
+/**
+ * What past games say about each player and partnership. A record has one name or two, and its
+ * `keys` tell whose it is. Records add up in any order to the same result.
+ */
+
+import { sumOf } from '../scoring';
+import { sheetOf } from './progress';
+import {
+  isDefaultName, nameKeyOf, playerById, sidesOf,
+} from './seating';
+
+export const COUNTS = ['games', 'wins', 'rounds', 'contracts', 'contractsMade', 'nils', 'nilsMade', 'bags'];
+
+const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0]));
+
+const inCodeOrder = (a, b) => Number(a > b) - Number(a < b);
+
+export const ownerOf = ({ keys }) => JSON.stringify(keys);
+
+export const yearOf = (time) => new Date(time).getFullYear();
+
+/** One entry for each name and each pair. One that sat twice is taken from a seat that won. */
+function seatedIn(game) {
+  const seated = new Map();
+  sidesOf(game).forEach((side) => {
+    const hasWon = game.winnerSideIds.includes(side.id);
+    const named = side.playerIds
+      .map((id) => playerById(game, id).name)
+      .filter((name) => !isDefaultName(name))
+      .map((name) => ({ name, key: nameKeyOf(name) }))
+      .sort((a, b) => inCodeOrder(a.key, b.key));
+    const isPartnership = named.length === 2 && named[0].key !== named[1].key;
+    [...named.map((one) => [one]), ...(isPartnership ? [named] : [])].forEach((group) => {
+      const who = { keys: group.map(({ key }) => key), names: group.map(({ name }) => name) };
+      const earlier = seated.get(ownerOf(who));
+      if (!earlier || (hasWon && !earlier.hasWon)) seated.set(ownerOf(who), { who, side, hasWon });
+    });
+  });
+  return [...seated.values()];
+}
+
+/** Contracts and bags are those of the player's side. A nil is the player's own. */
+function roundCounts(game, rounds, side, key) {
+  const results = rounds.map((round) => round.results[side.id]);
+  const contracts = results.flatMap(({ lines }) => lines).filter(({ type }) => type === 'contract');
+  const nils = rounds
+    .flatMap((round) => Object.values(round.results).flatMap(({ lines }) => lines))
+    .filter(({ type, playerId }) => type === 'nil' && nameKeyOf(playerById(game, playerId).name) === key);
+  return {
+    rounds: rounds.length,
+    contracts: contracts.length,
+    contractsMade: contracts.filter(({ made }) => made).length,
+    nils: nils.length,
+    nilsMade: nils.filter(({ made }) => made).length,
+    bags: sumOf(results, ({ bagsAdded }) => bagsAdded),
+  };
+}
+
+/** A past game's records. One that was ended early counts for its rounds alone. */
+export function recordsOfGame(game) {
+  const rounds = sheetOf(game).filter(({ round }) => round);
+  return seatedIn(game).map(({ who, side, hasWon }) => ({
+    ...who,
+    year: yearOf(game.createdAt),
+    lastPlayed: Date.parse(game.createdAt),
+    ...NO_COUNTS,
+    games: Number(game.status === 'finished'),
+    wins: Number(hasWon),
+    ...(who.keys.length === 1 && roundCounts(game, rounds, side, who.keys[0])),
+  })).filter((record) => record.games + record.rounds > 0);
+}
+
+/** Adds `record` to the one at `place` in the Map `sums`. The latest spelling of a name is kept. */
+export function addRecord(sums, place, record) {
+  const held = sums.get(place);
+  if (!held) {
+    sums.set(place, record);
+    return;
+  }
+  const isLater = (record.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${record.names}`)) > 0;
+  const sum = { ...(isLater ? record : held) };
+  COUNTS.forEach((count) => { sum[count] = held[count] + record[count]; });
+  sums.set(place, sum);
+}
+
+const bestFirst = (a, b) => (
+  b.wins * a.games - a.wins * b.games
+  || b.wins - a.wins
+  || b.games - a.games
+  || inCodeOrder(`${a.keys}`, `${b.keys}`)
+);
+
+/** The players and the partnerships of one `year`, or of all time, by win rate and then wins. */
+export function rankRecords(yearlyRecords, year) {
+  const sums = new Map();
+  yearlyRecords
+    .filter((record) => !year || record.year === year)
+    .forEach((record) => addRecord(sums, ownerOf(record), record));
+  const ranked = [...sums.values()].sort(bestFirst);
+  return {
+    players: ranked.filter(({ keys }) => keys.length === 1),
+    partnerships: ranked.filter(({ keys }) => keys.length === 2),
+  };
+}
+
+export const partnershipsOf = ({ keys: [key] }, partnerships) => (
+  partnerships.filter(({ keys }) => keys.includes(key))
+);
