@@ -11,7 +11,7 @@ export default function createAppStore(device) {
     ...toastSlice(set),
     ...launchSlice(set, get, device),
     ...gameSlice(get),
-    ...historySlice(get),
+    ...historySlice(get, device),
     ...templatesSlice(get),
   }));
 }

@@ -1,18 +1,33 @@
 /**
- * Past games: reading further back, deleting one, and the score of a series.
+ * Past games: reading further back, deleting one, the score of a series, and Players' tally.
  */
 
 import { seriesOf, seriesWins } from '../game/rematch';
+import createDerivedValue from '../services/storage/derivedValue';
 import listActions from './listActions';
 
-export default function historySlice(get) {
+export default function historySlice(get, device) {
   const games = () => get().storage.games;
+  const storedTally = createDerivedValue({
+    key: 'playerTally', device, queue: () => get().storage.queue, hasUnsaved: () => get().hasUnsaved,
+  });
+  const actions = listActions(games);
 
   return {
-    historyActions: listActions(games),
+    // Discard it before a past game is changed or removed.
+    storedTally,
+
+    historyActions: {
+      ...actions,
+      deleteDamaged() {
+        storedTally.discard();
+        return actions.deleteDamaged();
+      },
+    },
 
     async deleteGame(id) {
       if (!get().history.items.some((past) => past.id === id)) return;
+      storedTally.discard();
       games().remove(id);
       // The game before it may now be the last game.
       await games().readFirst(1);
