@@ -102,7 +102,9 @@ describe('Adjust score', () => {
     await tap('history-0');
     await tap('adjustment-1');
     expect([textOf('breakdown-1'), isShown('Edit')]).toEqual([expect.stringContaining('Adjustment−60'), false]);
-    await press('Close', 'Back', 'Games', 'Resume');
+    await press('Close', 'Back');
+    await tap('tab-games');
+    await press('Resume');
     await tap('adjustment-1');
     await press('Delete', 'Delete');
     expect(shownTotals()).toEqual(['71', '50']);

@@ -21,7 +21,8 @@ test('games at the same table are a series, whose score follows a restart and a 
 
   await press('Back to Games', 'History');
   fireEvent(screen.getByTestId('history-2'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await press('Delete', 'Games');
+  await press('Delete');
+  await tap('tab-games');
   await tap('last-game');
   expect(textOf('series')).toBe('Ben & Di lead 2–0');
 });

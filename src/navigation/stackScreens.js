@@ -21,5 +21,6 @@ export default {
   HouseRules: deferred(() => import('../screens/rules/HouseRulesScreen')),
   PastGame: deferred(() => import('../screens/history/PastGameScreen')),
   TemplateEditor: deferred(() => import('../screens/templates/TemplateEditorScreen')),
+  Player: deferred(() => import('../screens/players/PlayerScreen')),
   About: deferred(() => import('../screens/about/AppInfoScreen')),
 };

@@ -1,0 +1,10 @@
+/**
+ * Text in a column of Players, whose width is fixed.
+ */
+
+import AppText from '../../design-system/components/AppText';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
+
+export default function RecordCell(textProps) {
+  return <AppText preset="detail" maxFontSizeMultiplier={MAX_FONT_SCALE.slot} {...textProps} />;
+}
