@@ -89,9 +89,11 @@ test('games of format 1 count', async () => {
 
 test.each([
   ['cut off', (text) => text.slice(0, -9)],
-  ['of another version', (text) => text.replace('"version":1', '"version":2').replaceAll('"wins":3', '"wins":2')],
-  ['at odds with itself', (text) => text.replaceAll('"wins":3', '"wins":4')],
-  ['of games that are gone', (text) => text.replace('"gameIds":[', '"gameIds":["gone",').replaceAll('"games":3', '"games":4')],
+  ['of another version', (text) => text.replace('"version":1', '"version":2').replaceAll(',3,3,3,', ',3,2,3,')],
+  ['at odds with itself', (text) => text.replaceAll(',3,3,3,', ',3,4,3,')],
+  ['short of a count', (text) => text.replace(',3,3,3,', ',3,3,')],
+  ['holding an empty row', (text) => text.replace('"rows":[', '"rows":[null,')],
+  ['of games that are gone', (text) => text.replace('"gameIds":[', '"gameIds":["gone",').replaceAll(',3,3,3,', ',4,3,3,')],
 ])('a tally that is %s is counted again, without a word', async (_, damage) => {
   const stored = (await launchCounted(annWins(3))).device.snapshot();
   expect(damage(stored.playerTally)).not.toBe(stored.playerTally);

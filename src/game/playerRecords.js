@@ -1,6 +1,6 @@
 /**
  * What past games say about each player and partnership. A record has one name or two, and its
- * `keys` tell whose it is. Records add up in any order to the same result.
+ * `owner` lists their keys, as JSON. Records add up in any order to the same result.
  */
 
 import { sumOf } from '../scoring';
@@ -15,7 +15,7 @@ const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0]));
 
 const inCodeOrder = (a, b) => Number(a > b) - Number(a < b);
 
-export const ownerOf = ({ keys }) => JSON.stringify(keys);
+export const isPlayer = ({ names }) => names.length === 1;
 
 export const yearOf = (time) => new Date(time).getFullYear();
 
@@ -31,9 +31,10 @@ function seatedIn(game) {
       .sort((a, b) => inCodeOrder(a.key, b.key));
     const isPartnership = named.length === 2 && named[0].key !== named[1].key;
     [...named.map((one) => [one]), ...(isPartnership ? [named] : [])].forEach((group) => {
-      const who = { keys: group.map(({ key }) => key), names: group.map(({ name }) => name) };
-      const earlier = seated.get(ownerOf(who));
-      if (!earlier || (hasWon && !earlier.hasWon)) seated.set(ownerOf(who), { who, side, hasWon });
+      const owner = JSON.stringify(group.map(({ key }) => key));
+      const who = { owner, names: group.map(({ name }) => name) };
+      const earlier = seated.get(owner);
+      if (!earlier || (hasWon && !earlier.hasWon)) seated.set(owner, { who, side, hasWon });
     });
   });
   return [...seated.values()];
@@ -66,7 +67,7 @@ export function recordsOfGame(game) {
     ...NO_COUNTS,
     games: Number(game.status === 'finished'),
     wins: Number(hasWon),
-    ...(who.keys.length === 1 && roundCounts(game, rounds, side, who.keys[0])),
+    ...(isPlayer(who) && roundCounts(game, rounds, side, nameKeyOf(who.names[0]))),
   })).filter((record) => record.games + record.rounds > 0);
 }
 
@@ -87,7 +88,7 @@ const bestFirst = (a, b) => (
   b.wins * a.games - a.wins * b.games
   || b.wins - a.wins
   || b.games - a.games
-  || inCodeOrder(`${a.keys}`, `${b.keys}`)
+  || inCodeOrder(a.owner, b.owner)
 );
 
 /** The players and the partnerships of one `year`, or of all time, by win rate and then wins. */
@@ -95,14 +96,14 @@ export function rankRecords(yearlyRecords, year) {
   const sums = new Map();
   yearlyRecords
     .filter((record) => !year || record.year === year)
-    .forEach((record) => addRecord(sums, ownerOf(record), record));
+    .forEach((record) => addRecord(sums, record.owner, record));
   const ranked = [...sums.values()].sort(bestFirst);
   return {
-    players: ranked.filter(({ keys }) => keys.length === 1),
-    partnerships: ranked.filter(({ keys }) => keys.length === 2),
+    players: ranked.filter(isPlayer),
+    partnerships: ranked.filter((record) => !isPlayer(record)),
   };
 }
 
-export const partnershipsOf = ({ keys: [key] }, partnerships) => (
-  partnerships.filter(({ keys }) => keys.includes(key))
+export const partnershipsOf = ({ names: [name] }, partnerships) => (
+  partnerships.filter(({ names }) => names.map(nameKeyOf).includes(nameKeyOf(name)))
 );

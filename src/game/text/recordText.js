@@ -2,6 +2,7 @@
  * A player's or partnership's record in words.
  */
 
+import { isPlayer } from '../playerRecords';
 import { joinParts, listNames } from './words';
 
 const NONE = '–';
@@ -20,7 +21,7 @@ export const averageText = (sum, count) => (
 export const recordCells = (record) => ({
   won: outOfText(record.wins, record.games),
   winRate: rateText(record.wins, record.games),
-  nils: record.keys.length === 1 && outOfText(record.nilsMade, record.nils),
+  nils: isPlayer(record) && outOfText(record.nilsMade, record.nils),
 });
 
 /** The row for a screen reader. It begins with what is shown, which voice control listens for. */

@@ -5,7 +5,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { pageColumn, space } from '../../design-system/tokens';
-import { ownerOf } from '../../game/playerRecords';
 import RecordHead from './RecordHead';
 import RecordRow from './RecordRow';
 import { recordShape } from './recordTable';
@@ -18,7 +17,7 @@ const styles = StyleSheet.create({
 function itemsOf(records, isPlayers) {
   const name = isPlayers ? 'record' : 'partnership';
   const rows = records.map((record, index) => ({
-    key: ownerOf(record), record, isPlayers, testID: `${name}-${index}`, isLast: index === records.length - 1,
+    key: record.owner, record, isPlayers, testID: `${name}-${index}`, isLast: index === records.length - 1,
   }));
   return rows.length > 0 ? [{ key: name, isPlayers }, ...rows] : [];
 }
