@@ -53,7 +53,7 @@ describe('Share', () => {
     await openLast(play(newGame({ targetScore: 100 }), [[1, 6, 2, 6], [0, 7, 0, 6]]));
     await press('Share');
     expect(sheet.mock.calls).toEqual([[{
-      message: 'Spades: Team B wins\nTeam B (Ben & Di): 121\nTeam A (Ann & Cy): −30\nAfter 1 round · Reached 100',
+      message: 'Spades: Team B wins\nTeam B (Ben & Di): 121\nTeam A (Ann & Cy): −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
     }]]);
     expect(textsOf('toast')).toEqual([]);
   });
@@ -64,7 +64,7 @@ describe('Share', () => {
     await tap('history-0');
     sheet.mockRejectedValue(new Error('No activity'));
     await press('Share');
-    expect(sheet).toHaveBeenCalledWith({ message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round' });
+    expect(sheet).toHaveBeenCalledWith({ message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nRound 1: 70 / 60' });
     expect(isShown('Could not share the result')).toBe(true);
   });
 });

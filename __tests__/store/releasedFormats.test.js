@@ -3,13 +3,14 @@
 import { sheetOf } from '../../src/game/progress';
 import { DEFAULT_RULES } from '../../src/game/rules';
 import format1 from '../fixtures/format-1.json';
+import format2 from '../fixtures/format-2.json';
 import { bagsOf, totalsOf, winnersOf } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
   launchStore, readAll, settled, toastsOf,
 } from '../support/stores';
 
-const recordsOf = (name) => JSON.parse(format1[name]).map((id) => JSON.parse(format1[`${name}/${id}`]));
+const recordsOf = (name, stored = format1) => JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
 
 describe('storage of format 1', () => {
   test('opens whole', async () => {
@@ -74,5 +75,30 @@ describe('the first launch after an update from format 1', () => {
     const game = (await readAll(app, 'history')).at(-1);
     expect([totalsOf(game), winnersOf(game)]).toEqual([[261, 360], ['Team B']]);
     expect(sheetOf(game).at(-1).totals).toEqual(rejudged.totals);
+  });
+});
+
+describe('storage of format 2', () => {
+  test('opens whole', async () => {
+    const app = await launchStore(memoryDevice(format2));
+    const games = [app.game, ...await readAll(app, 'history')];
+    expect(games).toMatchObject(recordsOf('games', format2));
+    expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates', format2));
+    expect(toastsOf(app)).toEqual([]);
+    expect(games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)])).toEqual([
+      ['active', [51, 50], [0, 0], []],
+      ['finished', [120, 10], [0, 0], ['Team A']],
+      ['finished', [-98, 101, 200], [2, 0, 0], ['Cy']],
+      ['ended', [20, 101], [0, 1], []],
+      ['finished', [-230, 290], [0, 6], ['Team B']],
+    ]);
+  });
+
+  test('plays on by team from the middle of its round, in its series', async () => {
+    const app = await launchStore(memoryDevice(format2));
+    app.setTricks(app.game.players[1].id, 0);
+    app.setTricks(app.game.players[3].id, 6);
+    expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
+    expect(Object.values(await app.countSeries(app.game))).toEqual([1, 1]);
   });
 });

@@ -30,9 +30,9 @@ async function keepScreenshots(page, name) {
   }
 }
 
-async function axeProblems(page) {
+async function axeProblems(page, options) {
   if (!await page.evaluate(() => 'axe' in window)) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const { violations } = await page.evaluate((all) => window.axe.run(all), { resultTypes: ['violations'], ...options });
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
@@ -51,7 +51,7 @@ export default async function auditScreen(page, screen) {
   }
   for (const colorScheme of SCHEMES) {
     await showIn(page, colorScheme);
-    report(colorScheme, await axeProblems(page));
+    report(colorScheme, await axeProblems(page, colorScheme === 'dark' && { runOnly: ['color-contrast'] }));
   }
   return problems;
 }

@@ -25,7 +25,7 @@ const optionsOf = ({ route }) => ({
 });
 
 // The timer runs once the first screen has been drawn.
-const loadTheRest = () => requestAnimationFrame(() => setTimeout(loadDeferred));
+const loadTheRest = () => global.requestAnimationFrame(() => setTimeout(loadDeferred));
 
 function useNavigationTheme() {
   const scheme = useContext(SchemeContext);

@@ -14,11 +14,8 @@ import attempt from './attempt';
 export default function gameSlice(get) {
   /** `move` is a function of the game layer: the game and `args` in, a game out. */
   const play = (move, ...args) => attempt(() => {
-    const before = get().game;
-    const game = move(before, ...args);
-    if (game === before) return game;
-    if (game.id === before?.id && !isActive(before)) get().storedTally.discard();
-    get().storage.games.save(game);
+    const game = move(get().game, ...args);
+    if (game !== get().game) get().storage.games.save(game);
     return game;
   }, get().showError);
 

@@ -11,23 +11,13 @@ export default function historySlice(get, device) {
   const storedTally = createDerivedValue({
     key: 'playerTally', device, queue: () => get().storage.queue, hasUnsaved: () => get().hasUnsaved,
   });
-  const actions = listActions(games);
 
   return {
-    // Discard it before a past game is changed or removed.
     storedTally,
-
-    historyActions: {
-      ...actions,
-      deleteDamaged() {
-        storedTally.discard();
-        return actions.deleteDamaged();
-      },
-    },
+    historyActions: listActions(games),
 
     async deleteGame(id) {
       if (!get().history.items.some((past) => past.id === id)) return;
-      storedTally.discard();
       games().remove(id);
       // The game before it may now be the last game.
       await games().readFirst(1);

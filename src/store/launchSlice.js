@@ -11,11 +11,6 @@ import { parseStoredTemplate } from '../game/setup';
 import { parseStoredGame } from '../game/storedGame';
 import openStorage from '../services/storage/openStorage';
 
-const KINDS = {
-  games: { parse: parseStoredGame, isPinned: isActive },
-  templates: { parse: parseStoredTemplate },
-};
-
 const WRITE_RECOVERED = 'Saving failed, then worked on a second try. Nothing was lost.';
 const WRITE_FAILED = 'Could not save. Storage may be full.';
 
@@ -57,7 +52,12 @@ export default function launchSlice(set, get, device) {
     const { status, ...storage } = await openStorage({
       device,
       format: FORMAT,
-      kinds: KINDS,
+      kinds: {
+        games: {
+          parse: parseStoredGame, isPinned: isActive, beforeRewrite: get().storedTally.discard,
+        },
+        templates: { parse: parseStoredTemplate },
+      },
       skipUnreadable,
       onChange: publish,
       onFailure: ({ recovered }) => get().showError(recovered ? WRITE_RECOVERED : WRITE_FAILED),

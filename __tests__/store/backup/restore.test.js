@@ -103,7 +103,7 @@ test('only a record that is surely damaged is replaced', async () => {
   device.unreadableKeys.add(unreadable);
   const phone = await phoneOn(device);
   expect(await phone.restore(fileOf(games))).toMatchObject({ added: { games: 1 }, alreadyThere: { games: 4 } });
-  expect(device.writtenKeys().filter((key) => key !== 'games')).toEqual([damaged]);
+  expect(device.writtenKeys().filter((key) => key !== 'games')).toEqual(['playerTally', damaged]);
   expect(phone.app.history.items.slice(0, 2)).toEqual(games.slice(0, 2));
 });
 

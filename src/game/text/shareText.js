@@ -2,9 +2,12 @@
  * A past game's result as a chat message. Nothing is set in columns, which a chat would not keep.
  */
 
+import { sheetOf } from '../progress';
 import { sidesOf } from '../seating';
 import { endReasonText, outcomeText, partnersText } from './gameText';
 import { inlineName, joinParts, totalText } from './words';
+
+const MOST_LINES = 20;
 
 function sideLine(game, side) {
   const partners = partnersText(game, side);
@@ -13,9 +16,13 @@ function sideLine(game, side) {
 
 export function resultMessage(game) {
   const highestFirst = [...sidesOf(game)].sort((a, b) => game.totals[b.id] - game.totals[a.id]);
-  return joinParts([
+  const result = [
     `Spades: ${outcomeText(game)}`,
     ...highestFirst.map((side) => sideLine(game, side)),
     endReasonText(game),
-  ], '\n');
+  ];
+  const rounds = sheetOf(game).slice(-MOST_LINES).map(({ round, totals }) => (
+    `${round ? `Round ${round.index}` : 'Adjustment'}: ${highestFirst.map(({ id }) => totalText(totals[id])).join(' / ')}`
+  ));
+  return joinParts([result.join('\n'), rounds.join('\n')], '\n\n');
 }

@@ -8,9 +8,11 @@
 
 import { useEffect, useRef, useState } from 'react';
 import PropTypes from 'prop-types';
+import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
+import ProgressBar from '../../design-system/components/ProgressBar';
 import PushButton from '../../design-system/components/PushButton';
-import ProgressBar from './ProgressBar';
+import SplitRow from '../../design-system/components/SplitRow';
 
 export default function ProgressDialog({ title, run, onResult }) {
   const [controller] = useState(() => new AbortController());
@@ -47,7 +49,10 @@ export default function ProgressDialog({ title, run, onResult }) {
     <Overlay kind="dialog" title={title} holdsInput onShown={start} onLeave={stop} onClosed={() => setIsGone(true)}>
       {() => (
         <>
-          <ProgressBar step={isStopping ? 'Stopping' : step} percent={percent} />
+          <SplitRow label={isStopping ? 'Stopping' : step} preset="body">
+            <AppText preset="smallFigure">{`${percent}%`}</AppText>
+          </SplitRow>
+          <ProgressBar label={step} percent={percent} testID="work-progress" />
           <PushButton label="Cancel" kind="outline" onPress={stop} />
         </>
       )}

@@ -4,7 +4,6 @@
 
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ManagedRecordList from '../../components/ManagedRecordList';
 import Screen from '../../components/Screen';
 import Notice from '../../design-system/components/Notice';
@@ -13,6 +12,7 @@ import { pageColumn, space } from '../../design-system/tokens';
 import { totalsText } from '../../game/text/gameText';
 import { useAppState } from '../../store/StoreContext';
 import PlayersView from '../players/PlayersView';
+import HistoryMenu from './HistoryMenu';
 import HistoryRow from './HistoryRow';
 
 const VIEWS = [['games', 'Games'], ['players', 'Players']];
@@ -23,24 +23,22 @@ export default function HistoryScreen() {
   const deleteGame = useAppState((state) => state.deleteGame);
   const [view, setView] = useState('games');
   return (
-    <GestureHandlerRootView>
-      <Screen title="History" isTab isList>
-        <View style={styles.views}>
-          <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
-        </View>
-        {view === 'players' ? <PlayersView /> : (
-          <ManagedRecordList
-            list="history"
-            noun="game"
-            empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
-            renderRow={(game, index, askToDelete) => (
-              <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
-            )}
-            deletionText={(game) => `${totalsText(game)}. This cannot be undone.`}
-            onDelete={deleteGame}
-          />
-        )}
-      </Screen>
-    </GestureHandlerRootView>
+    <Screen title="History" isTab isList action={<HistoryMenu />}>
+      <View style={styles.views}>
+        <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'players' ? <PlayersView /> : (
+        <ManagedRecordList
+          list="history"
+          noun="game"
+          empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
+          renderRow={(game, index, askToDelete) => (
+            <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
+          )}
+          deletionText={(game) => `${totalsText(game)}. This cannot be undone.`}
+          onDelete={deleteGame}
+        />
+      )}
+    </Screen>
   );
 }

@@ -37,12 +37,12 @@ export default function SetupScreen() {
   };
 
   return (
-      <FormScreen title="New Game" form={form} saveLabel="Start" onSave={askToStart}>
-        <TemplateActions form={form} initialName={template?.name ?? ''} />
-        <SetupFields form={form} />
-        {pending && (
-          <EndGameDialog title="End the current game first?" onConfirm={pending.start} onClosed={() => setPending(null)} />
-        )}
-      </FormScreen>
+    <FormScreen title="New Game" form={form} saveLabel="Start" onSave={askToStart}>
+      <TemplateActions form={form} initialName={template?.name ?? ''} />
+      <SetupFields form={form} />
+      {pending && (
+      <EndGameDialog title="End the current game first?" onConfirm={pending.start} onClosed={() => setPending(null)} />
+      )}
+    </FormScreen>
   );
 }

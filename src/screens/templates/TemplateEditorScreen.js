@@ -22,13 +22,13 @@ export default function TemplateEditorScreen() {
     textPaths: (setup) => ['name', ...setupPaths(setup)],
   });
   return (
-      <FormScreen
-        title={template ? 'Edit Template' : 'New Template'}
-        form={form}
-        onSave={(setup, leave) => saveTemplate(setup, template) && leave()}
-      >
-        <Panel><LabelledField form={form} path="name" label="Template name" testID="template-name" /></Panel>
-        <SetupFields form={form} />
-      </FormScreen>
+    <FormScreen
+      title={template ? 'Edit Template' : 'New Template'}
+      form={form}
+      onSave={(setup, leave) => saveTemplate(setup, template) && leave()}
+    >
+      <Panel><LabelledField form={form} path="name" label="Template name" testID="template-name" /></Panel>
+      <SetupFields form={form} />
+    </FormScreen>
   );
 }

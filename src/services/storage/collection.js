@@ -12,10 +12,11 @@ export const PAGE_SIZE = 12;
 
 /**
  * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list.
- * `onChange` is called whenever `contents()` may have changed.
+ * `onChange` is called whenever `contents()` may have changed, and `beforeRewrite` before a stored
+ * record that is not pinned is replaced or removed.
  */
 export default function createCollection({
-  name, device, queue, parse, isPinned = () => false, onChange,
+  name, device, queue, parse, isPinned = () => false, onChange, beforeRewrite = () => {},
 }) {
   const prefix = `${name}/`;
   const order = createRecordOrder(isPinned);
@@ -111,6 +112,7 @@ export default function createCollection({
   }
 
   function drop(id) {
+    beforeRewrite();
     [present, loaded, damaged].forEach((ids) => ids.delete(id));
     order.remove(id);
     queue.remove(prefix + id);
@@ -123,6 +125,7 @@ export default function createCollection({
     writeList,
     ids: order.all,
     has: (id) => present.has(id),
+    isDamaged: (id) => damaged.has(id),
 
     /** Reconciles the stored list with the keys present. Writes nothing. */
     async open(allKeys, listText) {
@@ -139,6 +142,7 @@ export default function createCollection({
     save(record) {
       const { id } = record;
       const isNew = !present.has(id);
+      if (!isNew && !isPinned(loaded.get(id))) beforeRewrite();
       present.add(id);
       loaded.set(id, record);
       order.rank(record);
@@ -159,6 +163,7 @@ export default function createCollection({
      * was room. It may replace only a damaged record. Call `tidy` after the last one.
      */
     async adopt(record) {
+      if (present.has(record.id)) beforeRewrite();
       if (!await queue.tryWrite(prefix + record.id, record)) return false;
       if (damaged.delete(record.id)) order.remove(record.id);
       present.add(record.id);

@@ -3,7 +3,8 @@
  * It may be missing, but it is never newer or older than the records that it was made from.
  */
 
-import { parseJson, readKeys } from './reading';
+import parseJson from '../../utils/parseJson';
+import { readKeys } from './reading';
 
 export default function createDerivedValue({
   key, device, queue, hasUnsaved,

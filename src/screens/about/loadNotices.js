@@ -1,2 +1,0 @@
-// eslint-disable-next-line global-require -- only About needs them
-export default async () => require('./notices.json');
