@@ -84,7 +84,5 @@ export default {
   async config(_, { command }) {
     // The dev server keeps every icon, so that a newly named one needs no restart.
     await writeFonts({ keepsEveryIcon: command === 'serve' });
-    const glyphMap = { find: /^.*\/glyphmaps\/Ionicons\.json$/, replacement: here('generated/Ionicons.json') };
-    return { resolve: { alias: [glyphMap] } };
   },
 };

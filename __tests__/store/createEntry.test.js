@@ -3,7 +3,7 @@ import { openRoundOf } from '../../src/game/progress';
 import { bidOf, rowsOf, stepOf } from '../../src/game/roundShape';
 import { parseStoredGame } from '../../src/game/storedGame';
 import createAppStore from '../../src/store/createAppStore';
-import createEntry, { highlightOf } from '../../src/store/createEntry';
+import createEntry from '../../src/store/createEntry';
 import { anyShape, SEEDED } from '../support/arbitraries';
 import { setupOf } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
@@ -43,7 +43,7 @@ test('a key, toggle or stepper changes no row but the one highlighted or touched
     const store = createAppStore(memoryDevice());
     await store.getState().load();
     store.getState().startGame(setupOf({}, shape));
-    const { actions, marks } = createEntry(store);
+    const { actions, getState } = createEntry(store);
 
     function look() {
       const { game } = store.getState();
@@ -54,7 +54,7 @@ test('a key, toggle or stepper changes no row but the one highlighted or touched
         if (stepOf(round) === 'tricks') return round.tricks[id];
         return bid?.kind === 'normal' ? bid.amount : bid?.kind;
       };
-      const at = rows.findIndex(({ id }) => id === highlightOf(game, marks.getState().mark));
+      const at = rows.findIndex(({ id }) => id === getState().highlightedId);
       return {
         game, rows, values: rows.map(valueOf), at, step: stepOf(round),
       };

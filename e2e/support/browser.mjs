@@ -45,6 +45,7 @@ export async function startBrowser(site = BUILT_SITE, launch = {}) {
 
   return {
     url,
+    newSession: () => browser.newBrowserCDPSession(),
     stopServer: server.close,
 
     /** A blank page on a phone whose storage holds `stored`, an object of key to text. */

@@ -34,6 +34,4 @@ export const ruleShape = shape({ key: string, label: string });
 
 export const formShape = shape({ submit: func, change: func });
 
-export const entryShape = shape({ game: gameShape, round: roundShape, highlightedId: string });
-
 export const storeShape = shape({ getState: func });

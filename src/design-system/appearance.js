@@ -1,5 +1,5 @@
 /**
- * Light and dark. A style sheet is built once for each, when it is first needed.
+ * Light and dark. A style sheet is built once for each.
  */
 
 import { createContext, useContext } from 'react';
@@ -12,10 +12,11 @@ export const usePalette = () => palettes[useContext(SchemeContext)];
 
 /** Takes `(palette) => styles`, and gives a hook for the sheet of the current scheme. */
 export function themedStyles(stylesFor) {
-  const sheets = {};
+  const sheets = {
+    light: StyleSheet.create(stylesFor(palettes.light)),
+    dark: StyleSheet.create(stylesFor(palettes.dark)),
+  };
   return function useStyles() {
-    const scheme = useContext(SchemeContext);
-    sheets[scheme] ??= StyleSheet.create(stylesFor(palettes[scheme]));
-    return sheets[scheme];
+    return sheets[useContext(SchemeContext)];
   };
 }

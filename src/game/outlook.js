@@ -100,9 +100,8 @@ export function tricksLeftFor(game, rowId) {
 export function dealThatFits(game) {
   const round = openRoundOf(game);
   const counted = tricksCounted(round);
-  if (round.index > 1 || !tricksProblem(game, round) || emptyRowsOf(game, round).length > 0) {
-    return undefined;
-  }
+  const isMiscounted = round.index === 1 && stepOf(round) === 'tricks' && tricksProblem(game, round);
+  if (!isMiscounted || emptyRowsOf(game, round).length > 0) return undefined;
   if (counted === 1 && !hasTarget(game.rules)) return { risingDeal: true };
   const fitsThree = sidesOf(game).length === 3 && THREE_SIDED_DEALS.includes(counted);
   return fitsThree && !hasRisingDeal(game.rules) ? { tricksPerRound: counted } : undefined;

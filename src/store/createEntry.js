@@ -1,6 +1,7 @@
 /**
  * Entry for one round: the live one, or a draft of a finalized one that is never saved.
- * Its actions read the stores, not a render, because taps can outrun renders.
+ * It is a store of `{ game, round, highlightedId }`, with `actions` that read the latest state and
+ * not a render's, because taps can outrun renders.
  */
 
 import { createStore } from 'zustand';
@@ -33,7 +34,7 @@ const layoutOf = (game) => {
   return [round.id, stepOf(round), ...rowsOf(game, round).map(({ id }) => id)].join();
 };
 
-export const highlightOf = (game, mark) => (
+const highlightOf = (game, mark) => (
   mark?.layout === layoutOf(game) ? mark.rowId : openingHighlight(game)
 );
 
@@ -99,8 +100,26 @@ export default function createEntry(appStore, correctedRoundId) {
     enterByTeam: (isByTeam) => afresh(enterByTeam, isByTeam),
     saveBids: () => afresh(saveBids),
     reopenBids: () => afresh(reopenBids),
-    latestRound: () => openRoundOf(latest()),
   };
 
-  return { source, marks, actions };
+  // What the screen shows. It keeps the last open round, so that it is whole while it leaves.
+  let view = {};
+  function getState() {
+    const { mark } = marks.getState();
+    const isCurrent = view.game === latest() && view.mark === mark;
+    if (isCurrent || !openRoundOf(latest())) return view;
+    view = {
+      game: latest(), round: openRoundOf(latest()), mark, highlightedId: highlighted(),
+    };
+    return view;
+  }
+
+  function subscribe(listener) {
+    const stops = [source, marks].map((store) => store.subscribe(listener));
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return {
+    getState, getInitialState: getState, subscribe, actions,
+  };
 }

@@ -11,10 +11,10 @@ import { useRef, useState } from 'react';
 import {
   KeyboardAvoidingView, Platform, Pressable, View,
 } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
+import deferred from '../deferred';
 import { NOTHING_TO_REVEAL, RevealContext } from '../reveal';
 import { shieldSpotOf } from '../tapShield';
 import {
@@ -24,7 +24,11 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import SpotShield from './SpotShield';
 
-const FADE_MS = 140;
+const Modal = deferred(() => import('react-native-modal'));
+
+const IN_MS = 140;
+// Whatever was chosen waits for this.
+const OUT_MS = 60;
 
 // The library's own event comes before iOS has dismissed the modal.
 const GONE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
@@ -82,10 +86,10 @@ export default function Overlay({
       accessibilityLabel={title}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={FADE_MS}
-      animationOutTiming={FADE_MS}
-      backdropTransitionInTiming={FADE_MS}
-      backdropTransitionOutTiming={FADE_MS}
+      animationInTiming={IN_MS}
+      animationOutTiming={OUT_MS}
+      backdropTransitionInTiming={IN_MS}
+      backdropTransitionOutTiming={OUT_MS}
       backdropOpacity={0.55}
       deviceWidth={width}
       deviceHeight={height}

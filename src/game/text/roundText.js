@@ -9,7 +9,7 @@ import {
   bidsProblem, minimumProblem, tricksCounted, tricksProblem,
 } from '../roundChecks';
 import {
-  bidOf, dealerOf, emptyRowsOf, hasEntries, isEntered, rowsOf, stepOf, tricksInRound,
+  bidOf, dealerOf, emptyRowsOf, hasEntries, isEntered, rowsOf, sideOfRow, stepOf, tricksInRound,
 } from '../roundShape';
 import { allowedNilKinds, hasRisingDeal } from '../rules';
 import { playerById, sidesOf } from '../seating';
@@ -34,12 +34,12 @@ export const partnerBidsText = (game, side, round) => (game.mode === 'teams'
   : '');
 
 /** A row's bid beside its tricks. `made` is set for a nil once its tricks are in. */
-export function bidStatus(game, round, row) {
-  if (row.isTeam) return { text: contractText(sidesOf(game)[row.sideIndex], round) };
-  const bid = bidOf(round, row.id);
+export function bidStatus(game, round, rowId) {
+  if (!playerById(game, rowId)) return { text: contractText(sideOfRow(game, rowId), round) };
+  const bid = bidOf(round, rowId);
   if (!bid) return { text: '' };
-  if (!isNil(bid) || !isEntered(round, row.id)) return { text: `Bid ${bidText(bid)}` };
-  const made = isNilMade(round.tricks[row.id]);
+  if (!isNil(bid) || !isEntered(round, rowId)) return { text: `Bid ${bidText(bid)}` };
+  const made = isNilMade(round.tricks[rowId]);
   return { text: nilOutcome({ kind: bid.kind, made }), made };
 }
 

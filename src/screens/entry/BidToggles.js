@@ -7,16 +7,25 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import Chip from '../../design-system/components/Chip';
 import { space, wrapping } from '../../design-system/tokens';
+import { offerFor } from '../../game/roundChecks';
+import { bidOf } from '../../game/roundShape';
 import { BID_LABELS } from '../../game/text/words';
+import useEntry, { useEntryActions } from './useEntry';
 
 const styles = StyleSheet.create({
   toggles: { ...wrapping, gap: space.xs },
   note: { flexShrink: 1 },
 });
 
-export default function BidToggles({
-  rowId, slug, name, isTeam, kind = undefined, nil, blindNil, blind, withheld, actions,
-}) {
+export default function BidToggles({ rowId, slug, name }) {
+  const actions = useEntryActions();
+  const {
+    isTeam, kind, nil, blindNil, blind, withheld,
+  } = useEntry(({ game, round }) => ({
+    isTeam: round.joined.bids.includes(rowId),
+    kind: bidOf(round, rowId)?.kind ?? 'normal',
+    ...offerFor(game, round, rowId),
+  }));
   const toggle = (toggled, label, testID) => (
     <Chip
       label={label}
@@ -50,11 +59,4 @@ BidToggles.propTypes = {
   rowId: PropTypes.string.isRequired,
   slug: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
-  isTeam: PropTypes.bool.isRequired,
-  kind: PropTypes.string,
-  nil: PropTypes.bool.isRequired,
-  blindNil: PropTypes.bool.isRequired,
-  blind: PropTypes.bool.isRequired,
-  withheld: PropTypes.string.isRequired,
-  actions: PropTypes.objectOf(PropTypes.func).isRequired,
 };

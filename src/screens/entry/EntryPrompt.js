@@ -6,19 +6,31 @@ import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
-import { toneShape } from '../../design-system/propShapes';
 import { inRow } from '../../design-system/tokens';
 import useAnnouncement from '../../design-system/useAnnouncement';
+import { isReadyToScore } from '../../game/outlook';
+import { hintOf, promptText } from '../../game/text/roundText';
 import { joinParts } from '../../game/text/words';
+import useEntry, { useEntryActions } from './useEntry';
 
 const styles = StyleSheet.create({
   line: inRow,
   words: { flex: 1 },
 });
 
-export default function EntryPrompt({
-  lead, rest, hint, hintTone, onClear,
-}) {
+/** `endingOf(game)` says what finishing the round as it stands would do to the game. */
+export default function EntryPrompt({ endingOf }) {
+  const { clear } = useEntryActions();
+  const {
+    lead, rest, hint, hintTone,
+  } = useEntry(({ game, round, highlightedId }) => {
+    const { text, isWrong } = hintOf(game, round, highlightedId);
+    return {
+      ...promptText(game, round, highlightedId),
+      hint: text || (isReadyToScore(game) ? endingOf(game) : ''),
+      hintTone: (isWrong && 'warning') || (text ? 'muted' : 'text'),
+    };
+  });
   useAnnouncement(joinParts([lead, rest], ' '));
   useAnnouncement(hint);
   return (
@@ -30,15 +42,9 @@ export default function EntryPrompt({
         </AppText>
         {hint !== '' && <AppText testID="entry-hint" preset="label" tone={hintTone}>{hint}</AppText>}
       </View>
-      <PushButton label="Clear" kind="link" onPress={onClear} />
+      <PushButton label="Clear" kind="link" onPress={clear} />
     </View>
   );
 }
 
-EntryPrompt.propTypes = {
-  lead: PropTypes.string.isRequired,
-  rest: PropTypes.string.isRequired,
-  hint: PropTypes.string.isRequired,
-  hintTone: toneShape.isRequired,
-  onClear: PropTypes.func.isRequired,
-};
+EntryPrompt.propTypes = { endingOf: PropTypes.func.isRequired };

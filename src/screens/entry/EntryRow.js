@@ -11,7 +11,9 @@ import { panelLook } from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { useReveal } from '../../design-system/reveal';
 import { inRow, space, wrapping } from '../../design-system/tokens';
+import { tricksInRound } from '../../game/roundShape';
 import Stepper from './Stepper';
+import useEntry, { useEntryActions } from './useEntry';
 
 const useStyles = themedStyles((palette) => ({
   row: {
@@ -32,11 +34,14 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function EntryRow({
-  rowId, slug, name, sideIndex, noun, isHighlighted, actions, most,
+  rowId, slug, name, sideIndex, noun,
   count = undefined, word = undefined, tag = '', warning = '', children = null,
 }) {
   const styles = useStyles();
   const palette = usePalette();
+  const actions = useEntryActions();
+  const isHighlighted = useEntry(({ highlightedId }) => highlightedId === rowId);
+  const most = useEntry(({ game, round }) => tricksInRound(game, round));
   const row = useRef(null);
   useReveal(row, isHighlighted, { contentKey: warning });
   const select = () => actions.highlight(rowId);
@@ -79,9 +84,6 @@ EntryRow.propTypes = {
   name: PropTypes.string.isRequired,
   sideIndex: PropTypes.number.isRequired,
   noun: PropTypes.string.isRequired,
-  isHighlighted: PropTypes.bool.isRequired,
-  actions: PropTypes.objectOf(PropTypes.func).isRequired,
-  most: PropTypes.number.isRequired,
   count: PropTypes.number,
   word: PropTypes.string,
   tag: PropTypes.string,

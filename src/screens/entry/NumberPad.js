@@ -1,11 +1,14 @@
 /**
- * The keys 0 to 13; a larger deal's counts take the stepper. Keys outside `least` to `most` are
- * disabled, and `ringed` marks a key without pressing it.
+ * The keys 0 to 13; a larger deal's counts take the stepper. Keys that the highlighted row
+ * cannot take are disabled, and with no row highlighted the whole pad is idle.
  */
 
 import { StyleSheet, View } from 'react-native';
-import PropTypes from 'prop-types';
+import { rangeOfRow } from '../../game/entry';
+import { tricksLeftFor } from '../../game/outlook';
+import { stepOf } from '../../game/roundShape';
 import PadKey from './PadKey';
+import useEntry, { useEntryActions } from './useEntry';
 
 const KEY_ROWS = [[0, 1, 2, 3, 4, 5, 6], [7, 8, 9, 10, 11, 12, 13]];
 
@@ -18,9 +21,15 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP },
 });
 
-export default function NumberPad({
-  least, most, ringed = undefined, isIdle, onPress,
-}) {
+export default function NumberPad() {
+  const { pressKey } = useEntryActions();
+  const {
+    least, most, ringed, isIdle,
+  } = useEntry(({ game, round, highlightedId }) => ({
+    ...rangeOfRow(game, highlightedId),
+    ringed: stepOf(round) === 'tricks' ? tricksLeftFor(game, highlightedId) : undefined,
+    isIdle: !highlightedId,
+  }));
   return (
     <View testID="pad" aria-disabled={isIdle} style={[styles.pad, isIdle && styles.idle]}>
       {KEY_ROWS.map((counts) => (
@@ -31,7 +40,7 @@ export default function NumberPad({
               count={count}
               isRinged={count === ringed}
               disabled={count < least || count > most}
-              onPress={onPress}
+              onPress={pressKey}
             />
           ))}
         </View>
@@ -39,11 +48,3 @@ export default function NumberPad({
     </View>
   );
 }
-
-NumberPad.propTypes = {
-  least: PropTypes.number.isRequired,
-  most: PropTypes.number.isRequired,
-  ringed: PropTypes.number,
-  isIdle: PropTypes.bool.isRequired,
-  onPress: PropTypes.func.isRequired,
-};

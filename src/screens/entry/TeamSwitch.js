@@ -4,20 +4,26 @@
 
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import PropTypes from 'prop-types';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import Segments from '../../design-system/components/Segments';
 import { space } from '../../design-system/tokens';
+import { stepOf } from '../../game/roundShape';
+import { partingClears } from '../../game/teamRows';
+import useEntry, { useEntryActions } from './useEntry';
 
 const OPTIONS = [[false, 'By player'], [true, 'By team']];
 
 const styles = StyleSheet.create({ inTitle: { marginRight: space.md } });
 
-export default function TeamSwitch({
-  step, isByTeam, wouldClear, onChange,
-}) {
+export default function TeamSwitch() {
+  const { enterByTeam } = useEntryActions();
+  const step = useEntry(({ round }) => stepOf(round));
+  const isByTeam = useEntry(
+    ({ game, round }) => game.byTeam[step] || round.joined[step].length > 0,
+  );
+  const wouldClear = useEntry(({ round }) => partingClears(round, step));
   const [isAsking, setIsAsking] = useState(false);
-  const choose = (byTeam) => (!byTeam && wouldClear ? setIsAsking(true) : onChange(byTeam));
+  const choose = (byTeam) => (!byTeam && wouldClear ? setIsAsking(true) : enterByTeam(byTeam));
   return (
     <>
       <Segments label={`Enter ${step}`} options={OPTIONS} value={isByTeam} onChange={choose} style={styles.inTitle} />
@@ -26,17 +32,10 @@ export default function TeamSwitch({
           title={`Clear the teams’ ${step}?`}
           message="A team’s number cannot be shared out, so each player’s is entered afresh."
           confirmLabel="Clear"
-          onConfirm={() => onChange(false)}
+          onConfirm={() => enterByTeam(false)}
           onClosed={() => setIsAsking(false)}
         />
       )}
     </>
   );
 }
-
-TeamSwitch.propTypes = {
-  step: PropTypes.oneOf(['bids', 'tricks']).isRequired,
-  isByTeam: PropTypes.bool.isRequired,
-  wouldClear: PropTypes.bool.isRequired,
-  onChange: PropTypes.func.isRequired,
-};

@@ -1,17 +1,18 @@
-import { useState } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
-import { openRoundOf } from '../../game/progress';
-import createEntry, { highlightOf } from '../../store/createEntry';
-import { useStoreApi } from '../../store/StoreContext';
+import { useShallow } from 'zustand/react/shallow';
 
-/** All that an entry screen needs: of the live round, or of a draft of the round with this id. */
-export default function useEntry(correctedRoundId) {
-  const appStore = useStoreApi();
-  const [{ source, marks, actions }] = useState(() => createEntry(appStore, correctedRoundId));
-  const game = useStore(source, (state) => state.game);
-  const mark = useStore(marks, (state) => state.mark);
-  const round = openRoundOf(game);
-  return {
-    game, round, highlightedId: round && highlightOf(game, mark), actions,
-  };
+/** Holds what `createEntry` made: for the live round, or for a correction. */
+export const EntryContext = createContext(null);
+
+const whole = (state) => state;
+
+/**
+ * Follows the part of `{ game, round, highlightedId }` that `pick` gives, so that a tap renders
+ * only what it changes.
+ */
+export default function useEntry(pick = whole) {
+  return useStore(useContext(EntryContext), useShallow(pick));
 }
+
+export const useEntryActions = () => useContext(EntryContext).actions;

@@ -1,0 +1,40 @@
+/**
+ * One side in a few words: its name and `facts`, over one line more.
+ * Panes stand two to a line, in a view of the style `paneLines`.
+ */
+
+import { StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
+import AppText from '../../design-system/components/AppText';
+import { sideTone } from '../../design-system/palettes';
+
+const styles = StyleSheet.create({
+  lines: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  pane: { width: '50%', paddingRight: 4 },
+  head: { flexDirection: 'row' },
+  name: { flexShrink: 1 },
+  facts: { flexShrink: 0 },
+});
+
+export const paneLines = styles.lines;
+
+export default function SidePane({
+  index, name, facts, children,
+}) {
+  return (
+    <View testID={`stake-${index}`} accessible style={styles.pane}>
+      <View style={styles.head}>
+        <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1} style={styles.name}>{name}</AppText>
+        <AppText preset="caption" style={styles.facts}>{`\u00A0· ${facts}`}</AppText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+SidePane.propTypes = {
+  index: PropTypes.number.isRequired,
+  name: PropTypes.string.isRequired,
+  facts: PropTypes.string.isRequired,
+  children: PropTypes.node.isRequired,
+};
