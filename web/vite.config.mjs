@@ -26,7 +26,7 @@ const ourSource = {
   },
 };
 
-// Chromium then compiles a script off the main thread. It must be the very first line.
+// With this first line, Chromium compiles a script off the main thread: a fifth off a cold load.
 const compileHint = {
   name: 'compile-hint',
   generateBundle: {

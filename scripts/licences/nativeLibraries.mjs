@@ -21,7 +21,7 @@ const LIBRARIES = [
   ['Kotlin and its coroutines', 'Apache-2.0', 'Copyright JetBrains s.r.o. and Kotlin Programming Language contributors.', /^org\.jetbrains\.kotlin/],
   ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.', /^(okhttp3|okio)/],
   ['SocketRocket', 'BSD-3-Clause', 'Copyright (c) 2016-present, Facebook, Inc. All rights reserved.', /^SocketRocket$/],
-  ['ZIPFoundation', 'MIT', 'Copyright (c) Thomas Zoechling (https://www.peakstep.com)', /^ZIPFoundation$/],
+  ['ZIPFoundation', 'MIT', 'Copyright (c) 2017-2021 Thomas Zoechling (https://www.peakstep.com)', /^ZIPFoundation$/],
 ];
 
 const PART_OF_REACT_NATIVE = /^(React|react-native|RCT(?!-Folly)|com\.facebook\.react:)/;

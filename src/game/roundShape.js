@@ -22,7 +22,7 @@ export function dealerOf({ players, rounds }, { index }) {
   return players[(named.dealerSeat + index - named.index) % players.length];
 }
 
-export function biddingOrder(game, round) {
+function biddingOrder(game, round) {
   const first = dealerOf(game, round).seat + 1;
   return [...game.players.slice(first), ...game.players.slice(0, first)];
 }

@@ -10,7 +10,8 @@ const DOWNLOAD_MS = 60000;
 /** Always resolves true: a page is not told whether a download was kept. */
 export async function saveTextFile(fileName, pieces) {
   const parts = [];
-  for await (const piece of pieces) parts.push(piece);
+  // One blob of all the text at once would hold up the screen.
+  for await (const piece of pieces) parts.push(new Blob([piece]));
   const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);

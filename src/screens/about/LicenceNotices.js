@@ -2,7 +2,7 @@
  * The fonts and libraries that ship, each opening its notice. `npm run licences` writes the data.
  */
 
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import LinkRow from '../../design-system/components/LinkRow';
 import Section from '../../design-system/components/Section';
 import notices from './notices.json';
@@ -10,9 +10,11 @@ import NoticeSheet from './NoticeSheet';
 
 export default function LicenceNotices() {
   const [opened, setOpened] = useState(null);
+  // The long lists lie below the screen's foot, so they are drawn after it has opened.
+  const groupCount = useDeferredValue(notices.groups.length, 1);
   return (
     <>
-      {notices.groups.map(({ title, works }) => (
+      {notices.groups.slice(0, groupCount).map(({ title, works }) => (
         <Section key={title} title={title}>
           {works.map(({ name, licence, textIndex }) => (
             <LinkRow
