@@ -70,3 +70,6 @@ export const anyAdjustment = (sideCount) => fc.record({
 }).filter(({ points, bags }) => points !== 0 || bags !== 0);
 
 export const sideCountOf = (shape) => SHAPES[shape].teamNames.length || SHAPES[shape].playerNames.length;
+
+/** One kind of step for `fc.oneof`, drawn as `[name, ...args]`. */
+export const command = (weight, name, ...args) => ({ weight, arbitrary: fc.tuple(fc.constant(name), ...args) });
