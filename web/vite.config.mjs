@@ -55,6 +55,8 @@ export default defineConfig(({ mode }) => ({
   },
   // The dev server bundles libraries apart, and must leave React Navigation the app's own Back.
   optimizeDeps: {
+    // Only compiled code imports these, so the first scan would miss them and reload the page.
+    include: ['react/compiler-runtime', 'react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes,
       resolve: { extensions },

@@ -4,7 +4,7 @@ import { useAppState, useStoreApi } from '../store/StoreContext';
 
 /**
  * The store's game. A covered screen keeps the last one it showed, which takes a fifth off a tap.
- * `freezeOnBlur` would not: it spares the screen just beneath the top, and does nothing in a browser.
+ * `freezeOnBlur` would not: it skips the screen just beneath the top, and every browser.
  */
 export default function useShownGame() {
   const isFocused = useIsFocused();
