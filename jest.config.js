@@ -6,5 +6,6 @@ module.exports = {
   transformIgnorePatterns: [
     'node_modules/(?!(react-native|@react-native|@react-navigation|@sayem314|react-error-boundary|uuid))',
   ],
+  maxWorkers: '100%',
   testTimeout: 60000,
 };

@@ -91,7 +91,9 @@ for (const gapMs of [150, 400]) {
 phoneTest('a tap elsewhere counts at once', holding(newGame()), async (me) => {
   await me.page.clock.install();
   await me.page.reload();
-  await me.button('Enter Bids').waitFor();
+  // Once beforehand, since a screen that has not arrived yet needs the clock.
+  await me.press('Enter Bids');
+  await me.press('Back');
   await me.page.clock.pauseAt(await me.page.evaluate(() => Date.now() + 1000));
   await me.press('Enter Bids');
   await me.fillRows([10, 'nil', 10, 10]);

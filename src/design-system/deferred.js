@@ -8,10 +8,12 @@ import createPacer from '../utils/createPacer';
 const loaders = [];
 
 /** `importModule` gives a promise of a module whose default export is the component. */
-export default function deferred(importModule) {
+export default function deferred(importModule, { isFirst = false } = {}) {
   // `lazy` alone would draw nothing for a moment even if the module had arrived.
   const loaded = { Component: lazy(importModule) };
-  loaders.push(async () => { loaded.Component = (await importModule()).default; });
+  const load = async () => { loaded.Component = (await importModule()).default; };
+  if (isFirst) loaders.unshift(load);
+  else loaders.push(load);
 
   return function Deferred(props) {
     const [{ Component }] = useState(() => ({ ...loaded }));

@@ -1,6 +1,6 @@
 /**
  * The stack's screens by route name. A launch opens on one of the first two. The rest are loaded
- * after it, in this order.
+ * after it.
  */
 
 import deferred from '../design-system/deferred';
@@ -10,7 +10,7 @@ import HomeTabs from './HomeTabs';
 export default {
   Tabs: HomeTabs,
   LiveGame: LiveGameScreen,
-  Entry: deferred(() => import('../screens/entry/EntryScreen')),
+  Entry: deferred(() => import('../screens/entry/EntryScreen'), { isFirst: true }),
   Setup: deferred(() => import('../screens/setup/SetupScreen')),
   GameOver: deferred(() => import('../screens/live/GameOverScreen')),
   CorrectRound: deferred(() => import('../screens/entry/CorrectRoundScreen')),

@@ -43,7 +43,9 @@ const useStyles = themedStyles((palette) => ({
     ...pageColumn, maxHeight: '88%', gap: space.sm, paddingTop: space.sm, backgroundColor: palette.card,
   },
   sheet: { borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
-  dialog: { maxWidth: 400, borderRadius: space.lg },
+  dialog: {
+    maxWidth: 400, borderRadius: space.lg, borderWidth: 1, borderColor: palette.line,
+  },
   heading: { ...inRow, minHeight: TOUCH_SIZE },
   title: { flex: 1 },
 }));

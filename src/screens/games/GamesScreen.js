@@ -6,12 +6,10 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
 import Screen from '../../components/Screen';
-import deferred from '../../design-system/deferred';
 import { isActive } from '../../game/progress';
 import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
-
-const LastGameCard = deferred(() => import('./LastGameCard'));
+import LastGameCard from './LastGameCard';
 
 export default function GamesScreen() {
   const navigation = useNavigation();

@@ -12,10 +12,13 @@ import Panel from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import Tappable from '../../design-system/components/Tappable';
+import deferred from '../../design-system/deferred';
 import { space, wrapping } from '../../design-system/tokens';
 import { outcomeText } from '../../game/text/gameText';
-import { recentTimeText } from '../../utils/dates';
 import useLastGameActions from '../useLastGameActions';
+
+// It brings the date library, which a launch does not wait for.
+const RecentTime = deferred(() => import('./RecentTime'));
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs },
@@ -31,7 +34,7 @@ export default function LastGameCard({ game }) {
     <Panel>
       <Tappable testID="last-game" accessibilityHint="Opens its result" onPress={() => navigation.navigate('GameOver')} style={styles.summary}>
         <SplitRow label="Last game" preset="strong" tone="text">
-          <AppText preset="caption" tone="muted">{recentTimeText(game.endedAt)}</AppText>
+          <RecentTime time={game.endedAt} />
           <Glyph name="chevron-forward" size={14} tone="muted" />
         </SplitRow>
         <TotalsList game={game} />
