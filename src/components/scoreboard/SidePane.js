@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { sideTone } from '../../design-system/palettes';
+import { space } from '../../design-system/tokens';
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
-  pane: { width: '50%', paddingRight: 4 },
+  pane: { width: '50%', paddingRight: space.xs },
   head: { flexDirection: 'row' },
   name: { flexShrink: 1 },
   facts: { flexShrink: 0 },
