@@ -8,7 +8,7 @@ import {
 import { openRoundOf, setsOf } from './progress';
 import { tricksCounted, tricksProblem } from './roundChecks';
 import {
-  emptyRowsOf, isEntered, rowIdsOf, rowIdsOfSide, stepOf, tricksInRound,
+  emptyRowsOf, isSideEntered, rowIdsOf, stepOf, tricksInRound,
 } from './roundShape';
 import { hasRisingDeal, hasTarget } from './rules';
 import { sidesOf } from './seating';
@@ -39,10 +39,6 @@ export function standingAfter(game, results) {
   });
   return { totals, winnerSideIds, status: winnerSideIds.length > 0 ? 'finished' : 'active' };
 }
-
-export const isSideEntered = (side, round, step) => (
-  rowIdsOfSide(side, round, step).every((id) => isEntered(round, id, step))
-);
 
 /** A side's result if its nils hold and it takes `taken` tricks against these bids. */
 function resultIfMade(game, side, bids, taken = contractOf(bids)) {

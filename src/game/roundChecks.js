@@ -7,7 +7,7 @@ import {
   bidsOfSide, contractOf, isNil, rowIdOf, sumOf,
 } from '../scoring';
 import {
-  bidOf, bidsItself, emptyRowsOf, isEntered, rowIdsOf, rowIdsOfSide, sideOfRow, tricksInRound,
+  bidOf, bidsItself, emptyRowsOf, isSideEntered, rowIdsOf, sideOfRow, tricksInRound,
 } from './roundShape';
 import { allowsBid, LEAST_BLIND_BID } from './rules';
 import { sidesOf } from './seating';
@@ -91,8 +91,7 @@ export function minimumProblem(game, round) {
   const least = Math.min(game.rules.minimumBid, tricksInRound(game, round));
   const short = sidesOf(game).find((side) => {
     const bids = bidsOfSide(side, round.bids);
-    return rowIdsOfSide(side, round, 'bids').every((id) => isEntered(round, id, 'bids'))
-      && !bids.every(isNil) && contractOf(bids) < least;
+    return isSideEntered(side, round, 'bids') && !bids.every(isNil) && contractOf(bids) < least;
   });
   return short && `${inlineName(short.name)} must bid at least ${least}`;
 }

@@ -62,6 +62,10 @@ export const isEntered = (round, rowId, step = stepOf(round)) => (
   (step === 'bids' ? bidOf(round, rowId) : round.tricks[rowId]) !== undefined
 );
 
+export const isSideEntered = (side, round, step) => (
+  rowIdsOfSide(side, round, step).every((id) => isEntered(round, id, step))
+);
+
 export const emptyRowsOf = (game, round, step = stepOf(round)) => (
   rowsOf(game, round, step).filter(({ id }) => !isEntered(round, id, step))
 );

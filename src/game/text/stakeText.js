@@ -3,8 +3,8 @@
  * `delta` once its tricks are in.
  */
 
-import { isSideEntered, previewRound, stakeOf } from '../outlook';
-import { stepOf } from '../roundShape';
+import { previewRound, stakeOf } from '../outlook';
+import { isSideEntered, stepOf } from '../roundShape';
 import { contractText } from './roundText';
 import { countOf, joinParts, totalText } from './words';
 
