@@ -19,18 +19,23 @@ const banImports = (files, group, message) => ({
 
 module.exports = {
   root: true,
-  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime'],
+  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
   parserOptions: { ecmaVersion: 'latest' },
-  ignorePatterns: ['dist/', 'coverage/', 'vendor/', 'android/', 'ios/', '!.eslintrc.js'],
+  ignorePatterns: ['dist/', 'coverage/', 'vendor/', 'android/', 'ios/', '!.*rc.js'],
   rules: {
-    'import/no-restricted-paths': ['error', {
-      zones: Object.entries(OUT_OF_REACH).flatMap(([layer, folders]) => folders.map((folder) => ({
-        target: `./src/${layer}`,
-        from: `./src/${folder}`,
-      }))),
-    }],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: Object.entries(OUT_OF_REACH).flatMap(([layer, folders]) =>
+          folders.map((folder) => ({ target: `./src/${layer}`, from: `./src/${folder}` })),
+        ),
+      },
+    ],
     // The resolver reads neither `exports` maps nor libraries' TypeScript.
-    'import/no-unresolved': ['error', { ignore: ['^uuid$', '^vite$', '^unicode-segmenter/', '/ionicons/', '/NativeKCKeepAwake$'] }],
+    'import/no-unresolved': [
+      'error',
+      { ignore: ['^uuid$', '^vite$', '^unicode-segmenter/', '/ionicons/', '/NativeKCKeepAwake$'] },
+    ],
     'import/prefer-default-export': 'off',
     // Storage calls and taps must run one after another.
     'no-await-in-loop': 'off',
@@ -46,18 +51,21 @@ module.exports = {
     {
       files: ['src/scoring/**'],
       rules: {
-        'no-restricted-syntax': ['error', {
-          selector: 'ImportDeclaration[source.value=/^[^.]/]',
-          message: 'scoring/ imports no library.',
-        }],
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportDeclaration[source.value=/^[^.]/]',
+            message: 'scoring/ imports no library.',
+          },
+        ],
       },
     },
-    banImports(['src/game/**'], ['react', 'react-*', '@react-*', 'zustand'], 'game/ imports no React.'),
+    banImports(
+      ['src/game/**'],
+      ['react', 'react-*', '@react-*', 'zustand'],
+      'game/ imports no React.',
+    ),
     { files: ['__tests__/**'], env: { jest: true } },
-    {
-      files: ['__tests__/**', 'e2e/**', 'bench/**'],
-      rules: { 'max-len': ['error', { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true }] },
-    },
     { files: ['web/**', 'e2e/**', 'bench/**', 'scripts/**'], env: { browser: true } },
     {
       files: ['*.config.js', '__tests__/**', 'web/**', 'e2e/**', 'bench/**', 'scripts/**'],
@@ -66,10 +74,7 @@ module.exports = {
     {
       files: ['hermes/**'],
       env: { es2020: true },
-      rules: {
-        'import/no-extraneous-dependencies': ['error', { devDependencies: true }],
-        'max-len': ['error', { code: 120, ignoreStrings: true, ignoreTemplateLiterals: true }],
-      },
+      rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: true }] },
     },
     {
       files: ['*.mjs'],

@@ -39,7 +39,9 @@ export default function App({ store = deviceStore, windowMetrics = initialWindow
       <SchemeContext.Provider value={scheme}>
         <StoreContext.Provider value={store}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <GestureHandlerRootView><LaunchGate /></GestureHandlerRootView>
+          <GestureHandlerRootView>
+            <LaunchGate />
+          </GestureHandlerRootView>
           <SpotShield />
         </StoreContext.Provider>
       </SchemeContext.Provider>

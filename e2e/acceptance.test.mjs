@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 
-const {
-  BIG_HAND, NINE_BAGS, PLAIN_HAND, newGame, play, times,
-} = games;
+const { BIG_HAND, NINE_BAGS, PLAIN_HAND, newGame, play, times } = games;
 
 phoneTest('1. Empty app', {}, async (me) => {
   await me.sees('No game in progress');
@@ -16,7 +14,13 @@ phoneTest('1. Empty app', {}, async (me) => {
 async function tapsFor(me, hand) {
   await me.page.evaluate(() => {
     window.taps = 0;
-    window.addEventListener('touchend', () => { window.taps += 1; }, true);
+    window.addEventListener(
+      'touchend',
+      () => {
+        window.taps += 1;
+      },
+      true,
+    );
   });
   await me.play(...hand);
   return me.page.evaluate(() => window.taps);
@@ -24,7 +28,13 @@ async function tapsFor(me, hand) {
 
 phoneTest('2. Standard teams round, in 12 taps', {}, async (me) => {
   await me.start();
-  assert.equal(await tapsFor(me, [[4, 2, 3, 3], [4, 2, 4, 3]]), 12);
+  assert.equal(
+    await tapsFor(me, [
+      [4, 2, 3, 3],
+      [4, 2, 4, 3],
+    ]),
+    12,
+  );
   await me.seesEach('total', [71, 50]);
   await me.seesEach('bags', ['1 bag', '0 bags']);
 });
@@ -33,42 +43,60 @@ phoneTest('2. The same round by team, in 8 taps', holding(newGame()), async (me)
   await me.press('Enter Bids');
   await me.choose('By team');
   await me.press('Back');
-  assert.equal(await tapsFor(me, [[7, 5], [8, 5]]), 8);
+  assert.equal(
+    await tapsFor(me, [
+      [7, 5],
+      [8, 5],
+    ]),
+    8,
+  );
   await me.seesEach('total', [71, 50]);
 });
 
-phoneTest('3. Successful nil, 4. Failed blind nil, 5. Bag penalty, and the lock after a reload', {}, async (me) => {
-  await me.start();
-  await me.play(['nil', 4, 4, 4], [0, 4, 5, 4]);
-  await me.seesEach('total', [141, 80]);
-  await me.play(['blindNil', 4, 3, 4], [2, 4, 3, 4]);
-  await me.seesEach('total', [-29, 160]);
-  await me.seesEach('bags', ['3 bags', '0 bags']);
-  await me.play([1, 3, 1, 2], [4, 3, 4, 2]);
-  await me.seesEach('bags', ['9 bags · 1 from −100', '0 bags']);
-  await me.play([2, 4, 2, 3], [3, 4, 3, 3]);
-  await me.page.reload();
-  await me.seesEach('total', [-61, 280]);
-  await me.seesEach('bags', ['1 bag', '0 bags']);
-  assert.match(await me.read('round-4'), /Bag penalty −100/);
-  await me.menu('Update Rules');
-  await me.sees('Rules are locked after the first round');
-});
+phoneTest(
+  '3. Successful nil, 4. Failed blind nil, 5. Bag penalty, and the lock after a reload',
+  {},
+  async (me) => {
+    await me.start();
+    await me.play(['nil', 4, 4, 4], [0, 4, 5, 4]);
+    await me.seesEach('total', [141, 80]);
+    await me.play(['blindNil', 4, 3, 4], [2, 4, 3, 4]);
+    await me.seesEach('total', [-29, 160]);
+    await me.seesEach('bags', ['3 bags', '0 bags']);
+    await me.play([1, 3, 1, 2], [4, 3, 4, 2]);
+    await me.seesEach('bags', ['9 bags · 1 from −100', '0 bags']);
+    await me.play([2, 4, 2, 3], [3, 4, 3, 3]);
+    await me.page.reload();
+    await me.seesEach('total', [-61, 280]);
+    await me.seesEach('bags', ['1 bag', '0 bags']);
+    assert.match(await me.read('round-4'), /Bag penalty −100/);
+    await me.menu('Update Rules');
+    await me.sees('Rules are locked after the first round');
+  },
+);
 
-phoneTest('6. Trick validation blocks finalizing', holding(play(newGame(), NINE_BAGS)), async (me) => {
-  await me.bid([3, 3, 3, 3]);
-  await me.count([3, 3, 3, 3]);
-  await me.sees('Tricks must total 13');
-  assert.equal(await me.button('Finalize').isDisabled(), true);
-});
+phoneTest(
+  '6. Trick validation blocks finalizing',
+  holding(play(newGame(), NINE_BAGS)),
+  async (me) => {
+    await me.bid([3, 3, 3, 3]);
+    await me.count([3, 3, 3, 3]);
+    await me.sees('Tricks must total 13');
+    assert.equal(await me.button('Finalize').isDisabled(), true);
+  },
+);
 
-phoneTest('7. Progressive end', holding(play(newGame({ roundStyle: 'progressive' }), ...times(12, BIG_HAND))), async (me) => {
-  await me.play(...BIG_HAND);
-  await me.sees('Game Over');
-  await me.press('Back to Games');
-  await me.openTab('History');
-  assert.match(await me.read('history-0'), /Team A wins.*1560.*130/s);
-});
+phoneTest(
+  '7. Progressive end',
+  holding(play(newGame({ roundStyle: 'progressive' }), ...times(12, BIG_HAND))),
+  async (me) => {
+    await me.play(...BIG_HAND);
+    await me.sees('Game Over');
+    await me.press('Back to Games');
+    await me.openTab('History');
+    assert.match(await me.read('history-0'), /Team A wins.*1560.*130/s);
+  },
+);
 
 phoneTest('8. Fixed target end', holding(play(newGame(), ...times(4, BIG_HAND))), async (me) => {
   await me.seesEach('total', [480, 40]);
@@ -80,7 +108,10 @@ phoneTest('8. Fixed target end', holding(play(newGame(), ...times(4, BIG_HAND)))
 
 phoneTest('9. Edit Names validation', holding(play(newGame(), PLAIN_HAND)), async (me) => {
   await me.menu('Edit Names');
-  for (const [name, error] of [['', 'Name cannot be empty'], ['x'.repeat(21), 'Name must be 20 characters or fewer']]) {
+  for (const [name, error] of [
+    ['', 'Name cannot be empty'],
+    ['x'.repeat(21), 'Name must be 20 characters or fewer'],
+  ]) {
     await me.byId('name-0').fill(name);
     await me.sees(error);
     assert.equal(await me.button('Save').isDisabled(), true);
@@ -88,7 +119,9 @@ phoneTest('9. Edit Names validation', holding(play(newGame(), PLAIN_HAND)), asyn
   await me.byId('name-0').fill('  Ann  ');
   await me.page.keyboard.press('Enter');
   // The next field selects its text a moment after it takes the focus.
-  await me.page.waitForFunction(() => document.activeElement.selectionEnd > document.activeElement.selectionStart);
+  await me.page.waitForFunction(
+    () => document.activeElement.selectionEnd > document.activeElement.selectionStart,
+  );
   await me.page.keyboard.type('<b>Zoë</b> 🂡');
   await me.press('Save');
   await me.sees('<b>Zoë</b> 🂡 & Di');

@@ -16,7 +16,11 @@ async function choose(me, item) {
 
 async function restore(me, text) {
   const [chooser] = await Promise.all([me.page.waitForEvent('filechooser'), choose(me, 'Restore')]);
-  await chooser.setFiles({ name: 'copy (1).txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+  await chooser.setFiles({
+    name: 'copy (1).txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(text),
+  });
 }
 
 async function backUp(me) {
@@ -32,36 +36,43 @@ async function dismiss(me, words) {
 
 function sampleWithGames(count) {
   const file = JSON.parse(SAMPLE);
-  const copies = Array.from({ length: count }, (_, index) => ({ ...file.games[0], id: `copy-${index}` }));
+  const copies = Array.from({ length: count }, (_, index) => ({
+    ...file.games[0],
+    id: `copy-${index}`,
+  }));
   return JSON.stringify({ ...file, games: copies });
 }
 
-phoneTest('the sample that the phones also open is restored once, and written back the same', {}, async (me) => {
-  const problems = [];
-  const check = async (screen) => problems.push(...await auditScreen(me.page, screen));
-  await me.openTab('History');
-  await me.tap('history-menu');
-  await check('history-menu');
-  await me.answer('Close');
+phoneTest(
+  'the sample that the phones also open is restored once, and written back the same',
+  {},
+  async (me) => {
+    const problems = [];
+    const check = async (screen) => problems.push(...(await auditScreen(me.page, screen)));
+    await me.openTab('History');
+    await me.tap('history-menu');
+    await check('history-menu');
+    await me.answer('Close');
 
-  await restore(me, SAMPLE.slice(0, 3000));
-  await me.sees(/cut off/);
-  await check('restore-refused');
-  await me.answer('Done');
-  await restore(me, `\uFEFF${SAMPLE.replaceAll('\n', '\r\n')}`);
-  await me.sees('Added: 2 games and 1 template');
-  await check('restore-report');
-  await me.answer('Done');
-  await me.byId('history-1').waitFor();
-  await restore(me, SAMPLE);
-  await dismiss(me, 'Added: nothing');
+    await restore(me, SAMPLE.slice(0, 3000));
+    await me.sees(/cut off/);
+    await check('restore-refused');
+    await me.answer('Done');
+    await restore(me, `\uFEFF${SAMPLE.replaceAll('\n', '\r\n')}`);
+    await me.sees('Added: 2 games and 1 template');
+    await check('restore-report');
+    await me.answer('Done');
+    await me.byId('history-1').waitFor();
+    await restore(me, SAMPLE);
+    await dismiss(me, 'Added: nothing');
 
-  const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
-  assert.equal(undated(await backUp(me)), undated(SAMPLE));
-  await me.sees('Backup saved');
-  await check('backup-report');
-  assert.deepEqual(problems, []);
-});
+    const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
+    assert.equal(undated(await backUp(me)), undated(SAMPLE));
+    await me.sees('Backup saved');
+    await check('backup-report');
+    assert.deepEqual(problems, []);
+  },
+);
 
 phoneTest('the file chooser opens while the tap still counts as the user’s', {}, async (me) => {
   await me.openTab('History');
@@ -77,7 +88,9 @@ phoneTest('the file chooser opens while the tap still counts as the user’s', {
 
 phoneTest('the browser’s Back cancels a restore', {}, async (me) => {
   await me.openTab('History');
-  await me.page.evaluate(() => { Blob.prototype.text = () => new Promise(() => {}); });
+  await me.page.evaluate(() => {
+    Blob.prototype.text = () => new Promise(() => {});
+  });
   await restore(me, SAMPLE);
   await me.sees('Reading the file');
   assert.deepEqual(await auditScreen(me.page, 'restore-progress'), []);
@@ -85,16 +98,20 @@ phoneTest('the browser’s Back cancels a restore', {}, async (me) => {
   await dismiss(me, 'Restore cancelled');
 });
 
-phoneTest('a backup too large for the browser leaves room to play on', holding(games.newGame()), async (me) => {
-  await me.press('Back');
-  await me.openTab('History');
-  await restore(me, sampleWithGames(2500));
-  await dismiss(me, 'Storage is full');
-  await me.page.reload();
-  await me.play(...games.PLAIN_HAND);
-  await me.page.reload();
-  await me.seesEach('total', [71, 50]);
-});
+phoneTest(
+  'a backup too large for the browser leaves room to play on',
+  holding(games.newGame()),
+  async (me) => {
+    await me.press('Back');
+    await me.openTab('History');
+    await restore(me, sampleWithGames(2500));
+    await dismiss(me, 'Storage is full');
+    await me.page.reload();
+    await me.play(...games.PLAIN_HAND);
+    await me.page.reload();
+    await me.seesEach('total', [71, 50]);
+  },
+);
 
 phoneTest('About', {}, async (me) => {
   await me.openTab('History');
@@ -103,42 +120,55 @@ phoneTest('About', {}, async (me) => {
   const problems = await auditScreen(me.page, 'about');
   await me.tap('notice-Inter');
   await me.sees(/SIL OPEN FONT LICENSE/);
-  assert.deepEqual([...problems, ...await auditScreen(me.page, 'about-notice')], []);
+  assert.deepEqual([...problems, ...(await auditScreen(me.page, 'about-notice'))], []);
 });
 
-phoneTest('a best of three by rematch is backed up, and a fresh profile shows the same History and Players', {}, async (me) => {
-  const B_WINS = [[1, 6, 0, 6], [1, 6, 0, 6]];
-  const names = Object.fromEntries(['Ann', 'Ben', 'Cy', 'Di'].map((name, seat) => [`name-${seat}`, name]));
-  await me.start({ fields: { ...names, 'target-score': '100' } });
-  await me.play(...games.BIG_HAND);
-  for (const score of ['The series is tied 1–1', 'Ben & Di lead 2–1']) {
-    await me.press('Rematch');
-    await me.answer('Same table');
-    await me.play(...B_WINS);
-    await me.sees(score);
-  }
-  await me.press('Back to Games');
-  await me.openTab('History');
+phoneTest(
+  'a best of three by rematch is backed up, and a fresh profile shows the same History and Players',
+  {},
+  async (me) => {
+    const B_WINS = [
+      [1, 6, 0, 6],
+      [1, 6, 0, 6],
+    ];
+    const names = Object.fromEntries(
+      ['Ann', 'Ben', 'Cy', 'Di'].map((name, seat) => [`name-${seat}`, name]),
+    );
+    await me.start({ fields: { ...names, 'target-score': '100' } });
+    await me.play(...games.BIG_HAND);
+    for (const score of ['The series is tied 1–1', 'Ben & Di lead 2–1']) {
+      await me.press('Rematch');
+      await me.answer('Same table');
+      await me.play(...B_WINS);
+      await me.sees(score);
+    }
+    await me.press('Back to Games');
+    await me.openTab('History');
 
-  async function shown() {
-    await me.choose('Games');
-    const history = [await me.read('history-0'), await me.read('history-1'), await me.read('history-2')];
-    await me.choose('Players');
-    await me.byId('record-3').waitFor();
-    return [...history, await me.read('records-list')];
-  }
-  const before = await shown();
-  assert.match(await me.read('record-0'), /^Ben\s+2 of 3\s+67%/);
-  const file = await backUp(me);
+    async function shown() {
+      await me.choose('Games');
+      const history = [
+        await me.read('history-0'),
+        await me.read('history-1'),
+        await me.read('history-2'),
+      ];
+      await me.choose('Players');
+      await me.byId('record-3').waitFor();
+      return [...history, await me.read('records-list')];
+    }
+    const before = await shown();
+    assert.match(await me.read('record-0'), /^Ben\s+2 of 3\s+67%/);
+    const file = await backUp(me);
 
-  await me.page.evaluate(() => localStorage.clear());
-  await me.page.reload();
-  await me.openTab('History');
-  await me.sees('No games yet');
-  await restore(me, file);
-  await dismiss(me, 'Added: 3 games');
-  assert.deepEqual(await shown(), before);
-  await me.openTab('Games');
-  await me.tap('last-game');
-  await me.sees('Ben & Di lead 2–1');
-});
+    await me.page.evaluate(() => localStorage.clear());
+    await me.page.reload();
+    await me.openTab('History');
+    await me.sees('No games yet');
+    await restore(me, file);
+    await dismiss(me, 'Added: 3 games');
+    assert.deepEqual(await shown(), before);
+    await me.openTab('Games');
+    await me.tap('last-game');
+    await me.sees('Ben & Di lead 2–1');
+  },
+);

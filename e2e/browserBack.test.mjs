@@ -5,9 +5,7 @@
 import assert from 'node:assert/strict';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 
-const {
-  BIG_HAND, PLAIN_HAND, newGame, play,
-} = games;
+const { BIG_HAND, PLAIN_HAND, newGame, play } = games;
 
 // Longer than an overlay's fade, and than the page takes to return to its resting entry.
 const REST_MS = 450;
@@ -107,31 +105,43 @@ phoneTest('a Back that comes just as the tabs appear leaves', holding(newGame())
   await me.page.waitForURL('about:blank');
 });
 
-phoneTest('neither Back nor Forward reaches a finalized round’s entry', holding(newGame()), async (me) => {
-  await me.play(...PLAIN_HAND);
-  await back(me);
-  await me.byId('active-game').waitFor();
-  await rest(me);
-  await me.page.goForward();
-  await rest(me);
-  assert.equal(await me.byId('pad-3').count(), 0);
-  await backLeaves(me);
-});
+phoneTest(
+  'neither Back nor Forward reaches a finalized round’s entry',
+  holding(newGame()),
+  async (me) => {
+    await me.play(...PLAIN_HAND);
+    await back(me);
+    await me.byId('active-game').waitFor();
+    await rest(me);
+    await me.page.goForward();
+    await rest(me);
+    assert.equal(await me.byId('pad-3').count(), 0);
+    await backLeaves(me);
+  },
+);
 
-phoneTest('Back from Game Over goes to the tabs', holding(newGame({ targetScore: 100 })), async (me) => {
-  await me.play(...BIG_HAND);
-  await me.sees('Game Over');
-  await back(me);
-  await backLeaves(me);
-});
+phoneTest(
+  'Back from Game Over goes to the tabs',
+  holding(newGame({ targetScore: 100 })),
+  async (me) => {
+    await me.play(...BIG_HAND);
+    await me.sees('Game Over');
+    await back(me);
+    await backLeaves(me);
+  },
+);
 
-phoneTest('Back from a past game goes to History', holding(play(newGame({ targetScore: 100 }), BIG_HAND)), async (me) => {
-  await me.openTab('History');
-  await me.tap('history-0');
-  await seesButton(me, 'Back');
-  await back(me);
-  await me.page.getByRole('tab', { name: 'History', selected: true }).waitFor();
-});
+phoneTest(
+  'Back from a past game goes to History',
+  holding(play(newGame({ targetScore: 100 }), BIG_HAND)),
+  async (me) => {
+    await me.openTab('History');
+    await me.tap('history-0');
+    await seesButton(me, 'Back');
+    await back(me);
+    await me.page.getByRole('tab', { name: 'History', selected: true }).waitFor();
+  },
+);
 
 phoneTest('a launch into a game has the tabs behind it', holding(newGame()), async (me) => {
   await seesButton(me, 'Enter Bids');

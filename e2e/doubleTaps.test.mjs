@@ -7,15 +7,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
 
-const {
-  BIG_HAND, PLAIN_HAND, newGame, play, setupOf, storedWith, withBids, withTricks,
-} = games;
+const { BIG_HAND, PLAIN_HAND, newGame, play, setupOf, storedWith, withBids, withTricks } = games;
 
 const friday = {
-  ...setupOf(), format: 2, id: 'friday', name: 'Friday', createdAt: new Date().toISOString(),
+  ...setupOf(),
+  format: 2,
+  id: 'friday',
+  name: 'Friday',
+  createdAt: new Date().toISOString(),
 };
 
-const isShown = async (locator) => await locator.count() > 0;
+const isShown = async (locator) => (await locator.count()) > 0;
 
 for (const gapMs of [150, 400]) {
   /** On a busy machine the second tap could be late, so the page's clock stops for the two. */
@@ -35,11 +37,12 @@ for (const gapMs of [150, 400]) {
     await sleep(600);
   };
 
-  const twiceTest = (name, options, run) => phoneTest(`${name}, ${gapMs} ms apart`, options, async (me) => {
-    await me.page.clock.install();
-    await me.page.reload();
-    await run(me);
-  });
+  const twiceTest = (name, options, run) =>
+    phoneTest(`${name}, ${gapMs} ms apart`, options, async (me) => {
+      await me.page.clock.install();
+      await me.page.reload();
+      await run(me);
+    });
 
   twiceTest('a round tapped twice at every step is scored once', {}, async (me) => {
     await me.press('New Game');
@@ -54,14 +57,18 @@ for (const gapMs of [150, 400]) {
     await me.seesEach('total', [71, 50]);
   });
 
-  twiceTest('Update Rules switches nothing, and End Game keeps its dialog', holding(newGame()), async (me) => {
-    await me.tap('game-menu');
-    await doubleTap(me, 'Update Rules');
-    await me.press('Back');
-    await me.tap('game-menu');
-    await doubleTap(me, 'End Game');
-    assert.ok(await isShown(me.text('End this game?')));
-  });
+  twiceTest(
+    'Update Rules switches nothing, and End Game keeps its dialog',
+    holding(newGame()),
+    async (me) => {
+      await me.tap('game-menu');
+      await doubleTap(me, 'Update Rules');
+      await me.press('Back');
+      await me.tap('game-menu');
+      await doubleTap(me, 'End Game');
+      assert.ok(await isShown(me.text('End this game?')));
+    },
+  );
 
   twiceTest('Correct round saves nothing', holding(play(newGame(), PLAIN_HAND)), async (me) => {
     await me.tap('round-1');
@@ -69,23 +76,34 @@ for (const gapMs of [150, 400]) {
     assert.ok(await isShown(me.button('Save correction')));
   });
 
-  twiceTest('a template’s Start game changes nothing in setup', { stored: storedWith([], [friday]) }, async (me) => {
-    await me.openTab('Templates');
-    await doubleTap(me, 'Start game');
-    assert.equal(await me.page.evaluate(() => document.activeElement.tagName), 'BODY');
-    await me.press('Back');
-    await me.button('New template').waitFor();
-  });
+  twiceTest(
+    'a template’s Start game changes nothing in setup',
+    { stored: storedWith([], [friday]) },
+    async (me) => {
+      await me.openTab('Templates');
+      await doubleTap(me, 'Start game');
+      assert.equal(await me.page.evaluate(() => document.activeElement.tagName), 'BODY');
+      await me.press('Back');
+      await me.button('New template').waitFor();
+    },
+  );
 
   const aboutToWin = withTricks(withBids(newGame({ targetScore: 100 }), BIG_HAND[0]), BIG_HAND[1]);
 
-  twiceTest('the last Finalize shows Game Over, and Back to Games shows Games', holding(aboutToWin), async (me) => {
-    await me.press('Enter Tricks');
-    await doubleTap(me, 'Finalize');
-    assert.deepEqual([await isShown(me.text('Game Over')), await isShown(me.text('Same table'))], [true, false]);
-    await doubleTap(me, 'Back to Games');
-    await me.page.getByRole('tab', { name: 'Games', selected: true }).waitFor();
-  });
+  twiceTest(
+    'the last Finalize shows Game Over, and Back to Games shows Games',
+    holding(aboutToWin),
+    async (me) => {
+      await me.press('Enter Tricks');
+      await doubleTap(me, 'Finalize');
+      assert.deepEqual(
+        [await isShown(me.text('Game Over')), await isShown(me.text('Same table'))],
+        [true, false],
+      );
+      await doubleTap(me, 'Back to Games');
+      await me.page.getByRole('tab', { name: 'Games', selected: true }).waitFor();
+    },
+  );
 }
 
 phoneTest('a tap elsewhere counts at once', holding(newGame()), async (me) => {

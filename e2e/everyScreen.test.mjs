@@ -7,7 +7,12 @@ import auditScreen from './support/auditScreen.mjs';
 import { games, phoneTest } from './support/phoneTest.mjs';
 
 const LONG_NAMES = [
-  'WWWWWWWWWWWWWWWWWWWW', 'Maximiliana Wolfgang', 'Bartholomew-Johansen', 'Åsa 李雷 Østergaard 🃏!', 'Christopher Montague', 'Wilhelmina Featherby',
+  'WWWWWWWWWWWWWWWWWWWW',
+  'Maximiliana Wolfgang',
+  'Bartholomew-Johansen',
+  'Åsa 李雷 Østergaard 🃏!',
+  'Christopher Montague',
+  'Wilhelmina Featherby',
 ];
 const LONG_TEAMS = ['MMMMMMMMMMMMMMMMMMMM', 'The Sandbagging Aces', 'Wednesday Night Club'];
 
@@ -19,16 +24,25 @@ const TABLES = [
   ['4 players', ['Individual', '4 players']],
 ];
 
-const ALIKE_IN_EVERY_SHAPE = ['games-empty', 'template-name', 'update-rules', 'menu', 'view-rules', 'locked', 'end-game'];
+const ALIKE_IN_EVERY_SHAPE = [
+  'games-empty',
+  'template-name',
+  'update-rules',
+  'menu',
+  'view-rules',
+  'locked',
+  'end-game',
+];
 
 for (const [shape, choices] of TABLES) {
   phoneTest(`every screen with ${shape}`, {}, async (me) => {
     const { playerNames, teamNames } = games.SHAPES[shape];
-    const perSeat = (first, second, rest) => playerNames.map((_, seat) => [first, second][seat] ?? rest);
+    const perSeat = (first, second, rest) =>
+      playerNames.map((_, seat) => [first, second][seat] ?? rest);
     const problems = [];
     const check = async (screen) => {
       if (shape !== TABLES[0][0] && ALIKE_IN_EVERY_SHAPE.includes(screen)) return;
-      problems.push(...await auditScreen(me.page, `${shape}-${screen}`));
+      problems.push(...(await auditScreen(me.page, `${shape}-${screen}`)));
     };
 
     async function visitMenuItem(item, screen) {

@@ -13,16 +13,22 @@ const OTHER_NAMES = ['فاطمة', '李雷', 'さくら', '민준'];
 /** The fonts that draw the first element with this text. */
 async function fontsDrawing(me, words) {
   const { page } = me;
-  await me.text(words).first().evaluate((element) => {
-    document.querySelector('[data-probe]')?.removeAttribute('data-probe');
-    element.setAttribute('data-probe', '');
-  });
+  await me
+    .text(words)
+    .first()
+    .evaluate((element) => {
+      document.querySelector('[data-probe]')?.removeAttribute('data-probe');
+      element.setAttribute('data-probe', '');
+    });
   await page.evaluate(() => document.fonts.ready);
   const session = await page.context().newCDPSession(page);
   await session.send('DOM.enable');
   await session.send('CSS.enable');
   const { root } = await session.send('DOM.getDocument');
-  const { nodeId } = await session.send('DOM.querySelector', { nodeId: root.nodeId, selector: '[data-probe]' });
+  const { nodeId } = await session.send('DOM.querySelector', {
+    nodeId: root.nodeId,
+    selector: '[data-probe]',
+  });
   return (await session.send('CSS.getPlatformFontsForNode', { nodeId })).fonts;
 }
 
@@ -32,19 +38,29 @@ async function enterBidsAs(me, names) {
   await me.byId('pad-3').waitFor();
 }
 
-phoneTest('a round with Latin names fetches under 60 KB of fonts', { ...holding(newGame()), serviceWorkers: 'block' }, async (me) => {
-  await me.play(...PLAIN_HAND);
-  const sizes = await me.page.evaluate(() => performance.getEntriesByType('resource')
-    .filter(({ name }) => name.endsWith('.woff2')).map(({ decodedBodySize }) => decodedBodySize));
-  assert.equal(sizes.length, 3);
-  assert.ok(sizes.reduce((sum, size) => sum + size) < 60000, `${sizes}`);
-});
+phoneTest(
+  'a round with Latin names fetches under 60 KB of fonts',
+  { ...holding(newGame()), serviceWorkers: 'block' },
+  async (me) => {
+    await me.play(...PLAIN_HAND);
+    const sizes = await me.page.evaluate(() =>
+      performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.woff2'))
+        .map(({ decodedBodySize }) => decodedBodySize),
+    );
+    assert.equal(sizes.length, 3);
+    assert.ok(sizes.reduce((sum, size) => sum + size) < 60000, `${sizes}`);
+  },
+);
 
 phoneTest('figures are tabular', holding(newGame()), async (me) => {
   const widths = await me.byId('total-0').evaluate(async (total) => {
     await document.fonts.ready;
     return ['111', '000'].map((digits) => {
-      const sample = total.appendChild(Object.assign(document.createElement('span'), { textContent: digits }));
+      const sample = total.appendChild(
+        Object.assign(document.createElement('span'), { textContent: digits }),
+      );
       return sample.offsetWidth;
     });
   });
@@ -56,7 +72,10 @@ phoneTest('the tab bar’s filled and outline icons are drawn by the icon font',
     const icons = (await me.byId(`tab-${tab}`).textContent()).match(/\p{Co}/gu);
     assert.equal(new Set(icons).size, 2);
     for (const icon of icons) {
-      assert.deepEqual((await fontsDrawing(me, icon)).map(({ familyName }) => familyName), ['Ionicons']);
+      assert.deepEqual(
+        (await fontsDrawing(me, icon)).map(({ familyName }) => familyName),
+        ['Ionicons'],
+      );
     }
   }
 });
@@ -65,7 +84,10 @@ phoneTest('Cyrillic, Greek, Vietnamese and Polish names are drawn in Inter', {},
   await enterBidsAs(me, INTER_NAMES);
   for (const name of INTER_NAMES) {
     const fonts = await fontsDrawing(me, name);
-    assert.ok(fonts.length > 0 && fonts.every(({ isCustomFont }) => isCustomFont), JSON.stringify(fonts));
+    assert.ok(
+      fonts.length > 0 && fonts.every(({ isCustomFont }) => isCustomFont),
+      JSON.stringify(fonts),
+    );
   }
 });
 
@@ -80,6 +102,10 @@ phoneTest('Arabic and CJK names are left to the system’s fonts', {}, async (me
     const fonts = await fontsDrawing(me, name);
     assert.ok(fonts.length > 0, name);
     // With no font for a script, the browser draws Inter's empty box.
-    if (systemHasScripts[index]) assert.ok(fonts.every(({ isCustomFont }) => !isCustomFont), JSON.stringify(fonts));
+    if (systemHasScripts[index])
+      assert.ok(
+        fonts.every(({ isCustomFont }) => !isCustomFont),
+        JSON.stringify(fonts),
+      );
   }
 });

@@ -6,9 +6,7 @@ import assert from 'node:assert/strict';
 import auditScreen from './support/auditScreen.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 
-const {
-  PLAIN_HAND, newGame, play, storedWith,
-} = games;
+const { PLAIN_HAND, newGame, play, storedWith } = games;
 
 const audit = async (me, screen) => assert.deepEqual(await auditScreen(me.page, screen), []);
 
@@ -26,54 +24,69 @@ phoneTest('house rules', {}, async (me) => {
   await audit(me, 'house-rules');
 });
 
-const houseTable = newGame({
-  blindBid: 'both', blindDeficit: 100, losingScore: -300, setLimit: 1, minimumBid: 4,
-}, '3 teams');
+const houseTable = newGame(
+  { blindBid: 'both', blindDeficit: 100, losingScore: -300, setLimit: 1, minimumBid: 4 },
+  '3 teams',
+);
 
-phoneTest('team rows, blind bids and warnings', holding(play(houseTable, { side: 0, points: -250, bags: 9 })), async (me) => {
-  await me.press('Enter Bids');
-  await me.tap('blind-bid-team-0');
-  await me.tap('pad-10');
-  await me.tap('nil-team-1');
-  await me.tap('nil-1');
-  await me.tap('pad-4');
-  await me.tap('pad-2');
-  await audit(me, 'team-bids');
-  await me.tap('value-team-2');
-  await me.tap('pad-4');
-  await me.press('Save bids');
-  await audit(me, 'team-live');
-  await me.press('Enter Tricks');
-  for (const count of [9, 1, 4, 3]) await me.tap(`pad-${count}`);
-  await me.button('Play 17 tricks').waitFor();
-  await audit(me, 'team-tricks');
-});
+phoneTest(
+  'team rows, blind bids and warnings',
+  holding(play(houseTable, { side: 0, points: -250, bags: 9 })),
+  async (me) => {
+    await me.press('Enter Bids');
+    await me.tap('blind-bid-team-0');
+    await me.tap('pad-10');
+    await me.tap('nil-team-1');
+    await me.tap('nil-1');
+    await me.tap('pad-4');
+    await me.tap('pad-2');
+    await audit(me, 'team-bids');
+    await me.tap('value-team-2');
+    await me.tap('pad-4');
+    await me.press('Save bids');
+    await audit(me, 'team-live');
+    await me.press('Enter Tricks');
+    for (const count of [9, 1, 4, 3]) await me.tap(`pad-${count}`);
+    await me.button('Play 17 tricks').waitFor();
+    await audit(me, 'team-tricks');
+  },
+);
 
 phoneTest('data of a newer version', { stored: { schemaVersion: '99' } }, async (me) => {
   await me.sees('Your games were saved by a newer version');
   await audit(me, 'newer-version');
 });
 
-phoneTest('storage that cannot be read, a damaged game, and a write that fails', {
-  stored: { ...storedWith([play(newGame(), PLAIN_HAND)]), schemaVersion: 'zz', 'games/broken': '{' },
-}, async (me) => {
-  await me.press('Try again');
-  await me.button('Open anyway').waitFor();
-  await audit(me, 'unreadable');
-  await me.press('Open anyway');
-  await me.press('Enter Bids');
-  await me.page.evaluate(() => {
-    Storage.prototype.setItem = () => { throw new DOMException('Full', 'QuotaExceededError'); };
-  });
-  await me.tap('pad-3');
-  await me.sees('Not saved');
-  await audit(me, 'not-saved');
-  await me.press('Back');
-  await me.press('Back');
-  await me.openTab('History');
-  await me.sees('1 saved game could not be read');
-  await audit(me, 'damaged');
-});
+phoneTest(
+  'storage that cannot be read, a damaged game, and a write that fails',
+  {
+    stored: {
+      ...storedWith([play(newGame(), PLAIN_HAND)]),
+      schemaVersion: 'zz',
+      'games/broken': '{',
+    },
+  },
+  async (me) => {
+    await me.press('Try again');
+    await me.button('Open anyway').waitFor();
+    await audit(me, 'unreadable');
+    await me.press('Open anyway');
+    await me.press('Enter Bids');
+    await me.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('Full', 'QuotaExceededError');
+      };
+    });
+    await me.tap('pad-3');
+    await me.sees('Not saved');
+    await audit(me, 'not-saved');
+    await me.press('Back');
+    await me.press('Back');
+    await me.openTab('History');
+    await me.sees('1 saved game could not be read');
+    await audit(me, 'damaged');
+  },
+);
 
 phoneTest('a crash', holding(newGame()), async (me) => {
   await me.press('Back');

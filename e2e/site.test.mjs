@@ -3,16 +3,12 @@
  */
 
 import assert from 'node:assert/strict';
-import {
-  cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile,
-} from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { chromium } from 'playwright-core';
-import {
-  BUILT_SITE, launchOptions, PHONE, serve, startBrowser,
-} from './support/browser.mjs';
+import { BUILT_SITE, launchOptions, PHONE, serve, startBrowser } from './support/browser.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import scorekeeper from './support/scorekeeper.mjs';
 
@@ -36,9 +32,7 @@ async function phoneOnHost(t, options, launch) {
   const page = await browser.newPhone(options);
   const url = `${browser.url}spades/`;
   await page.goto(url);
-  return {
-    browser, page, url, folder: join(root, 'spades'), me: scorekeeper(page),
-  };
+  return { browser, page, url, folder: join(root, 'spades'), me: scorekeeper(page) };
 }
 
 /** A browser with a profile on disk, which private windows lack. */
@@ -48,7 +42,9 @@ async function phoneWithProfile(t, preferences = {}) {
   await writeFile(join(profile, 'Default', 'Preferences'), JSON.stringify(preferences));
   const server = await serve(await makeHost());
   const context = await chromium.launchPersistentContext(profile, {
-    ...launchOptions(), viewport: PHONE, hasTouch: true,
+    ...launchOptions(),
+    viewport: PHONE,
+    hasTouch: true,
   });
   t.after(() => context.close().then(server.close));
   return { page: await context.newPage(), url: `${server.url}spades/` };
@@ -60,8 +56,12 @@ async function openTab(page, url) {
   return tab;
 }
 
-const storedOffline = (page) => page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
-const markPage = (page) => page.evaluate(() => { window.isMarked = true; });
+const storedOffline = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+const markPage = (page) =>
+  page.evaluate(() => {
+    window.isMarked = true;
+  });
 const isSamePage = (page) => page.evaluate(() => window.isMarked === true);
 
 test('the site can be installed from a sub-folder', async (t) => {
@@ -69,7 +69,9 @@ test('the site can be installed from a sub-folder', async (t) => {
   await page.goto(url);
   await storedOffline(page);
   const session = await page.context().newCDPSession(page);
-  assert.deepEqual(await session.send('Page.getInstallabilityErrors'), { installabilityErrors: [] });
+  assert.deepEqual(await session.send('Page.getInstallabilityErrors'), {
+    installabilityErrors: [],
+  });
   const { manifest } = await session.send('Page.getAppManifest');
   assert.deepEqual([manifest.startUrl, manifest.scope], [url, url]);
   const appleIconWidth = await page.evaluate(async () => {
@@ -80,9 +82,7 @@ test('the site can be installed from a sub-folder', async (t) => {
 });
 
 test('with the server stopped, a reload plays a round and every file is at hand', async (t) => {
-  const {
-    browser, page, folder, me,
-  } = await phoneOnHost(t);
+  const { browser, page, folder, me } = await phoneOnHost(t);
   await storedOffline(page);
   await browser.stopServer();
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
@@ -92,26 +92,38 @@ test('with the server stopped, a reload plays a round and every file is at hand'
   await me.seesEach('total', [71, 50]);
 
   const files = await readdir(join(folder, 'assets'));
-  const served = await page.evaluate((names) => Promise.all(
-    names.map((name) => fetch(`assets/${name}`).then(({ ok }) => ok && name, () => false)),
-  ), files);
+  const served = await page.evaluate(
+    (names) =>
+      Promise.all(
+        names.map((name) =>
+          fetch(`assets/${name}`).then(
+            ({ ok }) => ok && name,
+            () => false,
+          ),
+        ),
+      ),
+    files,
+  );
   assert.deepEqual(served, files);
 });
 
 test('an update waits for the next launch', async (t) => {
-  const {
-    browser, page, url, folder, me,
-  } = await phoneOnHost(t, holding(newGame()));
+  const { browser, page, url, folder, me } = await phoneOnHost(t, holding(newGame()));
   await storedOffline(page);
   const oldTitle = await page.title();
   const edit = async (name, ...change) => {
-    await writeFile(join(folder, name), (await readFile(join(folder, name), 'utf8')).replace(...change));
+    await writeFile(
+      join(folder, name),
+      (await readFile(join(folder, name), 'utf8')).replace(...change),
+    );
   };
   await edit('index.html', /<title>[^<]*/, '<title>Next version');
   await edit('sw.js', /(url:"index.html",revision:")\w+/, '$1next');
 
   await markPage(page);
-  const registration = await page.evaluateHandle(async () => (await navigator.serviceWorker.ready).update());
+  const registration = await page.evaluateHandle(async () =>
+    (await navigator.serviceWorker.ready).update(),
+  );
   await page.waitForFunction(({ waiting }) => waiting, registration);
   await me.play(...PLAIN_HAND);
   assert.ok(await isSamePage(page));
@@ -119,9 +131,15 @@ test('an update waits for the next launch', async (t) => {
   assert.equal(await page.title(), oldTitle);
 
   const other = await openTab(page, `${browser.url}other.html`);
-  const seenFromOutside = await other.evaluateHandle((scope) => navigator.serviceWorker.getRegistration(scope), url);
+  const seenFromOutside = await other.evaluateHandle(
+    (scope) => navigator.serviceWorker.getRegistration(scope),
+    url,
+  );
   await page.close();
-  await other.waitForFunction(({ waiting, active }) => !waiting && active.state === 'activated', seenFromOutside);
+  await other.waitForFunction(
+    ({ waiting, active }) => !waiting && active.state === 'activated',
+    seenFromOutside,
+  );
   const relaunched = await openTab(other, url);
   assert.equal(await relaunched.title(), 'Next version');
   await scorekeeper(relaunched).seesEach('total', [71, 50]);
@@ -132,7 +150,9 @@ test('only our own keys reload the app', async (t) => {
   await me.press('New Game');
   await me.byId('name-0').fill('Maya');
   const other = await openTab(page, `${browser.url}other.html`);
-  await other.evaluate(() => ['theme', 'gamesPlayed', 'my/games'].forEach((key) => localStorage.setItem(key, '1')));
+  await other.evaluate(() =>
+    ['theme', 'gamesPlayed', 'my/games'].forEach((key) => localStorage.setItem(key, '1')),
+  );
   await page.waitForFunction(() => localStorage.getItem('my/games'));
   await page.waitForTimeout(500);
   assert.equal(await me.byId('name-0').inputValue(), 'Maya');
@@ -158,13 +178,12 @@ phoneTest('a second tab takes up the first one’s round', holding(newGame()), a
 
 test('a tab out of the back/forward cache reloads only if its game has moved on', async (t) => {
   const withCache = { ignoreDefaultArgs: ['--disable-back-forward-cache'] };
-  const {
-    browser, page, url, me,
-  } = await phoneOnHost(t, holding(newGame()), withCache);
+  const { browser, page, url, me } = await phoneOnHost(t, holding(newGame()), withCache);
   await storedOffline(page);
   // Playwright loses track of a restored page, so the page is asked directly.
   const session = await page.context().newCDPSession(page);
-  const ask = async (expression) => (await session.send('Runtime.evaluate', { expression })).result.value;
+  const ask = async (expression) =>
+    (await session.send('Runtime.evaluate', { expression })).result.value;
   async function awayAndBack(meanwhile) {
     await ask(`location.href = '${browser.url}other.html'`);
     await page.waitForTimeout(500);
@@ -196,40 +215,47 @@ test('with site data blocked, the page says so and how to allow it', async (t) =
 
 phoneTest('the site asks for persistent storage', {}, async ({ page }) => {
   await page.addInitScript(() => {
-    navigator.storage.persist = async () => { window.hasAsked = true; };
+    navigator.storage.persist = async () => {
+      window.hasAsked = true;
+    };
   });
   await page.reload();
   assert.equal(await page.evaluate(() => window.hasAsked), true);
 });
 
-phoneTest('the screen stays awake in a game, also after the page was hidden', { permissions: ['screen-wake-lock'] }, async (me) => {
-  const { page } = me;
-  await page.addInitScript(() => {
-    const request = navigator.wakeLock.request.bind(navigator.wakeLock);
-    window.locks = [];
-    navigator.wakeLock.request = async (type) => {
-      const lock = await request(type);
-      window.locks.push(lock);
-      return lock;
-    };
-  });
-  await page.reload();
-  const holds = (count) => page.waitForFunction(
-    (wanted) => window.locks.filter(({ released }) => !released).length === wanted,
-    count,
-  );
+phoneTest(
+  'the screen stays awake in a game, also after the page was hidden',
+  { permissions: ['screen-wake-lock'] },
+  async (me) => {
+    const { page } = me;
+    await page.addInitScript(() => {
+      const request = navigator.wakeLock.request.bind(navigator.wakeLock);
+      window.locks = [];
+      navigator.wakeLock.request = async (type) => {
+        const lock = await request(type);
+        window.locks.push(lock);
+        return lock;
+      };
+    });
+    await page.reload();
+    const holds = (count) =>
+      page.waitForFunction(
+        (wanted) => window.locks.filter(({ released }) => !released).length === wanted,
+        count,
+      );
 
-  await me.start();
-  await holds(1);
-  await me.press('Enter Bids');
-  await holds(1);
-  // A headless page cannot be hidden, so this does what hiding and showing it would.
-  await page.evaluate(async () => {
-    await Promise.all(window.locks.map((lock) => lock.release()));
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
-  await holds(1);
-  await me.press('Back');
-  await me.press('Back');
-  await holds(0);
-});
+    await me.start();
+    await holds(1);
+    await me.press('Enter Bids');
+    await holds(1);
+    // A headless page cannot be hidden, so this does what hiding and showing it would.
+    await page.evaluate(async () => {
+      await Promise.all(window.locks.map((lock) => lock.release()));
+      document.dispatchEvent(new Event('visibilitychange'));
+    });
+    await holds(1);
+    await me.press('Back');
+    await me.press('Back');
+    await holds(0);
+  },
+);

@@ -3,19 +3,41 @@ import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 
 const { default: paperSheet } = await importSource('__tests__/support/paperSheet.js');
-const {
-  BIG_HAND, NINE_BAGS, PLAIN_HAND, newGame, play, setupOf, storedWith,
-} = games;
+const { BIG_HAND, NINE_BAGS, PLAIN_HAND, newGame, play, setupOf, storedWith } = games;
 
 phoneTest('a teams game is played to 500, with a reload mid-round', {}, async (me) => {
   await me.start();
   for (const [bids, tricks, totals] of [
-    [[4, 2, 3, 3], [4, 2, 4, 3], [71, 50]],
-    [['nil', 3, 4, 3], [0, 4, 6, 3], [213, 111]],
-    [[2, 3, 3, 3], [4, 2, 4, 3], [266, 51]],
-    [[2, 'nil', 3, 4], [4, 2, 3, 4], [318, -9]],
-    [[4, 5, 'nil', 3], [4, 4, 2, 3], [158, -89]],
-    [['blindNil', 2, 7, 3], [0, 2, 8, 3], [429, -39]],
+    [
+      [4, 2, 3, 3],
+      [4, 2, 4, 3],
+      [71, 50],
+    ],
+    [
+      ['nil', 3, 4, 3],
+      [0, 4, 6, 3],
+      [213, 111],
+    ],
+    [
+      [2, 3, 3, 3],
+      [4, 2, 4, 3],
+      [266, 51],
+    ],
+    [
+      [2, 'nil', 3, 4],
+      [4, 2, 3, 4],
+      [318, -9],
+    ],
+    [
+      [4, 5, 'nil', 3],
+      [4, 4, 2, 3],
+      [158, -89],
+    ],
+    [
+      ['blindNil', 2, 7, 3],
+      [0, 2, 8, 3],
+      [429, -39],
+    ],
   ]) {
     await me.play(bids, tricks);
     await me.seesEach('total', totals);
@@ -41,7 +63,10 @@ phoneTest('a rising Progressive game is played to round 13', {}, async (me) => {
     await me.sees(`Round ${dealt} of 13`);
     await me.sees(new RegExp(`^Deal ${dealt} card`));
     const [half, third] = [Math.floor(dealt / 2), Math.floor(dealt / 3)];
-    hands.push([[third, dealt % 4 === 0 ? 'nil' : Math.min(2, dealt), 1], [half, third, dealt - half - third]]);
+    hands.push([
+      [third, dealt % 4 === 0 ? 'nil' : Math.min(2, dealt), 1],
+      [half, third, dealt - half - third],
+    ]);
     await me.play(...hands.at(-1));
     await me.seesEach('total', paperSheet({ sideCount: 3, rules: setupOf().rules, hands }).totals);
   }
@@ -67,7 +92,12 @@ phoneTest('three players at 17 tricks play to Game Over', {}, async (me) => {
 
 phoneTest('a table with team bids and four house rules plays to Game Over', {}, async (me) => {
   await me.start({
-    houseRules: [['minimumBid', '4'], ['tenBid', 'Double if made'], ['firstHandBidsItself', 'On'], ['setLimit', '2']],
+    houseRules: [
+      ['minimumBid', '4'],
+      ['tenBid', 'Double if made'],
+      ['firstHandBidsItself', 'On'],
+      ['setLimit', '2'],
+    ],
   });
   await me.press('Enter Tricks');
   await me.choose('By team');
@@ -91,34 +121,42 @@ phoneTest('a table with team bids and four house rules plays to Game Over', {}, 
   await me.seesEach('total', [341, -60]);
 });
 
-phoneTest('an early slip that decided a game is undone after a reload', holding(newGame({ targetScore: 300 })), async (me) => {
-  await me.play(['blindNil', 3, 4, 3], [0, 4, 6, 3]);
-  await me.play(...PLAIN_HAND);
-  await me.sees('Team A wins');
-  await me.page.reload();
-  await me.tap('last-game');
-  await me.tap('round-1');
-  await me.answer('Correct round');
-  await me.press('Back to bids');
-  await me.tap('nil-0');
-  await me.press('Save bids');
-  await me.seesEach('change', ['313 → 213', '111 → 111']);
-  await me.press('Save correction');
-  await me.page.reload();
-  await me.sees('Round 3');
-  await me.seesEach('total', [213, 111]);
-});
+phoneTest(
+  'an early slip that decided a game is undone after a reload',
+  holding(newGame({ targetScore: 300 })),
+  async (me) => {
+    await me.play(['blindNil', 3, 4, 3], [0, 4, 6, 3]);
+    await me.play(...PLAIN_HAND);
+    await me.sees('Team A wins');
+    await me.page.reload();
+    await me.tap('last-game');
+    await me.tap('round-1');
+    await me.answer('Correct round');
+    await me.press('Back to bids');
+    await me.tap('nil-0');
+    await me.press('Save bids');
+    await me.seesEach('change', ['313 → 213', '111 → 111']);
+    await me.press('Save correction');
+    await me.page.reload();
+    await me.sees('Round 3');
+    await me.seesEach('total', [213, 111]);
+  },
+);
 
-phoneTest('correcting an early round removes a later bag penalty', holding(play(newGame(), NINE_BAGS, PLAIN_HAND)), async (me) => {
-  assert.match(await me.read('round-2'), /Bag penalty/);
-  await me.tap('round-1');
-  await me.answer('Correct round');
-  await me.retype({ 0: 5, 1: 2 });
-  await me.seesEach('change', ['0 → 99', '70 → 71']);
-  await me.press('Save correction');
-  await me.seesEach('total', [99, 71]);
-  assert.doesNotMatch(await me.read('round-2'), /Bag penalty/);
-});
+phoneTest(
+  'correcting an early round removes a later bag penalty',
+  holding(play(newGame(), NINE_BAGS, PLAIN_HAND)),
+  async (me) => {
+    assert.match(await me.read('round-2'), /Bag penalty/);
+    await me.tap('round-1');
+    await me.answer('Correct round');
+    await me.retype({ 0: 5, 1: 2 });
+    await me.seesEach('change', ['0 → 99', '70 → 71']);
+    await me.press('Save correction');
+    await me.seesEach('total', [99, 71]);
+    assert.doesNotMatch(await me.read('round-2'), /Bag penalty/);
+  },
+);
 
 phoneTest('a game-ending slip is undone', holding(newGame({ targetScore: 100 })), async (me) => {
   await me.play(...BIG_HAND);
@@ -133,20 +171,31 @@ phoneTest('a game-ending slip is undone', holding(newGame({ targetScore: 100 }))
 const damaged = newGame();
 const beside = storedWith([damaged, play(newGame(), PLAIN_HAND)]);
 
-phoneTest('a damaged record is skipped and kept', { stored: { ...beside, [`games/${damaged.id}`]: '{"id":' } }, async (me) => {
-  await me.sees('A saved game could not be read');
-  await me.play(...PLAIN_HAND);
-  await me.page.reload();
-  await me.seesEach('total', [142, 100]);
-  assert.equal(await me.page.evaluate((id) => localStorage.getItem(`games/${id}`), damaged.id), '{"id":');
-});
+phoneTest(
+  'a damaged record is skipped and kept',
+  { stored: { ...beside, [`games/${damaged.id}`]: '{"id":' } },
+  async (me) => {
+    await me.sees('A saved game could not be read');
+    await me.play(...PLAIN_HAND);
+    await me.page.reload();
+    await me.seesEach('total', [142, 100]);
+    assert.equal(
+      await me.page.evaluate((id) => localStorage.getItem(`games/${id}`), damaged.id),
+      '{"id":',
+    );
+  },
+);
 
-phoneTest('a second tab follows the first, and never saves over it', holding(newGame()), async (me) => {
-  const other = await me.page.context().newPage();
-  await other.goto(me.page.url());
-  await me.page.bringToFront();
-  await me.play(...PLAIN_HAND);
-  await other.bringToFront();
-  await other.getByText('Round 2', { exact: true }).waitFor();
-  assert.equal(await other.getByTestId('total-0').innerText(), '71');
-});
+phoneTest(
+  'a second tab follows the first, and never saves over it',
+  holding(newGame()),
+  async (me) => {
+    const other = await me.page.context().newPage();
+    await other.goto(me.page.url());
+    await me.page.bringToFront();
+    await me.play(...PLAIN_HAND);
+    await other.bringToFront();
+    await other.getByText('Round 2', { exact: true }).waitFor();
+    assert.equal(await other.getByTestId('total-0').innerText(), '71');
+  },
+);

@@ -50,22 +50,25 @@ phoneTest('a game in progress moves to a new phone', async (phone) => {
   await seesNumbers(phone, 'total', [71, 50]);
 });
 
-phoneTest('the sample that the browser also opens is restored once, and written back the same', async (phone) => {
-  await phone.tap('tab-history');
-  await restore(phone, null);
-  await restore(phone, { text: SAMPLE.slice(0, 3000) });
-  await dismiss(phone, 'cut off');
-  await restore(phone, { text: SAMPLE, size: 2e8 });
-  await dismiss(phone, 'over 100 MB');
-  await restore(phone, { text: SAMPLE });
-  await dismiss(phone, 'Added: 2 games and 1 template');
-  await restore(phone, { text: SAMPLE });
-  await dismiss(phone, 'Added: nothing');
-  await choose(phone, 'Back up');
-  const [{ text }] = await phone.savedFiles();
-  const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
-  assert.equal(undated(text), undated(SAMPLE));
-});
+phoneTest(
+  'the sample that the browser also opens is restored once, and written back the same',
+  async (phone) => {
+    await phone.tap('tab-history');
+    await restore(phone, null);
+    await restore(phone, { text: SAMPLE.slice(0, 3000) });
+    await dismiss(phone, 'cut off');
+    await restore(phone, { text: SAMPLE, size: 2e8 });
+    await dismiss(phone, 'over 100 MB');
+    await restore(phone, { text: SAMPLE });
+    await dismiss(phone, 'Added: 2 games and 1 template');
+    await restore(phone, { text: SAMPLE });
+    await dismiss(phone, 'Added: nothing');
+    await choose(phone, 'Back up');
+    const [{ text }] = await phone.savedFiles();
+    const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
+    assert.equal(undated(text), undated(SAMPLE));
+  },
+);
 
 phoneTest('About opens a licence notice', async (phone) => {
   await phone.tap('tab-history');

@@ -4,9 +4,7 @@
 
 import assert from 'node:assert/strict';
 import phoneTest from './support/phoneTest.mjs';
-import {
-  bid, fillRows, playRound, seesNumbers,
-} from './support/table.mjs';
+import { bid, fillRows, playRound, seesNumbers } from './support/table.mjs';
 
 async function seesScore(phone, { totals, bags }) {
   await seesNumbers(phone, 'total', totals);

@@ -6,7 +6,8 @@ import assert from 'node:assert/strict';
 import phoneTest from './support/phoneTest.mjs';
 import { playRound } from './support/table.mjs';
 
-const MESSAGE = 'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nTeam B (ZOE\u0308 & Al): 43\nAfter 1 round · Reached 100\n\nRound 1: 142 / 43';
+const MESSAGE =
+  'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nTeam B (ZOE\u0308 & Al): 43\nAfter 1 round · Reached 100\n\nRound 1: 142 / 43';
 
 async function seesRecords(phone) {
   await phone.tap('tab-history');
@@ -40,5 +41,8 @@ phoneTest('a result is charted, shared and counted', async (phone) => {
   await phone.relaunch();
   await seesRecords(phone);
   await phone.tap('record-0');
-  assert.deepEqual([await phone.read('player-contracts'), await phone.read('player-bags')], ['1 of 1', '2.0']);
+  assert.deepEqual(
+    [await phone.read('player-contracts'), await phone.read('player-bags')],
+    ['1 of 1', '2.0'],
+  );
 });

@@ -11,49 +11,73 @@ async function tapEach(phone, ...names) {
   for (const name of names) await phone.tap(name);
 }
 
-const playByTeam = (phone, bids, tricks) => tapEach(
-  phone,
-  'Enter Bids',
-  'By team',
-  ...bids.flatMap((bid, team) => [`value-team-${team}`, `pad-${bid}`]),
-  'Save bids',
-  'Enter Tricks',
-  ...tricks.flatMap((count, team) => [`value-team-${team}`, `pad-${count}`]),
-  'Finalize',
+const playByTeam = (phone, bids, tricks) =>
+  tapEach(
+    phone,
+    'Enter Bids',
+    'By team',
+    ...bids.flatMap((bid, team) => [`value-team-${team}`, `pad-${bid}`]),
+    'Save bids',
+    'Enter Tricks',
+    ...tricks.flatMap((count, team) => [`value-team-${team}`, `pad-${count}`]),
+    'Finalize',
+  );
+
+phoneTest(
+  'a game with house rules is adjusted, corrected, resumed and played again',
+  async (phone) => {
+    await phone.tap('New Game');
+    await phone.type('name-0', 'The Rodriguezes👨‍👩‍👧‍👦');
+    await phone.type('target-score', '٣٠٠');
+    await phone.flip('rule-allowBlindNil');
+    await tapEach(
+      phone,
+      'House rules',
+      'rule-tenBid',
+      'Double if made',
+      'Back',
+      'Start',
+      'dealer',
+      'Player 2',
+    );
+    await phone.sees('Player 2 deals');
+
+    await playByTeam(phone, [10, 2], [10, 3]);
+    await seesNumbers(phone, 'total', [200, 21]);
+    await phone.tap('Adjust score');
+    await phone.type('adjust-points', '100');
+    await phone.tap('Save');
+    await phone.sees('Game Over');
+
+    await phone.relaunch();
+    await tapEach(phone, 'last-game', 'round-1', 'Delete round', 'Delete');
+    await seesNumbers(phone, 'total', [100, 0]);
+    await playByTeam(phone, [10, 2], [9, 4]);
+    await tapEach(phone, 'game-menu', 'End Game', 'End Game', 'Resume');
+    await seesNumbers(phone, 'total', [0, 22]);
+    await tapEach(
+      phone,
+      'round-1',
+      'Correct round',
+      'plus-team-0',
+      'minus-team-1',
+      'Save correction',
+    );
+    await seesNumbers(phone, 'total', [300, 21]);
+
+    await tapEach(phone, 'Rematch', 'Same table');
+    await playByTeam(phone, [10, 2], [11, 2]);
+    await playByTeam(phone, [10, 2], [11, 2]);
+    assert.equal(await phone.read('series'), 'Team A leads 2–0');
+  },
 );
 
-phoneTest('a game with house rules is adjusted, corrected, resumed and played again', async (phone) => {
-  await phone.tap('New Game');
-  await phone.type('name-0', 'The Rodriguezes👨‍👩‍👧‍👦');
-  await phone.type('target-score', '٣٠٠');
-  await phone.flip('rule-allowBlindNil');
-  await tapEach(phone, 'House rules', 'rule-tenBid', 'Double if made', 'Back', 'Start', 'dealer', 'Player 2');
-  await phone.sees('Player 2 deals');
-
-  await playByTeam(phone, [10, 2], [10, 3]);
-  await seesNumbers(phone, 'total', [200, 21]);
-  await phone.tap('Adjust score');
-  await phone.type('adjust-points', '100');
-  await phone.tap('Save');
-  await phone.sees('Game Over');
-
-  await phone.relaunch();
-  await tapEach(phone, 'last-game', 'round-1', 'Delete round', 'Delete');
-  await seesNumbers(phone, 'total', [100, 0]);
-  await playByTeam(phone, [10, 2], [9, 4]);
-  await tapEach(phone, 'game-menu', 'End Game', 'End Game', 'Resume');
-  await seesNumbers(phone, 'total', [0, 22]);
-  await tapEach(phone, 'round-1', 'Correct round', 'plus-team-0', 'minus-team-1', 'Save correction');
-  await seesNumbers(phone, 'total', [300, 21]);
-
-  await tapEach(phone, 'Rematch', 'Same table');
-  await playByTeam(phone, [10, 2], [11, 2]);
-  await playByTeam(phone, [10, 2], [11, 2]);
-  assert.equal(await phone.read('series'), 'Team A leads 2–0');
-});
-
-phoneTest('format 1 opens in the middle of its round', async (phone) => {
-  await seesNumbers(phone, 'total', [71, 50]);
-  await tapEach(phone, 'Enter Tricks', 'pad-4', 'pad-5', 'Finalize');
-  await seesNumbers(phone, 'total', [141, 0]);
-}, { stored: JSON.parse(readFileSync('__tests__/fixtures/format-1.json', 'utf8')) });
+phoneTest(
+  'format 1 opens in the middle of its round',
+  async (phone) => {
+    await seesNumbers(phone, 'total', [71, 50]);
+    await tapEach(phone, 'Enter Tricks', 'pad-4', 'pad-5', 'Finalize');
+    await seesNumbers(phone, 'total', [141, 0]);
+  },
+  { stored: JSON.parse(readFileSync('__tests__/fixtures/format-1.json', 'utf8')) },
+);

@@ -20,8 +20,28 @@ for (const platform of ['android', 'ios']) {
   const script = `${folder}/index.bundle`;
   const bytecode = `${folder}/index.hbc`;
   mkdirSync(folder, { recursive: true });
-  reactNative('bundle', '--platform', platform, '--dev', 'false', '--entry-file', 'index.js', '--bundle-output', script, '--assets-dest', folder);
-  run(`node_modules/hermes-compiler/hermesc/${HERMESC}`, '-O', '-w', '-emit-binary', '-out', bytecode, script);
+  reactNative(
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    script,
+    '--assets-dest',
+    folder,
+  );
+  run(
+    `node_modules/hermes-compiler/hermesc/${HERMESC}`,
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    bytecode,
+    script,
+  );
   reactNative('codegen', '--platform', platform, '--outputPath', `${folder}/codegen`);
   console.log(`${bytecode}: ${Math.round(statSync(bytecode).size / 1024)} KB`);
 }

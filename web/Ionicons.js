@@ -9,9 +9,7 @@ import glyphs from './generated/Ionicons.json';
 
 const styles = StyleSheet.create({ icon: { fontFamily: 'Ionicons' } });
 
-export default function Ionicons({
-  name, size, color, ...textProps
-}) {
+export default function Ionicons({ name, size, color, ...textProps }) {
   return (
     <Text allowFontScaling={false} style={[styles.icon, { fontSize: size, color }]} {...textProps}>
       {glyphs[name] ? String.fromCodePoint(glyphs[name]) : '?'}

@@ -98,7 +98,9 @@ function catchBackBeforeFirstTap() {
   const watcher = new window.CloseWatcher();
   watcher.onclose = goBack;
   const stop = () => watcher.destroy();
-  ['click', 'popstate'].forEach((name) => window.addEventListener(name, stop, { capture: true, once: true }));
+  ['click', 'popstate'].forEach((name) =>
+    window.addEventListener(name, stop, { capture: true, once: true }),
+  );
 }
 
 export default function followBrowserBack() {

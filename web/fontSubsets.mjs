@@ -2,16 +2,15 @@
  * Writes the browser's fonts to `generated/`: WOFF2 cuts of Inter and Ionicons, and their CSS.
  */
 
-import {
-  mkdir, readdir, readFile, writeFile,
-} from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import subsetFont from 'subset-font';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
-const inIonicons = (path) => createRequire(import.meta.url).resolve(`@react-native-vector-icons/ionicons/${path}`);
+const inIonicons = (path) =>
+  createRequire(import.meta.url).resolve(`@react-native-vector-icons/ionicons/${path}`);
 
 const INTER_FAMILIES = ['Inter-Regular', 'Inter-Bold'];
 // What a browser applies unasked, and tabular figures. Inter's stylistic sets are left out.
@@ -22,32 +21,45 @@ const LATIN_1 = String.fromCodePoint(...Array(0x100).keys()).replace(/\p{Cc}/gu,
 async function readSource() {
   const names = await readdir(here('../src'), { recursive: true });
   const scripts = names.filter((name) => name.endsWith('.js'));
-  return (await Promise.all(scripts.map((name) => readFile(join(here('../src'), name), 'utf8')))).join('\n');
+  return (
+    await Promise.all(scripts.map((name) => readFile(join(here('../src'), name), 'utf8')))
+  ).join('\n');
 }
 
 /** Any quoted word counts as an icon's name, and brings its outline form along. */
 function iconsNamedIn(source, glyphs) {
   const words = new Set(source.match(/(?<=['"`])[a-z0-9-]+(?=['"`])/g));
   return Object.fromEntries(
-    Object.entries(glyphs).filter(([name]) => words.has(name) || words.has(name.replace(/-outline$/, ''))),
+    Object.entries(glyphs).filter(
+      ([name]) => words.has(name) || words.has(name.replace(/-outline$/, '')),
+    ),
   );
 }
 
-const unicodeRange = (text) => [...new Set(text)].map((sign) => `U+${sign.codePointAt(0).toString(16)}`).join();
+const unicodeRange = (text) =>
+  [...new Set(text)].map((sign) => `U+${sign.codePointAt(0).toString(16)}`).join();
 
 /** Writes one font file, of `text` or else of every character, and gives its CSS. */
-async function writeFace({
-  family, file, font, text, descriptors,
-}) {
-  await writeFile(here(`generated/${file}.woff2`), await subsetFont(await readFile(font), text, {
-    targetFormat: 'woff2', keepFeatures: FEATURES, keepAllGlyphs: !text, noHinting: true,
-  }));
+async function writeFace({ family, file, font, text, descriptors }) {
+  await writeFile(
+    here(`generated/${file}.woff2`),
+    await subsetFont(await readFile(font), text, {
+      targetFormat: 'woff2',
+      keepFeatures: FEATURES,
+      keepAllGlyphs: !text,
+      noHinting: true,
+    }),
+  );
   return `@font-face { font-family: ${family}; src: url('./${file}.woff2'); ${descriptors} }`;
 }
 
 // The later face is tried first, so the whole font is fetched only for a character outside it.
 function interFaces(family, commonText) {
-  const face = { family, font: here(`../assets/fonts/${family}.ttf`), descriptors: 'font-display: swap;' };
+  const face = {
+    family,
+    font: here(`../assets/fonts/${family}.ttf`),
+    descriptors: 'font-display: swap;',
+  };
   return [
     { ...face, file: family },
     {
@@ -75,7 +87,10 @@ async function writeFonts({ keepsEveryIcon }) {
     },
   ];
   await mkdir(here('generated'), { recursive: true });
-  await writeFile(here('generated/fonts.css'), (await Promise.all(faces.map(writeFace))).join('\n'));
+  await writeFile(
+    here('generated/fonts.css'),
+    (await Promise.all(faces.map(writeFace))).join('\n'),
+  );
   await writeFile(here('generated/Ionicons.json'), JSON.stringify(icons));
 }
 

@@ -9,10 +9,17 @@ function holdWakeLock() {
 
   // A page on plain http has no lock, and a hidden page or a phone saving power is refused one.
   function acquire() {
-    lock ??= navigator.wakeLock?.request('screen').then((granted) => {
-      granted.addEventListener('release', () => { lock = null; });
-      return granted;
-    }, () => { lock = null; });
+    lock ??= navigator.wakeLock?.request('screen').then(
+      (granted) => {
+        granted.addEventListener('release', () => {
+          lock = null;
+        });
+        return granted;
+      },
+      () => {
+        lock = null;
+      },
+    );
   }
 
   // Hiding the page releases the lock, and after a refusal a tap is the next chance.

@@ -8,12 +8,8 @@ import SiteDataBlocked from './SiteDataBlocked';
 
 // A phone knows these before the first render. Without them, that render would draw nothing.
 const windowMetrics = {
-  frame: {
-    x: 0, y: 0, width: 0, height: 0,
-  },
-  insets: {
-    top: 0, right: 0, bottom: 0, left: 0,
-  },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
 const isBlocked = isSiteDataBlocked();

@@ -5,7 +5,10 @@
 import { VitePWA } from 'vite-plugin-pwa';
 
 const icon = (size, purpose) => ({
-  src: `icon-${size}.png`, sizes: `${size}x${size}`, type: 'image/png', purpose,
+  src: `icon-${size}.png`,
+  sizes: `${size}x${size}`,
+  type: 'image/png',
+  purpose,
 });
 
 export default VitePWA({

@@ -13,10 +13,13 @@ export function isSiteDataBlocked() {
   }
 }
 
-const ourData = () => JSON.stringify(
-  Object.keys(localStorage).filter((key) => OUR_KEY.test(key)).sort()
-    .map((key) => [key, localStorage.getItem(key)]),
-);
+const ourData = () =>
+  JSON.stringify(
+    Object.keys(localStorage)
+      .filter((key) => OUR_KEY.test(key))
+      .sort()
+      .map((key) => [key, localStorage.getItem(key)]),
+  );
 
 const reload = () => window.location.reload();
 

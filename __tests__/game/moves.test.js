@@ -1,12 +1,25 @@
 import {
-  finalizeRound, reopenBids, saveBids, setBid, setTricks, stepNumber,
+  finalizeRound,
+  reopenBids,
+  saveBids,
+  setBid,
+  setTricks,
+  stepNumber,
 } from '../../src/game/entry';
 import { createGame, endGame, renameAll } from '../../src/game/lifecycle';
 import { openRoundOf } from '../../src/game/progress';
 import { updateRules } from '../../src/game/ruleChange';
 import { dealerOf } from '../../src/game/roundShape';
 import {
-  BIG_HAND, newGame, PLAIN_HAND, play, setupOf, toBid, totalsOf, withBids, withTricks,
+  BIG_HAND,
+  newGame,
+  PLAIN_HAND,
+  play,
+  setupOf,
+  toBid,
+  totalsOf,
+  withBids,
+  withTricks,
 } from '../support/games';
 
 const [BIDS, TRICKS] = PLAIN_HAND;
@@ -16,13 +29,22 @@ describe('a new game', () => {
   test('seats partners opposite', () => {
     const { players, teams } = newGame({}, '3 teams');
     const nameOf = (id) => players.find((player) => player.id === id).name;
-    expect(teams.map(({ playerIds }) => playerIds.map(nameOf))).toEqual([['Ann', 'Di'], ['Ben', 'Ed'], ['Cy', 'Flo']]);
+    expect(teams.map(({ playerIds }) => playerIds.map(nameOf))).toEqual([
+      ['Ann', 'Di'],
+      ['Ben', 'Ed'],
+      ['Cy', 'Flo'],
+    ]);
     expect(players.map(({ teamId }) => teamId)).toEqual([...teams, ...teams].map(({ id }) => id));
   });
 
   test('is dealt by the last seat, then by each seat in turn', () => {
     const game = newGame({}, '3 players');
-    expect([1, 2, 3, 4].map((index) => dealerOf(game, { index }).name)).toEqual(['Cy', 'Ann', 'Ben', 'Cy']);
+    expect([1, 2, 3, 4].map((index) => dealerOf(game, { index }).name)).toEqual([
+      'Cy',
+      'Ann',
+      'Ben',
+      'Cy',
+    ]);
   });
 
   test.each([
@@ -38,7 +60,9 @@ describe('a new game', () => {
 describe('entry', () => {
   test.each([-1, 14, 2.5, NaN, '3', undefined])('refuses a count of %p', (count) => {
     const game = newGame();
-    expect(() => setBid(game, first(game), { kind: 'normal', amount: count })).toThrow('from 0 to 13');
+    expect(() => setBid(game, first(game), { kind: 'normal', amount: count })).toThrow(
+      'from 0 to 13',
+    );
     expect(() => setTricks(withBids(game, BIDS), first(game), count)).toThrow('from 0 to 13');
   });
 
@@ -48,7 +72,9 @@ describe('entry', () => {
   ])('refuses a disallowed %s and still takes %s', (refused, allowed, rules, reason) => {
     const game = newGame(rules);
     expect(() => setBid(game, first(game), toBid(refused))).toThrow(reason);
-    expect(setBid(game, first(game), toBid(allowed)).rounds[0].bids).toMatchObject([{ kind: allowed }]);
+    expect(setBid(game, first(game), toBid(allowed)).rounds[0].bids).toMatchObject([
+      { kind: allowed },
+    ]);
   });
 
   test('refuses a nil with an amount, and a stranger', () => {
@@ -78,8 +104,20 @@ describe('entry', () => {
   });
 
   test('validation wants 13 in every mode, and without it any total goes', () => {
-    expect(() => play(newGame({}, '3 players'), [[5, 5, 5], [6, 6, 5]])).toThrow('Tricks must total 13');
-    expect(totalsOf(play(newGame({ validateTricks: false }, '2 players'), [[13, 13], [13, 13]]))).toEqual([130, 130]);
+    expect(() =>
+      play(newGame({}, '3 players'), [
+        [5, 5, 5],
+        [6, 6, 5],
+      ]),
+    ).toThrow('Tricks must total 13');
+    expect(
+      totalsOf(
+        play(newGame({ validateTricks: false }, '2 players'), [
+          [13, 13],
+          [13, 13],
+        ]),
+      ),
+    ).toEqual([130, 130]);
   });
 
   test('missing tricks are finalized as 0', () => {
@@ -100,30 +138,51 @@ describe('entry', () => {
 describe('updating the rules', () => {
   test('works after bids are saved, and is locked once a round is finalized', () => {
     const updated = updateRules(withBids(newGame(), BIDS), { targetScore: 300 });
-    expect(updated).toMatchObject({ rules: { targetScore: 300 }, rounds: [{ state: 'bidsEntered' }] });
+    expect(updated).toMatchObject({
+      rules: { targetScore: 300 },
+      rounds: [{ state: 'bidsEntered' }],
+    });
     const scored = finalizeRound(withTricks(updated, TRICKS));
-    expect(() => updateRules(scored, { targetScore: 500 })).toThrow('Rules are locked after the first round');
+    expect(() => updateRules(scored, { targetScore: 500 })).toThrow(
+      'Rules are locked after the first round',
+    );
   });
 
   test.each(['nilValue', 'blindNilValue', 'bagPenaltyPoints'])('cannot change %s', (key) => {
-    expect(() => updateRules(newGame(), { [key]: 55 })).toThrow('Point values and house rules are set when a game starts');
+    expect(() => updateRules(newGame(), { [key]: 55 })).toThrow(
+      'Point values and house rules are set when a game starts',
+    );
   });
 
   test('clears only the bids of a kind now disallowed', () => {
-    const game = updateRules(withBids(newGame(), ['nil', 'blindNil', 3, 'nil']), { allowNil: false });
-    expect(openRoundOf(game)).toMatchObject({ state: 'bidding', bids: [{ kind: 'blindNil' }, { amount: 3 }] });
+    const game = updateRules(withBids(newGame(), ['nil', 'blindNil', 3, 'nil']), {
+      allowNil: false,
+    });
+    expect(openRoundOf(game)).toMatchObject({
+      state: 'bidding',
+      bids: [{ kind: 'blindNil' }, { amount: 3 }],
+    });
   });
 });
 
 test('renaming changes only the name strings', () => {
   const game = withBids(play(newGame(), PLAIN_HAND), BIDS);
-  const renamed = renameAll(game, { teamNames: [' Us ', 'Team B'], playerNames: ['Ben', 'Ben', 'Cy', 'Di'] });
-  expect(JSON.stringify(renamed)).toBe(JSON.stringify(game).replace('"Team A"', '"Us"').replace('"Ann"', '"Ben"'));
+  const renamed = renameAll(game, {
+    teamNames: [' Us ', 'Team B'],
+    playerNames: ['Ben', 'Ben', 'Cy', 'Di'],
+  });
+  expect(JSON.stringify(renamed)).toBe(
+    JSON.stringify(game).replace('"Team A"', '"Us"').replace('"Ann"', '"Ben"'),
+  );
   expect(() => renameAll(game, { teamNames: [], playerNames: ['Ann'] })).toThrow('needs one name');
 });
 
 test('End Game keeps the totals, keeps the unfinished round for Resume, and names no winner', () => {
   const ended = endGame(withBids(play(newGame(), PLAIN_HAND), BIDS));
-  expect(ended).toMatchObject({ status: 'ended', winnerSideIds: [], rounds: [{ index: 1 }, { state: 'bidsEntered' }] });
+  expect(ended).toMatchObject({
+    status: 'ended',
+    winnerSideIds: [],
+    rounds: [{ index: 1 }, { state: 'bidsEntered' }],
+  });
   expect(totalsOf(ended)).toEqual([71, 50]);
 });

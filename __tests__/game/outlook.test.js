@@ -1,13 +1,17 @@
 import { setBid } from '../../src/game/entry';
 import { stakeOf } from '../../src/game/outlook';
-import {
-  BIG_HAND, newGame, play, times, toBid,
-} from '../support/games';
+import { BIG_HAND, newGame, play, times, toBid } from '../support/games';
 
 /** Team A's stake, from these totals, with these bids in so far. */
 function stakeAt([a, b], bids, start = newGame()) {
-  const standing = play(start, ...[a, b].flatMap((points, side) => (points ? { side, points } : [])));
-  const game = bids.reduce((next, bid, seat) => setBid(next, next.players[seat].id, toBid(bid)), standing);
+  const standing = play(
+    start,
+    ...[a, b].flatMap((points, side) => (points ? { side, points } : [])),
+  );
+  const game = bids.reduce(
+    (next, bid, seat) => setBid(next, next.players[seat].id, toBid(bid)),
+    standing,
+  );
   return stakeOf(game, game.teams[0]);
 }
 
@@ -27,6 +31,10 @@ test.each([
 });
 
 test('a progressive game can be won only in its last round', () => {
-  const after = (rounds) => play(newGame({ roundStyle: 'progressive' }), ...times(rounds, BIG_HAND));
-  expect([11, 12].map((rounds) => stakeAt([0, 0], [3, 3, 3, 3], after(rounds)).wins)).toEqual([false, true]);
+  const after = (rounds) =>
+    play(newGame({ roundStyle: 'progressive' }), ...times(rounds, BIG_HAND));
+  expect([11, 12].map((rounds) => stakeAt([0, 0], [3, 3, 3, 3], after(rounds)).wins)).toEqual([
+    false,
+    true,
+  ]);
 });

@@ -8,7 +8,8 @@ import { keepSheet, paperWinners } from '../support/paperSheet';
 import { A_WINS, B_WINS, gameOf } from '../support/players';
 
 const ranked = (...games) => rankRecords(games.flatMap(recordsOfGame));
-const lines = (records) => records.map(({ names, wins, games }) => `${names.join('+')} ${wins}/${games}`);
+const lines = (records) =>
+  records.map(({ names, wins, games }) => `${names.join('+')} ${wins}/${games}`);
 
 test('the best win rate comes first, then the most wins; a name is spelt as it last was', () => {
   const { players, partnerships } = ranked(
@@ -17,7 +18,13 @@ test('the best win rate comes first, then the most wins; a name is spelt as it l
     gameOf(['ANN', 'Flo', 'Di', 'Ben'], [B_WINS], '2025-03-02T12:00:00.000Z'),
   );
   expect(lines(players)).toEqual(['Cy 2/2', 'Flo 1/1', 'Ann 2/3', 'Ben 1/3', 'Di 0/2', 'Ed 0/1']);
-  expect(lines(partnerships)).toEqual(['Ann+Cy 2/2', 'Ben+Flo 1/1', 'ANN+Di 0/1', 'Ben+Di 0/1', 'Ben+Ed 0/1']);
+  expect(lines(partnerships)).toEqual([
+    'Ann+Cy 2/2',
+    'Ben+Flo 1/1',
+    'ANN+Di 0/1',
+    'Ben+Di 0/1',
+    'Ben+Ed 0/1',
+  ]);
 });
 
 test('default names are left out, and two seats of one name are one player and no partnership', () => {
@@ -32,15 +39,30 @@ test('a game ended before any round makes no record', () => {
 describe('over random histories', () => {
   // Each spelling, and whose it is.
   const PEOPLE = new Map([
-    ['Ann', 'ann'], ['ANN', 'ann'], ['Zo\u00EB', 'zoe'], ['ZOE\u0308', 'zoe'], ['Strauß', 'strauss'], ['STRAUSS', 'strauss'],
-    ['__proto__', 'proto'], ['דנה', 'dana'], ['Ben', 'ben'], ['Ｂｅｎ', 'ben'], ['Player 1', null], ['Player 4', null],
+    ['Ann', 'ann'],
+    ['ANN', 'ann'],
+    ['Zo\u00EB', 'zoe'],
+    ['ZOE\u0308', 'zoe'],
+    ['Strauß', 'strauss'],
+    ['STRAUSS', 'strauss'],
+    ['__proto__', 'proto'],
+    ['דנה', 'dana'],
+    ['Ben', 'ben'],
+    ['Ｂｅｎ', 'ben'],
+    ['Player 1', null],
+    ['Player 4', null],
   ]);
   const six = (arbitrary) => fc.array(arbitrary, { minLength: 6, maxLength: 6 });
-  const anyTurn = fc.oneof(anyAdjustment(2), ...Array(5).fill(fc.record({
-    bids: six(fc.oneof(fc.nat(4), fc.nat(4), fc.constantFrom('nil', 'blindNil'))),
-    tricks: six(fc.oneof(fc.constant(0), fc.nat(5))),
-    isByTeam: fc.boolean(),
-  })));
+  const anyTurn = fc.oneof(
+    anyAdjustment(2),
+    ...Array(5).fill(
+      fc.record({
+        bids: six(fc.oneof(fc.nat(4), fc.nat(4), fc.constantFrom('nil', 'blindNil'))),
+        tricks: six(fc.oneof(fc.constant(0), fc.nat(5))),
+        isByTeam: fc.boolean(),
+      }),
+    ),
+  );
   const anyEvening = fc.record({
     shape: anyShape,
     names: six(fc.constantFrom(...PEOPLE.keys())),
@@ -54,29 +76,34 @@ describe('over random histories', () => {
     turns: fc.array(anyTurn, { maxLength: 8, size: 'max' }),
   });
 
-  function playOut({
-    shape, names, year, rules: drawn, turns,
-  }) {
+  function playOut({ shape, names, year, rules: drawn, turns }) {
     const { playerNames, teamNames } = SHAPES[shape];
     const seats = names.slice(0, playerNames.length);
-    const setup = { ...setupOf({ ...drawn, targetScore: 100, validateTricks: false }, shape), playerNames: seats };
+    const setup = {
+      ...setupOf({ ...drawn, targetScore: 100, validateTricks: false }, shape),
+      playerNames: seats,
+    };
     const table = { sideCount: teamNames.length || seats.length, rules: setup.rules, hands: [] };
     let game = createGame(setup);
     for (const turn of turns) {
       if (game.status !== 'active') break;
       const rows = turn.isByTeam ? table.sideCount : seats.length;
       const hasNoBids = drawn.firstHandBidsItself && !table.hands.some(Array.isArray);
-      const line = turn.bids ? [
-        hasNoBids ? [] : turn.bids.slice(0, rows).map((bid) => (rows < seats.length ? Number(bid) || 5 : bid)),
-        turn.tricks.slice(0, rows),
-      ] : turn;
+      const line = turn.bids
+        ? [
+            hasNoBids
+              ? []
+              : turn.bids
+                  .slice(0, rows)
+                  .map((bid) => (rows < seats.length ? Number(bid) || 5 : bid)),
+            turn.tricks.slice(0, rows),
+          ]
+        : turn;
       table.hands.push(line);
       game = play(game, line);
     }
     const past = game.status === 'active' ? endGame(game) : game;
-    return {
-      seats, table, year, game: { ...past, createdAt: `${year}-06-15T12:00:00.000Z` },
-    };
+    return { seats, table, year, game: { ...past, createdAt: `${year}-06-15T12:00:00.000Z` } };
   }
 
   /** The count as a club's secretary would make it, from the paper sheets. */
@@ -95,13 +122,15 @@ describe('over random histories', () => {
       const onSide = (values, side) => values.filter((_, seat) => seat % table.sideCount === side);
       const isNil = (bid) => typeof bid === 'string';
 
-      for (const person of new Set(winners.length + rounds.length > 0 ? people.filter(Boolean) : [])) {
+      for (const person of new Set(
+        winners.length + rounds.length > 0 ? people.filter(Boolean) : [],
+      )) {
         const own = sides.filter((side) => onSide(people, side).includes(person));
         const side = own.find((one) => winners.includes(one)) ?? own[0];
         const contracts = rounds.filter(([bids]) => !onSide(bids, side).every(isNil)).length;
-        const nils = rounds.flatMap(([bids, tricks]) => (
-          tricks.filter((_, seat) => people[seat] === person && isNil(bids[seat]))
-        ));
+        const nils = rounds.flatMap(([bids, tricks]) =>
+          tricks.filter((_, seat) => people[seat] === person && isNil(bids[seat])),
+        );
         Object.entries({
           games: winners.length > 0,
           wins: winners.includes(side),
@@ -114,30 +143,51 @@ describe('over random histories', () => {
         }).forEach(([count, amount]) => add(person, count, amount));
       }
 
-      const pairs = sides.map((side) => [...new Set(onSide(people, side).filter(Boolean))].sort().join('+'));
-      for (const pair of new Set(winners.length > 0 ? pairs.filter((one) => one.includes('+')) : [])) {
+      const pairs = sides.map((side) =>
+        [...new Set(onSide(people, side).filter(Boolean))].sort().join('+'),
+      );
+      for (const pair of new Set(
+        winners.length > 0 ? pairs.filter((one) => one.includes('+')) : [],
+      )) {
         add(pair, 'games', 1);
-        add(pair, 'wins', winners.some((side) => pairs[side] === pair));
+        add(
+          pair,
+          'wins',
+          winners.some((side) => pairs[side] === pair),
+        );
       }
     }
     return book;
   }
 
   test('the figures equal a separate count, for a year and for all time, through being stored', () => {
-    fc.assert(fc.property(fc.array(anyEvening, { maxLength: 8, size: 'max' }), (drawn) => {
-      const evenings = drawn.map(playOut);
-      const tally = evenings.reduce((before, { game }) => {
-        before.count(game);
-        return createTally(JSON.parse(JSON.stringify(before.toStored())));
-      }, createTally());
+    fc.assert(
+      fc.property(fc.array(anyEvening, { maxLength: 8, size: 'max' }), (drawn) => {
+        const evenings = drawn.map(playOut);
+        const tally = evenings.reduce((before, { game }) => {
+          before.count(game);
+          return createTally(JSON.parse(JSON.stringify(before.toStored())));
+        }, createTally());
 
-      for (const year of [undefined, 2025]) {
-        const expected = countOnPaper(evenings.filter((evening) => !year || evening.year === year));
-        const { players, partnerships } = rankRecords(tally.records(), year);
-        const whose = ({ names }) => names.map((name) => PEOPLE.get(name)).sort().join('+');
-        expect([...players, ...partnerships].map(whose).sort()).toEqual(Object.keys(expected).sort());
-        [...players, ...partnerships].forEach((record) => expect(record).toMatchObject(expected[whose(record)]));
-      }
-    }), SEEDED);
+        for (const year of [undefined, 2025]) {
+          const expected = countOnPaper(
+            evenings.filter((evening) => !year || evening.year === year),
+          );
+          const { players, partnerships } = rankRecords(tally.records(), year);
+          const whose = ({ names }) =>
+            names
+              .map((name) => PEOPLE.get(name))
+              .sort()
+              .join('+');
+          expect([...players, ...partnerships].map(whose).sort()).toEqual(
+            Object.keys(expected).sort(),
+          );
+          [...players, ...partnerships].forEach((record) =>
+            expect(record).toMatchObject(expected[whose(record)]),
+          );
+        }
+      }),
+      SEEDED,
+    );
   });
 });

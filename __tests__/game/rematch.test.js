@@ -14,7 +14,10 @@ test('at the same table the deal moves on from the last dealer', () => {
   expect(dealerOf(start(sameTable(game)), { index: 1 }).name).toBe('Di');
 });
 
-test.each([['2 teams', 3, 6], ['3 teams', 5, 15]])('with %s, %i games of new partners pair everyone with everyone', (shape, count, pairCount) => {
+test.each([
+  ['2 teams', 3, 6],
+  ['3 teams', 5, 15],
+])('with %s, %i games of new partners pair everyone with everyone', (shape, count, pairCount) => {
   const pairs = new Set();
   let game = newGame({}, shape);
   for (let played = 0; played < count; played += 1) {

@@ -1,34 +1,53 @@
 import fc from 'fast-check';
 import {
-  enterByTeam, finalizeRound, openTeam, reopenBids, saveBids, setBid, setTricks,
+  enterByTeam,
+  finalizeRound,
+  openTeam,
+  reopenBids,
+  saveBids,
+  setBid,
+  setTricks,
 } from '../../src/game/entry';
 import { openRoundOf } from '../../src/game/progress';
 import { rowsOf } from '../../src/game/roundShape';
 import { anyHand, anyValues, SEEDED } from '../support/arbitraries';
 import {
-  bagsOf, newGame, PLAIN_HAND, play, toBid, totalsOf, withBids, withTricks,
+  bagsOf,
+  newGame,
+  PLAIN_HAND,
+  play,
+  toBid,
+  totalsOf,
+  withBids,
+  withTricks,
 } from '../support/games';
 import paperSheet from '../support/paperSheet';
 
 const rowNames = (game) => rowsOf(game, openRoundOf(game)).map(({ name }) => name);
 
 test('a round scores the same by team as by player', () => {
-  const rounds = fc.constantFrom('2 teams', '3 teams').chain((shape) => fc.tuple(fc.constant(shape), anyHand(shape)));
-  fc.assert(fc.property(rounds, anyValues, fc.boolean(), ([shape, hand], values, joinsBids) => {
-    const start = newGame({ ...values, validateTricks: false }, shape);
-    const [bids, tricks] = hand;
-    const bidden = withBids(start, bids);
-    const counted = withTricks(bidden, tricks);
-    const byTeam = joinsBids ? saveBids(enterByTeam(reopenBids(counted), true)) : counted;
-    const joined = enterByTeam(byTeam, true);
-    // A team's row holds no more than the round's tricks.
-    fc.pre(Object.keys(joined.rounds[0].tricks).length === rowNames(joined).length);
+  const rounds = fc
+    .constantFrom('2 teams', '3 teams')
+    .chain((shape) => fc.tuple(fc.constant(shape), anyHand(shape)));
+  fc.assert(
+    fc.property(rounds, anyValues, fc.boolean(), ([shape, hand], values, joinsBids) => {
+      const start = newGame({ ...values, validateTricks: false }, shape);
+      const [bids, tricks] = hand;
+      const bidden = withBids(start, bids);
+      const counted = withTricks(bidden, tricks);
+      const byTeam = joinsBids ? saveBids(enterByTeam(reopenBids(counted), true)) : counted;
+      const joined = enterByTeam(byTeam, true);
+      // A team's row holds no more than the round's tricks.
+      fc.pre(Object.keys(joined.rounds[0].tricks).length === rowNames(joined).length);
 
-    const game = finalizeRound(joined);
-    expect(game.rounds[0].sideDeltas).toEqual(finalizeRound(counted).rounds[0].sideDeltas);
-    expect({ totals: totalsOf(game), bags: bagsOf(game) })
-      .toEqual(paperSheet({ sideCount: start.teams.length, rules: start.rules, hands: [hand] }));
-  }), SEEDED);
+      const game = finalizeRound(joined);
+      expect(game.rounds[0].sideDeltas).toEqual(finalizeRound(counted).rounds[0].sideDeltas);
+      expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(
+        paperSheet({ sideCount: start.teams.length, rules: start.rules, hands: [hand] }),
+      );
+    }),
+    SEEDED,
+  );
 });
 
 test('a team with a nil stays player by player, in bids and in tricks', () => {
@@ -55,7 +74,11 @@ test('a nil called after the tricks were counted by team empties that team’s c
 });
 
 test('bids too many for one row stay with their players', () => {
-  expect(rowNames(enterByTeam(reopenBids(withBids(newGame(), [9, 1, 7, 1])), true))).toEqual(['Ann', 'Cy', 'Team B']);
+  expect(rowNames(enterByTeam(reopenBids(withBids(newGame(), [9, 1, 7, 1])), true))).toEqual([
+    'Ann',
+    'Cy',
+    'Team B',
+  ]);
 });
 
 test('each switch is remembered for the next round, and never locks', () => {

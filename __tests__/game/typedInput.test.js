@@ -30,7 +30,9 @@ describe('a name', () => {
 
   test('of a template may have 30 characters', () => {
     expect(outcome(templateNameSchema.safeParse('x'.repeat(30)))).toHaveLength(30);
-    expect(outcome(templateNameSchema.safeParse('x'.repeat(31)))).toBe('Name must be 30 characters or fewer');
+    expect(outcome(templateNameSchema.safeParse('x'.repeat(31)))).toBe(
+      'Name must be 30 characters or fewer',
+    );
   });
 
   test('written right to left is isolated from the score beside it', () => {
@@ -40,15 +42,38 @@ describe('a name', () => {
 });
 
 describe('a typed target', () => {
-  const read = (changes) => outcome(
-    rulesSchema.safeParse(readRules({ ...rulesForm(DEFAULT_RULES), ...changes })),
-  );
+  const read = (changes) =>
+    outcome(rulesSchema.safeParse(readRules({ ...rulesForm(DEFAULT_RULES), ...changes })));
 
-  test.each([[' 300 ', 300], ['0300', 300], ['３００', 300], ['1,000', 1000], ['100', 100], ['+100', 100], ['٣٠٠', 300], ['۴۵۰', 450], ['२५०', 250], ['১০০০', 1000], ['\u200F١٬٠٠٠', 1000]])('%j is %i', (typed, value) => {
+  test.each([
+    [' 300 ', 300],
+    ['0300', 300],
+    ['３００', 300],
+    ['1,000', 1000],
+    ['100', 100],
+    ['+100', 100],
+    ['٣٠٠', 300],
+    ['۴۵۰', 450],
+    ['२५०', 250],
+    ['১০০০', 1000],
+    ['\u200F١٬٠٠٠', 1000],
+  ])('%j is %i', (typed, value) => {
     expect(read({ targetScore: typed }).targetScore).toBe(value);
   });
 
-  test.each(['', '99', '1001', '-300', '300.5', '3e2', '0x12C', '30 0', '3,00', 'abc', '9'.repeat(400)])('%j is refused with the range', (typed) => {
+  test.each([
+    '',
+    '99',
+    '1001',
+    '-300',
+    '300.5',
+    '3e2',
+    '0x12C',
+    '30 0',
+    '3,00',
+    'abc',
+    '9'.repeat(400),
+  ])('%j is refused with the range', (typed) => {
     expect(read({ targetScore: typed })).toBe('Enter a whole number from 100 to 1000');
   });
 

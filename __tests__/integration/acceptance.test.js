@@ -1,10 +1,23 @@
 import { screen } from '@testing-library/react-native';
+import { BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, times } from '../support/games';
 import {
-  BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, times,
-} from '../support/games';
-import {
-  button, enterBids, enterHand, launch, flip, launchWith, openMenuItem, playHand, press, relaunch,
-  shownBags, shownTotals, startDefaultGame, tap, textOf, type, valueOf,
+  button,
+  enterBids,
+  enterHand,
+  launch,
+  flip,
+  launchWith,
+  openMenuItem,
+  playHand,
+  press,
+  relaunch,
+  shownBags,
+  shownTotals,
+  startDefaultGame,
+  tap,
+  textOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 test('1. Empty app', async () => {
@@ -19,7 +32,10 @@ test('1. Empty app', async () => {
 
 test('2. Standard teams round', async () => {
   await startDefaultGame();
-  await playHand([[4, 2, 3, 3], [4, 2, 4, 3]]);
+  await playHand([
+    [4, 2, 3, 3],
+    [4, 2, 4, 3],
+  ]);
   expect(shownTotals()).toEqual(['71', '50']);
   expect(shownBags()).toEqual([1, 0]);
   expect(textOf('toast')).toBe('Team A +71\nTeam B +50');
@@ -27,7 +43,10 @@ test('2. Standard teams round', async () => {
 
 test('3. Successful nil', async () => {
   await startDefaultGame();
-  await playHand([['nil', 4, 4, 4], [0, 4, 5, 4]]);
+  await playHand([
+    ['nil', 4, 4, 4],
+    [0, 4, 5, 4],
+  ]);
   expect(shownTotals()).toEqual(['141', '80']);
   expect(shownBags()).toEqual([1, 0]);
   await tap('round-1');
@@ -36,17 +55,25 @@ test('3. Successful nil', async () => {
 
 test('4. Failed blind nil', async () => {
   await startDefaultGame();
-  await playHand([['blindNil', 4, 3, 4], [2, 4, 3, 4]]);
+  await playHand([
+    ['blindNil', 4, 3, 4],
+    [2, 4, 3, 4],
+  ]);
   expect(shownTotals()).toEqual(['−170', '80']);
   expect(shownBags()).toEqual([2, 0]);
   await tap('round-1');
-  expect(textOf('breakdown-0')).toMatch(/Made 3\+30.*Player 1: Blind Nil failed−200.*2 nil tricks to bags/);
+  expect(textOf('breakdown-0')).toMatch(
+    /Made 3\+30.*Player 1: Blind Nil failed−200.*2 nil tricks to bags/,
+  );
 });
 
 test('5. Bag penalty', async () => {
   await launchWith(play(newGame(), NINE_BAGS));
   expect(textOf('bags-0')).toBe('9 bags · 1 from −100');
-  await playHand([[2, 4, 2, 3], [3, 4, 3, 3]]);
+  await playHand([
+    [2, 4, 2, 3],
+    [3, 4, 3, 3],
+  ]);
   expect(textOf('round-2')).toContain('Bag penalty −100');
   expect(shownTotals()).toEqual(['−29', '90']);
   expect(textOf('bags-0')).toBe('1 bag');
@@ -54,7 +81,10 @@ test('5. Bag penalty', async () => {
 
 test('6. Trick validation blocks finalizing', async () => {
   await startDefaultGame();
-  await enterHand([[3, 3, 3, 3], [3, 3, 3, 3]]);
+  await enterHand([
+    [3, 3, 3, 3],
+    [3, 3, 3, 3],
+  ]);
   expect(button('Finalize')).toBeDisabled();
   expect(screen.getByText('Tricks must total 13')).toBeVisible();
   await tap('plus-0');
@@ -74,7 +104,10 @@ test('7. Progressive end', async () => {
 test('8. Fixed target end', async () => {
   await launchWith(play(newGame(), ...times(4, BIG_HAND)));
   expect(shownTotals()).toEqual(['480', '40']);
-  await playHand([[2, 5, 2, 4], [2, 5, 2, 4]]);
+  await playHand([
+    [2, 5, 2, 4],
+    [2, 5, 2, 4],
+  ]);
   expect(screen.getByText('Game Over')).toBeVisible();
   expect(textOf('winner')).toBe('Team A wins');
   expect(shownTotals()).toEqual(['520', '130']);

@@ -1,10 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Modal } from 'react-native';
+import { BIG_HAND, newGame, PLAIN_HAND, play } from '../support/games';
 import {
-  BIG_HAND, newGame, PLAIN_HAND, play,
-} from '../support/games';
-import {
-  launchWith, openMenuItem, playHand, press, settle, shownTotals, tap, textsOf, type, valueOf,
+  launchWith,
+  openMenuItem,
+  playHand,
+  press,
+  settle,
+  shownTotals,
+  tap,
+  textsOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 const listeners = new Set();
@@ -19,7 +26,10 @@ async function pressBackButton() {
   const modal = screen.UNSAFE_queryByType(Modal);
   let wasHandled = true;
   if (modal) fireEvent(modal, 'requestClose');
-  else act(() => { wasHandled = [...listeners].reverse().some((listener) => listener()); });
+  else
+    act(() => {
+      wasHandled = [...listeners].reverse().some((listener) => listener());
+    });
   await settle();
   return wasHandled;
 }

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { renameAll } from '../../src/game/lifecycle';
+import { BIG_HAND, newGame, PLAIN_HAND, play, withBids } from '../support/games';
 import {
-  BIG_HAND, newGame, PLAIN_HAND, play, withBids,
-} from '../support/games';
-import {
-  isShown, launchWith, playHand, press, retype, tap, textOf, textsOf,
+  isShown,
+  launchWith,
+  playHand,
+  press,
+  retype,
+  tap,
+  textOf,
+  textsOf,
 } from '../support/phone';
 
 test('Change bids goes straight to the bids, and back to the board', async () => {
@@ -18,19 +23,38 @@ test('Change bids goes straight to the bids, and back to the board', async () =>
 });
 
 test('in the table a side’s total and its change stand together', async () => {
-  await launchWith(play(newGame(), PLAIN_HAND, [[3, 'nil', 4, 3], [3, 0, 3, 7]]));
+  await launchWith(
+    play(newGame(), PLAIN_HAND, [
+      [3, 'nil', 4, 3],
+      [3, 0, 3, 7],
+    ]),
+  );
   expect(textOf('round-2')).toBe('21−70Set: bid 7, took 6184+134Nil made, bid 3, took 7');
 });
 
 test('only tied leaders read "Tie at the top"', async () => {
-  const before = play(newGame({}, '3 players'), ...[490, 490, 480].map((points, side) => ({ side, points })));
-  await launchWith(play(before, [[5, 5, 3], [5, 5, 3]]));
-  expect(textsOf(/^score-/).map((text) => /Tie at the top|\d+ behind/.exec(text)[0]))
-    .toEqual(['Tie at the top', 'Tie at the top', '30 behind']);
+  const before = play(
+    newGame({}, '3 players'),
+    ...[490, 490, 480].map((points, side) => ({ side, points })),
+  );
+  await launchWith(
+    play(before, [
+      [5, 5, 3],
+      [5, 5, 3],
+    ]),
+  );
+  expect(textsOf(/^score-/).map((text) => /Tie at the top|\d+ behind/.exec(text)[0])).toEqual([
+    'Tie at the top',
+    'Tie at the top',
+    '30 behind',
+  ]);
 });
 
 test('a result marks its winner though two sides share a name, and warns of no bags', async () => {
-  const twins = renameAll(newGame({ targetScore: 100 }), { teamNames: ['Us', 'Us'], playerNames: ['A', 'B', 'C', 'D'] });
+  const twins = renameAll(newGame({ targetScore: 100 }), {
+    teamNames: ['Us', 'Us'],
+    playerNames: ['A', 'B', 'C', 'D'],
+  });
   await launchWith(play(twins, { side: 1, bags: 9 }));
   await playHand(BIG_HAND);
   const marked = () => screen.getAllByTestId(/^winner-\d/).map(({ props }) => props.testID);

@@ -1,10 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import { newGame, play } from '../support/games';
 import {
-  isShown, launchWith, press, relaunch, shownTotals, shownValues, tap, textOf, textsOf,
+  isShown,
+  launchWith,
+  press,
+  relaunch,
+  shownTotals,
+  shownValues,
+  tap,
+  textOf,
+  textsOf,
 } from '../support/phone';
 
-const rowIds = () => screen.getAllByTestId(/^entry-(team-)?\d/).map(({ props }) => props.testID.slice('entry-'.length));
+const rowIds = () =>
+  screen
+    .getAllByTestId(/^entry-(team-)?\d/)
+    .map(({ props }) => props.testID.slice('entry-'.length));
 
 let device;
 
@@ -16,7 +27,10 @@ beforeEach(async () => {
 test('switching sums what is there, and switching back clears it after asking', async () => {
   await tap('pad-4', 'pad-2', 'pad-3');
   await press('By team');
-  expect([rowIds(), shownValues()]).toEqual([['team-0', 'team-1'], ['7', '2']]);
+  expect([rowIds(), shownValues()]).toEqual([
+    ['team-0', 'team-1'],
+    ['7', '2'],
+  ]);
   await press('By player', 'Cancel');
   expect(shownValues()).toEqual(['7', '2']);
   await press('By player', 'Clear');
@@ -63,7 +77,19 @@ test('a team that bid as one is told why it counts as one', async () => {
 
 test('a correction opens as the round was entered, and leaves the game’s switches alone', async () => {
   screen.unmount();
-  const { store } = await launchWith(play(newGame(), [[7, 5], [8, 5]], [[3, 3, 3, 3], [4, 3, 3, 3]]));
+  const { store } = await launchWith(
+    play(
+      newGame(),
+      [
+        [7, 5],
+        [8, 5],
+      ],
+      [
+        [3, 3, 3, 3],
+        [4, 3, 3, 3],
+      ],
+    ),
+  );
   await tap('round-1');
   await press('Correct round');
   await tap('pad-7', 'pad-6');

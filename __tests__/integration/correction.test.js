@@ -1,9 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, withBids } from '../support/games';
 import {
-  BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, withBids,
-} from '../support/games';
-import {
-  button, enterHand, launchWith, press, relaunch, retype, shownBags, shownTotals, tap, textOf, textsOf,
+  button,
+  enterHand,
+  launchWith,
+  press,
+  relaunch,
+  retype,
+  shownBags,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
 } from '../support/phone';
 
 async function correctRound(index) {
@@ -71,7 +79,12 @@ describe('correcting a round of a live game', () => {
 });
 
 test('a correction that ends the game says so first', async () => {
-  await launchWith(play(newGame({ targetScore: 100 }), [[6, 1, 6, 0], [6, 2, 5, 0]]));
+  await launchWith(
+    play(newGame({ targetScore: 100 }), [
+      [6, 1, 6, 0],
+      [6, 2, 5, 0],
+    ]),
+  );
   await correctRound(1);
   await retype({ 1: 1, 2: 6 });
   expect(textOf('entry-hint')).toBe('This ends the game: Team A wins');

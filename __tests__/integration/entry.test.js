@@ -2,12 +2,22 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import keepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { AccessibilityInfo } from 'react-native';
 import haptics from 'react-native-haptic-feedback';
+import { BOTH_SET, newGame, PLAIN_HAND, play, times, withBids } from '../support/games';
 import {
-  BOTH_SET, newGame, PLAIN_HAND, play, times, withBids,
-} from '../support/games';
-import {
-  button, enterHand, fillRows, launch, launchWith, playHand, press, relaunch, seatsInRowOrder,
-  shownTotals, tap, textOf, textsOf, wait,
+  button,
+  enterHand,
+  fillRows,
+  launch,
+  launchWith,
+  playHand,
+  press,
+  relaunch,
+  seatsInRowOrder,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  wait,
 } from '../support/phone';
 
 const values = () => textsOf(/^value-/);
@@ -36,9 +46,15 @@ describe('bid entry', () => {
 
   test('counts every tap, however fast, each with a light haptic', async () => {
     haptics.trigger.mockClear();
-    await burst(...['pad-3', 'pad-3', 'nil-2', 'pad-5', 'plus-0', 'plus-0', 'minus-1'].map((id) => screen.getByTestId(id)));
+    await burst(
+      ...['pad-3', 'pad-3', 'nil-2', 'pad-5', 'plus-0', 'plus-0', 'minus-1'].map((id) =>
+        screen.getByTestId(id),
+      ),
+    );
     expect(values()).toEqual(['5', '2', 'Nil', '5']);
-    expect(haptics.trigger.mock.calls).toEqual(times(7, ['clockTick', { ignoreAndroidSystemSettings: false }]));
+    expect(haptics.trigger.mock.calls).toEqual(
+      times(7, ['clockTick', { ignoreAndroidSystemSettings: false }]),
+    );
   });
 
   test('has nil toggles that exclude each other and give the earlier number back', async () => {
@@ -65,11 +81,10 @@ describe('bid entry', () => {
   });
 
   test('has steppers that a screen reader can adjust', async () => {
-    const adjust = (actionName) => fireEvent(
-      screen.getByRole('adjustable', { name: 'Bid of Ann' }),
-      'accessibilityAction',
-      { nativeEvent: { actionName } },
-    );
+    const adjust = (actionName) =>
+      fireEvent(screen.getByRole('adjustable', { name: 'Bid of Ann' }), 'accessibilityAction', {
+        nativeEvent: { actionName },
+      });
     ['increment', 'increment', 'increment', 'decrement'].forEach(adjust);
     expect(screen.getByTestId('value-0')).toHaveAccessibilityValue({ now: 2, min: 0, max: 13 });
   });
@@ -83,7 +98,9 @@ test.each([
   await launchWith(newGame(rules));
   await press('Enter Bids');
   await tap('pad-0');
-  expect(screen.queryAllByTestId(/^(nil|blind)-0/).map(({ props }) => props.testID)).toEqual(toggles);
+  expect(screen.queryAllByTestId(/^(nil|blind)-0/).map(({ props }) => props.testID)).toEqual(
+    toggles,
+  );
   expect(textOf('entry-0').includes('0 is not Nil')).toBe(toggles.length > 0);
 });
 
@@ -113,7 +130,8 @@ describe('trick entry', () => {
   });
 
   test('rings the number that makes 13 on the last count, without entering it', async () => {
-    const ringed = () => screen.queryAllByHintText('Completes the hand').map(({ props }) => props.testID);
+    const ringed = () =>
+      screen.queryAllByHintText('Completes the hand').map(({ props }) => props.testID);
     await tap('pad-0', 'pad-2');
     expect(ringed()).toEqual([]);
     await tap('pad-5');
@@ -135,8 +153,10 @@ describe('trick entry', () => {
   test('announces the result, with its nils', async () => {
     await fillRows([0, 2, 5, 6]);
     await press('Finalize');
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions)
-      .toHaveBeenCalledWith('Team A +141 (Nil made)\nTeam B −140 (Blind Nil failed)', { queue: true });
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Team A +141 (Nil made)\nTeam B −140 (Blind Nil failed)',
+      { queue: true },
+    );
     await wait(4000);
     expect(textsOf('toast')).toEqual([]);
   });
@@ -167,7 +187,10 @@ test('a double tap on Start, Save bids or Finalize acts once', async () => {
 test('the screen is kept awake through a game, and not after it', async () => {
   jest.clearAllMocks();
   await launchWith(newGame({ targetScore: 100 }));
-  await enterHand([[13, 1, 0, 1], [13, 0, 0, 0]]);
+  await enterHand([
+    [13, 1, 0, 1],
+    [13, 0, 0, 0],
+  ]);
   expect(keepAwake.activate).toHaveBeenCalledTimes(1);
   expect(keepAwake.deactivate).not.toHaveBeenCalled();
   await press('Finalize');

@@ -1,12 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/lifecycle';
 import { toTemplate } from '../../src/game/setup';
-import {
-  newGame, PLAIN_HAND, play, setupOf, storedWith,
-} from '../support/games';
+import { newGame, PLAIN_HAND, play, setupOf, storedWith } from '../support/games';
 import memoryDevice, { READS, WRITES } from '../support/memoryDevice';
 import {
-  isShown, launch, launchWith, press, relaunch, settle, shownTotals, tap, textOf, textsOf,
+  isShown,
+  launch,
+  launchWith,
+  press,
+  relaunch,
+  settle,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
 } from '../support/phone';
 import { takeConsoleErrors } from '../support/strictRendering';
 
@@ -71,7 +78,9 @@ test('a crash in a screen offers a way back, and the game is still there', async
 test('History goes on past a long run of damaged games', async () => {
   const games = Array.from({ length: 40 }, () => endGame(newGame()));
   const damage = games.slice(3, 26).map(({ id }) => [`games/${id}`, '{']);
-  const { store } = await launch(memoryDevice({ ...storedWith(games), ...Object.fromEntries(damage) }));
+  const { store } = await launch(
+    memoryDevice({ ...storedWith(games), ...Object.fromEntries(damage) }),
+  );
   await press('History');
   fireEvent(screen.getByTestId('history-list'), 'endReached');
   await settle();
@@ -83,7 +92,10 @@ test.each([
   ['History', 'game', past.id],
   ['Templates', 'template', 'broken'],
 ])('%s counts its damaged records, and deletes them after asking', async (tab, noun, id) => {
-  const stored = storedWith([live, past], [{ ...toTemplate({ ...setupOf(), name: 'Friday' }), id: 'broken' }]);
+  const stored = storedWith(
+    [live, past],
+    [{ ...toTemplate({ ...setupOf(), name: 'Friday' }), id: 'broken' }],
+  );
   const { device } = await launch(memoryDevice({ ...stored, [`${noun}s/${id}`]: '{"id":' }));
   await press('Back', tab);
   expect(textsOf('toast')).toEqual([`A saved ${noun} could not be read`]);

@@ -5,7 +5,17 @@ import { toTemplate } from '../../src/game/setup';
 import { newGame, setupOf, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
-  flip, isShown, launch, launchWith, press, settle, tap, textOf, textsOf, type, valueOf,
+  flip,
+  isShown,
+  launch,
+  launchWith,
+  press,
+  settle,
+  tap,
+  textOf,
+  textsOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 const friday = toTemplate({ ...setupOf({ targetScore: 300 }), name: 'Friday' });
@@ -22,7 +32,14 @@ const OPENS = {
 test.each([
   ['setup', 'a switch', () => flip('allowNil')],
   ['setup', 'the mode', () => press('Individual')],
-  ['setup', 'a house rule', () => press('House rules').then(() => tap('rule-tenBid')).then(() => press('Double if made', 'Back'))],
+  [
+    'setup',
+    'a house rule',
+    () =>
+      press('House rules')
+        .then(() => tap('rule-tenBid'))
+        .then(() => press('Double if made', 'Back')),
+  ],
   ['a template', 'a switch', () => flip('validateTricks')],
   ['a template', 'the number of teams', () => press('3 teams')],
   ['Update Rules', 'a switch', () => flip('bagPenaltyOn')],
@@ -69,16 +86,22 @@ describe('in setup', () => {
     await press('Save', 'Cancel');
     expect(store.getState().templates.items).toEqual([friday]);
     await press('Save as template', 'Save', 'Replace');
-    expect(store.getState().templates.items).toMatchObject([{ id: friday.id, playerNames: ['Zed', 'Ben', 'Cy', 'Di'] }]);
+    expect(store.getState().templates.items).toMatchObject([
+      { id: friday.id, playerNames: ['Zed', 'Ben', 'Cy', 'Di'] },
+    ]);
   });
 
   test('Start scrolls to an invalid field that has the focus already', async () => {
-    fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'layout', { nativeEvent: { layout: { height: 500 } } });
+    fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'layout', {
+      nativeEvent: { layout: { height: 500 } },
+    });
     fireEvent(screen.getByTestId('target-score'), 'focus');
     await type('target-score', '5');
     View.prototype.measureLayout.mockClear();
     await press('Start');
-    expect(View.prototype.measureLayout.mock.contexts.map(({ props }) => props.testID)).toContain('target-score');
+    expect(View.prototype.measureLayout.mock.contexts.map(({ props }) => props.testID)).toContain(
+      'target-score',
+    );
   });
 
   test('teams keep their players from 2 teams to 3 and back', async () => {
@@ -97,14 +120,19 @@ describe('in setup', () => {
     await press('Progressive');
     expect(isShown(/Enter a whole number/)).toBe(false);
     await type('name-0', '');
-    fireEvent(screen.getByTestId('seat-handle-0'), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+    fireEvent(screen.getByTestId('seat-handle-0'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
     await settle();
-    expect(screen.getAllByHintText('Name cannot be empty').map(({ props }) => props.testID)).toEqual(['name-1']);
+    expect(
+      screen.getAllByHintText('Name cannot be empty').map(({ props }) => props.testID),
+    ).toEqual(['name-1']);
   });
 });
 
 test('a player’s field offers recent names that are not seated yet', async () => {
-  const named = (playerNames) => endGame(renameAll(newGame(), { teamNames: ['A', 'B'], playerNames }));
+  const named = (playerNames) =>
+    endGame(renameAll(newGame(), { teamNames: ['A', 'B'], playerNames }));
   await launchWith(named(['Ann', 'Ben', 'Player 3', 'Di']), named(['ANN', 'Earl', 'Dora', 'Ben']));
   await press('New Game');
   expect(textsOf('recent-names')).toEqual([]);

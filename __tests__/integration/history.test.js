@@ -1,10 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/lifecycle';
+import { BIG_HAND, newGame, PLAIN_HAND, play, times, withBids } from '../support/games';
 import {
-  BIG_HAND, newGame, PLAIN_HAND, play, times, withBids,
-} from '../support/games';
-import {
-  launchWith, openMenuItem, press, relaunch, shownTotals, tap, textOf, textsOf, wait,
+  launchWith,
+  openMenuItem,
+  press,
+  relaunch,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  wait,
 } from '../support/phone';
 
 const won = {
@@ -12,7 +18,13 @@ const won = {
   createdAt: new Date(2026, 2, 14, 19, 5).toISOString(),
   endedAt: new Date(2026, 2, 14, 20, 30).toISOString(),
 };
-const shared = play(newGame({ roundStyle: 'progressive' }, '3 players'), ...times(13, [[5, 5, 3], [5, 5, 3]]));
+const shared = play(
+  newGame({ roundStyle: 'progressive' }, '3 players'),
+  ...times(13, [
+    [5, 5, 3],
+    [5, 5, 3],
+  ]),
+);
 
 test('End Game asks, then moves the game to History with its totals and no winner', async () => {
   const { device } = await launchWith(withBids(play(newGame(), PLAIN_HAND), [1, 2, 3, 4]));
@@ -29,8 +41,12 @@ test('End Game asks, then moves the game to History with its totals and no winne
 test('History lists games newest first, with date, mode, scores and winners', async () => {
   await launchWith(shared, won);
   await press('History');
-  expect(textOf('history-0')).toMatch(/^Ann & Ben share the winIndividual.*Ann · Winner650Ben · Winner650Cy390$/);
-  expect(textOf('history-1')).toBe('Team A winsTeamsMar 14, 2026 7:05 PM – 8:30 PMTeam A · WinnerAnn & Cy191Team BBen & Di60');
+  expect(textOf('history-0')).toMatch(
+    /^Ann & Ben share the winIndividual.*Ann · Winner650Ben · Winner650Cy390$/,
+  );
+  expect(textOf('history-1')).toBe(
+    'Team A winsTeamsMar 14, 2026 7:05 PM – 8:30 PMTeam A · WinnerAnn & Cy191Team BBen & Di60',
+  );
 });
 
 test('a past game opens read-only, with its breakdowns', async () => {
@@ -44,9 +60,10 @@ test('a past game opens read-only, with its breakdowns', async () => {
 });
 
 test('a screen reader can delete a game, after confirming', async () => {
-  const askToDelete = () => (
-    fireEvent(screen.getByTestId('history-0'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } })
-  );
+  const askToDelete = () =>
+    fireEvent(screen.getByTestId('history-0'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
   const { device } = await launchWith(shared, won);
   await press('History');
   askToDelete();

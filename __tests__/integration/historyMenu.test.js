@@ -4,9 +4,7 @@ import { Modal } from 'react-native';
 import { dependencies, version } from '../../package.json';
 import { activeGame, fileOf, pastGames } from '../support/backups';
 import memoryFiles from '../support/memoryFiles';
-import {
-  isShown, launchWith, press, settle, tap, textOf, wait,
-} from '../support/phone';
+import { isShown, launchWith, press, settle, tap, textOf, wait } from '../support/phone';
 
 async function choose(item) {
   await press('History menu', item);
@@ -46,8 +44,12 @@ test('Restore reports, and History shows the games at once', async () => {
   await openHistory(...games.slice(0, 2));
   willPick(fileOf([activeGame(9), ...games, 7]));
   await choose('Restore');
-  ['Added: 3 games', 'Already there: 2 games', 'Unreadable: 1 game', /game in progress is back/]
-    .forEach((line) => expect(isShown(line)).toBe(true));
+  [
+    'Added: 3 games',
+    'Already there: 2 games',
+    'Unreadable: 1 game',
+    /game in progress is back/,
+  ].forEach((line) => expect(isShown(line)).toBe(true));
   await press('Done');
   expect(screen.getAllByTestId(/^history-\d+$/)).toHaveLength(4);
 });
@@ -64,7 +66,10 @@ test.each([
   ['Back', () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose())],
 ])('%s, even twice, stops a long restore and says how far it got', async (_, leave) => {
   const { device } = await openHistory();
-  device.beforeCall = () => new Promise((resume) => { setTimeout(resume, 200); });
+  device.beforeCall = () =>
+    new Promise((resume) => {
+      setTimeout(resume, 200);
+    });
   willPick(fileOf(pastGames(50)));
   await choose('Restore');
   fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
@@ -83,8 +88,9 @@ test('About has the version, the promise on data, and a notice for each font and
   await openHistory();
   await choose('About');
   expect(isShown(`Version ${version}`) && isShown('No data is collected')).toBe(true);
-  ['Ionicons', 'ZIPFoundation', 'scheduler', ...Object.keys(dependencies)]
-    .forEach((name) => screen.getByTestId(`notice-${name}`));
+  ['Ionicons', 'ZIPFoundation', 'scheduler', ...Object.keys(dependencies)].forEach((name) =>
+    screen.getByTestId(`notice-${name}`),
+  );
   await tap('notice-Inter');
   expect(textOf('notice-text')).toMatch(/The Inter Project Authors.*SIL OPEN FONT LICENSE/);
 });
@@ -94,6 +100,8 @@ test.each([
   ['ios/SpadesScorekeeper.xcodeproj/project.pbxproj', /MARKETING_VERSION = (.+);/g],
 ])('%s has the version that About shows', (path, pattern) => {
   const withoutZeros = (text) => text.replace(/(\.0)+$/, '');
-  const found = [...readFileSync(path, 'utf8').matchAll(pattern)].map(([, text]) => withoutZeros(text));
+  const found = [...readFileSync(path, 'utf8').matchAll(pattern)].map(([, text]) =>
+    withoutZeros(text),
+  );
   expect(new Set(found)).toEqual(new Set([withoutZeros(version)]));
 });

@@ -1,8 +1,23 @@
 import { screen } from '@testing-library/react-native';
 import { newGame, play, withBids } from '../support/games';
 import {
-  button, enterHand, fillRows, flip, isShown, launch, launchWith, openMenuItem, playHand, press,
-  shownTotals, shownValues, tap, textOf, textsOf, type, valueOf,
+  button,
+  enterHand,
+  fillRows,
+  flip,
+  isShown,
+  launch,
+  launchWith,
+  openMenuItem,
+  playHand,
+  press,
+  shownTotals,
+  shownValues,
+  tap,
+  textOf,
+  textsOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 const choose = (key, option) => tap(`rule-${key}`).then(() => press(option));
@@ -18,7 +33,9 @@ describe('in setup', () => {
   test('each house rule shows an example from the engine, and View Rules lists those in force', async () => {
     await type('rule-nilValue', '50');
     await press('House rules');
-    expect(textOf('rule-failedNilTricks')).toContain('Nil takes 1, partner bids 4 and takes 3: −90 and 1 bag');
+    expect(textOf('rule-failedNilTricks')).toContain(
+      'Nil takes 1, partner bids 4 and takes 3: −90 and 1 bag',
+    );
     await choose('failedNilTricks', 'Help partner');
     expect(textOf('rule-failedNilTricks')).toContain('takes 3: −10Help partner');
     await choose('tenBid', 'Double either way');
@@ -30,10 +47,15 @@ describe('in setup', () => {
     await press('Save', 'Back');
     expect(textOf('house-rules')).toContain('3 in use');
     await press('Start');
-    expect(store.getState().game.rules).toMatchObject({ failedNilTricks: 'help', tenBid: 'both', losingScore: -250 });
+    expect(store.getState().game.rules).toMatchObject({
+      failedNilTricks: 'help',
+      tenBid: 'both',
+      losingScore: -250,
+    });
     await openMenuItem('View Rules');
-    expect(['Help partner', 'Ten for 200', 'A side at −250 or lower is out', 'Minimum bid'].map(isShown))
-      .toEqual([true, true, true, false]);
+    expect(
+      ['Help partner', 'Ten for 200', 'A side at −250 or lower is out', 'Minimum bid'].map(isShown),
+    ).toEqual([true, true, true, false]);
   });
 
   test('rules that cannot work together get a message, and no game', async () => {
@@ -42,7 +64,10 @@ describe('in setup', () => {
     await choose('tenBid', 'Double if made');
     expect(isShown('Ten for 200 needs at least 10 tricks per round')).toBe(true);
     await press('Back', 'Start');
-    expect([isShown('Ten for 200 needs at least 10 tricks per round'), store.getState().game]).toEqual([true, null]);
+    expect([
+      isShown('Ten for 200 needs at least 10 tricks per round'),
+      store.getState().game,
+    ]).toEqual([true, null]);
     await type('rule-tricksPerRound', '10');
     await press('Start');
     expect(isShown('Round 1')).toBe(true);
@@ -63,10 +88,16 @@ describe('in setup', () => {
 describe('the deal', () => {
   test('of three players is adopted in round 1 with one tap, and the hints and stepper follow it', async () => {
     await launchWith(newGame({}, '3 players'));
-    await enterHand([[5, 6, 4], [6, 6, 5]]);
+    await enterHand([
+      [5, 6, 4],
+      [6, 6, 5],
+    ]);
     await press('Play 17 tricks', 'Finalize');
     expect(shownTotals()).toEqual(['51', '60', '41']);
-    await enterHand([[1, 1, 1], [13, 1, 1]]);
+    await enterHand([
+      [1, 1, 1],
+      [13, 1, 1],
+    ]);
     expect([textOf('entry-hint'), isShown(/^Play/)]).toEqual(['Tricks must total 17', false]);
     await tap('plus-0', 'plus-0');
     expect(textOf('value-0')).toBe('15');
@@ -75,22 +106,34 @@ describe('the deal', () => {
 
   test('is not offered for an ordinary miscount', async () => {
     await launchWith(newGame());
-    await enterHand([[3, 3, 3, 3], [5, 4, 4, 4]]);
+    await enterHand([
+      [3, 3, 3, 3],
+      [5, 4, 4, 4],
+    ]);
     expect(screen.queryByTestId('adopt-deal')).toBeNull();
   });
 
   test('rises in Progressive once adopted: larger keys are disabled, and only the last round can be deleted', async () => {
     await launchWith(newGame({ roundStyle: 'progressive' }, '2 players'));
-    await enterHand([[1, 'nil'], [1, 0]]);
+    await enterHand([
+      [1, 'nil'],
+      [1, 0],
+    ]);
     await press('Use a rising deal', 'Finalize');
     expect(textOf('round-status')).toContain('Deal 2 cards');
     await press('Enter Bids');
     expect(screen.getByTestId('pad-2')).toBeEnabled();
     expect(screen.getByTestId('pad-3')).toBeDisabled();
     await press('Back');
-    await playHand([[1, 1], [1, 1]]);
+    await playHand([
+      [1, 1],
+      [1, 1],
+    ]);
     await tap('round-1');
-    expect([isShown('Delete round'), isShown(/only the last round can be deleted/)]).toEqual([false, true]);
+    expect([isShown('Delete round'), isShown(/only the last round can be deleted/)]).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('that is made smaller asks before it clears the numbers that no longer fit', async () => {
@@ -131,7 +174,12 @@ describe('a blind bid', () => {
   });
 
   test('that was scored stands when the past changes, and its round can still be corrected', async () => {
-    await launchWith(play(behind, [['blind 8', 4], [9, 4]]));
+    await launchWith(
+      play(behind, [
+        ['blind 8', 4],
+        [9, 4],
+      ]),
+    );
     await tap('adjustment-1');
     await press('Delete', 'Delete');
     await tap('round-1');
@@ -158,11 +206,17 @@ test.each([
   [{ setLimit: 2 }, 'One set from out', 'Team A is out: set 2 times'],
   [{ losingScore: -160 }, '80 points from out', 'Team A is out: down to −160'],
 ])('with %j a side is warned, and Game Over says why', async (rules, warning, reason) => {
-  const hand = [[4, 3, 4, 3], [3, 3, 3, 4]];
+  const hand = [
+    [4, 3, 4, 3],
+    [3, 3, 3, 4],
+  ];
   await launchWith(newGame(rules));
   expect(isShown(/from out/)).toBe(false);
   await playHand(hand);
   expect(textsOf(/^score-/).map((text) => text.includes(warning))).toEqual([true, false]);
   await playHand(hand);
-  expect([textOf('winner'), textOf('end-reason')]).toEqual(['Team B wins', `After 2 rounds · ${reason}`]);
+  expect([textOf('winner'), textOf('end-reason')]).toEqual([
+    'Team B wins',
+    `After 2 rounds · ${reason}`,
+  ]);
 });

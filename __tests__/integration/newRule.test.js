@@ -6,16 +6,15 @@ import UPGRADES from '../../src/game/upgrades';
 import format1 from '../fixtures/format-1.json';
 import memoryDevice from '../support/memoryDevice';
 
-RULES.push({
-  key: 'renegePenalty', label: 'Renege penalty', initial: 30, range: [10, 90],
+RULES.push({ key: 'renegePenalty', label: 'Renege penalty', initial: 30, range: [10, 90] });
+const withRenegePenalty = (record) => ({
+  ...record,
+  rules: { ...record.rules, renegePenalty: 40 },
 });
-const withRenegePenalty = (record) => ({ ...record, rules: { ...record.rules, renegePenalty: 40 } });
 UPGRADES.push({ game: withRenegePenalty, template: withRenegePenalty });
 
 // The app makes its schemas as it loads, so it loads after the rule is declared.
-const {
-  launch, openMenuItem, press, type, valueOf,
-} = jest.requireActual('../support/phone');
+const { launch, openMenuItem, press, type, valueOf } = jest.requireActual('../support/phone');
 const { launchStore, readAll } = jest.requireActual('../support/stores');
 
 test('a made-up rule is in setup, with its range, and in View Rules', async () => {
@@ -35,6 +34,12 @@ test('a made-up rule is in setup, with its range, and in View Rules', async () =
 
 test('a made-up rule is in every record of format 1', async () => {
   const app = await launchStore(memoryDevice(format1));
-  const records = [app.game, ...await readAll(app, 'history'), ...await readAll(app, 'templates')];
-  expect(records.map(({ format, rules }) => [format, rules.renegePenalty])).toEqual(Array(8).fill([3, 40]));
+  const records = [
+    app.game,
+    ...(await readAll(app, 'history')),
+    ...(await readAll(app, 'templates')),
+  ];
+  expect(records.map(({ format, rules }) => [format, rules.renegePenalty])).toEqual(
+    Array(8).fill([3, 40]),
+  );
 });

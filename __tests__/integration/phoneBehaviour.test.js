@@ -1,13 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  AccessibilityInfo, ScrollView, TextInput, View,
-} from 'react-native';
+import { AccessibilityInfo, ScrollView, TextInput, View } from 'react-native';
 import { newGame } from '../support/games';
-import {
-  launch, launchWith, press, settle, tap, type,
-} from '../support/phone';
+import { launch, launchWith, press, settle, tap, type } from '../support/phone';
 
-const spoken = () => AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+const spoken = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -47,7 +44,9 @@ test('a backdrop closes its sheet, and is no control to a screen reader', async 
 test('the template name takes the focus once its dialog is up, and leaves the page behind alone', async () => {
   await launch();
   await press('New Game');
-  fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'layout', { nativeEvent: { layout: { height: 500 } } });
+  fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'layout', {
+    nativeEvent: { layout: { height: 500 } },
+  });
   await press('Save as template');
   expect(TextInput.prototype.focus.mock.contexts.at(-1).props.testID).toBe('template-name');
   fireEvent(screen.getByTestId('template-name'), 'focus');

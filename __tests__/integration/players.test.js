@@ -3,28 +3,55 @@ import { endGame } from '../../src/game/lifecycle';
 import { storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
-  isShown, launch, launchWith, playHand, press, settle, tap, textOf, textsOf, wait,
+  isShown,
+  launch,
+  launchWith,
+  playHand,
+  press,
+  settle,
+  tap,
+  textOf,
+  textsOf,
+  wait,
 } from '../support/phone';
-import {
-  A_WINS, B_WINS, copiesOf, gameOf,
-} from '../support/players';
+import { A_WINS, B_WINS, copiesOf, gameOf } from '../support/players';
 
 const TABLE = ['Ann', 'Ben', 'Cy', 'Di'];
 const LONG_AGO = '2001-06-01T12:00:00.000Z';
-const rows = (testId) => screen.queryAllByTestId(testId)
-  .map(({ props }) => props.accessibilityLabel.split(' (')[0]);
+const rows = (testId) =>
+  screen.queryAllByTestId(testId).map(({ props }) => props.accessibilityLabel.split(' (')[0]);
 const best = () => rows('record-0')[0];
 
 test('Players shows this year or all time, and a player’s page adds the rounds', async () => {
   // Ann's nil fails and her side is set; then her nil is made, and Cy takes a bag.
-  const ended = endGame(gameOf(TABLE, [[['nil', 3, 7, 3], [2, 3, 5, 3]], [['nil', 7, 3, 7], [0, 5, 4, 4]]]));
-  await launchWith(ended, gameOf(TABLE, [A_WINS]), ...copiesOf(gameOf(TABLE, [B_WINS], LONG_AGO), 2));
+  const ended = endGame(
+    gameOf(TABLE, [
+      [
+        ['nil', 3, 7, 3],
+        [2, 3, 5, 3],
+      ],
+      [
+        ['nil', 7, 3, 7],
+        [0, 5, 4, 4],
+      ],
+    ]),
+  );
+  await launchWith(
+    ended,
+    gameOf(TABLE, [A_WINS]),
+    ...copiesOf(gameOf(TABLE, [B_WINS], LONG_AGO), 2),
+  );
   await press('History', 'Players');
   expect(best()).toBe('Ann, 1 of 1, 100%, 1 of 2');
-  expect(screen.getByTestId('record-0')).toHaveAccessibleName(/\(games won, win rate, nils made\)$/);
+  expect(screen.getByTestId('record-0')).toHaveAccessibleName(
+    /\(games won, win rate, nils made\)$/,
+  );
   await tap('record-0');
-  expect(['games', 'wins', 'win-rate', 'rounds', 'contracts', 'nils', 'bags'].map((id) => textOf(`player-${id}`)))
-    .toEqual(['1', '1', '100%', '3', '2 of 3', '1 of 2', '1.0']);
+  expect(
+    ['games', 'wins', 'win-rate', 'rounds', 'contracts', 'nils', 'bags'].map((id) =>
+      textOf(`player-${id}`),
+    ),
+  ).toEqual(['1', '1', '100%', '3', '2 of 3', '1 of 2', '1.0']);
   expect(rows(/^partnership/)).toEqual(['Ann & Cy, 1 of 1, 100%']);
   await press('Back', 'All time');
   expect(rows(/^partnership/)).toEqual(['Ben & Di, 2 of 3, 67%', 'Ann & Cy, 1 of 3, 33%']);
@@ -48,7 +75,9 @@ test('Players follows a game played on another tab, and older games restored whi
   expect(best()).toBe('Ann, 1 of 2, 50%, 0 of 0');
 
   const { games } = store.getState().storage;
-  await act(() => games.adopt(gameOf(TABLE, [B_WINS], '2000-06-01T12:00:00.000Z')).then(games.tidy));
+  await act(() =>
+    games.adopt(gameOf(TABLE, [B_WINS], '2000-06-01T12:00:00.000Z')).then(games.tidy),
+  );
   await settle();
   expect(best()).toBe('Ben, 2 of 3, 67%, 0 of 0');
 });
@@ -58,19 +87,32 @@ test('a long count shows its progress, owns up to a game it could not read, and 
   const { device } = await launch(memoryDevice(storedWith(games)));
   await press('History');
   device.unreadableKeys.add(`games/${games[99].id}`);
-  device.beforeCall = () => new Promise((resume) => { setTimeout(resume, 300); });
+  device.beforeCall = () =>
+    new Promise((resume) => {
+      setTimeout(resume, 300);
+    });
   await press('Players');
   expect(screen.getByTestId('players-progress')).toBeTruthy();
   device.beforeCall = () => {};
   await wait(1000);
-  expect([best(), isShown('Not counted: 1 saved game that could not be read')]).toEqual(['Ann, 99 of 99, 100%, 0 of 0', true]);
+  expect([best(), isShown('Not counted: 1 saved game that could not be read')]).toEqual([
+    'Ann, 99 of 99, 100%, 0 of 0',
+    true,
+  ]);
   device.unreadableKeys.clear();
   await press('Try again');
   expect([best(), isShown(/^Not counted/)]).toEqual(['Ann, 100 of 100, 100%, 0 of 0', false]);
 });
 
 test('of hundreds of names, only the first rows are drawn', async () => {
-  await launchWith(...Array.from({ length: 75 }, (_, index) => gameOf(TABLE.map((name) => name + index), [A_WINS])));
+  await launchWith(
+    ...Array.from({ length: 75 }, (_, index) =>
+      gameOf(
+        TABLE.map((name) => name + index),
+        [A_WINS],
+      ),
+    ),
+  );
   await press('History', 'Players');
   expect([best(), textsOf(/^record-\d/).length < 60]).toEqual(['Ann0, 1 of 1, 100%, 0 of 0', true]);
 });

@@ -1,14 +1,41 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
-  BIG_HAND, newGame, NINE_BAGS, PLAIN_HAND, play, withBids, withTricks,
+  BIG_HAND,
+  newGame,
+  NINE_BAGS,
+  PLAIN_HAND,
+  play,
+  withBids,
+  withTricks,
 } from '../support/games';
 import {
-  isShown, launchWith, openMenuItem, playHand, press, relaunch, retype, settle, shownBags,
-  shownTotals, shownValues, tap, textOf, textsOf, type, valueOf,
+  isShown,
+  launchWith,
+  openMenuItem,
+  playHand,
+  press,
+  relaunch,
+  retype,
+  settle,
+  shownBags,
+  shownTotals,
+  shownValues,
+  tap,
+  textOf,
+  textsOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 test('after a restart, the last game opens its Game Over, where any round can be corrected', async () => {
-  const slipped = play(newGame({ targetScore: 300 }), [['blindNil', 3, 4, 3], [0, 4, 6, 3]], PLAIN_HAND);
+  const slipped = play(
+    newGame({ targetScore: 300 }),
+    [
+      ['blindNil', 3, 4, 3],
+      [0, 4, 6, 3],
+    ],
+    PLAIN_HAND,
+  );
   await launchWith(slipped);
   expect(isShown('No game in progress')).toBe(true);
   await tap('last-game');
@@ -20,8 +47,13 @@ test('after a restart, the last game opens its Game Over, where any round can be
   expect([isShown('Round 3'), shownTotals()]).toEqual([true, ['213', '111']]);
 });
 
-test.each([['its card', []], ['its Game Over', ['last-game']]])('a game ended early is resumed from %s, with its open round', async (_, taps) => {
-  const { device } = await launchWith(withTricks(withBids(play(newGame(), PLAIN_HAND), [1, 2, 3, 4]), [5, 4, 3, 1]));
+test.each([
+  ['its card', []],
+  ['its Game Over', ['last-game']],
+])('a game ended early is resumed from %s, with its open round', async (_, taps) => {
+  const { device } = await launchWith(
+    withTricks(withBids(play(newGame(), PLAIN_HAND), [1, 2, 3, 4]), [5, 4, 3, 1]),
+  );
   await openMenuItem('End Game');
   await press('End Game');
   await relaunch(device);
@@ -43,7 +75,11 @@ describe('Delete round', () => {
     expect(shownTotals()).toEqual(['0', '70']);
     await deleteRound(1);
     await press('Delete');
-    expect([shownTotals(), textsOf(/^round-\d/).length, isShown('Round 2')]).toEqual([['71', '50'], 1, true]);
+    expect([shownTotals(), textsOf(/^round-\d/).length, isShown('Round 2')]).toEqual([
+      ['71', '50'],
+      1,
+      true,
+    ]);
     expect(textsOf(/^contract-/)).toEqual(['Bid 4', 'Bid 6']);
   });
 
@@ -84,7 +120,10 @@ describe('Adjust score', () => {
     await openMenuItem('Update Rules');
     expect(valueOf('target-score')).toBe('500');
     await press('Back');
-    await playHand([[2, 2, 3, 3], [4, 2, 4, 3]]);
+    await playHand([
+      [2, 2, 3, 3],
+      [4, 2, 4, 3],
+    ]);
     expect([shownTotals()[0], shownBags()[0]]).toEqual(['290', 0]);
   });
 
@@ -101,7 +140,10 @@ describe('Adjust score', () => {
     await press('Save', 'Game menu', 'End Game', 'End Game', 'History');
     await tap('history-0');
     await tap('adjustment-1');
-    expect([textOf('breakdown-1'), isShown('Edit')]).toEqual([expect.stringContaining('Adjustment−60'), false]);
+    expect([textOf('breakdown-1'), isShown('Edit')]).toEqual([
+      expect.stringContaining('Adjustment−60'),
+      false,
+    ]);
     await press('Close', 'Back');
     await tap('tab-games');
     await press('Resume');
@@ -117,7 +159,9 @@ describe('Adjust score', () => {
     await type('adjust-points', '1001');
     expect(isShown('Enter a whole number from 0 to 1000')).toBe(true);
     await type('adjust-points', '500');
-    expect(textOf('consequence')).toBe('This ends the game: Team A wins. The bids and tricks of round 1 are dropped');
+    expect(textOf('consequence')).toBe(
+      'This ends the game: Team A wins. The bids and tricks of round 1 are dropped',
+    );
     await press('Save');
     expect([textOf('winner'), isShown('Correct round')]).toEqual(['Team A wins', false]);
   });
@@ -134,7 +178,15 @@ describe('Adjust score', () => {
 });
 
 test('a correction that ends the game says that the open round is dropped', async () => {
-  await launchWith(withBids(play(newGame({ targetScore: 100 }), [[6, 1, 6, 0], [6, 2, 5, 0]]), [1, 2, 3, 4]));
+  await launchWith(
+    withBids(
+      play(newGame({ targetScore: 100 }), [
+        [6, 1, 6, 0],
+        [6, 2, 5, 0],
+      ]),
+      [1, 2, 3, 4],
+    ),
+  );
   await tap('round-1');
   await press('Correct round');
   await retype({ 1: 1, 2: 6 });

@@ -1,16 +1,31 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BIG_HAND, newGame, play } from '../support/games';
 import {
-  isShown, launchWith, playHand, press, relaunch, shownTotals, tap, textOf, textsOf, valueOf,
+  isShown,
+  launchWith,
+  playHand,
+  press,
+  relaunch,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  valueOf,
 } from '../support/phone';
 
-const B_WINS = [[1, 6, 0, 6], [1, 6, 0, 6]];
+const B_WINS = [
+  [1, 6, 0, 6],
+  [1, 6, 0, 6],
+];
 const won = () => play(newGame({ targetScore: 100 }), BIG_HAND);
 
 test('games at the same table are a series, whose score follows a restart and a deletion', async () => {
   const { device } = await launchWith(won(), won());
   await press('Rematch', 'Same table');
-  expect([shownTotals(), textOf('dealer')]).toEqual([['0', '0'], expect.stringContaining('Ann deals')]);
+  expect([shownTotals(), textOf('dealer')]).toEqual([
+    ['0', '0'],
+    expect.stringContaining('Ann deals'),
+  ]);
   await playHand(B_WINS);
   expect(textOf('series')).toBe('The series is tied 1–1');
   await press('Rematch', 'Same table');
@@ -20,7 +35,9 @@ test('games at the same table are a series, whose score follows a restart and a 
   expect(textOf('series')).toBe('Ben & Di lead 2–1');
 
   await press('Back to Games', 'History');
-  fireEvent(screen.getByTestId('history-2'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  fireEvent(screen.getByTestId('history-2'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
   await press('Delete');
   await tap('tab-games');
   await tap('last-game');
@@ -28,7 +45,12 @@ test('games at the same table are a series, whose score follows a restart and a 
 });
 
 test('new partners start no series, and keep the rules and the By team switch', async () => {
-  await launchWith(play(newGame({ targetScore: 100 }), [[12, 1], [12, 1]]));
+  await launchWith(
+    play(newGame({ targetScore: 100 }), [
+      [12, 1],
+      [12, 1],
+    ]),
+  );
   await press('Rematch', 'New partners');
   expect(['Ann & Di', 'Cy & Ben', '100 to go'].every(isShown)).toBe(true);
   await press('Enter Bids');
@@ -40,7 +62,12 @@ test('new partners start no series, and keep the rules and the By team switch', 
 });
 
 test('Change setup opens the last table, and individuals get no new partners', async () => {
-  await launchWith(play(newGame({ targetScore: 100 }, '2 players'), [[12, 1], [12, 1]]));
+  await launchWith(
+    play(newGame({ targetScore: 100 }, '2 players'), [
+      [12, 1],
+      [12, 1],
+    ]),
+  );
   await tap('last-game');
   await press('Rematch');
   expect(isShown('New partners')).toBe(false);

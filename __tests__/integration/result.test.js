@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { createGame, endGame } from '../../src/game/lifecycle';
-import {
-  BIG_HAND, BOTH_SET, newGame, PLAIN_HAND, play, setupOf,
-} from '../support/games';
-import {
-  isShown, launchWith, press, tap, textsOf,
-} from '../support/phone';
+import { BIG_HAND, BOTH_SET, newGame, PLAIN_HAND, play, setupOf } from '../support/games';
+import { isShown, launchWith, press, tap, textsOf } from '../support/phone';
 
 const chartWords = () => screen.getByTestId('score-chart').props.accessibilityLabel;
 
@@ -17,9 +13,12 @@ async function openLast(game) {
 
 describe('the score chart', () => {
   test('tells the game in words, on Game Over and in History', async () => {
-    await openLast(play(newGame({ targetScore: 100 }), BOTH_SET, { side: 1, points: 30 }, BIG_HAND, BIG_HAND));
-    const words = 'Running totals over 3 rounds. Target 100. Team A ended on 100, lowest −140 after round 1. '
-      + 'Team B ended on −90, lowest −140 after round 1. The lead changed 1 time, last to Team A in round 2';
+    await openLast(
+      play(newGame({ targetScore: 100 }), BOTH_SET, { side: 1, points: 30 }, BIG_HAND, BIG_HAND),
+    );
+    const words =
+      'Running totals over 3 rounds. Target 100. Team A ended on 100, lowest −140 after round 1. ' +
+      'Team B ended on −90, lowest −140 after round 1. The lead changed 1 time, last to Team A in round 2';
     expect([chartWords(), textsOf(/^chart-key/)]).toEqual([words, ['Team A', 'Team B']]);
     await press('Back to Games', 'History');
     await tap('history-0');
@@ -27,10 +26,15 @@ describe('the score chart', () => {
   });
 
   test('numbers four sides that share an initial, dashes each its own way, and has no target in Progressive', async () => {
-    const setup = { ...setupOf({ roundStyle: 'progressive' }, '4 players'), playerNames: ['Ann', 'al', 'Cy', 'Di'] };
+    const setup = {
+      ...setupOf({ roundStyle: 'progressive' }, '4 players'),
+      playerNames: ['Ann', 'al', 'Cy', 'Di'],
+    };
     await openLast(endGame(play(createGame(setup), PLAIN_HAND)));
     expect(textsOf(/^chart-key/)).toEqual(['1 · Ann', '2 · al', '3 · Cy', '4 · Di']);
-    const dashes = screen.getAllByTestId(/^chart-line/).map(({ props }) => `${props.strokeDasharray}`);
+    const dashes = screen
+      .getAllByTestId(/^chart-line/)
+      .map(({ props }) => `${props.strokeDasharray}`);
     expect([new Set(dashes).size, screen.queryByTestId('chart-target')]).toEqual([4, null]);
   });
 
@@ -41,7 +45,9 @@ describe('the score chart', () => {
 
   test('shows adjustments made before any round', async () => {
     await openLast(endGame(play(newGame(), { side: 1, points: 40 })));
-    expect(chartWords()).toBe('Running totals over 0 rounds. Target 500. Team A ended on 0. Team B ended on 40. Only Team B led');
+    expect(chartWords()).toBe(
+      'Running totals over 0 rounds. Target 500. Team A ended on 0. Team B ended on 40. Only Team B led',
+    );
   });
 });
 
@@ -50,21 +56,40 @@ describe('Share', () => {
   beforeEach(() => sheet.mockReset().mockResolvedValue({ action: Share.sharedAction }));
 
   test('sends the winner, the sides with the highest first, and the rounds', async () => {
-    await openLast(play(newGame({ targetScore: 100 }), [[1, 6, 2, 6], [0, 7, 0, 6]]));
+    await openLast(
+      play(newGame({ targetScore: 100 }), [
+        [1, 6, 2, 6],
+        [0, 7, 0, 6],
+      ]),
+    );
     await press('Share');
-    expect(sheet.mock.calls).toEqual([[{
-      message: 'Spades: Team B wins\nTeam B (Ben & Di): 121\nTeam A (Ann & Cy): −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
-    }]]);
+    expect(sheet.mock.calls).toEqual([
+      [
+        {
+          message:
+            'Spades: Team B wins\nTeam B (Ben & Di): 121\nTeam A (Ann & Cy): −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
+        },
+      ],
+    ]);
     expect(textsOf('toast')).toEqual([]);
   });
 
   test('sends a past game that was ended early, and says when it cannot', async () => {
-    await launchWith(endGame(play(newGame({}, '2 players'), [[6, 7], [6, 7]])));
+    await launchWith(
+      endGame(
+        play(newGame({}, '2 players'), [
+          [6, 7],
+          [6, 7],
+        ]),
+      ),
+    );
     await press('History');
     await tap('history-0');
     sheet.mockRejectedValue(new Error('No activity'));
     await press('Share');
-    expect(sheet).toHaveBeenCalledWith({ message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nRound 1: 70 / 60' });
+    expect(sheet).toHaveBeenCalledWith({
+      message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nRound 1: 70 / 60',
+    });
     expect(isShown('Could not share the result')).toBe(true);
   });
 });

@@ -1,11 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { updateRules } from '../../src/game/ruleChange';
+import { newGame, PLAIN_HAND, play, withBids, withTricks } from '../support/games';
 import {
-  newGame, PLAIN_HAND, play, withBids, withTricks,
-} from '../support/games';
-import {
-  button, enterHand, flip, launchWith, openMenuItem, press, relaunch, shownTotals, tap, textOf, textsOf,
-  type, valueOf,
+  button,
+  enterHand,
+  flip,
+  launchWith,
+  openMenuItem,
+  press,
+  relaunch,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  type,
+  valueOf,
 } from '../support/phone';
 
 const LOCKED = 'Rules are locked after the first round';
@@ -14,19 +23,42 @@ const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
 test('the menu has its four items', async () => {
   await launchWith(newGame());
   await tap('game-menu');
-  expect(textsOf(/^menu-/).map((text) => text.slice(1)))
-    .toEqual(['Edit Names', 'View Rules', 'Update Rules', 'End Game']);
+  expect(textsOf(/^menu-/).map((text) => text.slice(1))).toEqual([
+    'Edit Names',
+    'View Rules',
+    'Update Rules',
+    'End Game',
+  ]);
   expect(screen.getByText('End Game')).toHaveStyle({ color: '#C62828' });
 });
 
 test.each([
-  [{}, ['Fixed Target', '500 points', '+100 if made, −100 if failed', '+200 if made, −200 if failed',
-    'Every 10 bags: −100 points, bags reduced by 10', 'Each round’s tricks must total 13.', /earn no points/]],
-  [{ bagLimit: 7, bagPenaltyPoints: 50, nilValue: 60 },
-    ['Every 7 bags: −50 points, bags reduced by 7', '+60 if made, −60 if failed']],
-  [{
-    roundStyle: 'progressive', allowNil: false, bagPenaltyOn: false, validateTricks: false,
-  }, ['Progressive', '13 rounds', 'Not allowed', 'Bags are counted, and cost nothing.', 'Any total is accepted.']],
+  [
+    {},
+    [
+      'Fixed Target',
+      '500 points',
+      '+100 if made, −100 if failed',
+      '+200 if made, −200 if failed',
+      'Every 10 bags: −100 points, bags reduced by 10',
+      'Each round’s tricks must total 13.',
+      /earn no points/,
+    ],
+  ],
+  [
+    { bagLimit: 7, bagPenaltyPoints: 50, nilValue: 60 },
+    ['Every 7 bags: −50 points, bags reduced by 7', '+60 if made, −60 if failed'],
+  ],
+  [
+    { roundStyle: 'progressive', allowNil: false, bagPenaltyOn: false, validateTricks: false },
+    [
+      'Progressive',
+      '13 rounds',
+      'Not allowed',
+      'Bags are counted, and cost nothing.',
+      'Any total is accepted.',
+    ],
+  ],
 ])('View Rules is worded from %j', async (rules, texts) => {
   await launchWith(newGame(rules));
   await openMenuItem('View Rules');
@@ -39,7 +71,11 @@ describe('Update Rules, before the lock', () => {
     await openMenuItem('Update Rules');
     expect(screen.getByText(LOCK_NOTICE)).toBeVisible();
     expect(screen.getAllByRole('switch')).toHaveLength(4);
-    expect(screen.getAllByDisplayValue(/./).map(({ props }) => props.testID)).toEqual(['target-score', 'rule-bagLimit', 'rule-tricksPerRound']);
+    expect(screen.getAllByDisplayValue(/./).map(({ props }) => props.testID)).toEqual([
+      'target-score',
+      'rule-bagLimit',
+      'rule-tricksPerRound',
+    ]);
   });
 
   test('hides the target in progressive and keeps its value', async () => {
@@ -81,7 +117,10 @@ describe('Update Rules, before the lock', () => {
 
   test('is offered by round 1’s trick entry, and validation changes at once', async () => {
     await launchWith(newGame({}, '3 players'));
-    await enterHand([[5, 6, 4], [6, 6, 5]]);
+    await enterHand([
+      [5, 6, 4],
+      [6, 6, 5],
+    ]);
     expect(screen.getByText(LOCK_NOTICE)).toBeVisible();
     await press('Update Rules');
     await flip('validateTricks');
@@ -92,7 +131,9 @@ describe('Update Rules, before the lock', () => {
 
 describe('the lock', () => {
   test('holds against a stale screen and a direct store call', async () => {
-    const { store } = await launchWith(withTricks(withBids(newGame(), PLAIN_HAND[0]), PLAIN_HAND[1]));
+    const { store } = await launchWith(
+      withTricks(withBids(newGame(), PLAIN_HAND[0]), PLAIN_HAND[1]),
+    );
     await openMenuItem('Update Rules');
     await type('target-score', '100');
     const { play: playMove, finalizeRound } = store.getState();
@@ -108,7 +149,10 @@ describe('the lock', () => {
   test('holds after a relaunch, and the next game starts unlocked', async () => {
     const { device } = await launchWith(play(newGame(), PLAIN_HAND));
     await relaunch(device);
-    await enterHand([[3, 3, 3, 3], [3, 3, 3, 3]]);
+    await enterHand([
+      [3, 3, 3, 3],
+      [3, 3, 3, 3],
+    ]);
     expect(screen.queryByText(LOCK_NOTICE)).toBeNull();
     expect(screen.queryByText('Update Rules')).toBeNull();
     await press('Back');
@@ -127,7 +171,9 @@ describe('the lock', () => {
     await tap('minus-0');
     expect(screen.queryByText('Update Rules')).toBeNull();
     await press('Back to bids');
-    act(() => { store.getState().play(updateRules, { validateTricks: false }); });
+    act(() => {
+      store.getState().play(updateRules, { validateTricks: false });
+    });
     expect(textOf('toast')).toBe(LOCKED);
   });
 });

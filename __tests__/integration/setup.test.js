@@ -1,21 +1,31 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { toTemplate } from '../../src/game/setup';
-import {
-  newGame, PLAIN_HAND, play, setupOf, storedWith,
-} from '../support/games';
+import { newGame, PLAIN_HAND, play, setupOf, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
-  launch, flip, launchWith, playHand, press, shownTotals, tap, textOf, textsOf, type, valueOf, wait,
+  launch,
+  flip,
+  launchWith,
+  playHand,
+  press,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  type,
+  valueOf,
+  wait,
 } from '../support/phone';
 
 const seatNames = () => screen.getAllByTestId(/^name-/).map(({ props }) => props.value);
 
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props.testID;
 
-const moveByScreenReader = (seat, actionName) => (
-  fireEvent(screen.getByTestId(`seat-handle-${seat}`), 'accessibilityAction', { nativeEvent: { actionName } })
-);
+const moveByScreenReader = (seat, actionName) =>
+  fireEvent(screen.getByTestId(`seat-handle-${seat}`), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
 
 describe('setup', () => {
   let store;
@@ -26,10 +36,38 @@ describe('setup', () => {
   });
 
   test.each([
-    [['Individual', '2 players'], [[6, 6], [7, 6]], ['61', '60']],
-    [['Individual', '3 players'], [[4, 'nil', 9], [5, 0, 8]], ['41', '100', '−90']],
-    [['Individual', '4 players'], [[3, 3, 0, 'blindNil'], [3, 7, 2, 1]], ['30', '34', '2', '−200']],
-    [['3 teams'], [[1, 2, 3, 1, 2, 3], [3, 2, 3, 0, 2, 3]], ['21', '40', '60']],
+    [
+      ['Individual', '2 players'],
+      [
+        [6, 6],
+        [7, 6],
+      ],
+      ['61', '60'],
+    ],
+    [
+      ['Individual', '3 players'],
+      [
+        [4, 'nil', 9],
+        [5, 0, 8],
+      ],
+      ['41', '100', '−90'],
+    ],
+    [
+      ['Individual', '4 players'],
+      [
+        [3, 3, 0, 'blindNil'],
+        [3, 7, 2, 1],
+      ],
+      ['30', '34', '2', '−200'],
+    ],
+    [
+      ['3 teams'],
+      [
+        [1, 2, 3, 1, 2, 3],
+        [3, 2, 3, 0, 2, 3],
+      ],
+      ['21', '40', '60'],
+    ],
   ])('starts and scores a table of %j', async (choices, hand, totals) => {
     await press(...choices, 'Start');
     await playHand(hand);
@@ -38,7 +76,11 @@ describe('setup', () => {
 
   test('takes every rule', async () => {
     const typed = {
-      'target-score': ' 0250 ', 'rule-nilValue': '50', 'rule-blindNilValue': '150', 'rule-bagLimit': '5', 'rule-bagPenaltyPoints': '40',
+      'target-score': ' 0250 ',
+      'rule-nilValue': '50',
+      'rule-blindNilValue': '150',
+      'rule-bagLimit': '5',
+      'rule-bagPenaltyPoints': '40',
     };
     for (const [testId, text] of Object.entries(typed)) await type(testId, text);
     await flip('allowNil', 'validateTricks');
@@ -71,7 +113,11 @@ describe('setup', () => {
 
   test('moves to the next visible field with Next', async () => {
     await press('Progressive');
-    for (const [from, to] of [['name-0', 'name-1'], ['name-3', 'team-name-0'], ['team-name-1', 'rule-nilValue']]) {
+    for (const [from, to] of [
+      ['name-0', 'name-1'],
+      ['name-3', 'team-name-0'],
+      ['team-name-1', 'rule-nilValue'],
+    ]) {
       fireEvent(screen.getByTestId(from), 'submitEditing');
       await wait(10);
       expect(lastFocused()).toBe(to);
@@ -123,7 +169,10 @@ test('a second game asks to end the first, and Cancel keeps both', async () => {
 });
 
 describe('templates', () => {
-  const trio = toTemplate({ ...setupOf({ roundStyle: 'progressive', allowNil: false }, '3 players'), name: 'Trio' });
+  const trio = toTemplate({
+    ...setupOf({ roundStyle: 'progressive', allowNil: false }, '3 players'),
+    name: 'Trio',
+  });
 
   test('are created in the editor, which wants a name of 1 to 30 characters', async () => {
     await launch();
@@ -133,7 +182,9 @@ describe('templates', () => {
     expect(screen.getByText('Name must be 30 characters or fewer')).toBeVisible();
     await type('template-name', ' <b>Club</b> ');
     await press('Save');
-    expect(textOf('template-0')).toContain('<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 · Nil 100');
+    expect(textOf('template-0')).toContain(
+      '<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 · Nil 100',
+    );
   });
 
   test('are loaded into setup', async () => {
@@ -152,7 +203,9 @@ describe('templates', () => {
     await press('Back', 'Templates', 'Edit');
     await type('name-0', 'Zed');
     await press('Save');
-    expect(textsOf(/^template-\d/)).toEqual([expect.stringContaining('Zed, Ben & CyProgressive · No Nil')]);
+    expect(textsOf(/^template-\d/)).toEqual([
+      expect.stringContaining('Zed, Ben & CyProgressive · No Nil'),
+    ]);
 
     await press('Start game', 'Start');
     expect(screen.getByText('End the current game first?')).toBeVisible();
@@ -160,7 +213,12 @@ describe('templates', () => {
     expect(device.record('templates')).toEqual([trio.id]);
     await press('Delete', 'Delete');
     expect(screen.getByText('Save a setup as a template to reuse it')).toBeVisible();
-    expect(Object.keys(device.snapshot()).sort()).toEqual(['games', `games/${game.id}`, 'schemaVersion', 'templates']);
+    expect(Object.keys(device.snapshot()).sort()).toEqual([
+      'games',
+      `games/${game.id}`,
+      'schemaVersion',
+      'templates',
+    ]);
     expect(device.record(`games/${game.id}`)).toEqual(game);
   });
 });

@@ -1,11 +1,17 @@
 // Ordinary tapping that must never feed the engine a wrong number.
 
 import { screen } from '@testing-library/react-native';
+import { newGame, PLAIN_HAND, play, withBids } from '../support/games';
 import {
-  newGame, PLAIN_HAND, play, withBids,
-} from '../support/games';
-import {
-  fillRows, isShown, launchWith, press, shownTotals, shownValues, tap, textOf, textsOf,
+  fillRows,
+  isShown,
+  launchWith,
+  press,
+  shownTotals,
+  shownValues,
+  tap,
+  textOf,
+  textsOf,
 } from '../support/phone';
 
 const keys = (...counts) => tap(...counts.map((count) => `pad-${count}`));
@@ -71,7 +77,12 @@ test('after Back to bids, keys retype the rows in turn, and Save bids returns to
 });
 
 test('in a correction, keys retype the rows in turn, and pass over a nil’s bid but not its tricks', async () => {
-  await launchWith(play(newGame(), [[3, 'nil', 2, 3], [3, 3, 3, 4]]));
+  await launchWith(
+    play(newGame(), [
+      [3, 'nil', 2, 3],
+      [3, 3, 3, 4],
+    ]),
+  );
   await tap('round-1');
   await press('Correct round');
   await keys(5, 0, 4, 4);
@@ -110,9 +121,16 @@ test('a side is not shown as set until all its counts are in', async () => {
   await launchWith(withBids(play(newGame(), PLAIN_HAND), [4, 2, 3, 3]));
   await press('Enter Tricks');
   await keys(1, 4);
-  expect([isShown(/Set/), textsOf('entry-hint'), textOf('stake-1')]).toEqual([false, [], 'Team B · 0 bagsOn 50 · Bid 5']);
+  expect([isShown(/Set/), textsOf('entry-hint'), textOf('stake-1')]).toEqual([
+    false,
+    [],
+    'Team B · 0 bagsOn 50 · Bid 5',
+  ]);
   await keys(3);
-  expect([textOf('side-1'), textOf('stake-1')]).toEqual(['Team BSet: 4 of 5−50', 'Team B · 0 bags−50 to 0']);
+  expect([textOf('side-1'), textOf('stake-1')]).toEqual([
+    'Team BSet: 4 of 5−50',
+    'Team B · 0 bags−50 to 0',
+  ]);
 });
 
 test('the bids show where making them would take each side', async () => {
@@ -120,6 +138,7 @@ test('the bids show where making them would take each side', async () => {
   await press('Enter Bids');
   await fillRows([2, 'nil', 2, 3]);
   expect(textsOf(/^stake-/)).toEqual([
-    'Team A · 467 · 8 bagsBid 4: 507 if made, wins', 'Team B · 342 · 0 bagsBid 3 + Nil: 472 if made',
+    'Team A · 467 · 8 bagsBid 4: 507 if made, wins',
+    'Team B · 342 · 0 bagsBid 3 + Nil: 472 if made',
   ]);
 });

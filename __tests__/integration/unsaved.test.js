@@ -3,7 +3,14 @@ import { AppState } from 'react-native';
 import { endGame } from '../../src/game/lifecycle';
 import { BIG_HAND, newGame } from '../support/games';
 import {
-  enterHand, isShown, launchWith, press, relaunch, textOf, textsOf, wait,
+  enterHand,
+  isShown,
+  launchWith,
+  press,
+  relaunch,
+  textOf,
+  textsOf,
+  wait,
 } from '../support/phone';
 
 let device;
@@ -38,14 +45,18 @@ test('a win that could not be written says so on every screen, and is retried on
 
 test('it is retried on going to the background', async () => {
   makeRoom();
-  await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')));
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
+  );
   await expectTheWinSaved();
 });
 
 test('it is saved as soon as a deleted game makes room', async () => {
   await press('Back to Games', 'History');
   device.beforeCall = () => device.calls.at(-1).method === 'removeItem' && makeRoom();
-  fireEvent(screen.getByTestId('history-1'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  fireEvent(screen.getByTestId('history-1'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
   await press('Delete');
   await expectTheWinSaved();
 });

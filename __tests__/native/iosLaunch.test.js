@@ -9,10 +9,13 @@ const APP = 'ios/SpadesScorekeeper';
 const read = (path) => readFileSync(path, 'utf8');
 const project = read(`${APP}.xcodeproj/project.pbxproj`);
 const swiftFiles = readdirSync(APP).filter((name) => name.endsWith('.swift'));
-const sourcesWith = (pattern) => swiftFiles.map((name) => read(`${APP}/${name}`)).filter((code) => pattern.test(code));
+const sourcesWith = (pattern) =>
+  swiftFiles.map((name) => read(`${APP}/${name}`)).filter((code) => pattern.test(code));
 
 test.each(swiftFiles)('%s is compiled into the app', (name) => {
-  const [, fileId] = project.match(`(\\w{24}) /\\* ${name} \\*/ = {isa = PBXFileReference;.* path = SpadesScorekeeper/${name};`);
+  const [, fileId] = project.match(
+    `(\\w{24}) /\\* ${name} \\*/ = {isa = PBXFileReference;.* path = SpadesScorekeeper/${name};`,
+  );
   const [, buildId] = project.match(`(\\w{24}) .* = {isa = PBXBuildFile; fileRef = ${fileId} `);
   expect(project.match(/isa = PBXSourcesBuildPhase;[^}]*/)[0]).toContain(buildId);
 });
@@ -23,8 +26,9 @@ test('no two objects of the Xcode project share an id', () => {
 });
 
 test('the scene manifest names the one class that makes a window and starts React Native', () => {
-  const [, className] = read(`${APP}/Info.plist`)
-    .match(/UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</);
+  const [, className] = read(`${APP}/Info.plist`).match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)</,
+  );
   const [delegate] = sourcesWith(new RegExp(`class ${className}: .*UIWindowSceneDelegate`));
   expect(sourcesWith(/startReactNative\(/)).toEqual([delegate]);
   expect(sourcesWith(/UIWindow\(windowScene:/)).toEqual([delegate]);
@@ -33,16 +37,23 @@ test('the scene manifest names the one class that makes a window and starts Reac
 });
 
 test('the app, and every pod after React Native’s own pass, targets React Native’s minimum', () => {
-  const [, minimum] = read('node_modules/react-native/scripts/cocoapods/helpers.rb')
-    .match(/min_ios_version_supported\s+return '([\d.]+)'/);
-  expect(new Set(project.match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = )[\d.]+/g))).toEqual(new Set([minimum]));
-  expect(read('ios/Podfile'))
-    .toMatch(/react_native_post_install\([^]*pods_project\.targets[^]*_TARGET'\] = min_ios_version_supported/);
+  const [, minimum] = read('node_modules/react-native/scripts/cocoapods/helpers.rb').match(
+    /min_ios_version_supported\s+return '([\d.]+)'/,
+  );
+  expect(new Set(project.match(/(?<=IPHONEOS_DEPLOYMENT_TARGET = )[\d.]+/g))).toEqual(
+    new Set([minimum]),
+  );
+  expect(read('ios/Podfile')).toMatch(
+    /react_native_post_install\([^]*pods_project\.targets[^]*_TARGET'\] = min_ios_version_supported/,
+  );
 });
 
 test('AsyncStorage is left to keep the games out of iCloud', () => {
-  const library = read('node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm');
-  const [, optOutKey] = library
-    .match(/InfoDictionaryKey:@"(\w+)"\];\s+if \(isExcludedFromBackup == nil\) {[^}]*= @YES/);
+  const library = read(
+    'node_modules/@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm',
+  );
+  const [, optOutKey] = library.match(
+    /InfoDictionaryKey:@"(\w+)"\];\s+if \(isExcludedFromBackup == nil\) {[^}]*= @YES/,
+  );
   expect(read(`${APP}/Info.plist`)).not.toContain(optOutKey);
 });

@@ -14,18 +14,20 @@ const IOS = 'ios/SpadesScorekeeper';
 
 const read = (path) => readFileSync(path, 'utf8');
 
-const filesIn = (folder, pattern) => readdirSync(folder, { recursive: true })
-  .filter((path) => pattern.test(path))
-  .map((path) => join(folder, path));
+const filesIn = (folder, pattern) =>
+  readdirSync(folder, { recursive: true })
+    .filter((path) => pattern.test(path))
+    .map((path) => join(folder, path));
 
-const permissionsIn = (manifest, { removed = false } = {}) => (
+const permissionsIn = (manifest, { removed = false } = {}) =>
   (read(manifest).match(/<uses-permission[^>]*>/g) ?? [])
     .filter((tag) => tag.includes('tools:node="remove"') === removed)
-    .map((tag) => tag.match(/android:name="([^"]+)"/)[1])
-);
+    .map((tag) => tag.match(/android:name="([^"]+)"/)[1]);
 
 const autolinked = JSON.parse(
-  execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config'], { maxBuffer: 2 ** 24 }),
+  execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'config'], {
+    maxBuffer: 2 ** 24,
+  }),
 ).dependencies;
 
 const libraryRoots = [
@@ -34,10 +36,12 @@ const libraryRoots = [
 ];
 
 test('every dependency with native code is autolinked on both platforms', () => {
-  const native = Object.keys(dependencies).filter((name) => existsSync(`node_modules/${name}/android`));
-  const linked = Object.keys(autolinked).filter((name) => (
-    autolinked[name].platforms.android && autolinked[name].platforms.ios
-  ));
+  const native = Object.keys(dependencies).filter((name) =>
+    existsSync(`node_modules/${name}/android`),
+  );
+  const linked = Object.keys(autolinked).filter(
+    (name) => autolinked[name].platforms.android && autolinked[name].platforms.ios,
+  );
   expect(native).toContain('react-native-screens');
   expect(linked.sort()).toEqual(native.sort());
 });
@@ -47,26 +51,37 @@ describe('an Android release', () => {
 
   test('asks for no permission, once its libraries are merged in', () => {
     const ours = `${ANDROID}/AndroidManifest.xml`;
-    const theirs = libraryRoots.flatMap((root) => filesIn(root, /AndroidManifest\w*\.xml$/))
+    const theirs = libraryRoots
+      .flatMap((root) => filesIn(root, /AndroidManifest\w*\.xml$/))
       .filter((path) => !/[\\/]src[\\/]debug[\\/]/.test(path));
     const asked = new Set([ours, ...theirs].flatMap((path) => permissionsIn(path)));
     expect(asked).toEqual(new Set(permissionsIn(ours, { removed: true })));
-    expect(permissionsIn('android/app/src/debug/AndroidManifest.xml')).toEqual(['android.permission.INTERNET']);
+    expect(permissionsIn('android/app/src/debug/AndroidManifest.xml')).toEqual([
+      'android.permission.INTERNET',
+    ]);
   });
 
   test('needs the network state only for the file library’s downloads, which the app never starts', () => {
     const sources = filesIn('node_modules/react-native-file-access/android/src', /\.kt$/).map(read);
-    const classesUsing = sources.filter((code) => code.includes('ConnectivityManager'))
+    const classesUsing = sources
+      .filter((code) => code.includes('ConnectivityManager'))
       .map((code) => code.match(/^class (\w+)/m)[1]);
-    const methodsUsing = sources.flatMap((code) => code.split('override fun ').slice(1))
+    const methodsUsing = sources
+      .flatMap((code) => code.split('override fun ').slice(1))
       .filter((method) => method.includes('NetworkHandler('))
       .map((method) => method.match(/\w+/)[0]);
     expect([classesUsing, methodsUsing]).toEqual([['NetworkHandler'], ['fetch']]);
-    expect(filesIn('src', /\.js$/).filter((path) => read(path).includes('FileSystem.fetch'))).toEqual([]);
+    expect(
+      filesIn('src', /\.js$/).filter((path) => read(path).includes('FileSystem.fetch')),
+    ).toEqual([]);
   });
 
   test('is signed with the builder’s key, never the debug key', () => {
-    expect(gradle.match(/\w+ \{\s+(if \(\w+\) \{\s+)?signingConfig [\w.]+/g).map((use) => use.replace(/\s+/g, ' '))).toEqual([
+    expect(
+      gradle
+        .match(/\w+ \{\s+(if \(\w+\) \{\s+)?signingConfig [\w.]+/g)
+        .map((use) => use.replace(/\s+/g, ' ')),
+    ).toEqual([
       'debug { signingConfig signingConfigs.debug',
       'release { if (hasReleaseKey) { signingConfig signingConfigs.release',
     ]);
@@ -75,12 +90,17 @@ describe('an Android release', () => {
 
   test('refers only to resources that exist', () => {
     const resources = filesIn(`${ANDROID}/res`, /\.(xml|png)$/);
-    const xml = [`${ANDROID}/AndroidManifest.xml`, ...resources].filter((path) => path.endsWith('.xml')).map(read).join();
-    const missing = [...xml.matchAll(/@(color|drawable|mipmap|string|style|xml)\/(?!abc_)(\w+)/g)]
-      .filter(([, type, name]) => (
-        !xml.includes(`<${type} name="${name}"`)
-      && !resources.some((path) => path.includes(type) && path.includes(`${name}.`))
-      ));
+    const xml = [`${ANDROID}/AndroidManifest.xml`, ...resources]
+      .filter((path) => path.endsWith('.xml'))
+      .map(read)
+      .join();
+    const missing = [
+      ...xml.matchAll(/@(color|drawable|mipmap|string|style|xml)\/(?!abc_)(\w+)/g),
+    ].filter(
+      ([, type, name]) =>
+        !xml.includes(`<${type} name="${name}"`) &&
+        !resources.some((path) => path.includes(type) && path.includes(`${name}.`)),
+    );
     expect(missing).toEqual([]);
     expect(xml).toContain('<adaptive-icon');
   });
@@ -92,24 +112,32 @@ describe('an iOS release', () => {
     const ours = `${IOS}/PrivacyInfo.xcprivacy`;
     expect(read(ours)).toMatch(/NSPrivacyCollectedDataTypes<\/key>\s*<array\/>/);
     for (const path of [ours, ...libraryRoots.flatMap((root) => filesIn(root, /\.xcprivacy$/))]) {
-      expect(read(path)).not.toMatch(/NSPrivacyCollectedDataType<|NSPrivacyTracking<\/key>\s*<true/);
+      expect(read(path)).not.toMatch(
+        /NSPrivacyCollectedDataType<|NSPrivacyTracking<\/key>\s*<true/,
+      );
     }
   });
 
   test('compiles out the file library’s calls that Apple wants a reason for', () => {
     const library = 'node_modules/react-native-file-access';
-    const [, variable, flag] = read(`${library}/ReactNativeFileAccess.podspec`).match(/defined\?\((\$\w+)\)[^]*"-D(\w+)"/);
-    const swift = filesIn(`${library}/ios`, /\.swift$/).map(read).join();
+    const [, variable, flag] = read(`${library}/ReactNativeFileAccess.podspec`).match(
+      /defined\?\((\$\w+)\)[^]*"-D(\w+)"/,
+    );
+    const swift = filesIn(`${library}/ios`, /\.swift$/)
+      .map(read)
+      .join();
     const restricted = /systemFreeSize|systemSize|modificationDate/;
     expect(swift).toMatch(restricted);
-    expect(swift.replace(new RegExp(`#if ${flag}[^]*?#else[^]*?#endif`, 'g'), '')).not.toMatch(restricted);
+    expect(swift.replace(new RegExp(`#if ${flag}[^]*?#else[^]*?#endif`, 'g'), '')).not.toMatch(
+      restricted,
+    );
     expect(read('ios/Podfile').split('use_native_modules!')[0]).toContain(`\n${variable} = true`);
   });
 
   test('has every image that its catalogue names', () => {
-    const images = filesIn(`${IOS}/Images.xcassets`, /Contents\.json$/).flatMap((path) => (
-      (JSON.parse(read(path)).images ?? []).map(({ filename }) => join(dirname(path), filename))
-    ));
+    const images = filesIn(`${IOS}/Images.xcassets`, /Contents\.json$/).flatMap((path) =>
+      (JSON.parse(read(path)).images ?? []).map(({ filename }) => join(dirname(path), filename)),
+    );
     expect(images.filter((path) => existsSync(path))).toHaveLength(3);
   });
 });
@@ -117,13 +145,17 @@ describe('an iOS release', () => {
 test('both platforms carry the app’s name and start its component', () => {
   expect(read(`${ANDROID}/res/values/strings.xml`)).toContain(`>${displayName}<`);
   expect(read(`${IOS}/Info.plist`)).toContain(`<string>${displayName}</string>`);
-  expect(read(`${ANDROID}/java/app/spadesscorekeeper/MainActivity.kt`)).toContain(`"${componentName}"`);
+  expect(read(`${ANDROID}/java/app/spadesscorekeeper/MainActivity.kt`)).toContain(
+    `"${componentName}"`,
+  );
   expect(read(`${IOS}/SceneDelegate.swift`)).toContain(`withModuleName: "${componentName}"`);
 });
 
 test.each(Object.values(FONTS))('%s is linked on both platforms', (font) => {
   const file = `${font}.ttf`;
-  expect(readFileSync(`${ANDROID}/assets/fonts/${file}`).equals(readFileSync(`assets/fonts/${file}`))).toBe(true);
+  expect(
+    readFileSync(`${ANDROID}/assets/fonts/${file}`).equals(readFileSync(`assets/fonts/${file}`)),
+  ).toBe(true);
   expect(read(`${IOS}/Info.plist`)).toContain(`<string>${file}</string>`);
   expect(read(`${IOS}.xcodeproj/project.pbxproj`)).toContain(`${file} in Resources */,`);
 });

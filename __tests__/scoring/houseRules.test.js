@@ -2,17 +2,22 @@ import fc from 'fast-check';
 import { sidesOf } from '../../src/game/seating';
 import { scoreRound } from '../../src/scoring';
 import { anyHand, SEEDED } from '../support/arbitraries';
-import {
-  bagsOf, newGame, play, setupOf, totalsOf, winnersOf,
-} from '../support/games';
+import { bagsOf, newGame, play, setupOf, totalsOf, winnersOf } from '../support/games';
 import paperSheet from '../support/paperSheet';
 
 /** Team A's bids and tricks. Team B bids 1 and takes the rest. */
 function teamA(rules, bids, tricks) {
   const rest = 13 - tricks.reduce((sum, count) => sum + count);
-  const hand = bids.length === 1
-    ? [[bids[0], 1], [tricks[0], rest]]
-    : [[bids[0], 1, bids[1], 0], [tricks[0], rest, tricks[1], 0]];
+  const hand =
+    bids.length === 1
+      ? [
+          [bids[0], 1],
+          [tricks[0], rest],
+        ]
+      : [
+          [bids[0], 1, bids[1], 0],
+          [tricks[0], rest, tricks[1], 0],
+        ];
   const game = play(newGame(rules), hand);
   return [totalsOf(game)[0], bagsOf(game)[0]];
 }
@@ -40,21 +45,33 @@ test.each([
 
 test('a first hand that bids itself is 10 a trick and no bags, and round 2 is bid', () => {
   const game = play(newGame({ firstHandBidsItself: true }), [[], [8, 5]]);
-  expect([totalsOf(game), bagsOf(game)]).toEqual([[80, 50], [0, 0]]);
+  expect([totalsOf(game), bagsOf(game)]).toEqual([
+    [80, 50],
+    [0, 0],
+  ]);
   expect(game.rounds[1].state).toBe('bidding');
 });
 
 test('scoreRound takes bids by player, under the spec’s rules alone', () => {
   const rules = {
-    nilValue: 100, blindNilValue: 200, bagPenaltyOn: true, bagLimit: 10, bagPenaltyPoints: 100,
+    nilValue: 100,
+    blindNilValue: 200,
+    bagPenaltyOn: true,
+    bagLimit: 10,
+    bagPenaltyPoints: 100,
   };
-  expect(scoreRound({
-    sides: [{ id: 'A', playerIds: ['a', 'b'] }],
-    bids: [{ playerId: 'a', amount: 0, kind: 'nil' }, { playerId: 'b', amount: 3, kind: 'normal' }],
-    tricks: { a: 1, b: 4 },
-    rules,
-    bags: { A: 8 },
-  })).toEqual({ A: { points: -69, bagsAdded: 2, penalty: 100 } });
+  expect(
+    scoreRound({
+      sides: [{ id: 'A', playerIds: ['a', 'b'] }],
+      bids: [
+        { playerId: 'a', amount: 0, kind: 'nil' },
+        { playerId: 'b', amount: 3, kind: 'normal' },
+      ],
+      tricks: { a: 1, b: 4 },
+      rules,
+      bags: { A: 8 },
+    }),
+  ).toEqual({ A: { points: -69, bagsAdded: 2, penalty: 100 } });
 });
 
 const DOUBLINGS = ['off', 'made', 'both'];
@@ -64,31 +81,54 @@ const COMBINATIONS = Object.entries({
   tenBid: DOUBLINGS,
   blindBid: DOUBLINGS,
   firstHandBidsItself: [false, true],
-}).reduce((all, [key, values]) => all.flatMap((rules) => values.map((value) => ({ ...rules, [key]: value }))), [{}]);
+}).reduce(
+  (all, [key, values]) =>
+    all.flatMap((rules) => values.map((value) => ({ ...rules, [key]: value }))),
+  [{}],
+);
 
-test.each(['2 teams', '3 players'])('every combination of the scoring rules matches the paper sheet, for %s', (shape) => {
-  expect(COMBINATIONS).toHaveLength(144);
-  COMBINATIONS.forEach((combination, number) => {
-    const { rules } = setupOf({ ...combination, roundStyle: 'progressive', validateTricks: false });
-    const start = newGame(rules, shape);
-    const sideCount = sidesOf(start).length;
-    const drawn = fc.sample(anyHand(shape), { seed: SEEDED.seed + number, numRuns: 12 });
-    const hands = drawn.map(([bids, tricks], index) => {
-      if (index === 0 && rules.firstHandBidsItself) return [[], tricks];
-      const isBlind = rules.blindBid !== 'off' && index % 3 === 1;
-      const blinds = tricks.slice(-sideCount).map((count) => `blind ${6 + (count % 6)}`);
-      return isBlind ? [blinds, tricks.slice(0, sideCount).map((count) => 13 - count)] : [bids, tricks];
+test.each(['2 teams', '3 players'])(
+  'every combination of the scoring rules matches the paper sheet, for %s',
+  (shape) => {
+    expect(COMBINATIONS).toHaveLength(144);
+    COMBINATIONS.forEach((combination, number) => {
+      const { rules } = setupOf({
+        ...combination,
+        roundStyle: 'progressive',
+        validateTricks: false,
+      });
+      const start = newGame(rules, shape);
+      const sideCount = sidesOf(start).length;
+      const drawn = fc.sample(anyHand(shape), { seed: SEEDED.seed + number, numRuns: 12 });
+      const hands = drawn.map(([bids, tricks], index) => {
+        if (index === 0 && rules.firstHandBidsItself) return [[], tricks];
+        const isBlind = rules.blindBid !== 'off' && index % 3 === 1;
+        const blinds = tricks.slice(-sideCount).map((count) => `blind ${6 + (count % 6)}`);
+        return isBlind
+          ? [blinds, tricks.slice(0, sideCount).map((count) => 13 - count)]
+          : [bids, tricks];
+      });
+      const game = play(start, ...hands);
+      expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(
+        paperSheet({ sideCount, rules, hands }),
+      );
     });
-    const game = play(start, ...hands);
-    expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(paperSheet({ sideCount, rules, hands }));
-  });
-});
+  },
+);
 
 describe('a side that is out', () => {
-  const SET_BY_7 = [[7, 1], [6, 7]]; // −70, +16
+  const SET_BY_7 = [
+    [7, 1],
+    [6, 7],
+  ]; // −70, +16
 
-  test.each([[-130, ['Team B']], [-129, []]])('at a losing score of −200, from %i and set 7: %j', (points, winners) => {
-    expect(winnersOf(play(newGame({ losingScore: -200 }), { side: 0, points }, SET_BY_7))).toEqual(winners);
+  test.each([
+    [-130, ['Team B']],
+    [-129, []],
+  ])('at a losing score of −200, from %i and set 7: %j', (points, winners) => {
+    expect(winnersOf(play(newGame({ losingScore: -200 }), { side: 0, points }, SET_BY_7))).toEqual(
+      winners,
+    );
   });
 
   test('loses on its second set, however far ahead it is', () => {
@@ -98,14 +138,33 @@ describe('a side that is out', () => {
   });
 
   test('is not set by a failed nil', () => {
-    expect(play(newGame({ setLimit: 1 }), [['nil', 3, 3, 3], [1, 4, 4, 4]]).status).toBe('active');
+    expect(
+      play(newGame({ setLimit: 1 }), [
+        ['nil', 3, 3, 3],
+        [1, 4, 4, 4],
+      ]).status,
+    ).toBe('active');
   });
 
   test('leaves the win to the highest of the others, shared if tied', () => {
-    expect(winnersOf(play(newGame({ setLimit: 1 }, '3 players'), [[9, 4, 4], [5, 4, 4]]))).toEqual(['Ben', 'Cy']);
+    expect(
+      winnersOf(
+        play(newGame({ setLimit: 1 }, '3 players'), [
+          [9, 4, 4],
+          [5, 4, 4],
+        ]),
+      ),
+    ).toEqual(['Ben', 'Cy']);
   });
 
   test('can still win if all are out', () => {
-    expect(winnersOf(play(newGame({ setLimit: 1 }), [[8, 7], [7, 6]]))).toEqual(['Team B']);
+    expect(
+      winnersOf(
+        play(newGame({ setLimit: 1 }), [
+          [8, 7],
+          [7, 6],
+        ]),
+      ),
+    ).toEqual(['Team B']);
   });
 });

@@ -35,12 +35,15 @@ describe('a side’s round', () => {
     [['nil', 2], [4, 4], 9, { bagPenaltyOn: false }, -78, 6, 0, 15],
     [['nil', 'blindNil'], [0, 1], 0, { nilValue: 50, blindNilValue: 125 }, -75, 1, 0, 1],
     [['blindNil', 1], [0, 8], 0, { bagLimit: 7, bagPenaltyPoints: 35 }, 217, 7, 35, 0],
-  ])('bids %j, tricks %j, %i bags, rules %j', (bids, tricks, held, rules, points, bagsAdded, penalty, after) => {
-    const round = oneSide(bids, tricks, held, rules);
-    // toStrictEqual tells 0 from −0.
-    expect(scoreRound(round)).toStrictEqual({ us: { points, bagsAdded, penalty } });
-    expect(itemiseRound(round).us.bagsAfter).toBe(after);
-  });
+  ])(
+    'bids %j, tricks %j, %i bags, rules %j',
+    (bids, tricks, held, rules, points, bagsAdded, penalty, after) => {
+      const round = oneSide(bids, tricks, held, rules);
+      // toStrictEqual tells 0 from −0.
+      expect(scoreRound(round)).toStrictEqual({ us: { points, bagsAdded, penalty } });
+      expect(itemiseRound(round).us.bagsAfter).toBe(after);
+    },
+  );
 
   test('counts missing tricks as 0', () => {
     expect(scoreRound(oneSide(['nil', 3], [])).us.points).toBe(70);
@@ -68,26 +71,22 @@ describe('every hand of two partners', () => {
   const isNumber = (bid) => typeof bid === 'number';
 
   const INVARIANTS = {
-    'lines add up to points less penalty': (result) => (
-      result.lines.reduce((sum, line) => sum + line.points, 0) === result.points - result.penalty
-    ),
-    'no bag is lost or invented': (result) => (
-      7 + result.bagsAdded === (result.penalty / 100) * 10 + result.bagsAfter && result.bagsAfter < 10
-    ),
-    'no figure is −0': (result) => (
-      ![...Object.values(result), ...result.lines.map((line) => line.points)]
-        .some((figure) => Object.is(figure, -0))
-    ),
-    'partners are interchangeable': (result, [a, b], [x, y]) => (
-      score([b, a], [y, x], 7).delta === result.delta
-    ),
-    'with a nil, each partner scores as if alone': (result, bids, tricks) => (
-      bids.every(isNumber)
-      || result.points === score([bids[0]], [tricks[0]]).points + score([bids[1]], [tricks[1]]).points
-    ),
-    'without a nil, it does not matter who took the tricks': (result, bids, [x, y]) => (
-      !bids.every(isNumber) || score(bids, [y, x]).points === result.points
-    ),
+    'lines add up to points less penalty': (result) =>
+      result.lines.reduce((sum, line) => sum + line.points, 0) === result.points - result.penalty,
+    'no bag is lost or invented': (result) =>
+      7 + result.bagsAdded === (result.penalty / 100) * 10 + result.bagsAfter &&
+      result.bagsAfter < 10,
+    'no figure is −0': (result) =>
+      ![...Object.values(result), ...result.lines.map((line) => line.points)].some((figure) =>
+        Object.is(figure, -0),
+      ),
+    'partners are interchangeable': (result, [a, b], [x, y]) =>
+      score([b, a], [y, x], 7).delta === result.delta,
+    'with a nil, each partner scores as if alone': (result, bids, tricks) =>
+      bids.every(isNumber) ||
+      result.points === score([bids[0]], [tricks[0]]).points + score([bids[1]], [tricks[1]]).points,
+    'without a nil, it does not matter who took the tricks': (result, bids, [x, y]) =>
+      !bids.every(isNumber) || score(bids, [y, x]).points === result.points,
     'each trick is a bag, or is needed for the contract': (result, bids, tricks) => {
       const spare = tricks[0] + tricks[1] - result.bagsAdded;
       return spare >= 0 && spare <= bids.filter(isNumber).reduce((sum, bid) => sum + bid, 0);

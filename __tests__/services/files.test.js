@@ -52,10 +52,15 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
 
     test('clears the draft of a save that was killed', async () => {
       await new Promise((kill) => {
-        saveTextFile('old.json', (async function* neverEnding() {
-          yield 'old';
-          await new Promise(() => { kill(); });
-        }()));
+        saveTextFile(
+          'old.json',
+          (async function* neverEnding() {
+            yield 'old';
+            await new Promise(() => {
+              kill();
+            });
+          })(),
+        );
       });
       expect([...memoryFiles.appFiles.values()]).toContain('old');
       await saveTextFile('new.json', piecesOf('new'));

@@ -6,13 +6,9 @@ import createAppStore from '../../src/store/createAppStore';
 import createPlayerCount from '../../src/store/createPlayerCount';
 import format1 from '../fixtures/format-1.json';
 import { SEEDED } from '../support/arbitraries';
-import {
-  PLAIN_HAND, play, roundAs, setupOf, storedWith,
-} from '../support/games';
+import { PLAIN_HAND, play, roundAs, setupOf, storedWith } from '../support/games';
 import memoryDevice, { WRITES } from '../support/memoryDevice';
-import {
-  A_WINS, B_WINS, copiesOf, gameOf,
-} from '../support/players';
+import { A_WINS, B_WINS, copiesOf, gameOf } from '../support/players';
 import { settled } from '../support/stores';
 
 const TABLE = ['Ann', 'Ben', 'Cy', 'Di'];
@@ -29,12 +25,15 @@ async function launch(stored) {
     device,
     app: store.getState,
     gamesRead: () => device.readKeys().filter((key) => key.startsWith('games/')).length,
-    correctTo: (hand) => store.getState().play(correctRound, roundAs(store.getState().game, 1, hand)),
+    correctTo: (hand) =>
+      store.getState().play(correctRound, roundAs(store.getState().game, 1, hand)),
 
     /** Ann's games, wins and rounds. */
     async ann() {
       await count.update();
-      const ann = rankRecords(count.figures.getState().records).players.find(({ names }) => names[0] === 'Ann');
+      const ann = rankRecords(count.figures.getState().records).players.find(
+        ({ names }) => names[0] === 'Ann',
+      );
       return ann ? [ann.games, ann.wins, ann.rounds] : [0, 0, 0];
     },
   };
@@ -48,8 +47,10 @@ async function launchCounted(games) {
 
 /** Ann's figures, read straight from what is stored. She always sits on the first team. */
 function annIn(stored) {
-  const past = Object.keys(stored).filter((key) => key.startsWith('games/'))
-    .map((key) => JSON.parse(stored[key])).filter(({ status }) => status !== 'active');
+  const past = Object.keys(stored)
+    .filter((key) => key.startsWith('games/'))
+    .map((key) => JSON.parse(stored[key]))
+    .filter(({ status }) => status !== 'active');
   return [
     past.filter(({ status }) => status === 'finished').length,
     past.filter(({ winnerSideIds, teams }) => winnerSideIds.includes(teams[0].id)).length,
@@ -89,11 +90,17 @@ test('games of format 1 count', async () => {
 
 test.each([
   ['cut off', (text) => text.slice(0, -9)],
-  ['of another version', (text) => text.replace('"version":1', '"version":2').replaceAll(',3,3,3,', ',3,2,3,')],
+  [
+    'of another version',
+    (text) => text.replace('"version":1', '"version":2').replaceAll(',3,3,3,', ',3,2,3,'),
+  ],
   ['at odds with itself', (text) => text.replaceAll(',3,3,3,', ',3,4,3,')],
   ['short of a count', (text) => text.replace(',3,3,3,', ',3,3,')],
   ['holding an empty row', (text) => text.replace('"rows":[', '"rows":[null,')],
-  ['of games that are gone', (text) => text.replace('"gameIds":[', '"gameIds":["gone",').replaceAll(',3,3,3,', ',4,3,3,')],
+  [
+    'of games that are gone',
+    (text) => text.replace('"gameIds":[', '"gameIds":["gone",').replaceAll(',3,3,3,', ',4,3,3,'),
+  ],
 ])('a tally that is %s is counted again, without a word', async (_, damage) => {
   const stored = (await launchCounted(annWins(3))).device.snapshot();
   expect(damage(stored.playerTally)).not.toBe(stored.playerTally);
@@ -180,28 +187,41 @@ test('the figures follow every change, wherever the app is killed', async () => 
       await games.tidy();
     },
     look: (phone) => phone.update(),
-    glance: (phone) => { phone.update(); },
+    glance: (phone) => {
+      phone.update();
+    },
     wait: settled,
   };
-  const anySteps = fc.array(fc.constantFrom(...Object.keys(STEPS), 'look', 'restart'), { minLength: 14, maxLength: 14 });
+  const anySteps = fc.array(fc.constantFrom(...Object.keys(STEPS), 'look', 'restart'), {
+    minLength: 14,
+    maxLength: 14,
+  });
 
-  await fc.assert(fc.asyncProperty(anySteps, async (steps) => {
-    const library = [endGame(gameOf(TABLE, [PLAIN_HAND], '2025-04-01T12:00:00.000Z')), ...annWins(2)];
-    const kills = new Map();
-    const watched = (phone) => {
-      const { device } = phone;
-      device.beforeCall = () => { kills.set(JSON.stringify(device.snapshot()), device.snapshot()); };
-      return phone;
-    };
-    let phone = watched(await launchCounted(library));
-    for (const step of steps) {
-      if (step === 'restart') phone = watched(await launch(phone.device.snapshot()));
-      else await STEPS[step](phone, library);
-    }
-    await settled();
-    expect(await phone.ann()).toEqual(annIn(phone.device.snapshot()));
-    for (const stored of [...kills.values(), phone.device.snapshot()]) {
-      expect(await (await launch(stored)).ann()).toEqual(annIn(stored));
-    }
-  }), { ...SEEDED, numRuns: 80 });
+  await fc.assert(
+    fc.asyncProperty(anySteps, async (steps) => {
+      const library = [
+        endGame(gameOf(TABLE, [PLAIN_HAND], '2025-04-01T12:00:00.000Z')),
+        ...annWins(2),
+      ];
+      const kills = new Map();
+      const watched = (phone) => {
+        const { device } = phone;
+        device.beforeCall = () => {
+          kills.set(JSON.stringify(device.snapshot()), device.snapshot());
+        };
+        return phone;
+      };
+      let phone = watched(await launchCounted(library));
+      for (const step of steps) {
+        if (step === 'restart') phone = watched(await launch(phone.device.snapshot()));
+        else await STEPS[step](phone, library);
+      }
+      await settled();
+      expect(await phone.ann()).toEqual(annIn(phone.device.snapshot()));
+      for (const stored of [...kills.values(), phone.device.snapshot()]) {
+        expect(await (await launch(stored)).ann()).toEqual(annIn(stored));
+      }
+    }),
+    { ...SEEDED, numRuns: 80 },
+  );
 });

@@ -2,9 +2,7 @@ import fc from 'fast-check';
 import { anyHand, anyShape, SEEDED } from '../support/arbitraries';
 import { roundAs, setupOf, toAdjustment } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
-import {
-  launchStore, readAll, settled, stepsOfHand,
-} from '../support/stores';
+import { launchStore, readAll, settled, stepsOfHand } from '../support/stores';
 
 /** All that a user can see. When a game ended is left out: a launch may be what ends it. */
 async function visibleState(app) {
@@ -35,7 +33,8 @@ function eveningOfPlay(shape, [first, second, fix]) {
     correct(fix),
     (app) => app.chooseDealer(app.game.players[0].id),
     (app) => app.adjustScore(toAdjustment(app.game, { side: 0, points: -50, bags: 2 })),
-    (app) => app.adjustScore(toAdjustment(app.game, { side: 1, points: 5 }), app.game.adjustments[0].id),
+    (app) =>
+      app.adjustScore(toAdjustment(app.game, { side: 1, points: 5 }), app.game.adjustments[0].id),
     (app) => app.deleteRound(app.game.rounds[0].id),
     (app) => app.deleteAdjustment(app.game.adjustments[0].id),
     (app) => app.endGame(),
@@ -59,40 +58,53 @@ function eveningOfPlay(shape, [first, second, fix]) {
 /** Runs `action`, and gives what was on the device before each of its storage calls, and after. */
 async function killPointsOf(device, action) {
   const points = [];
-  Object.assign(device, { beforeCall: () => { points.push(device.snapshot()); } });
+  Object.assign(device, {
+    beforeCall: () => {
+      points.push(device.snapshot());
+    },
+  });
   const result = await action();
   await settled();
   return { result, points: [...points, device.snapshot()] };
 }
 
-const distinct = (snapshots) => [...new Map(snapshots.map((one) => [JSON.stringify(one), one])).values()];
+const distinct = (snapshots) => [
+  ...new Map(snapshots.map((one) => [JSON.stringify(one), one])).values(),
+];
 
 test('killed at any storage call, the app reopens just before or just after that action', async () => {
-  const evenings = anyShape.chain((shape) => (
-    fc.tuple(fc.constant(shape), fc.tuple(anyHand(shape), anyHand(shape), anyHand(shape)))
-  ));
+  const evenings = anyShape.chain((shape) =>
+    fc.tuple(fc.constant(shape), fc.tuple(anyHand(shape), anyHand(shape), anyHand(shape))),
+  );
 
-  await fc.assert(fc.asyncProperty(evenings, async ([shape, hands]) => {
-    const device = memoryDevice();
-    const app = await launchStore(device);
+  await fc.assert(
+    fc.asyncProperty(evenings, async ([shape, hands]) => {
+      const device = memoryDevice();
+      const app = await launchStore(device);
 
-    for (const step of eveningOfPlay(shape, hands)) {
-      const before = await visibleState(app);
-      const { points } = await killPointsOf(device, () => step(app));
-      const after = await visibleState(app);
-      expect(after).not.toEqual(before);
+      for (const step of eveningOfPlay(shape, hands)) {
+        const before = await visibleState(app);
+        const { points } = await killPointsOf(device, () => step(app));
+        const after = await visibleState(app);
+        expect(after).not.toEqual(before);
 
-      for (const point of points) {
-        const reopened = memoryDevice(point);
-        const repair = await killPointsOf(reopened, async () => visibleState(await launchStore(reopened)));
-        expect(point === points.at(-1) ? [after] : [before, after]).toContainEqual(repair.result);
+        for (const point of points) {
+          const reopened = memoryDevice(point);
+          const repair = await killPointsOf(reopened, async () =>
+            visibleState(await launchStore(reopened)),
+          );
+          expect(point === points.at(-1) ? [after] : [before, after]).toContainEqual(repair.result);
 
-        // The launch's own repairs can be killed too.
-        for (const again of distinct(repair.points).slice(1)) {
-          expect(await visibleState(await launchStore(memoryDevice(again)))).toEqual(repair.result);
+          // The launch's own repairs can be killed too.
+          for (const again of distinct(repair.points).slice(1)) {
+            expect(await visibleState(await launchStore(memoryDevice(again)))).toEqual(
+              repair.result,
+            );
+          }
         }
       }
-    }
-    expect(app.history.items.map(({ status }) => status)).toEqual(['finished']);
-  }), { ...SEEDED, numRuns: 6 });
+      expect(app.history.items.map(({ status }) => status)).toEqual(['finished']);
+    }),
+    { ...SEEDED, numRuns: 6 },
+  );
 });

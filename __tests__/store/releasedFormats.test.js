@@ -6,20 +6,21 @@ import format1 from '../fixtures/format-1.json';
 import format2 from '../fixtures/format-2.json';
 import { bagsOf, totalsOf, winnersOf } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
-import {
-  launchStore, readAll, settled, toastsOf,
-} from '../support/stores';
+import { launchStore, readAll, settled, toastsOf } from '../support/stores';
 
-const recordsOf = (name, stored = format1) => JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
+const recordsOf = (name, stored = format1) =>
+  JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
 
 describe('storage of format 1', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format1));
-    const games = [app.game, ...await readAll(app, 'history')];
+    const games = [app.game, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games'));
     expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates'));
     expect(toastsOf(app)).toEqual([]);
-    expect(games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)])).toEqual([
+    expect(
+      games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),
+    ).toEqual([
       ['active', [71, 50], [1, 0], []],
       ['finished', [200, 121], [0, 1], ['Ann']],
       ['ended', [0, 0, 0, 0], [0, 0, 0, 0], []],
@@ -38,12 +39,18 @@ describe('storage of format 1', () => {
 });
 
 describe('the first launch after an update from format 1', () => {
-  const everything = async (app) => [app.game, await readAll(app, 'history'), await readAll(app, 'templates')];
+  const everything = async (app) => [
+    app.game,
+    await readAll(app, 'history'),
+    await readAll(app, 'templates'),
+  ];
 
   test('gives every record the default house rules, and rewrites only what changes', async () => {
     const device = memoryDevice(format1);
     const app = await launchStore(device);
-    const added = Object.entries(DEFAULT_RULES).filter(([key]) => !(key in recordsOf('games')[0].rules));
+    const added = Object.entries(DEFAULT_RULES).filter(
+      ([key]) => !(key in recordsOf('games')[0].rules),
+    );
     for (const { rules } of (await everything(app)).flat()) {
       expect(rules).toMatchObject(Object.fromEntries(added));
     }
@@ -56,13 +63,16 @@ describe('the first launch after an update from format 1', () => {
   test('loses nothing, killed at any call', async () => {
     const device = memoryDevice(format1);
     const points = [];
-    device.beforeCall = () => { points.push(device.snapshot()); };
+    device.beforeCall = () => {
+      points.push(device.snapshot());
+    };
     const app = await launchStore(device);
     const before = await everything(app);
     app.setTricks(app.game.players[2].id, 4);
     await settled();
     expect(points.length).toBeGreaterThan(5);
-    for (const point of points) expect(await everything(await launchStore(memoryDevice(point)))).toEqual(before);
+    for (const point of points)
+      expect(await everything(await launchStore(memoryDevice(point)))).toEqual(before);
     expect(await everything(await launchStore(device))).toEqual(await everything(app));
   });
 
@@ -71,7 +81,9 @@ describe('the first launch after an update from format 1', () => {
     const [teamA, teamB] = won.teams.map(({ id }) => id);
     won.rounds[0].sideDeltas[teamB].points += 200;
     const rejudged = { ...won, totals: { [teamA]: 261, [teamB]: 360 }, winnerSideIds: [teamB] };
-    const app = await launchStore(memoryDevice({ ...format1, [`games/${won.id}`]: JSON.stringify(rejudged) }));
+    const app = await launchStore(
+      memoryDevice({ ...format1, [`games/${won.id}`]: JSON.stringify(rejudged) }),
+    );
     const game = (await readAll(app, 'history')).at(-1);
     expect([totalsOf(game), winnersOf(game)]).toEqual([[261, 360], ['Team B']]);
     expect(sheetOf(game).at(-1).totals).toEqual(rejudged.totals);
@@ -81,11 +93,13 @@ describe('the first launch after an update from format 1', () => {
 describe('storage of format 2', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format2));
-    const games = [app.game, ...await readAll(app, 'history')];
+    const games = [app.game, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games', format2));
     expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates', format2));
     expect(toastsOf(app)).toEqual([]);
-    expect(games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)])).toEqual([
+    expect(
+      games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),
+    ).toEqual([
       ['active', [51, 50], [0, 0], []],
       ['finished', [120, 10], [0, 0], ['Team A']],
       ['finished', [-98, 101, 200], [2, 0, 0], ['Cy']],

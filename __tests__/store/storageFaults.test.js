@@ -1,21 +1,31 @@
 import { endGame } from '../../src/game/lifecycle';
 import { toTemplate } from '../../src/game/setup';
 import {
-  BIG_HAND, newGame, PLAIN_HAND, play, setupOf, storedWith, toBid, totalsOf, withBids,
+  BIG_HAND,
+  newGame,
+  PLAIN_HAND,
+  play,
+  setupOf,
+  storedWith,
+  toBid,
+  totalsOf,
+  withBids,
 } from '../support/games';
 import memoryDevice, { READS, WRITES } from '../support/memoryDevice';
-import {
-  launchStore, playInStore, readAll, settled, toastsOf,
-} from '../support/stores';
+import { launchStore, playInStore, readAll, settled, toastsOf } from '../support/stores';
 
 jest.useFakeTimers();
 
 const UNREADABLE_GAME = 'A saved game could not be read';
 
-const playedOn = (game, day) => ({ ...game, createdAt: new Date(Date.UTC(2026, 0, day)).toISOString() });
-const pastGames = (count) => Array.from({ length: count }, (_, age) => (
-  playedOn(endGame(play(newGame(), PLAIN_HAND)), 200 - age)
-));
+const playedOn = (game, day) => ({
+  ...game,
+  createdAt: new Date(Date.UTC(2026, 0, day)).toISOString(),
+});
+const pastGames = (count) =>
+  Array.from({ length: count }, (_, age) =>
+    playedOn(endGame(play(newGame(), PLAIN_HAND)), 200 - age),
+  );
 const idsOf = (records) => records.map(({ id }) => id);
 
 const active = playedOn(withBids(play(newGame(), PLAIN_HAND), [1, 2, 3, 4]), 300);
@@ -48,18 +58,36 @@ describe('a damaged game', () => {
     ['no teams', edited((game) => [game, { teams: [] }])],
     ['a missing bid', edited((game) => [game.rounds[0], { bids: game.rounds[0].bids.slice(1) }])],
     ['a finalized round with no tricks', edited((game) => [game.rounds[0], { tricks: {} }])],
-    ['a missing count', edited((game) => [game.rounds[0], { tricks: { [game.players[0].id]: 13 } }])],
-    ['counts that do not add up', edited((game) => [game.rounds[0].tricks, { [game.players[0].id]: 9 }])],
-    ['a bid of a disallowed kind', edited((game) => [game.rounds[0].bids[0], { kind: 'blind', amount: 6 }])],
-    ['a nil where none is allowed', edited((game) => {
-      Object.assign(game.rules, { allowNil: false });
-      return [game.rounds[0].bids[0], { kind: 'nil', amount: 0 }];
-    })],
-    ['a team’s row that holds its players’ bids', edited((game) => [game.rounds[0].joined, { bids: [game.teams[0].id] }])],
+    [
+      'a missing count',
+      edited((game) => [game.rounds[0], { tricks: { [game.players[0].id]: 13 } }]),
+    ],
+    [
+      'counts that do not add up',
+      edited((game) => [game.rounds[0].tricks, { [game.players[0].id]: 9 }]),
+    ],
+    [
+      'a bid of a disallowed kind',
+      edited((game) => [game.rounds[0].bids[0], { kind: 'blind', amount: 6 }]),
+    ],
+    [
+      'a nil where none is allowed',
+      edited((game) => {
+        Object.assign(game.rules, { allowNil: false });
+        return [game.rounds[0].bids[0], { kind: 'nil', amount: 0 }];
+      }),
+    ],
+    [
+      'a team’s row that holds its players’ bids',
+      edited((game) => [game.rounds[0].joined, { bids: [game.teams[0].id] }]),
+    ],
     ['a dealer with no seat', edited((game) => [game.rounds[0], { dealerSeat: 4 }])],
     ['a result with a side missing', edited((game) => [game, { totals: {} }])],
     ['of a newer format', edited((game) => [game, { format: 99 }])],
-    ['of format 1, with no rounds to upgrade', edited((game) => [game, { format: undefined, rounds: 7 }])],
+    [
+      'of format 1, with no rounds to upgrade',
+      edited((game) => [game, { format: undefined, rounds: 7 }]),
+    ],
     ['rounds out of order', edited((game) => [game.rounds[0], { index: 2 }])],
     ['finished with no winner', edited((game) => [game, { status: 'finished' }])],
     ['too big for Android', `${text}${' '.repeat(2 ** 21)}`],
@@ -75,7 +103,9 @@ describe('a damaged game', () => {
   });
 
   test('at the front of the list does not hide the game in progress', async () => {
-    const app = await launchStore(memoryDevice({ ...storedWith([victim, active]), [`games/${victim.id}`]: '{' }));
+    const app = await launchStore(
+      memoryDevice({ ...storedWith([victim, active]), [`games/${victim.id}`]: '{' }),
+    );
     expect(app.game).toEqual(active);
     expect(toastsOf(app)).toEqual([UNREADABLE_GAME]);
   });
@@ -89,7 +119,9 @@ describe('a damaged game', () => {
 
   test('whose stored totals are wrong shows the totals of its rounds', async () => {
     const totals = Object.fromEntries(active.teams.map(({ id }) => [id, 499]));
-    expect(totalsOf((await launchStore(memoryDevice(storedWith([{ ...active, totals }])))).game)).toEqual([71, 50]);
+    expect(
+      totalsOf((await launchStore(memoryDevice(storedWith([{ ...active, totals }])))).game),
+    ).toEqual([71, 50]);
   });
 });
 
@@ -123,7 +155,9 @@ describe('a list', () => {
 
   test('is rebuilt with the active game in front, even if the clock was set back', async () => {
     const early = playedOn(active, 1);
-    expect((await launchStore(memoryDevice({ ...storedWith([early, ...past]), games: '' }))).game).toEqual(early);
+    expect(
+      (await launchStore(memoryDevice({ ...storedWith([early, ...past]), games: '' }))).game,
+    ).toEqual(early);
   });
 });
 
@@ -139,16 +173,19 @@ test('of two active games the newer stays active and the other is ended', async 
 });
 
 describe('a read that fails at launch', () => {
-  test.each(['schemaVersion', 'games', 'templates', `games/${active.id}`])('of %s writes nothing, and can be tried again', async (key) => {
-    const device = memoryDevice(healthy());
-    device.unreadableKeys.add(key);
-    const app = await launchStore(device);
-    expect(app.launch).toBe('unreadable');
-    expect(device.writtenKeys()).toEqual([]);
-    device.unreadableKeys.clear();
-    await app.load();
-    expect(app.game).toEqual(active);
-  });
+  test.each(['schemaVersion', 'games', 'templates', `games/${active.id}`])(
+    'of %s writes nothing, and can be tried again',
+    async (key) => {
+      const device = memoryDevice(healthy());
+      device.unreadableKeys.add(key);
+      const app = await launchStore(device);
+      expect(app.launch).toBe('unreadable');
+      expect(device.writtenKeys()).toEqual([]);
+      device.unreadableKeys.clear();
+      await app.load();
+      expect(app.game).toEqual(active);
+    },
+  );
 
   test('is not taken for an empty store', async () => {
     const device = memoryDevice(healthy());
@@ -172,7 +209,10 @@ describe('a read that fails at launch', () => {
   });
 });
 
-test.each([['3', 'newer'], ['one', 'unreadable']])('schemaVersion %j stops the launch as %s, and nothing is written', async (version, launch) => {
+test.each([
+  ['3', 'newer'],
+  ['one', 'unreadable'],
+])('schemaVersion %j stops the launch as %s, and nothing is written', async (version, launch) => {
   const device = memoryDevice({ ...healthy(), schemaVersion: version, games: 'in another format' });
   expect((await launchStore(device)).launch).toBe(launch);
   expect(device.writtenKeys()).toEqual([]);
@@ -228,12 +268,20 @@ describe('writing', () => {
     const reopened = await launchStore(device);
     expect(reopened.game).toEqual(app.game);
     expect(await readAll(reopened, 'history')).toEqual(app.history.items);
-    expect(app.history.items.map(({ status }) => status)).toEqual(['finished', 'ended', 'ended', 'ended']);
+    expect(app.history.items.map(({ status }) => status)).toEqual([
+      'finished',
+      'ended',
+      'ended',
+      'ended',
+    ]);
   });
 
   test('slowly under fast taps goes one call at a time, and the last state wins', async () => {
     const stalled = [];
-    device.beforeCall = () => new Promise((resume) => { stalled.push(resume); });
+    device.beforeCall = () =>
+      new Promise((resume) => {
+        stalled.push(resume);
+      });
     device.failNext(WRITES);
     for (let count = 0; count <= 13; count += 1) app.setTricks(ann, count);
     while (stalled.length > 0) {

@@ -11,7 +11,9 @@ const DISMISSAL_MS = 20;
 
 let presentedCount = 0;
 
-export const dismissEveryModal = () => { presentedCount = 0; };
+export const dismissEveryModal = () => {
+  presentedCount = 0;
+};
 
 export default function IosModal({ visible, onDismiss = () => {}, children }) {
   const [isDismissed, setIsDismissed] = useState(false);
@@ -30,7 +32,7 @@ export default function IosModal({ visible, onDismiss = () => {}, children }) {
   useEffect(() => {
     const timer = !visible && setTimeout(reportDismissal, DISMISSAL_MS);
     return () => clearTimeout(timer);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   }, [visible]);
 
   return isDismissed ? null : <View testID="modal">{children}</View>;

@@ -26,50 +26,67 @@ const anyBid = fc.oneof(
 const forSeats = (shape, arbitrary) => fc.tuple(...SHAPES[shape].playerNames.map(() => arbitrary));
 
 /** Bids and tricks for every seat. The tricks may total anything. */
-export const anyHand = (shape) => fc.tuple(
-  forSeats(shape, anyBid),
-  forSeats(shape, fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 6 }), anyCount)),
-);
+export const anyHand = (shape) =>
+  fc.tuple(
+    forSeats(shape, anyBid),
+    forSeats(shape, fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 6 }), anyCount)),
+  );
 
 /** A progressive table without validation, so that any 1 to 13 hands can be played. */
-export const anyTable = anyShape.chain((shape) => fc.record({
-  shape: fc.constant(shape),
-  rules: anyValues.map((values) => ({ ...values, roundStyle: 'progressive', validateTricks: false })),
-  hands: fc.array(anyHand(shape), { minLength: 1, maxLength: 13, size: 'max' }),
-}));
+export const anyTable = anyShape.chain((shape) =>
+  fc.record({
+    shape: fc.constant(shape),
+    rules: anyValues.map((values) => ({
+      ...values,
+      roundStyle: 'progressive',
+      validateTricks: false,
+    })),
+    hands: fc.array(anyHand(shape), { minLength: 1, maxLength: 13, size: 'max' }),
+  }),
+);
 
 const anyDoubling = fc.constantFrom('off', 'made', 'both');
 const mostly = (usual, other) => fc.oneof({ weight: 2, arbitrary: fc.constant(usual) }, other);
 
 /** Any rules that setup accepts. */
-export const anyRules = fc.record({
-  roundStyle: fc.constantFrom('fixed', 'progressive'),
-  targetScore: fc.integer({ min: 100, max: 1000 }),
-  risingDeal: fc.boolean(),
-  tricksPerRound: mostly(13, fc.integer({ min: 5, max: 18 })),
-  validateTricks: fc.boolean(),
-  allowNil: mostly(true, fc.boolean()),
-  allowBlindNil: mostly(true, fc.boolean()),
-  failedNilTricks: fc.constantFrom('bags', 'points', 'help', 'ignored'),
-  overtricksScore: fc.boolean(),
-  minimumBid: mostly(0, fc.nat(6)),
-  tenBid: anyDoubling,
-  blindBid: anyDoubling,
-  blindDeficit: mostly(0, fc.integer({ min: 1, max: 300 })),
-  firstHandBidsItself: mostly(false, fc.boolean()),
-  losingScore: mostly(null, fc.integer({ min: -1000, max: -50 })),
-  setLimit: mostly(0, fc.nat(5)),
-}).filter(({ tricksPerRound, tenBid, blindBid }) => (
-  (tenBid === 'off' || tricksPerRound >= 10) && (blindBid === 'off' || tricksPerRound >= 6)
-));
+export const anyRules = fc
+  .record({
+    roundStyle: fc.constantFrom('fixed', 'progressive'),
+    targetScore: fc.integer({ min: 100, max: 1000 }),
+    risingDeal: fc.boolean(),
+    tricksPerRound: mostly(13, fc.integer({ min: 5, max: 18 })),
+    validateTricks: fc.boolean(),
+    allowNil: mostly(true, fc.boolean()),
+    allowBlindNil: mostly(true, fc.boolean()),
+    failedNilTricks: fc.constantFrom('bags', 'points', 'help', 'ignored'),
+    overtricksScore: fc.boolean(),
+    minimumBid: mostly(0, fc.nat(6)),
+    tenBid: anyDoubling,
+    blindBid: anyDoubling,
+    blindDeficit: mostly(0, fc.integer({ min: 1, max: 300 })),
+    firstHandBidsItself: mostly(false, fc.boolean()),
+    losingScore: mostly(null, fc.integer({ min: -1000, max: -50 })),
+    setLimit: mostly(0, fc.nat(5)),
+  })
+  .filter(
+    ({ tricksPerRound, tenBid, blindBid }) =>
+      (tenBid === 'off' || tricksPerRound >= 10) && (blindBid === 'off' || tricksPerRound >= 6),
+  );
 
-export const anyAdjustment = (sideCount) => fc.record({
-  side: fc.nat(sideCount - 1),
-  points: fc.integer({ min: -300, max: 300 }),
-  bags: fc.integer({ min: -12, max: 25 }),
-}).filter(({ points, bags }) => points !== 0 || bags !== 0);
+export const anyAdjustment = (sideCount) =>
+  fc
+    .record({
+      side: fc.nat(sideCount - 1),
+      points: fc.integer({ min: -300, max: 300 }),
+      bags: fc.integer({ min: -12, max: 25 }),
+    })
+    .filter(({ points, bags }) => points !== 0 || bags !== 0);
 
-export const sideCountOf = (shape) => SHAPES[shape].teamNames.length || SHAPES[shape].playerNames.length;
+export const sideCountOf = (shape) =>
+  SHAPES[shape].teamNames.length || SHAPES[shape].playerNames.length;
 
 /** One kind of step for `fc.oneof`, drawn as `[name, ...args]`. */
-export const command = (weight, name, ...args) => ({ weight, arbitrary: fc.tuple(fc.constant(name), ...args) });
+export const command = (weight, name, ...args) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(name), ...args),
+});

@@ -7,28 +7,34 @@ import { toTemplate } from '../../src/game/setup';
 import { pickTextFile } from '../../src/services/files';
 import backUp from '../../src/store/backup/backUp';
 import restore from '../../src/store/backup/restore';
-import {
-  newGame, PLAIN_HAND, play, setupOf, storedWith,
-} from './games';
+import { newGame, PLAIN_HAND, play, setupOf, storedWith } from './games';
 import memoryDevice from './memoryDevice';
 import memoryFiles from './memoryFiles';
 import { launchStore } from './stores';
 
-export const onDay = (day, record) => ({ ...record, createdAt: new Date(Date.UTC(2025, 0, day)).toISOString() });
+export const onDay = (day, record) => ({
+  ...record,
+  createdAt: new Date(Date.UTC(2025, 0, day)).toISOString(),
+});
 
 export const activeGame = (day) => onDay(day, play(newGame(), PLAIN_HAND));
 export const pastGame = (day) => endGame(activeGame(day));
-export const pastGames = (count) => Array.from({ length: count }, (_, index) => pastGame(count - index));
-export const template = (day, name = `Table ${day}`) => onDay(day, toTemplate({ ...setupOf(), name }));
+export const pastGames = (count) =>
+  Array.from({ length: count }, (_, index) => pastGame(count - index));
+export const template = (day, name = `Table ${day}`) =>
+  onDay(day, toTemplate({ ...setupOf(), name }));
 
 /** A backup written without the app's writer. */
-export const fileOf = (games, templates = [], fields = {}) => JSON.stringify({
-  app: 'spades-score', format: 2, templates, games, ...fields,
-});
+export const fileOf = (games, templates = [], fields = {}) =>
+  JSON.stringify({ app: 'spades-score', format: 2, templates, games, ...fields });
 
 /** The records of one list on a device, by id. */
-export const recordsOn = (device, list) => Object.fromEntries([...device.data.keys()]
-  .filter((key) => key.startsWith(`${list}/`)).map((key) => [key.slice(list.length + 1), device.record(key)]));
+export const recordsOn = (device, list) =>
+  Object.fromEntries(
+    [...device.data.keys()]
+      .filter((key) => key.startsWith(`${list}/`))
+      .map((key) => [key.slice(list.length + 1), device.record(key)]),
+  );
 
 export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
@@ -36,7 +42,10 @@ export async function phoneOn(device) {
   const app = await launchStore(device);
   const store = { getState: () => app };
   const work = (given) => ({
-    signal: new AbortController().signal, onProgress: () => {}, clearScreen: () => {}, ...given,
+    signal: new AbortController().signal,
+    onProgress: () => {},
+    clearScreen: () => {},
+    ...given,
   });
   return {
     app,
@@ -49,7 +58,8 @@ export async function phoneOn(device) {
   };
 }
 
-export const phoneWith = (games = [], templates = []) => phoneOn(memoryDevice(storedWith(games, templates)));
+export const phoneWith = (games = [], templates = []) =>
+  phoneOn(memoryDevice(storedWith(games, templates)));
 
 export async function backupOf(games, templates) {
   await (await phoneWith(games, templates)).backUp();

@@ -3,9 +3,7 @@
  * 'nil', 'blindNil' or such as 'blind 8'. A list with one entry for each team is entered by team.
  */
 
-import {
-  enterByTeam, finalizeRound, saveBids, setBid, setTricks,
-} from '../../src/game/entry';
+import { enterByTeam, finalizeRound, saveBids, setBid, setTricks } from '../../src/game/entry';
 import { FORMAT } from '../../src/game/formats';
 import { adjustScore } from '../../src/game/adjustments';
 import { createGame } from '../../src/game/lifecycle';
@@ -23,9 +21,10 @@ export const SHAPES = {
   '4 players': { mode: 'individual', playerNames: NAMES.slice(0, 4), teamNames: [] },
 };
 
-export const setupOf = (rules = {}, shape = '2 teams') => (
-  { ...SHAPES[shape], rules: { ...DEFAULT_RULES, ...rules } }
-);
+export const setupOf = (rules = {}, shape = '2 teams') => ({
+  ...SHAPES[shape],
+  rules: { ...DEFAULT_RULES, ...rules },
+});
 
 export const newGame = (rules, shape) => createGame(setupOf(rules, shape));
 
@@ -45,35 +44,42 @@ function enter(game, step, values, set) {
 }
 
 /** No bids at all is a first hand that bids itself. */
-export const withBids = (game, bids) => (
-  bids.length === 0 ? game : saveBids(enter(game, 'bids', bids.map(toBid), setBid))
-);
+export const withBids = (game, bids) =>
+  bids.length === 0 ? game : saveBids(enter(game, 'bids', bids.map(toBid), setBid));
 
 export const withTricks = (game, tricks) => enter(game, 'tricks', tricks, setTricks);
 
 /** An adjustment as the paper sheet writes it: `{ side, points, bags }`. */
-export const toAdjustment = (game, {
-  side, points = 0, bags = 0, note = '',
-}) => ({
-  sideId: sidesOf(game)[side].id, points, bags, note,
+export const toAdjustment = (game, { side, points = 0, bags = 0, note = '' }) => ({
+  sideId: sidesOf(game)[side].id,
+  points,
+  bags,
+  note,
 });
 
 /** Each line is a hand, `[bids, tricks]`, or an adjustment. */
-export const play = (game, ...lines) => lines.reduce((next, line) => (Array.isArray(line)
-  ? finalizeRound(withTricks(withBids(next, line[0]), line[1]))
-  : adjustScore(next, toAdjustment(next, line))), game);
+export const play = (game, ...lines) =>
+  lines.reduce(
+    (next, line) =>
+      Array.isArray(line)
+        ? finalizeRound(withTricks(withBids(next, line[0]), line[1]))
+        : adjustScore(next, toAdjustment(next, line)),
+    game,
+  );
 
 export const times = (count, hand) => Array(count).fill(hand);
 
 export const totalsOf = (game) => sidesOf(game).map(({ id }) => game.totals[id]);
 export const bagsOf = (game) => sidesOf(game).map(({ id }) => game.bags[id]);
-export const winnersOf = (game) => (
-  sidesOf(game).filter(({ id }) => game.winnerSideIds.includes(id)).map(({ name }) => name)
-);
+export const winnersOf = (game) =>
+  sidesOf(game)
+    .filter(({ id }) => game.winnerSideIds.includes(id))
+    .map(({ name }) => name);
 
 /** A bare round with these bids and tricks, as a correction hands it in. */
 export function roundAs(game, index, [bids, tricks]) {
-  const joinedFor = (values) => (values.length > 0 && isByTeam(game, values) ? game.teams.map(({ id }) => id) : []);
+  const joinedFor = (values) =>
+    values.length > 0 && isByTeam(game, values) ? game.teams.map(({ id }) => id) : [];
   const bidder = isByTeam(game, bids) ? 'teamId' : 'playerId';
   return {
     id: game.rounds[index - 1].id,
@@ -93,7 +99,19 @@ export function storedWith(games, templates = []) {
 }
 
 // Hands for two teams, with what each gives Team A and Team B by the rules.
-export const PLAIN_HAND = [[4, 2, 3, 3], [4, 2, 4, 3]]; // +71 and a bag, +50
-export const BIG_HAND = [[6, 1, 6, 0], [6, 1, 6, 0]]; // +120, +10
-export const NINE_BAGS = [[1, 1, 1, 1], [6, 1, 5, 1]]; // +29 and 9 bags, +20
-export const BOTH_SET = [[7, 7, 7, 7], [4, 3, 3, 3]]; // −140, −140
+export const PLAIN_HAND = [
+  [4, 2, 3, 3],
+  [4, 2, 4, 3],
+]; // +71 and a bag, +50
+export const BIG_HAND = [
+  [6, 1, 6, 0],
+  [6, 1, 6, 0],
+]; // +120, +10
+export const NINE_BAGS = [
+  [1, 1, 1, 1],
+  [6, 1, 5, 1],
+]; // +29 and 9 bags, +20
+export const BOTH_SET = [
+  [7, 7, 7, 7],
+  [4, 3, 3, 3],
+]; // −140, −140

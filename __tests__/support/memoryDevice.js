@@ -21,7 +21,9 @@ export default function memoryDevice(stored = {}) {
     /** Runs before each call takes effect, and may delay it. */
     beforeCall: () => {},
 
-    failNext(methods, times = 1) { failure = { methods, times }; },
+    failNext(methods, times = 1) {
+      failure = { methods, times };
+    },
     corruptNextRead: (key) => corruptOnce.add(key),
     snapshot: () => Object.fromEntries(data),
     record: (key) => JSON.parse(data.get(key)),
@@ -41,8 +43,12 @@ export default function memoryDevice(stored = {}) {
     getItem: read,
     multiGet: (keys) => keys.map((key) => [key, read(key)]),
     getAllKeys: () => [...data.keys()].sort(),
-    setItem: (key, text) => { data.set(key, text); },
-    removeItem: (key) => { data.delete(key); },
+    setItem: (key, text) => {
+      data.set(key, text);
+    },
+    removeItem: (key) => {
+      data.delete(key);
+    },
   };
 
   Object.entries(methods).forEach(([method, run]) => {

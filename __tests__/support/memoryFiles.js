@@ -9,10 +9,14 @@ const memoryFiles = emptyDevice();
 const mockModules = fileModules(memoryFiles);
 
 // By path, since neither package exports its native module.
-jest.mock('../../node_modules/react-native-file-access/lib/module/NativeFileAccess', () => mockModules.FileAccess);
-jest.mock('../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker', () => (
-  { NativeDocumentPicker: mockModules.RNDocumentPicker }
-));
+jest.mock(
+  '../../node_modules/react-native-file-access/lib/module/NativeFileAccess',
+  () => mockModules.FileAccess,
+);
+jest.mock(
+  '../../node_modules/@react-native-documents/picker/lib/module/spec/NativeDocumentPicker',
+  () => ({ NativeDocumentPicker: mockModules.RNDocumentPicker }),
+);
 
 beforeEach(() => {
   Object.assign(memoryFiles, emptyDevice());

@@ -57,17 +57,18 @@ export function keepSheet({ sideCount, rules, hands }) {
   function adjust({ side, points = 0, bags: change = 0 }) {
     totals[side] += points;
     repeat(change, () => addBag(side));
-    repeat(-change, () => { if (bags[side] > 0) bags[side] -= 1; });
+    repeat(-change, () => {
+      if (bags[side] > 0) bags[side] -= 1;
+    });
   }
 
   for (const line of hands) {
-    const ofSide = (side) => line.map((values) => values.filter((_, row) => row % sideCount === side));
+    const ofSide = (side) =>
+      line.map((values) => values.filter((_, row) => row % sideCount === side));
     if (Array.isArray(line)) totals.forEach((_, side) => scoreSide(side, ...ofSide(side)));
     else adjust(line);
   }
-  return {
-    totals, bags, sets, bagsTaken,
-  };
+  return { totals, bags, sets, bagsTaken };
 }
 
 export default function paperSheet(table) {
@@ -80,13 +81,15 @@ export function paperWinners(table) {
   const { rules, hands } = table;
   const { totals, sets } = keepSheet(table);
   const sides = [...totals.keys()];
-  const out = sides.filter((side) => (
-    (rules.losingScore !== null && totals[side] <= rules.losingScore)
-    || (rules.setLimit > 0 && sets[side] >= rules.setLimit)
-  ));
+  const out = sides.filter(
+    (side) =>
+      (rules.losingScore !== null && totals[side] <= rules.losingScore) ||
+      (rules.setLimit > 0 && sets[side] >= rules.setLimit),
+  );
   const running = out.length === sides.length ? sides : sides.filter((side) => !out.includes(side));
   const top = running.filter((side) => running.every((other) => totals[other] <= totals[side]));
   if (out.length > 0) return top;
-  if (rules.roundStyle === 'progressive') return hands.filter(Array.isArray).length === 13 ? top : [];
+  if (rules.roundStyle === 'progressive')
+    return hands.filter(Array.isArray).length === 13 ? top : [];
   return top.length === 1 && totals[top[0]] >= rules.targetScore ? top : [];
 }

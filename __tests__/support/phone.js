@@ -2,9 +2,7 @@
  * Drives the real App as its user does. Bids and tricks are given in seat order.
  */
 
-import {
-  act, fireEvent, render, screen, within,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import App from '../../App';
 import createAppStore from '../../src/store/createAppStore';
@@ -72,7 +70,8 @@ export async function flip(...ruleKeys) {
 
 export const valueOf = (testId) => screen.getByTestId(testId).props.value;
 
-const flatten = (node) => (typeof node === 'string' ? node.replaceAll('\u00A0', ' ') : node.children.map(flatten).join(''));
+const flatten = (node) =>
+  typeof node === 'string' ? node.replaceAll('\u00A0', ' ') : node.children.map(flatten).join('');
 
 export const textOf = (testId) => flatten(screen.getByTestId(testId));
 
@@ -86,17 +85,20 @@ export const shownValues = () => textsOf(/^value-/);
 
 export const isShown = (text) => screen.queryAllByText(text).length > 0;
 
-export const seatsInRowOrder = () => (
-  screen.getAllByTestId(/^entry-\d/).map(({ props }) => Number(props.testID.slice(-1)))
-);
+export const seatsInRowOrder = () =>
+  screen.getAllByTestId(/^entry-\d/).map(({ props }) => Number(props.testID.slice(-1)));
 
-export const fillRows = (values) => tap(...seatsInRowOrder().map((seat) => (
-  values[seat] in NIL_TOGGLES ? `${NIL_TOGGLES[values[seat]]}-${seat}` : `pad-${values[seat]}`
-)));
+export const fillRows = (values) =>
+  tap(
+    ...seatsInRowOrder().map((seat) =>
+      values[seat] in NIL_TOGGLES ? `${NIL_TOGGLES[values[seat]]}-${seat}` : `pad-${values[seat]}`,
+    ),
+  );
 
-export const retype = (valuesBySeat) => tap(
-  ...Object.entries(valuesBySeat).flatMap(([seat, value]) => [`entry-${seat}`, `pad-${value}`]),
-);
+export const retype = (valuesBySeat) =>
+  tap(
+    ...Object.entries(valuesBySeat).flatMap(([seat, value]) => [`entry-${seat}`, `pad-${value}`]),
+  );
 
 export async function enterBids(bids) {
   await press('Enter Bids');

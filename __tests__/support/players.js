@@ -1,15 +1,24 @@
 import { createGame } from '../../src/game/lifecycle';
 import { play, setupOf } from './games';
 
-export const A_WINS = [[6, 1, 6, 0], [6, 1, 6, 0]];
-export const B_WINS = [[1, 6, 0, 6], [1, 6, 0, 6]];
+export const A_WINS = [
+  [6, 1, 6, 0],
+  [6, 1, 6, 0],
+];
+export const B_WINS = [
+  [1, 6, 0, 6],
+  [1, 6, 0, 6],
+];
 
 /** A game to 100 for two teams with these names in seat order, begun at `createdAt`. */
 export const gameOf = (playerNames, hands, createdAt = new Date().toISOString()) => ({
-  ...play(createGame({ ...setupOf({ targetScore: 100 }), playerNames }), ...hands), createdAt,
+  ...play(createGame({ ...setupOf({ targetScore: 100 }), playerNames }), ...hands),
+  createdAt,
 });
 
 /** `count` copies of a game, each with an id of its own. */
-export const copiesOf = (game, count) => Array.from({ length: count }, (_, index) => (
-  { ...game, id: `${game.id.slice(0, -6)}${String(index).padStart(6, '0')}` }
-));
+export const copiesOf = (game, count) =>
+  Array.from({ length: count }, (_, index) => ({
+    ...game,
+    id: `${game.id.slice(0, -6)}${String(index).padStart(6, '0')}`,
+  }));

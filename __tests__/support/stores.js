@@ -8,7 +8,14 @@ import createAppStore from '../../src/store/createAppStore';
 import { toBid } from './games';
 
 const MOVES = {
-  ...entryMoves, adjustScore, deleteAdjustment, correctRound, deleteRound, endGame, resumeGame, updateRules,
+  ...entryMoves,
+  adjustScore,
+  deleteAdjustment,
+  correctRound,
+  deleteRound,
+  endGame,
+  resumeGame,
+  updateRules,
 };
 
 /** Lets every queued storage call finish. */
@@ -19,8 +26,12 @@ export async function launchStore(device) {
   const store = createAppStore(device);
   await store.getState().load();
   await settled();
-  const moveNamed = (key) => MOVES[key] && ((...args) => store.getState().play(MOVES[key], ...args));
-  return new Proxy({}, { get: (_, key) => (key in store.getState() ? store.getState()[key] : moveNamed(key)) });
+  const moveNamed = (key) =>
+    MOVES[key] && ((...args) => store.getState().play(MOVES[key], ...args));
+  return new Proxy(
+    {},
+    { get: (_, key) => (key in store.getState() ? store.getState()[key] : moveNamed(key)) },
+  );
 }
 
 export const toastsOf = (app) => app.toasts.map(({ text }) => text);

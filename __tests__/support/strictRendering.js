@@ -21,7 +21,8 @@ const errors = [];
 const { warn } = console;
 console.error = (...parts) => errors.push(parts.join(' '));
 // react-native-modal 13 causes this one, in every suite that opens an overlay.
-console.warn = (text, ...rest) => /^InteractionManager has been deprecated/.test(text) || warn(text, ...rest);
+console.warn = (text, ...rest) =>
+  /^InteractionManager has been deprecated/.test(text) || warn(text, ...rest);
 /* eslint-enable no-console */
 
 /** For a test that expects errors. */

@@ -31,8 +31,11 @@ async function keepScreenshots(page, name) {
 }
 
 async function axeProblems(page, options) {
-  if (!await page.evaluate(() => 'axe' in window)) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate((all) => window.axe.run(all), { resultTypes: ['violations'], ...options });
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate((all) => window.axe.run(all), {
+    resultTypes: ['violations'],
+    ...options,
+  });
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
@@ -40,7 +43,8 @@ async function axeProblems(page, options) {
 
 export default async function auditScreen(page, screen) {
   const problems = [];
-  const report = (where, found) => problems.push(...found.map((problem) => `${screen}, ${where}: ${problem}`));
+  const report = (where, found) =>
+    problems.push(...found.map((problem) => `${screen}, ${where}: ${problem}`));
   await page.waitForTimeout(200);
   for (const { name, viewport, textScale = 1 } of VIEWS) {
     await page.setViewportSize(viewport);
@@ -51,7 +55,10 @@ export default async function auditScreen(page, screen) {
   }
   for (const colorScheme of SCHEMES) {
     await showIn(page, colorScheme);
-    report(colorScheme, await axeProblems(page, colorScheme === 'dark' && { runOnly: ['color-contrast'] }));
+    report(
+      colorScheme,
+      await axeProblems(page, colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
+    );
   }
   return problems;
 }

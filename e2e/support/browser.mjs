@@ -11,7 +11,8 @@ import { preview } from 'vite';
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
 
-export const BUILT_SITE = process.env.SITE_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
+export const BUILT_SITE =
+  process.env.SITE_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));
 
 const CHROMIUM_FLAGS = [
   '--disable-quic',
@@ -20,9 +21,9 @@ const CHROMIUM_FLAGS = [
 ];
 
 function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) => (
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name))
-  ));
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+  );
   const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return found;
@@ -33,7 +34,9 @@ export const launchOptions = () => ({ executablePath: findChromium(), args: CHRO
 export async function serve(site = BUILT_SITE) {
   if (!existsSync(site)) throw new Error(`${site} is missing. Run "npm run build:web" first.`);
   const server = await preview({
-    configFile: false, build: { outDir: site }, preview: { host: '127.0.0.1', port: 0 },
+    configFile: false,
+    build: { outDir: site },
+    preview: { host: '127.0.0.1', port: 0 },
   });
   return { url: server.resolvedUrls.local[0], close: () => server.close() };
 }

@@ -16,7 +16,10 @@ export function phoneTest(name, options, run) {
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
-    page.on('request', (request) => !request.url().startsWith(browser.url) && problems.push(request.url()));
+    page.on(
+      'request',
+      (request) => !request.url().startsWith(browser.url) && problems.push(request.url()),
+    );
     try {
       await page.goto(browser.url);
       await run(scorekeeper(page));

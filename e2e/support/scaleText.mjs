@@ -25,5 +25,8 @@ export default function scaleText(scale) {
       line-height: calc(${lineHeight} * ${factor}) !important;
     }`;
   });
-  document.head.insertAdjacentHTML('beforeend', `<style id="scaled-text">${rules.join('')}</style>`);
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    `<style id="scaled-text">${rules.join('')}</style>`,
+  );
 }

@@ -10,7 +10,8 @@ const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
 
 export default function scorekeeper(page) {
   const byId = (testId) => page.getByTestId(testId).filter({ visible: true });
-  const text = (words) => page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
+  const text = (words) =>
+    page.getByText(words, { exact: typeof words === 'string' }).filter({ visible: true });
   const button = (name, scope = page) => scope.getByRole('button', { name, exact: true });
   const dialog = () => page.getByRole('dialog');
   const dialogGone = () => page.locator('[aria-modal]').waitFor({ state: 'detached' });
@@ -47,13 +48,12 @@ export default function scorekeeper(page) {
     async seesEach(prefix, expected) {
       const wanted = expected.map((value) => String(value).replace('-', '−'));
       const shown = () => Promise.all(wanted.map((_, index) => me.read(`${prefix}-${index}`)));
-      for (let tries = 0; tries < 20 && `${await shown()}` !== `${wanted}`; tries += 1) await sleep(100);
+      for (let tries = 0; tries < 20 && `${await shown()}` !== `${wanted}`; tries += 1)
+        await sleep(100);
       assert.deepEqual(await shown(), wanted);
     },
 
-    async start({
-      choices = [], switches = [], fields = {}, houseRules = [],
-    } = {}) {
+    async start({ choices = [], switches = [], fields = {}, houseRules = [] } = {}) {
       await me.press('New Game');
       for (const choice of choices) await me.choose(choice);
       for (const rule of switches) await me.tap(`rule-${rule}`);
@@ -109,7 +109,10 @@ export default function scorekeeper(page) {
       await byId(testId).scrollIntoViewIfNeeded();
       const box = await byId(testId).boundingBox();
       const touch = await touchscreenOf(page);
-      const pointAt = (part) => ({ x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part });
+      const pointAt = (part) => ({
+        x: box.x + box.width / 2 + dx * part,
+        y: box.y + box.height / 2 + dy * part,
+      });
       await touch('touchStart', pointAt(0));
       for (let step = 1; step <= 12; step += 1) {
         await touch('touchMove', pointAt(step / 12));

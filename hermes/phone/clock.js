@@ -11,7 +11,9 @@ const microtasks = [];
 let lastTimerId = 0;
 let now = 0;
 
-export const queueMicrotask = (task) => { microtasks.push(task); };
+export const queueMicrotask = (task) => {
+  microtasks.push(task);
+};
 
 export function runTask(task) {
   microtasks.unshift(task);
@@ -28,17 +30,18 @@ export function after(ms, task, { repeats = false } = {}) {
   lastTimerId += 1;
   // Every timer takes some time, so that one which sets itself again cannot hang a wait.
   const delay = Math.max(1, ms || 0);
-  timers.set(lastTimerId, {
-    id: lastTimerId, due: now + delay, delay, task, repeats,
-  });
+  timers.set(lastTimerId, { id: lastTimerId, due: now + delay, delay, task, repeats });
   return lastTimerId;
 }
 
-export const cancel = (id) => { timers.delete(id); };
+export const cancel = (id) => {
+  timers.delete(id);
+};
 
-const firstDueBy = (end) => [...timers.values()]
-  .filter(({ due }) => due <= end)
-  .sort((a, b) => a.due - b.due || a.id - b.id)[0];
+const firstDueBy = (end) =>
+  [...timers.values()]
+    .filter(({ due }) => due <= end)
+    .sort((a, b) => a.due - b.due || a.id - b.id)[0];
 
 export function wait(ms) {
   const end = now + ms;

@@ -4,7 +4,9 @@
 
 export const faults = [];
 
-export const report = (error) => { faults.push(error?.stack ?? String(error)); };
+export const report = (error) => {
+  faults.push(error?.stack ?? String(error));
+};
 
 export function watchForFaults() {
   const ERROR_LEVEL = 3;

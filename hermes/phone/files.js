@@ -12,9 +12,13 @@ function fail(code, message) {
   throw Object.assign(new Error(message), { code });
 }
 
-const promising = (methods) => Object.fromEntries(Object.entries(methods).map(([name, method]) => (
-  [name, (...args) => Promise.resolve().then(() => method(...args))]
-)));
+const promising = (methods) =>
+  Object.fromEntries(
+    Object.entries(methods).map(([name, method]) => [
+      name,
+      (...args) => Promise.resolve().then(() => method(...args)),
+    ]),
+  );
 
 /** What a test reads and sets. */
 export const emptyDevice = () => ({
@@ -59,13 +63,16 @@ export function fileModules(device, onDialog = () => {}) {
     getConstants: () => ({ CacheDir: CACHE }),
     ...promising({
       exists: (path) => device.appFiles.has(path),
-      mkdir: (path) => (device.appFiles.has(path) ? fail('EEXIST', path) : device.appFiles.set(path, null) && path),
+      mkdir: (path) =>
+        device.appFiles.has(path) ? fail('EEXIST', path) : device.appFiles.set(path, null) && path,
       writeFile: (path, text) => write(path, '', text),
       appendFile: (path, text) => write(path, textAt(path), text),
-      readFile: (path) => (path === PICKED_URI && device.isPickedOpen ? device.toPick.text : textAt(path)),
+      readFile: (path) =>
+        path === PICKED_URI && device.isPickedOpen ? device.toPick.text : textAt(path),
       unlink(path) {
         if (!device.appFiles.delete(path)) fail('ERR', `Nothing at ${path}`);
-        [...device.appFiles.keys()].filter((inner) => inner.startsWith(`${path}/`))
+        [...device.appFiles.keys()]
+          .filter((inner) => inner.startsWith(`${path}/`))
           .forEach((inner) => device.appFiles.delete(inner));
       },
     }),

@@ -16,16 +16,16 @@ const callableModules = {};
 let stored;
 
 const commands = {
-  launch({
-    platform, appName, bundle, memory,
-  }) {
+  launch({ platform, appName, bundle, memory }) {
     stored = new Map(Object.entries(memory.stored));
     addBuiltIns();
     startClock(memory.time);
     watchForFaults();
     Object.assign(globalThis, {
       RN$Bridgeless: true,
-      RN$registerCallableModule: (name, load) => { callableModules[name] = load; },
+      RN$registerCallableModule: (name, load) => {
+        callableModules[name] = load;
+      },
       RN$LegacyInterop_UIManager_getConstants: () => ({ genericDirectEventTypes: {} }),
       RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
       __nativeComponentRegistry__hasComponent: () => true,
@@ -36,21 +36,26 @@ const commands = {
       // eslint-disable-next-line no-eval -- this VM cannot read a file
       globalThis.eval(`${bundle}\n//# sourceURL=${platform}/index.bundle`);
       globalThis.RN$AppRegistry.runApplication(appName, {
-        rootTag: ROOT_TAG, initialProps: {}, fabric: true,
+        rootTag: ROOT_TAG,
+        initialProps: {},
+        fabric: true,
       });
     });
   },
   /** What outlives the process. */
   memory: () => ({ stored: Object.fromEntries(stored), time: Date.now() }),
-  sendDeviceEvent: (...event) => (
-    runTask(() => callableModules.RCTDeviceEventEmitter().emit(...event))
-  ),
+  sendDeviceEvent: (...event) =>
+    runTask(() => callableModules.RCTDeviceEventEmitter().emit(...event)),
   announcements: () => announcements,
   savedFiles: () => fileDevice.saved,
   temporaryFiles: () => [...fileDevice.appFiles.keys()],
-  setFiles: (fields) => { Object.assign(fileDevice, fields); },
+  setFiles: (fields) => {
+    Object.assign(fileDevice, fields);
+  },
   sharedTexts: () => shareSheet.shared,
-  setShareSheet: (fields) => { Object.assign(shareSheet, fields); },
+  setShareSheet: (fields) => {
+    Object.assign(shareSheet, fields);
+  },
   uptime: () => globalThis.nativePerformanceNow(),
   sendEvent,
   viewTree,

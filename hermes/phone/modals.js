@@ -36,7 +36,8 @@ export function updateModals(platform) {
   const wanted = mountedViews()
     .filter(({ type, props }) => type === 'RCTModalHostView' && props.visible)
     .map(({ tag }) => tag);
-  [...presented].filter((tag) => !wanted.includes(tag))
+  [...presented]
+    .filter((tag) => !wanted.includes(tag))
     .forEach((tag) => (platform === 'ios' ? dismissOnIos(tag) : presented.delete(tag)));
   wanted.filter((tag) => !presented.has(tag)).forEach(present);
 }

@@ -13,9 +13,7 @@ import { nativeDom, SCREEN } from './views';
 
 const BASE64 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const ANIMATION_MS = 200;
-const INSETS = {
-  top: 47, right: 0, bottom: 34, left: 0,
-};
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const DISPLAY = { ...SCREEN, scale: 3, fontScale: 1 };
 
 export const announcements = [];
@@ -24,7 +22,9 @@ export const fileDevice = emptyDevice();
 const ignoring = (names) => Object.fromEntries(names.split(/\s+/).map((name) => [name, () => {}]));
 const constants = (values) => ({ ...values, getConstants: () => values });
 const emitter = ignoring('addListener removeListeners');
-const announce = (words) => { announcements.push(words); };
+const announce = (words) => {
+  announcements.push(words);
+};
 const answerNo = (done) => done(false);
 
 function getRandomBase64(byteCount) {
@@ -43,22 +43,24 @@ const animated = {
     connectAnimatedNodeToView disconnectAnimatedNodeFromView restoreDefaultValues
     addAnimatedEventToView removeAnimatedEventFromView
     startListeningToAnimatedNodeValue stopListeningToAnimatedNodeValue`),
-  startAnimatingNode: (id, node, { toValue }, done) => (
-    after(ANIMATION_MS, () => done({ finished: true, value: toValue }))
-  ),
+  startAnimatingNode: (id, node, { toValue }, done) =>
+    after(ANIMATION_MS, () => done({ finished: true, value: toValue })),
 };
 
 const reactNative = {
-  AppState: { ...emitter, ...constants({ initialAppState: 'active' }), getCurrentAppState: (done) => done({ app_state: 'active' }) },
+  AppState: {
+    ...emitter,
+    ...constants({ initialAppState: 'active' }),
+    getCurrentAppState: (done) => done({ app_state: 'active' }),
+  },
   Appearance: { ...emitter, getColorScheme: () => 'light' },
   DeviceInfo: constants({ Dimensions: { window: DISPLAY, screen: DISPLAY } }),
   ExceptionsManager: { reportException: ({ message }) => report(message) },
   ImageLoader: {},
   NativeDOMCxx: nativeDom,
   NativeIdleCallbacksCxx: {
-    requestIdleCallback: (task) => (
-      after(0, () => task({ didTimeout: false, timeRemaining: () => 50 }))
-    ),
+    requestIdleCallback: (task) =>
+      after(0, () => task({ didTimeout: false, timeRemaining: () => 50 })),
     cancelIdleCallback: cancel,
   },
   NativeMicrotasksCxx: { queueMicrotask },
@@ -116,7 +118,11 @@ const platforms = {
     KeyboardObserver: emitter,
     LinkingManager: { ...emitter, getInitialURL: () => Promise.resolve(null) },
     NativeAnimatedTurboModule: animated,
-    PlatformConstants: constants({ reactNativeVersion, osVersion: '27.0', interfaceIdiom: 'phone' }),
+    PlatformConstants: constants({
+      reactNativeVersion,
+      osVersion: '27.0',
+      interfaceIdiom: 'phone',
+    }),
   },
 };
 

@@ -5,13 +5,9 @@
 
 import { after, runTask } from './clock';
 
-export const SCREEN = {
-  x: 0, y: 0, width: 390, height: 844,
-};
+export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 
-const PRIORITY = {
-  default: 0, discrete: 1, continuous: 2, idle: 3,
-};
+const PRIORITY = { default: 0, discrete: 1, continuous: 2, idle: 3 };
 const FOCUS_EVENTS = { focus: 'topFocus', blur: 'topBlur' };
 
 let roots = [];
@@ -30,10 +26,11 @@ export function sendEvent(tag, type, payload = {}) {
   });
 }
 
-const describe = ({
-  tag, type, props, children,
-}) => ({
-  tag, type, props, children: children.map(describe),
+const describe = ({ tag, type, props, children }) => ({
+  tag,
+  type,
+  props,
+  children: children.map(describe),
 });
 
 export const viewTree = () => describe({ type: 'Root', props: {}, children: roots });
@@ -53,12 +50,18 @@ function mount(newRoots) {
 }
 
 const clone = (view, props, children) => ({
-  ...view, props: { ...view.props, ...props }, children,
+  ...view,
+  props: { ...view.props, ...props },
+  children,
 });
 
 export const fabricUIManager = (onCommit) => ({
   createNode: (tag, type, rootTag, props, fiber) => ({
-    tag, type, props: props ?? {}, fiber, children: [],
+    tag,
+    type,
+    props: props ?? {},
+    fiber,
+    children: [],
   }),
   cloneNodeWithNewProps: (view, props) => clone(view, props, view.children),
   cloneNodeWithNewChildren: (view) => clone(view, {}, []),
@@ -70,7 +73,9 @@ export const fabricUIManager = (onCommit) => ({
     mount(set);
     onCommit();
   },
-  registerEventHandler(handler) { handleEvent = handler; },
+  registerEventHandler(handler) {
+    handleEvent = handler;
+  },
   dispatchCommand({ tag }, command) {
     if (FOCUS_EVENTS[command]) after(0, () => sendEvent(tag, FOCUS_EVENTS[command]));
   },
@@ -89,9 +94,8 @@ export const fabricUIManager = (onCommit) => ({
 export const nativeDom = {
   linkRootNode: () => ({}),
   isConnected: ({ tag }) => mounted.has(tag),
-  getParentNode: ({ tag }) => (
-    mountedViews().find(({ children }) => children.some((child) => child.tag === tag))?.fiber
-  ),
+  getParentNode: ({ tag }) =>
+    mountedViews().find(({ children }) => children.some((child) => child.tag === tag))?.fiber,
   measure: (view, done) => done(0, 0, SCREEN.width, SCREEN.height, 0, 0),
   measureInWindow: (view, done) => done(0, 0, SCREEN.width, SCREEN.height),
   measureLayout: (view, ancestor, fail, done) => done(0, 0, SCREEN.width, SCREEN.height),

@@ -4,9 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
-import {
-  textOf, topModal, viewsIn, viewsNamed, visibleViews,
-} from './screen.mjs';
+import { textOf, topModal, viewsIn, viewsNamed, visibleViews } from './screen.mjs';
 import startVm from './vm.mjs';
 
 const PRESS_MS = 50;
@@ -18,7 +16,10 @@ const NEW_PHONE = { stored: {}, time: Date.UTC(2026, 0, 9, 20) };
 
 const appName = JSON.parse(readFileSync('app.json', 'utf8')).name;
 
-export default function driver(platform, bundle = readFileSync(`dist/${platform}/index.bundle`, 'utf8')) {
+export default function driver(
+  platform,
+  bundle = readFileSync(`dist/${platform}/index.bundle`, 'utf8'),
+) {
   let vm;
   let editCount = 0;
   const tree = () => vm.call('viewTree');
@@ -27,7 +28,8 @@ export default function driver(platform, bundle = readFileSync(`dist/${platform}
 
   async function find(name) {
     const found = viewsNamed(await tree(), name);
-    if (found.length !== 1) assert.fail(`${found.length} views are named "${name}" on:\n${await screenText()}`);
+    if (found.length !== 1)
+      assert.fail(`${found.length} views are named "${name}" on:\n${await screenText()}`);
     return found[0];
   }
 
@@ -41,9 +43,7 @@ export default function driver(platform, bundle = readFileSync(`dist/${platform}
 
   async function launch(stored = NEW_PHONE.stored, time = NEW_PHONE.time) {
     vm = startVm();
-    await vm.call('launch', {
-      platform, appName, bundle, memory: { stored, time },
-    });
+    await vm.call('launch', { platform, appName, bundle, memory: { stored, time } });
     await wait();
   }
 
@@ -75,10 +75,20 @@ export default function driver(platform, bundle = readFileSync(`dist/${platform}
     async tap(name, { pause = PAUSE_MS } = {}) {
       const { tag } = await control(name);
       const finger = async () => ({
-        identifier: 0, target: tag, pageX: 100, pageY: 100, locationX: 10, locationY: 10, timestamp: await vm.call('uptime'),
+        identifier: 0,
+        target: tag,
+        pageX: 100,
+        pageY: 100,
+        locationX: 10,
+        locationY: 10,
+        timestamp: await vm.call('uptime'),
       });
       const down = await finger();
-      await vm.call('sendEvent', tag, 'topTouchStart', { ...down, touches: [down], changedTouches: [down] });
+      await vm.call('sendEvent', tag, 'topTouchStart', {
+        ...down,
+        touches: [down],
+        changedTouches: [down],
+      });
       await wait(PRESS_MS);
       const up = await finger();
       await vm.call('sendEvent', tag, 'topTouchEnd', { ...up, touches: [], changedTouches: [up] });
@@ -105,7 +115,9 @@ export default function driver(platform, bundle = readFileSync(`dist/${platform}
     /** Android's back button, which a modal takes first. */
     async pressBack() {
       const modal = topModal(await tree());
-      await (modal ? vm.call('sendEvent', modal.tag, 'topRequestClose') : vm.call('sendDeviceEvent', 'hardwareBackPress'));
+      await (modal
+        ? vm.call('sendEvent', modal.tag, 'topRequestClose')
+        : vm.call('sendDeviceEvent', 'hardwareBackPress'));
       await wait();
     },
 

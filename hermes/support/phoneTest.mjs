@@ -7,7 +7,11 @@ import driver from './driver.mjs';
 
 const TIMEOUT_MS = 180000;
 
-export default function phoneTest(title, scenario, { stored, platforms = ['android', 'ios'] } = {}) {
+export default function phoneTest(
+  title,
+  scenario,
+  { stored, platforms = ['android', 'ios'] } = {},
+) {
   describe(title, { concurrency: true }, () => {
     for (const platform of platforms) {
       test(platform, { timeout: TIMEOUT_MS }, async (context) => {

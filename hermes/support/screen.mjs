@@ -4,9 +4,8 @@
 
 const isHidden = ({ props }) => props.display === 'none' || props.activityState === 0;
 
-const shownChildren = ({ type, children }) => (
-  (type === 'RNSScreenStack' ? children.slice(-1) : children).filter((child) => !isHidden(child))
-);
+const shownChildren = ({ type, children }) =>
+  (type === 'RNSScreenStack' ? children.slice(-1) : children).filter((child) => !isHidden(child));
 
 /** A view and everything shown inside it, each marked with whether a touch can reach it. */
 export function viewsIn(view, isReached = true) {

@@ -15,10 +15,18 @@ const HERMES = {
 const REPLY = 'reply:';
 
 async function compilePhone() {
-  const [{ output: [{ code }] }] = await build({
+  const [
+    {
+      output: [{ code }],
+    },
+  ] = await build({
     configFile: false,
     logLevel: 'error',
-    build: { write: false, minify: false, lib: { entry: 'hermes/phone/index.js', name: 'standIn', formats: ['iife'] } },
+    build: {
+      write: false,
+      minify: false,
+      lib: { entry: 'hermes/phone/index.js', name: 'standIn', formats: ['iife'] },
+    },
   });
   // This Hermes has no block scope, which the app's own preset compiles away.
   const presets = [['module:@react-native/babel-preset', { enableBabelRuntime: false }]];
@@ -28,24 +36,33 @@ async function compilePhone() {
 const phoneScript = await compilePhone();
 
 // ASCII only, so that the terminal's encoding plays no part.
-const literal = (value) => JSON.stringify(value)
-  .replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`);
+const literal = (value) =>
+  JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
 export default function startVm() {
-  const hermes = spawn(`node_modules/hermes-engine-cli/${HERMES}`, ['-w', '-prompt='], { stdio: ['pipe', 'pipe', 'inherit'] });
+  const hermes = spawn(`node_modules/hermes-engine-cli/${HERMES}`, ['-w', '-prompt='], {
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
   const lines = createInterface({ input: hermes.stdout })[Symbol.asyncIterator]();
   hermes.stdin.write(`void eval(${literal(phoneScript)})\n`);
 
   async function nextReply() {
     const { value: line, done } = await lines.next();
     if (done || line.includes('Uncaught')) throw new Error(`Hermes stopped: ${line}`);
-    return line.startsWith(REPLY) ? JSON.parse(decodeURIComponent(line.slice(REPLY.length))) : nextReply();
+    return line.startsWith(REPLY)
+      ? JSON.parse(decodeURIComponent(line.slice(REPLY.length)))
+      : nextReply();
   }
 
   return {
     /** Runs a command of phone/index.js. Rejects if anything has gone wrong in the VM. */
     async call(command, ...args) {
-      hermes.stdin.write(`print('${REPLY}' + encodeURIComponent(answerTest('${command}', ${literal(args)})))\n`);
+      hermes.stdin.write(
+        `print('${REPLY}' + encodeURIComponent(answerTest('${command}', ${literal(args)})))\n`,
+      );
       const { value, faults } = await nextReply();
       if (faults.length > 0) throw new Error(faults.join('\n\n'));
       return value;

@@ -16,12 +16,18 @@ const FONTS = [
 function packageNotice(folder) {
   const { name, license, author } = readJson(`${folder}/package.json`);
   if (typeof license !== 'string') throw new Error(`${name} names no licence`);
-  const files = readdirSync(folder).filter((file) => /^(licen[cs]e|copying|notice)/i.test(file)).sort();
+  const files = readdirSync(folder)
+    .filter((file) => /^(licen[cs]e|copying|notice)/i.test(file))
+    .sort();
   if (files.length === 0) {
     const holder = (author?.name ?? author)?.replace(/\s*[<(].*/, '') ?? `the authors of ${name}`;
     return standardNotice(name, license, `Copyright (c) ${holder}`);
   }
-  return { name, licence: license, text: files.map((file) => readFileSync(`${folder}/${file}`, 'utf8')).join('\n\n') };
+  return {
+    name,
+    licence: license,
+    text: files.map((file) => readFileSync(`${folder}/${file}`, 'utf8')).join('\n\n'),
+  };
 }
 
 /** Two versions of a package are one row, with each notice that differs. */
@@ -35,9 +41,13 @@ function byName(notices) {
 }
 
 /** One paragraph a line and no rules, so that it wraps to a phone. */
-const reflowed = (text) => text.replace(/^[-=]{4,}\s*$/gm, '').trim().split(/\n\s*\n/)
-  .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
-  .join('\n');
+const reflowed = (text) =>
+  text
+    .replace(/^[-=]{4,}\s*$/gm, '')
+    .trim()
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+    .join('\n');
 
 function noticesJson(folders) {
   const texts = [];

@@ -3,9 +3,7 @@
  */
 
 import { execFileSync } from 'node:child_process';
-import {
-  mkdtempSync, readdirSync, readFileSync, rmSync,
-} from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'vite';
@@ -17,13 +15,30 @@ export const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
 
 function phoneSources(platform, folder) {
   const script = join(folder, `${platform}.js`);
-  const options = ['--platform', platform, '--dev', 'false', '--entry-file', 'index.js', '--bundle-output', script, '--sourcemap-output', `${script}.map`];
-  execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...options], { stdio: 'pipe' });
+  const options = [
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    script,
+    '--sourcemap-output',
+    `${script}.map`,
+  ];
+  execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...options], {
+    stdio: 'pipe',
+  });
   return readJson(`${script}.map`).sources;
 }
 
 async function siteSources(outDir) {
-  const { output } = await build({ configFile: 'web/vite.config.mjs', logLevel: 'silent', build: { outDir } });
+  const { output } = await build({
+    configFile: 'web/vite.config.mjs',
+    logLevel: 'silent',
+    build: { outDir },
+  });
   // The service worker is bundled apart. Each Workbox package leaves its name in it.
   const worker = readdirSync(outDir).find((file) => file.startsWith('workbox-'));
   const marks = [...readFileSync(join(outDir, worker), 'utf8').matchAll(/workbox:([\w-]+):/g)];
@@ -41,9 +56,11 @@ export async function shippedPackages() {
       ...Object.keys(readJson('package.json').dependencies).map((name) => `node_modules/${name}`),
       ...phoneSources('android', folder),
       ...phoneSources('ios', folder),
-      ...await siteSources(join(folder, 'web')),
+      ...(await siteSources(join(folder, 'web'))),
     ];
-    return [...new Set(paths.flatMap((path) => path.replaceAll('\\', '/').match(PACKAGE_FOLDER) ?? []))].sort();
+    return [
+      ...new Set(paths.flatMap((path) => path.replaceAll('\\', '/').match(PACKAGE_FOLDER) ?? [])),
+    ].sort();
   } finally {
     rmSync(folder, { recursive: true });
   }

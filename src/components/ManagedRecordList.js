@@ -13,35 +13,50 @@ import { useAppState } from '../store/StoreContext';
 import PagedRecordList from './PagedRecordList';
 
 export default function ManagedRecordList({
-  list, noun, empty, renderRow, deletionText, onDelete,
+  list,
+  noun,
+  empty,
+  renderRow,
+  deletionText,
+  onDelete,
 }) {
   const { damagedCount, unreadableCount } = useAppState((state) => state[list]);
   const { retryUnreadable, deleteDamaged } = useAppState((state) => state[`${list}Actions`]);
   const [deletion, setDeletion] = useState(null);
 
-  const askToDelete = (record) => setDeletion({
-    title: `Delete this ${noun}?`, message: deletionText(record), onConfirm: () => onDelete(record.id),
-  });
-  const askToDeleteDamaged = () => setDeletion({
-    title: `Delete ${countOf(damagedCount, `damaged ${noun}`)}?`,
-    message: 'This version of the app cannot open what is deleted. This cannot be undone.',
-    onConfirm: deleteDamaged,
-  });
+  const askToDelete = (record) =>
+    setDeletion({
+      title: `Delete this ${noun}?`,
+      message: deletionText(record),
+      onConfirm: () => onDelete(record.id),
+    });
+  const askToDeleteDamaged = () =>
+    setDeletion({
+      title: `Delete ${countOf(damagedCount, `damaged ${noun}`)}?`,
+      message: 'This version of the app cannot open what is deleted. This cannot be undone.',
+      onConfirm: deleteDamaged,
+    });
 
-  const header = damagedCount + unreadableCount > 0 ? (
-    <>
-      {damagedCount > 0 && (
-        <SplitRow label={`${countOf(damagedCount, `saved ${noun}`)} could not be read`}>
-          <PushButton label="Delete" testID="delete-damaged" kind="dangerLink" onPress={askToDeleteDamaged} />
-        </SplitRow>
-      )}
-      {unreadableCount > 0 && (
-        <SplitRow label="The device could not read everything. Nothing was deleted.">
-          <PushButton label="Try again" kind="link" onPress={retryUnreadable} />
-        </SplitRow>
-      )}
-    </>
-  ) : null;
+  const header =
+    damagedCount + unreadableCount > 0 ? (
+      <>
+        {damagedCount > 0 && (
+          <SplitRow label={`${countOf(damagedCount, `saved ${noun}`)} could not be read`}>
+            <PushButton
+              label="Delete"
+              testID="delete-damaged"
+              kind="dangerLink"
+              onPress={askToDeleteDamaged}
+            />
+          </SplitRow>
+        )}
+        {unreadableCount > 0 && (
+          <SplitRow label="The device could not read everything. Nothing was deleted.">
+            <PushButton label="Try again" kind="link" onPress={retryUnreadable} />
+          </SplitRow>
+        )}
+      </>
+    ) : null;
 
   return (
     <>
@@ -51,7 +66,9 @@ export default function ManagedRecordList({
         header={header}
         renderItem={({ item, index }) => renderRow(item, index, askToDelete)}
       />
-      {deletion && <ConfirmDialog {...deletion} confirmLabel="Delete" onClosed={() => setDeletion(null)} />}
+      {deletion && (
+        <ConfirmDialog {...deletion} confirmLabel="Delete" onClosed={() => setDeletion(null)} />
+      )}
     </>
   );
 }

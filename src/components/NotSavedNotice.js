@@ -21,8 +21,12 @@ export default function NotSavedNotice() {
     <View testID="not-saved" accessible style={styles.band}>
       <View style={styles.column}>
         <CappedTextScale>
-          <AppText preset="label" tone="onPrimary">Not saved</AppText>
-          <AppText preset="caption" tone="onPrimary">Free some storage, and keep the app open.</AppText>
+          <AppText preset="label" tone="onPrimary">
+            Not saved
+          </AppText>
+          <AppText preset="caption" tone="onPrimary">
+            Free some storage, and keep the app open.
+          </AppText>
         </CappedTextScale>
       </View>
     </View>

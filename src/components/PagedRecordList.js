@@ -10,13 +10,15 @@ import { pageColumn, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
 
 const styles = StyleSheet.create({
-  column: {
-    ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md,
-  },
+  column: { ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md },
 });
 
 export default function PagedRecordList({
-  list, renderItem, empty, header = null, contentStyle = undefined,
+  list,
+  renderItem,
+  empty,
+  header = null,
+  contentStyle = undefined,
 }) {
   const { items, hasMore, unreadableCount } = useAppState((state) => state[list]);
   const { readMore } = useAppState((state) => state[`${list}Actions`]);

@@ -17,7 +17,12 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function Screen({
-  title, isTab = false, isList = false, action = null, dock = null, children,
+  title,
+  isTab = false,
+  isList = false,
+  action = null,
+  dock = null,
+  children,
 }) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();

@@ -11,10 +11,11 @@ import { gameShape } from './recordShapes';
 export default function ShareButton({ game }) {
   const showNews = useAppState((state) => state.showNews);
   const showError = useAppState((state) => state.showError);
-  const share = () => shareText(resultMessage(game)).then(
-    (outcome) => outcome === 'copied' && showNews('Result copied. Paste it into a chat.'),
-    () => showError('Could not share the result'),
-  );
+  const share = () =>
+    shareText(resultMessage(game)).then(
+      (outcome) => outcome === 'copied' && showNews('Result copied. Paste it into a chat.'),
+      () => showError('Could not share the result'),
+    );
   return <PushButton label="Share" kind="link" onPress={share} />;
 }
 

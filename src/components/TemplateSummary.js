@@ -12,10 +12,14 @@ export default function TemplateSummary({ template }) {
   return (
     <>
       <SplitRow label={template.name} preset="strong" tone="text">
-        <AppText preset="detail" tone="muted">{MODE_LABELS[template.mode]}</AppText>
+        <AppText preset="detail" tone="muted">
+          {MODE_LABELS[template.mode]}
+        </AppText>
       </SplitRow>
       <AppText preset="detail">{setupSidesText(template).join('\n')}</AppText>
-      <AppText preset="caption" tone="muted">{ruleSummary(template.rules)}</AppText>
+      <AppText preset="caption" tone="muted">
+        {ruleSummary(template.rules)}
+      </AppText>
     </>
   );
 }

@@ -8,14 +8,16 @@ import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import CappedTextScale from '../design-system/components/CappedTextScale';
 import Glyph from '../design-system/components/Glyph';
-import {
-  inRow, pageColumn, RADIUS, space,
-} from '../design-system/tokens';
+import { inRow, pageColumn, RADIUS, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
 
 const useStyles = themedStyles((palette) => ({
   stack: {
-    ...pageColumn, position: 'absolute', bottom: space.xs, gap: space.xs, pointerEvents: 'none',
+    ...pageColumn,
+    position: 'absolute',
+    bottom: space.xs,
+    gap: space.xs,
+    pointerEvents: 'none',
   },
   banner: {
     ...inRow,
@@ -34,16 +36,20 @@ export default function ToastStack() {
   const styles = useStyles();
   const toasts = useAppState((state) => state.toasts);
   if (!useIsFocused()) return null;
-  return toasts.length > 0 && (
-    <View role="alert" style={styles.stack}>
-      {toasts.map(({ id, text, tone }) => (
-        <View key={id} style={[styles.banner, styles[tone]]}>
-          {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
-          <CappedTextScale cap="slot">
-            <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>{text}</AppText>
-          </CappedTextScale>
-        </View>
-      ))}
-    </View>
+  return (
+    toasts.length > 0 && (
+      <View role="alert" style={styles.stack}>
+        {toasts.map(({ id, text, tone }) => (
+          <View key={id} style={[styles.banner, styles[tone]]}>
+            {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
+            <CappedTextScale cap="slot">
+              <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>
+                {text}
+              </AppText>
+            </CappedTextScale>
+          </View>
+        ))}
+      </View>
+    )
   );
 }

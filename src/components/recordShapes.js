@@ -4,9 +4,7 @@
 
 import PropTypes from 'prop-types';
 
-const {
-  arrayOf, func, number, objectOf, shape, string,
-} = PropTypes;
+const { arrayOf, func, number, objectOf, shape, string } = PropTypes;
 
 export const sideShape = shape({ id: string, name: string, playerIds: arrayOf(string) });
 

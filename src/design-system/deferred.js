@@ -11,13 +11,19 @@ const loaders = [];
 export default function deferred(importModule, { isFirst = false } = {}) {
   // `lazy` alone would draw nothing for a moment even if the module had arrived.
   const loaded = { Component: lazy(importModule) };
-  const load = async () => { loaded.Component = (await importModule()).default; };
+  const load = async () => {
+    loaded.Component = (await importModule()).default;
+  };
   if (isFirst) loaders.unshift(load);
   else loaders.push(load);
 
   return function Deferred(props) {
     const [{ Component }] = useState(() => ({ ...loaded }));
-    return <Suspense><Component {...props} /></Suspense>;
+    return (
+      <Suspense>
+        <Component {...props} />
+      </Suspense>
+    );
   };
 }
 
@@ -25,7 +31,9 @@ export default function deferred(importModule, { isFirst = false } = {}) {
 export async function loadDeferred() {
   const pause = createPacer();
   while (loaders.length > 0) {
-    await loaders.shift()().catch(() => {});
+    await loaders
+      .shift()()
+      .catch(() => {});
     await pause();
   }
 }

@@ -1,9 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-export const announce = (text) => (
-  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
-);
+export const announce = (text) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
 
 /**
  * Has a phone's screen reader speak `text` whenever it changes: iOS has no live regions. A browser

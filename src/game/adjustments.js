@@ -4,31 +4,37 @@
 
 import * as z from 'zod/mini';
 import { newId } from './idsAndClock';
-import {
-  finalizedRoundsOf, NO_GAME, requireActive, settle,
-} from './progress';
+import { finalizedRoundsOf, NO_GAME, requireActive, settle } from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
 import { sidesOf } from './seating';
-import {
-  idSchema, noteSchema, rangeMessage, wholeNumber,
-} from './valueSchemas';
+import { idSchema, noteSchema, rangeMessage, wholeNumber } from './valueSchemas';
 
 export const MAX_ADJUSTMENTS = 500;
 
 const upOrDownTo = (most) => wholeNumber(-most, most, rangeMessage(0, most));
 
 export const adjustmentFields = {
-  sideId: idSchema, points: upOrDownTo(1000), bags: upOrDownTo(100), note: noteSchema,
+  sideId: idSchema,
+  points: upOrDownTo(1000),
+  bags: upOrDownTo(100),
+  note: noteSchema,
 };
 
-export const adjustmentSchema = z.object(adjustmentFields).check(z.refine(
-  ({ points, bags }) => points !== 0 || bags !== 0,
-  { message: 'Enter points, bags or both', path: ['points'] },
-));
+export const adjustmentSchema = z
+  .object(adjustmentFields)
+  .check(
+    z.refine(({ points, bags }) => points !== 0 || bags !== 0, {
+      message: 'Enter points, bags or both',
+      path: ['points'],
+    }),
+  );
 
 function requireAdjustment(game, adjustmentId) {
   refuseIf(!game && NO_GAME);
-  refuseIf(!game.adjustments.some(({ id }) => id === adjustmentId) && 'That adjustment is not in this game');
+  refuseIf(
+    !game.adjustments.some(({ id }) => id === adjustmentId) &&
+      'That adjustment is not in this game',
+  );
 }
 
 /** The game, not yet rescored, with a new adjustment, or with the one of this `id` changed. */
@@ -36,14 +42,19 @@ export function withAdjustment(game, values, id) {
   const fields = parseOrRefuse(adjustmentSchema, values);
   if (id) requireAdjustment(game, id);
   else requireActive(game);
-  refuseIf(!sidesOf(game).some((side) => side.id === fields.sideId) && 'That side is not in this game');
+  refuseIf(
+    !sidesOf(game).some((side) => side.id === fields.sideId) && 'That side is not in this game',
+  );
   if (id) {
-    const adjustments = game.adjustments.map(
-      (one) => (one.id === id ? { ...one, ...fields } : one),
+    const adjustments = game.adjustments.map((one) =>
+      one.id === id ? { ...one, ...fields } : one,
     );
     return { ...game, adjustments };
   }
-  refuseIf(game.adjustments.length === MAX_ADJUSTMENTS && `A game holds at most ${MAX_ADJUSTMENTS} adjustments`);
+  refuseIf(
+    game.adjustments.length === MAX_ADJUSTMENTS &&
+      `A game holds at most ${MAX_ADJUSTMENTS} adjustments`,
+  );
   const added = { ...fields, afterRound: finalizedRoundsOf(game).length };
   return { ...game, adjustments: [...game.adjustments, added] };
 }
@@ -51,7 +62,8 @@ export function withAdjustment(game, values, id) {
 export function adjustScore(game, values, id) {
   const { adjustments } = withAdjustment(game, values, id);
   return settle({
-    ...game, adjustments: adjustments.map((one) => ({ id: one.id ?? newId(), ...one })),
+    ...game,
+    adjustments: adjustments.map((one) => ({ id: one.id ?? newId(), ...one })),
   });
 }
 

@@ -7,12 +7,16 @@ import isEqual from 'fast-deep-equal';
 import { isFinalized, rowIdOf } from '../scoring';
 import { completedRoundOf } from './entry';
 import {
-  blankRound, finalizedRoundsOf, NO_GAME, openRoundOf, replaceRound, replayGame, settle,
+  blankRound,
+  finalizedRoundsOf,
+  NO_GAME,
+  openRoundOf,
+  replaceRound,
+  replayGame,
+  settle,
 } from './progress';
 import { refuseIf } from './Refusal';
-import {
-  bidsProblem, blindProblem, countingProblem, entriesProblem,
-} from './roundChecks';
+import { bidsProblem, blindProblem, countingProblem, entriesProblem } from './roundChecks';
 import { bidsItself } from './roundShape';
 import { hasRisingDeal } from './rules';
 
@@ -44,14 +48,10 @@ export function changesRound(game, { id, bids, tricks }) {
 }
 
 /** The game, not yet rescored, with this round's numbers in place of those it had. */
-export function withCorrection(game, {
-  id, bids, tricks, joined,
-}) {
+export function withCorrection(game, { id, bids, tricks, joined }) {
   const draft = draftCorrection(game, id);
   const stored = openRoundOf(draft);
-  const round = {
-    ...stored, bids, tricks, joined,
-  };
+  const round = { ...stored, bids, tricks, joined };
   refuseIf(
     entriesProblem(draft, round) ?? bidsProblem(draft, round) ?? countingProblem(draft, round),
   );
@@ -72,9 +72,7 @@ function movedUp(game, round) {
   if (hasRisingDeal(game.rules)) return { ...round, ...blankRound(game, index) };
   if (!bidsItself(game, { index })) return { ...round, index };
   const state = isFinalized(round) ? round.state : 'bidsEntered';
-  return {
-    ...round, index, state, bids: [], joined: { ...round.joined, bids: [] },
-  };
+  return { ...round, index, state, bids: [], joined: { ...round.joined, bids: [] } };
 }
 
 /** The game, not yet rescored, without this round. The next takes its place, and its dealer. */
@@ -90,11 +88,11 @@ export function withoutRound(game, roundId) {
       { ...heir, dealerSeat: heir.dealerSeat ?? round.dealerSeat },
       ...later,
     ],
-    adjustments: game.adjustments.map((adjustment) => (
+    adjustments: game.adjustments.map((adjustment) =>
       adjustment.afterRound < round.index
         ? adjustment
-        : { ...adjustment, afterRound: adjustment.afterRound - 1 }
-    )),
+        : { ...adjustment, afterRound: adjustment.afterRound - 1 },
+    ),
   };
 }
 

@@ -2,19 +2,19 @@
  * Moves within the open round: bids, then tricks, then Finalize.
  */
 
-import {
-  isNil, rowIdOf, takenBy,
-} from '../scoring';
-import {
-  openRoundOf, replaceRound, requireActive, settle,
-} from './progress';
+import { isNil, rowIdOf, takenBy } from '../scoring';
+import { openRoundOf, replaceRound, requireActive, settle } from './progress';
 import { refuseIf } from './Refusal';
 import {
-  bidProblem, bidsProblem, blindProblem, countingProblem, countProblem, NO_SUCH_ROW, tricksProblem,
+  bidProblem,
+  bidsProblem,
+  blindProblem,
+  countingProblem,
+  countProblem,
+  NO_SUCH_ROW,
+  tricksProblem,
 } from './roundChecks';
-import {
-  bidOf, bidsItself, rowIdsOf, stepOf, tricksInRound,
-} from './roundShape';
+import { bidOf, bidsItself, rowIdsOf, stepOf, tricksInRound } from './roundShape';
 import { LEAST_BLIND_BID, MAX_ROUNDS } from './rules';
 import { playerById } from './seating';
 import { arrangeRows, partTeam } from './teamRows';
@@ -72,14 +72,17 @@ export function setTricks(game, rowId, count) {
 export function setNumber(game, rowId, count) {
   const round = roundAt(game);
   if (stepOf(round) === 'tricks') return setTricks(game, rowId, count);
-  return setBid(game, rowId, { kind: bidOf(round, rowId)?.kind === 'blind' ? 'blind' : 'normal', amount: count });
+  return setBid(game, rowId, {
+    kind: bidOf(round, rowId)?.kind === 'blind' ? 'blind' : 'normal',
+    amount: count,
+  });
 }
 
 export function stepNumber(game, rowId, by) {
   const round = roundAt(game);
   const bid = stepOf(round) === 'bids' ? bidOf(round, rowId) : undefined;
   if (bid && isNil(bid) && by < 0) return game;
-  const count = stepOf(round) === 'bids' ? bid?.amount ?? 0 : takenBy(rowId, round.tricks);
+  const count = stepOf(round) === 'bids' ? (bid?.amount ?? 0) : takenBy(rowId, round.tricks);
   const { least, most } = rangeOfRow(game, rowId);
   return setNumber(game, rowId, Math.min(most, Math.max(least, count + by)));
 }

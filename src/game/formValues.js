@@ -2,12 +2,8 @@
  * A form holds what was typed, as typed. Reading it gives the values to validate.
  */
 
-import {
-  applies, DEFAULT_RULES, RULE_SCHEMAS, RULES,
-} from './rules';
-import {
-  defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, teamLetter,
-} from './seating';
+import { applies, DEFAULT_RULES, RULE_SCHEMAS, RULES } from './rules';
+import { defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, teamLetter } from './seating';
 import readNumber from './typedNumber';
 
 const TYPED_RULES = RULES.filter((rule) => rule.range && !rule.isHouse);
@@ -18,9 +14,10 @@ export function readRuleNumber({ isLoss, range }, typed) {
   return isLoss ? Math.abs(number) * Math.sign(range[0]) : number;
 }
 
-const mapTyped = (rules, convert) => (
-  { ...rules, ...Object.fromEntries(TYPED_RULES.map((rule) => [rule.key, convert(rule)])) }
-);
+const mapTyped = (rules, convert) => ({
+  ...rules,
+  ...Object.fromEntries(TYPED_RULES.map((rule) => [rule.key, convert(rule)])),
+});
 
 export const rulesForm = (rules) => ({
   ...mapTyped(rules, ({ key }) => String(rules[key])),
@@ -36,14 +33,10 @@ export function readRules({ startedFrom, ...form }, isShown = (rule) => applies(
   });
 }
 
-const NEW_SETUP = {
-  mode: 'teams', teamNames: [], playerNames: [], rules: DEFAULT_RULES,
-};
+const NEW_SETUP = { mode: 'teams', teamNames: [], playerNames: [], rules: DEFAULT_RULES };
 
 /** The form has a name for every possible seat and team, so a change of mode loses none. */
-export function setupForm({
-  name = '', mode, teamNames, playerNames, rules,
-} = NEW_SETUP) {
+export function setupForm({ name = '', mode, teamNames, playerNames, rules } = NEW_SETUP) {
   return {
     name,
     mode,
@@ -51,7 +44,10 @@ export function setupForm({
       teams: teamNames.length || 2,
       individual: mode === 'individual' ? playerNames.length : 4,
     },
-    teamNames: Array.from({ length: MOST_TEAMS }, (_, index) => teamNames[index] ?? `Team ${teamLetter(index)}`),
+    teamNames: Array.from(
+      { length: MOST_TEAMS },
+      (_, index) => teamNames[index] ?? `Team ${teamLetter(index)}`,
+    ),
     playerNames: Array.from(
       { length: seatCount('teams', MOST_TEAMS) },
       (_, seat) => playerNames[seat] ?? defaultNameAt(seat),
@@ -83,9 +79,9 @@ export function reseatForTeams(playerNames, fromCount, toCount) {
   const seatsByTeam = (teamCount) => {
     const seats = [...playerNames.keys()];
     const used = seatCount('teams', teamCount);
-    const teams = Array.from({ length: teamCount }, (_, team) => (
-      seatedOnSide(seats.slice(0, used), team, teamCount)
-    ));
+    const teams = Array.from({ length: teamCount }, (_, team) =>
+      seatedOnSide(seats.slice(0, used), team, teamCount),
+    );
     return [...teams.flat(), ...seats.slice(used)];
   };
   const [from, to] = [fromCount, toCount].map(seatsByTeam);
@@ -102,9 +98,10 @@ export const namePaths = ({ teamNames, playerNames }) => [
   ...teamNames.map((_, index) => `teamNames.${index}`),
 ];
 
-export const rulePaths = (rules, isOffered = () => true) => TYPED_RULES
-  .filter((rule) => isOffered(rule) && applies(rule, rules))
-  .map(({ key }) => `rules.${key}`);
+export const rulePaths = (rules, isOffered = () => true) =>
+  TYPED_RULES.filter((rule) => isOffered(rule) && applies(rule, rules)).map(
+    ({ key }) => `rules.${key}`,
+  );
 
 export const setupPaths = (setup) => [...namePaths(setup), ...rulePaths(setup.rules)];
 
@@ -112,9 +109,7 @@ const signOf = (amount) => (amount < 0 ? -1 : 1);
 const sizeText = (amount) => (amount ? `${Math.abs(amount)}` : '');
 
 /** An amount is a direction and a size, since a number pad has no minus. */
-export const adjustmentForm = ({
-  sideId, points = 0, bags = 0, note = '',
-}) => ({
+export const adjustmentForm = ({ sideId, points = 0, bags = 0, note = '' }) => ({
   sideId,
   signs: { points: signOf(points), bags: signOf(bags) },
   points: sizeText(points),
@@ -129,6 +124,9 @@ export function readAdjustment(form) {
     return typed <= 0 ? typed : typed * form.signs[key];
   };
   return {
-    sideId: form.sideId, points: amountOf('points'), bags: amountOf('bags'), note: form.note,
+    sideId: form.sideId,
+    points: amountOf('points'),
+    bags: amountOf('bags'),
+    note: form.note,
   };
 }

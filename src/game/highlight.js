@@ -4,9 +4,7 @@
 
 import { isNil } from '../scoring';
 import { openRoundOf } from './progress';
-import {
-  bidOf, isEntered, rowsOf, stepOf,
-} from './roundShape';
+import { bidOf, isEntered, rowsOf, stepOf } from './roundShape';
 
 function rowStatesOf(game) {
   const round = openRoundOf(game);
@@ -26,7 +24,8 @@ export function highlightAfter(before, game, rowId) {
   const rows = rowStatesOf(game);
   const below = rows.slice(rows.findIndex(({ id }) => id === rowId) + 1);
   const wasOverwritten = isEntered(openRoundOf(before), rowId);
-  const next = [...below, ...rows].find((row) => row.isEmpty)
-    ?? (wasOverwritten ? below.find((row) => !row.isNil) : undefined);
+  const next =
+    [...below, ...rows].find((row) => row.isEmpty) ??
+    (wasOverwritten ? below.find((row) => !row.isNil) : undefined);
   return next?.id ?? null;
 }

@@ -11,13 +11,13 @@ import { seatedOnSide } from './seating';
 
 /** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
 export function createGame(setup, { byTeam, dealerSeat = null, series = null } = {}) {
-  const {
-    mode, playerNames, teamNames, rules,
-  } = parseOrRefuse(setupSchema, setup);
+  const { mode, playerNames, teamNames, rules } = parseOrRefuse(setupSchema, setup);
   const playerIds = playerNames.map(newId);
-  const teams = teamNames.map((name, index) => (
-    { id: newId(), name, playerIds: seatedOnSide(playerIds, index, teamNames.length) }
-  ));
+  const teams = teamNames.map((name, index) => ({
+    id: newId(),
+    name,
+    playerIds: seatedOnSide(playerIds, index, teamNames.length),
+  }));
   const players = playerIds.map((id, seat) => ({
     id,
     name: playerNames[seat],

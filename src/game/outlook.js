@@ -3,22 +3,26 @@
  */
 
 import {
-  bidsOfSide, bySide, contractOf, findWinners, isNil, isSet, itemiseRound, sumOf,
+  bidsOfSide,
+  bySide,
+  contractOf,
+  findWinners,
+  isNil,
+  isSet,
+  itemiseRound,
+  sumOf,
 } from '../scoring';
 import { openRoundOf, setsOf } from './progress';
 import { tricksCounted, tricksProblem } from './roundChecks';
-import {
-  emptyRowsOf, isSideEntered, rowIdsOf, stepOf, tricksInRound,
-} from './roundShape';
+import { emptyRowsOf, isSideEntered, rowIdsOf, stepOf, tricksInRound } from './roundShape';
 import { hasRisingDeal, hasTarget } from './rules';
 import { sidesOf } from './seating';
 
 /** What three players or three teams usually deal, with or without jokers. */
 export const THREE_SIDED_DEALS = [17, 18];
 
-const itemise = (game, sides, bids, tricks) => itemiseRound({
-  sides, bids, tricks, rules: game.rules, bags: game.bags,
-});
+const itemise = (game, sides, bids, tricks) =>
+  itemiseRound({ sides, bids, tricks, rules: game.rules, bags: game.bags });
 
 /** Each side's itemised score, were the open round finalized as it stands. */
 export function previewRound(game) {
@@ -52,13 +56,14 @@ function bestResult(game, side, round, spare) {
   const unbid = Math.max(0, spare - contractOf(placed));
   // A side that is still bidding could yet bid them all.
   if (!isSideEntered(side, round, 'bids')) {
-    return resultIfMade(game, side, [...placed, { teamId: side.id, kind: 'normal', amount: unbid }]);
+    return resultIfMade(game, side, [
+      ...placed,
+      { teamId: side.id, kind: 'normal', amount: unbid },
+    ]);
   }
-  return Array
-    .from({ length: unbid + 1 }, (_, over) => (
-      resultIfMade(game, side, placed, contractOf(placed) + over)
-    ))
-    .reduce((best, result) => (result.delta > best.delta ? result : best));
+  return Array.from({ length: unbid + 1 }, (_, over) =>
+    resultIfMade(game, side, placed, contractOf(placed) + over),
+  ).reduce((best, result) => (result.delta > best.delta ? result : best));
 }
 
 /**
@@ -71,23 +76,31 @@ export function stakeOf(game, side) {
   if (bids.length === 0) return undefined;
   const own = resultIfMade(game, side, bids);
   const spare = tricksInRound(game, round) - contractOf(bids);
-  const { totals, winnerSideIds } = standingAfter(game, bySide(sidesOf(game), (other) => (
-    other.id === side.id ? own : bestResult(game, other, round, spare)
-  )));
+  const { totals, winnerSideIds } = standingAfter(
+    game,
+    bySide(sidesOf(game), (other) =>
+      other.id === side.id ? own : bestResult(game, other, round, spare),
+    ),
+  );
   return { total: totals[side.id], wins: spare >= 0 && `${winnerSideIds}` === side.id };
 }
 
 /** Whether the open round could be finalized as it stands, with no count left to guess. */
 export function isReadyToScore(game) {
   const round = openRoundOf(game);
-  return stepOf(round) === 'tricks' && !tricksProblem(game, round)
-    && (game.rules.validateTricks || emptyRowsOf(game, round).length === 0);
+  return (
+    stepOf(round) === 'tricks' &&
+    !tricksProblem(game, round) &&
+    (game.rules.validateTricks || emptyRowsOf(game, round).length === 0)
+  );
 }
 
 /** The count that completes the hand, once every other row has one. */
 export function tricksLeftFor(game, rowId) {
   const round = openRoundOf(game);
-  const others = rowIdsOf(game, round, 'tricks').filter((id) => id !== rowId).map((id) => round.tricks[id]);
+  const others = rowIdsOf(game, round, 'tricks')
+    .filter((id) => id !== rowId)
+    .map((id) => round.tricks[id]);
   if (!rowId || !game.rules.validateTricks || others.includes(undefined)) return undefined;
   return tricksInRound(game, round) - sumOf(others);
 }
@@ -96,7 +109,8 @@ export function tricksLeftFor(game, rowId) {
 export function dealThatFits(game) {
   const round = openRoundOf(game);
   const counted = tricksCounted(round);
-  const isMiscounted = round.index === 1 && stepOf(round) === 'tricks' && tricksProblem(game, round);
+  const isMiscounted =
+    round.index === 1 && stepOf(round) === 'tricks' && tricksProblem(game, round);
   if (!isMiscounted || emptyRowsOf(game, round).length > 0) return undefined;
   if (counted === 1 && !hasTarget(game.rules)) return { risingDeal: true };
   const fitsThree = sidesOf(game).length === 3 && THREE_SIDED_DEALS.includes(counted);

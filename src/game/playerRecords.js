@@ -5,11 +5,18 @@
 
 import { sumOf } from '../scoring';
 import { sheetOf } from './progress';
-import {
-  isDefaultName, nameKeyOf, playerById, sidesOf,
-} from './seating';
+import { isDefaultName, nameKeyOf, playerById, sidesOf } from './seating';
 
-export const COUNTS = ['games', 'wins', 'rounds', 'contracts', 'contractsMade', 'nils', 'nilsMade', 'bags'];
+export const COUNTS = [
+  'games',
+  'wins',
+  'rounds',
+  'contracts',
+  'contractsMade',
+  'nils',
+  'nilsMade',
+  'bags',
+];
 
 const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0]));
 
@@ -46,7 +53,9 @@ function roundCounts(game, rounds, side, key) {
   const contracts = results.flatMap(({ lines }) => lines).filter(({ type }) => type === 'contract');
   const nils = rounds
     .flatMap((round) => Object.values(round.results).flatMap(({ lines }) => lines))
-    .filter(({ type, playerId }) => type === 'nil' && nameKeyOf(playerById(game, playerId).name) === key);
+    .filter(
+      ({ type, playerId }) => type === 'nil' && nameKeyOf(playerById(game, playerId).name) === key,
+    );
   return {
     rounds: rounds.length,
     contracts: contracts.length,
@@ -60,15 +69,17 @@ function roundCounts(game, rounds, side, key) {
 /** A past game's records. One that was ended early counts for its rounds alone. */
 export function recordsOfGame(game) {
   const rounds = sheetOf(game).filter(({ round }) => round);
-  return seatedIn(game).map(({ who, side, hasWon }) => ({
-    ...who,
-    year: yearOf(game.createdAt),
-    lastPlayed: Date.parse(game.createdAt),
-    ...NO_COUNTS,
-    games: Number(game.status === 'finished'),
-    wins: Number(hasWon),
-    ...(isPlayer(who) && roundCounts(game, rounds, side, nameKeyOf(who.names[0]))),
-  })).filter((record) => record.games + record.rounds > 0);
+  return seatedIn(game)
+    .map(({ who, side, hasWon }) => ({
+      ...who,
+      year: yearOf(game.createdAt),
+      lastPlayed: Date.parse(game.createdAt),
+      ...NO_COUNTS,
+      games: Number(game.status === 'finished'),
+      wins: Number(hasWon),
+      ...(isPlayer(who) && roundCounts(game, rounds, side, nameKeyOf(who.names[0]))),
+    }))
+    .filter((record) => record.games + record.rounds > 0);
 }
 
 /** Adds `record` to the one at `place` in the Map `sums`. The latest spelling of a name is kept. */
@@ -78,18 +89,20 @@ export function addRecord(sums, place, record) {
     sums.set(place, record);
     return;
   }
-  const isLater = (record.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${record.names}`)) > 0;
+  const isLater =
+    (record.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${record.names}`)) > 0;
   const sum = { ...(isLater ? record : held) };
-  COUNTS.forEach((count) => { sum[count] = held[count] + record[count]; });
+  COUNTS.forEach((count) => {
+    sum[count] = held[count] + record[count];
+  });
   sums.set(place, sum);
 }
 
-const bestFirst = (a, b) => (
-  b.wins * a.games - a.wins * b.games
-  || b.wins - a.wins
-  || b.games - a.games
-  || inCodeOrder(a.owner, b.owner)
-);
+const bestFirst = (a, b) =>
+  b.wins * a.games - a.wins * b.games ||
+  b.wins - a.wins ||
+  b.games - a.games ||
+  inCodeOrder(a.owner, b.owner);
 
 /** The players and the partnerships of one `year`, or of all time, by win rate and then wins. */
 export function rankRecords(yearlyRecords, year) {
@@ -104,6 +117,5 @@ export function rankRecords(yearlyRecords, year) {
   };
 }
 
-export const partnershipsOf = ({ names: [name] }, partnerships) => (
-  partnerships.filter(({ names }) => names.map(nameKeyOf).includes(nameKeyOf(name)))
-);
+export const partnershipsOf = ({ names: [name] }, partnerships) =>
+  partnerships.filter(({ names }) => names.map(nameKeyOf).includes(nameKeyOf(name)));

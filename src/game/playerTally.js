@@ -14,21 +14,25 @@ const toRow = (record) => FIELDS.map((field) => record[field]);
 
 function fromRow(row) {
   const record = {};
-  FIELDS.forEach((field, index) => { record[field] = row[index]; });
+  FIELDS.forEach((field, index) => {
+    record[field] = row[index];
+  });
   return record;
 }
 
 const isName = (name) => typeof name === 'string';
 
 // Checked by hand: a schema for each field would take longer than drawing the screen.
-const isSound = (record) => isName(record.owner)
-  && Array.isArray(record.names) && [1, 2].includes(record.names.length)
-  && record.names.every(isName)
-  && [record.year, record.lastPlayed].every(Number.isInteger)
-  && COUNTS.every((count) => Number.isInteger(record[count]) && record[count] >= 0)
-  && record.wins <= record.games
-  && record.contractsMade <= record.contracts
-  && record.nilsMade <= record.nils;
+const isSound = (record) =>
+  isName(record.owner) &&
+  Array.isArray(record.names) &&
+  [1, 2].includes(record.names.length) &&
+  record.names.every(isName) &&
+  [record.year, record.lastPlayed].every(Number.isInteger) &&
+  COUNTS.every((count) => Number.isInteger(record[count]) && record[count] >= 0) &&
+  record.wins <= record.games &&
+  record.contractsMade <= record.contracts &&
+  record.nilsMade <= record.nils;
 
 function parseTally(stored) {
   const { version, gameIds, rows } = stored ?? {};

@@ -2,9 +2,7 @@
  * Where a game stands. Every stored score is set here, from one replay of the rounds.
  */
 
-import {
-  bySide, findWinners, isFinalized, replayRounds, sideDeltasOf,
-} from '../scoring';
+import { bySide, findWinners, isFinalized, replayRounds, sideDeltasOf } from '../scoring';
 import { newId, timestamp } from './idsAndClock';
 import { refuseIf } from './Refusal';
 import { bidsItself } from './roundShape';
@@ -60,9 +58,10 @@ export function sheetOf(game) {
 export function judge(game) {
   const sides = sidesOf(game);
   const { sheet, ...standing } = replayGame(game);
-  const scored = (kind) => sheet.filter((entry) => entry[kind]).map((entry) => (
-    { ...entry[kind], sideDeltas: sideDeltasOf(sides, entry.results) }
-  ));
+  const scored = (kind) =>
+    sheet
+      .filter((entry) => entry[kind])
+      .map((entry) => ({ ...entry[kind], sideDeltas: sideDeltasOf(sides, entry.results) }));
   const played = scored('round');
   const isEnded = game.status === 'ended';
   const winnerSideIds = isEnded

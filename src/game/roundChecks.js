@@ -3,11 +3,15 @@
  * stored records all answer to these. Each check gives undefined when all is well.
  */
 
+import { bidsOfSide, contractOf, isNil, rowIdOf, sumOf } from '../scoring';
 import {
-  bidsOfSide, contractOf, isNil, rowIdOf, sumOf,
-} from '../scoring';
-import {
-  bidOf, bidsItself, emptyRowsOf, isSideEntered, rowIdsOf, sideOfRow, tricksInRound,
+  bidOf,
+  bidsItself,
+  emptyRowsOf,
+  isSideEntered,
+  rowIdsOf,
+  sideOfRow,
+  tricksInRound,
 } from './roundShape';
 import { allowsBid, LEAST_BLIND_BID } from './rules';
 import { sidesOf } from './seating';
@@ -25,11 +29,13 @@ export function countProblem(game, round, count) {
 
 export function bidProblem(game, round, bid) {
   const isWholeSide = sideOfRow(game, rowIdOf(bid)).id === rowIdOf(bid);
-  if (!allowsBid(game.rules, bid)) return `${BID_LABELS[bid.kind] ?? 'That bid'} is not allowed in this game`;
+  if (!allowsBid(game.rules, bid))
+    return `${BID_LABELS[bid.kind] ?? 'That bid'} is not allowed in this game`;
   if (isNil(bid) && bid.teamId) return 'A nil is one player’s bid';
   if (isNil(bid) && bid.amount !== 0) return 'A nil bid is for 0 tricks';
   if (bid.kind === 'blind' && !isWholeSide) return 'A team bids blind as one';
-  if (bid.kind === 'blind' && bid.amount < LEAST_BLIND_BID) return `A blind bid is ${LEAST_BLIND_BID} or more`;
+  if (bid.kind === 'blind' && bid.amount < LEAST_BLIND_BID)
+    return `A blind bid is ${LEAST_BLIND_BID} or more`;
   return countProblem(game, round, bid.amount);
 }
 
@@ -40,13 +46,17 @@ export function entriesProblem(game, round) {
     return ids.every((id) => rowIds.delete(id));
   };
   const bidRowIds = round.bids.map(rowIdOf);
-  const namesItsRow = (bid) => round.joined.bids.includes(rowIdOf(bid)) === ('teamId' in bid);
-  const fits = fitRows(bidRowIds, 'bids') && fitRows(Object.keys(round.tricks), 'tricks')
-    && round.bids.every(namesItsRow)
-    && !(bidsItself(game, round) && bidRowIds.length > 0);
+  const namesItsRow = (bid) => round.joined.bids.includes(rowIdOf(bid)) === 'teamId' in bid;
+  const fits =
+    fitRows(bidRowIds, 'bids') &&
+    fitRows(Object.keys(round.tricks), 'tricks') &&
+    round.bids.every(namesItsRow) &&
+    !(bidsItself(game, round) && bidRowIds.length > 0);
   if (!fits) return NO_SUCH_ROW;
-  return firstOf(round.bids, (bid) => bidProblem(game, round, bid))
-    ?? firstOf(Object.values(round.tricks), (count) => countProblem(game, round, count));
+  return (
+    firstOf(round.bids, (bid) => bidProblem(game, round, bid)) ??
+    firstOf(Object.values(round.tricks), (count) => countProblem(game, round, count))
+  );
 }
 
 /** Whether each team's tricks are counted as its bids require. */
@@ -64,8 +74,9 @@ export function blindProblem(game, round, rowId, kind) {
   const { blindDeficit } = game.rules;
   const side = sideOfRow(game, rowId);
   const behind = Math.max(...Object.values(game.totals)) - game.totals[side.id];
-  const stands = [bidOf(round, rowId), ...bidsOfSide(side, game.standingBids ?? [])]
-    .some((bid) => bid?.kind === kind);
+  const stands = [bidOf(round, rowId), ...bidsOfSide(side, game.standingBids ?? [])].some(
+    (bid) => bid?.kind === kind,
+  );
   const isTooClose = ['blind', 'blindNil'].includes(kind) && behind < blindDeficit && !stands;
   return isTooClose ? `Blind only when ${blindDeficit} behind` : undefined;
 }
@@ -100,8 +111,10 @@ export function minimumProblem(game, round) {
 export function bidsProblem(game, round) {
   if (bidsItself(game, round)) return undefined;
   const missing = emptyRowsOf(game, round, 'bids');
-  return minimumProblem(game, round)
-    ?? (missing.length > 0 ? `Waiting for ${listNames(missing)}` : undefined);
+  return (
+    minimumProblem(game, round) ??
+    (missing.length > 0 ? `Waiting for ${listNames(missing)}` : undefined)
+  );
 }
 
 export const tricksCounted = (round) => sumOf(Object.values(round.tricks));
@@ -109,5 +122,7 @@ export const tricksCounted = (round) => sumOf(Object.values(round.tricks));
 /** What keeps the round from being finalized. */
 export function tricksProblem(game, round) {
   const dealt = tricksInRound(game, round);
-  return game.rules.validateTricks && tricksCounted(round) !== dealt ? `Tricks must total ${dealt}` : undefined;
+  return game.rules.validateTricks && tricksCounted(round) !== dealt
+    ? `Tricks must total ${dealt}`
+    : undefined;
 }

@@ -3,9 +3,7 @@
  */
 
 import { areRulesLocked } from '../scoring';
-import {
-  openRoundOf, replaceRound, requireActive, settle,
-} from './progress';
+import { openRoundOf, replaceRound, requireActive, settle } from './progress';
 import { parseOrRefuse, refuseIf } from './Refusal';
 import { bidProblem, bidsProblem, countProblem } from './roundChecks';
 import { RULES, rulesSchema } from './rules';
@@ -32,7 +30,10 @@ export function withRules(game, changes) {
       Object.entries(before.tricks).filter(([, count]) => !countProblem(changed, before, count)),
     ),
   };
-  return replaceRound(changed, bidsProblem(changed, round) ? { ...round, state: 'bidding' } : round);
+  return replaceRound(
+    changed,
+    bidsProblem(changed, round) ? { ...round, state: 'bidding' } : round,
+  );
 }
 
 export const updateRules = (game, changes) => settle(withRules(game, changes));

@@ -4,9 +4,7 @@
 
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
 import { sheetOf } from './progress';
-import {
-  isDefaultName, nameKeyOf, sidesOf, teamLetter,
-} from './seating';
+import { isDefaultName, nameKeyOf, sidesOf, teamLetter } from './seating';
 
 function initialOf({ name }, index) {
   if (isDefaultName(name) || name === `Team ${teamLetter(index)}`) return name.at(-1);
@@ -28,8 +26,12 @@ export default function scoreLinesOf(game) {
     name,
     isNumbered,
     tag: isNumbered ? `${index + 1}` : initials[index],
-    points: [{ round: 0, total: 0 }, ...sheet.map(({ round, adjustment, totals }) => (
-      { round: round?.index ?? adjustment.afterRound, total: totals[id] }
-    ))],
+    points: [
+      { round: 0, total: 0 },
+      ...sheet.map(({ round, adjustment, totals }) => ({
+        round: round?.index ?? adjustment.afterRound,
+        total: totals[id],
+      })),
+    ],
   }));
 }

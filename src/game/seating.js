@@ -5,7 +5,8 @@
 export const SIDE_COUNTS = { teams: [2, 3], individual: [2, 3, 4] };
 const TEAM_SIZE = 2;
 
-export const seatCount = (mode, sideCount) => (mode === 'teams' ? sideCount * TEAM_SIZE : sideCount);
+export const seatCount = (mode, sideCount) =>
+  mode === 'teams' ? sideCount * TEAM_SIZE : sideCount;
 
 export function isTableShape(mode, playerCount, teamCount) {
   return mode === 'teams'
@@ -16,9 +17,8 @@ export function isTableShape(mode, playerCount, teamCount) {
 /** Partners sit opposite. An individual's side is their seat. */
 export const sideIndexOfSeat = (seat, sideCount) => seat % sideCount;
 
-export const seatedOnSide = (seats, sideIndex, sideCount) => (
-  seats.filter((_, seat) => sideIndexOfSeat(seat, sideCount) === sideIndex)
-);
+export const seatedOnSide = (seats, sideIndex, sideCount) =>
+  seats.filter((_, seat) => sideIndexOfSeat(seat, sideCount) === sideIndex);
 
 /** A side is a team, or a player in individual mode. */
 export function sidesOf({ mode, teams, players }) {

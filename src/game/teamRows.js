@@ -3,9 +3,7 @@
  * drops the team's number, since nothing says how it was shared.
  */
 
-import {
-  bidsOfSide, contractOf, isNil, takenBySide,
-} from '../scoring';
+import { bidsOfSide, contractOf, isNil, takenBySide } from '../scoring';
 import { isEntered, tricksInRound } from './roundShape';
 
 const STEPS = {
@@ -16,9 +14,10 @@ const STEPS = {
   },
   tricks: {
     sumOf: (team, round) => takenBySide(team, round.tricks),
-    without: (team, { tricks }) => Object.fromEntries(
-      Object.entries(tricks).filter(([id]) => id !== team.id && !team.playerIds.includes(id)),
-    ),
+    without: (team, { tricks }) =>
+      Object.fromEntries(
+        Object.entries(tricks).filter(([id]) => id !== team.id && !team.playerIds.includes(id)),
+      ),
     adding: (tricks, teamId, count) => ({ ...tricks, [teamId]: count }),
   },
 };
@@ -47,7 +46,8 @@ export function arrangeRows(game, round, step) {
     const hasNil = bidsOfSide(team, round.bids).some(isNil);
     const fitsOneRow = STEPS[step].sumOf(team, round) <= tricksInRound(game, round);
     if (game.byTeam[step] && !hasNil && fitsOneRow) return joinTeam(arranged, step, team);
-    if (step === 'bids' || !round.joined.bids.includes(team.id)) return partTeam(arranged, step, team);
+    if (step === 'bids' || !round.joined.bids.includes(team.id))
+      return partTeam(arranged, step, team);
     // A team that bid as one counts as one, even if its players' counts are too many to keep.
     const tricks = fitsOneRow ? arranged.tricks : STEPS.tricks.without(team, arranged);
     return joinTeam({ ...arranged, tricks }, step, team);

@@ -26,9 +26,11 @@ export default [
       byTeam: { bids: false, tricks: false },
       series: null,
       adjustments: [],
-      rounds: game.rounds.map((round) => (
-        { ...round, dealerSeat: null, joined: { bids: [], tricks: [] } }
-      )),
+      rounds: game.rounds.map((round) => ({
+        ...round,
+        dealerSeat: null,
+        joined: { bids: [], tricks: [] },
+      })),
     }),
     template: (template) => withRules(template, RULES_OF_FORMAT_2),
   },

@@ -6,7 +6,8 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
 import { totalText } from './text/words';
 
-export const rangeMessage = (min, max) => `Enter a whole number from ${totalText(min)} to ${totalText(max)}`;
+export const rangeMessage = (min, max) =>
+  `Enter a whole number from ${totalText(min)} to ${totalText(max)}`;
 
 export function wholeNumber(min, max, message = rangeMessage(min, max)) {
   return z.int(message).check(z.gte(min, message), z.lte(max, message));
@@ -19,14 +20,14 @@ const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\u115F\u1160\u2800\u3164\uFFA0]/u;
 const MOST_CODE_UNITS_A_CHARACTER = 20;
 
 function textUpTo(noun, most) {
-  const fits = (text) => text.length <= most
-    || (text.length <= most * MOST_CODE_UNITS_A_CHARACTER && countGraphemes(text) <= most);
+  const fits = (text) =>
+    text.length <= most ||
+    (text.length <= most * MOST_CODE_UNITS_A_CHARACTER && countGraphemes(text) <= most);
   return z.string().check(z.trim(), z.refine(fits, `${noun} must be ${most} characters or fewer`));
 }
 
-const nameUpTo = (most) => (
-  textUpTo('Name', most).check(z.refine((name) => VISIBLE.test(name), 'Name cannot be empty'))
-);
+const nameUpTo = (most) =>
+  textUpTo('Name', most).check(z.refine((name) => VISIBLE.test(name), 'Name cannot be empty'));
 
 export const nameSchema = nameUpTo(20);
 export const templateNameSchema = nameUpTo(30);

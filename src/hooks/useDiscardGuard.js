@@ -14,7 +14,9 @@ export default function useDiscardGuard(hasChanges) {
   });
 
   return {
-    release: () => { isReleased.current = true; },
+    release: () => {
+      isReleased.current = true;
+    },
     dialog: heldAction && (
       <DiscardDialog
         onConfirm={() => navigation.dispatch(heldAction)}

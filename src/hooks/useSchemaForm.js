@@ -11,9 +11,7 @@ const asTyped = (typed) => typed;
  * check, and `textPaths` lists their text fields in the order of Next.
  * What it gives never changes: components follow the form with `useWatch` and `useFormState`.
  */
-export default function useSchemaForm({
-  initial, read = asTyped, schema, textPaths,
-}) {
+export default function useSchemaForm({ initial, read = asTyped, schema, textPaths }) {
   const navigation = useNavigation();
   const methods = useForm({
     defaultValues: initial,
@@ -42,10 +40,11 @@ export default function useSchemaForm({
       },
 
       /** Checking takes a moment, in which a second tap may already have left the screen. */
-      submit: (onValid) => methods.handleSubmit(
-        (values) => navigation.isFocused() && onValid(values),
-        focusFirstError,
-      )(),
+      submit: (onValid) =>
+        methods.handleSubmit(
+          (values) => navigation.isFocused() && onValid(values),
+          focusFirstError,
+        )(),
     };
   });
   return form;

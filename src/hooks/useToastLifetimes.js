@@ -7,12 +7,16 @@ const SHOWN_MS = { news: 4000, error: 7000 };
 export default function useToastLifetimes(store) {
   useEffect(() => {
     const timers = new Map();
-    const follow = ({ toasts, dismissToast }) => toasts
-      .filter(({ id }) => !timers.has(id))
-      .forEach(({ id, text, tone }) => {
-        announce(text);
-        timers.set(id, setTimeout(() => dismissToast(id), SHOWN_MS[tone]));
-      });
+    const follow = ({ toasts, dismissToast }) =>
+      toasts
+        .filter(({ id }) => !timers.has(id))
+        .forEach(({ id, text, tone }) => {
+          announce(text);
+          timers.set(
+            id,
+            setTimeout(() => dismissToast(id), SHOWN_MS[tone]),
+          );
+        });
     follow(store.getState());
     const unsubscribe = store.subscribe(follow);
     return () => {

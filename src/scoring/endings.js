@@ -21,8 +21,9 @@ export function findWinners(standing) {
   const sideIds = Object.keys(totals);
   const stillIn = sideIds.filter((id) => !ruleThatOuts(id, standing));
   const leaders = leadersAmong(stillIn.length > 0 ? stillIn : sideIds, totals);
-  const hasRunItsCourse = rules.roundStyle === 'progressive'
-    ? roundsPlayed >= PROGRESSIVE_ROUNDS
-    : totals[leaders[0]] >= rules.targetScore && leaders.length === 1;
+  const hasRunItsCourse =
+    rules.roundStyle === 'progressive'
+      ? roundsPlayed >= PROGRESSIVE_ROUNDS
+      : totals[leaders[0]] >= rules.targetScore && leaders.length === 1;
   return hasRunItsCourse || stillIn.length < sideIds.length ? leaders : [];
 }

@@ -10,9 +10,10 @@ export const isFinalized = (round) => round.state === 'finalized';
 export const areRulesLocked = (rounds) => rounds.some(isFinalized);
 
 function inOrderOfPlay(rounds, adjustments) {
-  const madeAfter = (index) => adjustments
-    .filter(({ afterRound }) => afterRound === index)
-    .map((adjustment) => ({ adjustment }));
+  const madeAfter = (index) =>
+    adjustments
+      .filter(({ afterRound }) => afterRound === index)
+      .map((adjustment) => ({ adjustment }));
   return [
     ...madeAfter(0),
     ...rounds.filter(isFinalized).flatMap((round) => [{ round }, ...madeAfter(round.index)]),
@@ -44,9 +45,15 @@ function nextStanding(before, { round, adjustment }, { sides, rules }) {
   const inputs = round
     ? [round.bids, round.tricks]
     : [adjustment.sideId, adjustment.points, adjustment.bags];
-  return follow(before, inputs, () => standingAfter(before, sides, round
-    ? itemiseRound({ ...table, bids: round.bids, tricks: round.tricks })
-    : itemiseAdjustment({ ...table, adjustment })));
+  return follow(before, inputs, () =>
+    standingAfter(
+      before,
+      sides,
+      round
+        ? itemiseRound({ ...table, bids: round.bids, tricks: round.tricks })
+        : itemiseAdjustment({ ...table, adjustment }),
+    ),
+  );
 }
 
 /**
@@ -54,9 +61,7 @@ function nextStanding(before, { round, adjustment }, { sides, rules }) {
  * and the `totals` after it. `sets` counts the contracts that each side has missed.
  * No argument may be changed in place afterwards.
  */
-export function replayRounds({
-  sides, rounds, adjustments = [], rules,
-}) {
+export function replayRounds({ sides, rounds, adjustments = [], rules }) {
   const seating = sides.map(({ id, playerIds }) => [id, playerIds]).join();
   let standing = follow(rules, [seating], () => {
     const zero = bySide(sides, () => 0);
@@ -67,7 +72,5 @@ export function replayRounds({
     return { ...line, results: standing.results, totals: standing.totals };
   });
   const { totals, bags, sets } = standing;
-  return {
-    sheet, totals, bags, sets,
-  };
+  return { sheet, totals, bags, sets };
 }

@@ -1,6 +1,9 @@
 import { isActive } from '../game/progress';
 
-const stackOf = (...names) => ({ index: names.length, routes: ['Tabs', ...names].map((name) => ({ name })) });
+const stackOf = (...names) => ({
+  index: names.length,
+  routes: ['Tabs', ...names].map((name) => ({ name })),
+});
 
 export const TABS_ALONE = stackOf();
 

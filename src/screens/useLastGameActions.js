@@ -16,31 +16,41 @@ export default function useLastGameActions(game) {
   const [isChoosing, setIsChoosing] = useState(false);
 
   const open = (next) => next && navigation.reset(stackFor(next));
-  const starts = ({ setup, carried }) => () => open(startGame(setup, { carried }));
+  const starts =
+    ({ setup, carried }) =>
+    () =>
+      open(startGame(setup, { carried }));
 
-  const choices = () => [
-    {
-      label: 'Same table',
-      icon: 'repeat',
-      detail: `${inlineName(game.players[sameTable(game).carried.dealerSeat].name)} deals first`,
-      onPress: starts(sameTable(game)),
-    },
-    game.mode === 'teams' && {
-      label: 'New partners',
-      icon: 'shuffle',
-      detail: setupSidesText(newPartners(game).setup).join('\n'),
-      onPress: starts(newPartners(game)),
-    },
-    {
-      label: 'Change setup',
-      icon: 'options-outline',
-      onPress: () => navigation.navigate('Setup', { template: setupOfGame(game), carried: { byTeam: game.byTeam } }),
-    },
-  ].filter(Boolean);
+  const choices = () =>
+    [
+      {
+        label: 'Same table',
+        icon: 'repeat',
+        detail: `${inlineName(game.players[sameTable(game).carried.dealerSeat].name)} deals first`,
+        onPress: starts(sameTable(game)),
+      },
+      game.mode === 'teams' && {
+        label: 'New partners',
+        icon: 'shuffle',
+        detail: setupSidesText(newPartners(game).setup).join('\n'),
+        onPress: starts(newPartners(game)),
+      },
+      {
+        label: 'Change setup',
+        icon: 'options-outline',
+        onPress: () =>
+          navigation.navigate('Setup', {
+            template: setupOfGame(game),
+            carried: { byTeam: game.byTeam },
+          }),
+      },
+    ].filter(Boolean);
 
   return {
     resume: () => open(play(resumeGame)),
     rematch: () => setIsChoosing(true),
-    sheet: isChoosing && <MenuSheet title="Rematch" items={choices()} onClosed={() => setIsChoosing(false)} />,
+    sheet: isChoosing && (
+      <MenuSheet title="Rematch" items={choices()} onClosed={() => setIsChoosing(false)} />
+    ),
   };
 }

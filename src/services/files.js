@@ -3,7 +3,10 @@
  */
 
 import {
-  errorCodes, pick, releaseSecureAccess, saveDocuments,
+  errorCodes,
+  pick,
+  releaseSecureAccess,
+  saveDocuments,
 } from '@react-native-documents/picker';
 import { Dirs, FileSystem } from 'react-native-file-access';
 
@@ -35,7 +38,10 @@ export async function saveTextFile(fileName, pieces) {
   try {
     const draftUri = await writeDraft(fileName, pieces);
     const saved = await saveDocuments({
-      sourceUris: [draftUri], fileName, mimeType: 'application/json', copy: true,
+      sourceUris: [draftUri],
+      fileName,
+      mimeType: 'application/json',
+      copy: true,
     }).catch(nullIfCancelled);
     // Android reports some failed writes in the result.
     if (saved?.[0].error) throw new Error(saved[0].error);

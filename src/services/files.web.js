@@ -30,7 +30,5 @@ export async function pickTextFile() {
   input.remove();
   const [file] = input.files;
   if (!file) return null;
-  return {
-    name: file.name, size: file.size, read: () => file.text(), release: async () => {},
-  };
+  return { name: file.name, size: file.size, read: () => file.text(), release: async () => {} };
 }

@@ -7,7 +7,14 @@
 import { createStore } from 'zustand';
 import { draftCorrection } from '../game/correction';
 import {
-  clearStep, enterByTeam, openTeam, reopenBids, saveBids, setBid, setNumber, stepNumber,
+  clearStep,
+  enterByTeam,
+  openTeam,
+  reopenBids,
+  saveBids,
+  setBid,
+  setNumber,
+  stepNumber,
 } from '../game/entry';
 import { highlightAfter, openingHighlight } from '../game/highlight';
 import { openRoundOf } from '../game/progress';
@@ -21,10 +28,11 @@ function createDraft(appStore, roundId) {
   const { game, showError } = appStore.getState();
   return createStore((set, get) => ({
     game: draftCorrection(game, roundId),
-    play: (move, ...args) => attempt(() => {
-      set({ game: move(get().game, ...args) });
-      return get().game;
-    }, showError),
+    play: (move, ...args) =>
+      attempt(() => {
+        set({ game: move(get().game, ...args) });
+        return get().game;
+      }, showError),
   }));
 }
 
@@ -34,9 +42,8 @@ const layoutOf = (game) => {
   return [round.id, stepOf(round), ...rowsOf(game, round).map(({ id }) => id)].join();
 };
 
-const highlightOf = (game, mark) => (
-  mark?.layout === layoutOf(game) ? mark.rowId : openingHighlight(game)
-);
+const highlightOf = (game, mark) =>
+  mark?.layout === layoutOf(game) ? mark.rowId : openingHighlight(game);
 
 export default function createEntry(appStore, correctedRoundId) {
   const source = correctedRoundId ? createDraft(appStore, correctedRoundId) : appStore;
@@ -108,9 +115,7 @@ export default function createEntry(appStore, correctedRoundId) {
     const { mark } = marks.getState();
     const isCurrent = view.game === latest() && view.mark === mark;
     if (isCurrent || !openRoundOf(latest())) return view;
-    view = {
-      game: latest(), round: openRoundOf(latest()), mark, highlightedId: highlighted(),
-    };
+    view = { game: latest(), round: openRoundOf(latest()), mark, highlightedId: highlighted() };
     return view;
   }
 
@@ -119,7 +124,5 @@ export default function createEntry(appStore, correctedRoundId) {
     return () => stops.forEach((stop) => stop());
   }
 
-  return {
-    getState, getInitialState: getState, subscribe, actions,
-  };
+  return { getState, getInitialState: getState, subscribe, actions };
 }

@@ -12,10 +12,16 @@ const LEAST_WITH_PROGRESS = 50;
 const PROGRESS_STEPS = 50;
 
 export default function createPlayerCount(appStore) {
-  const { storedTally, storage: { games } } = appStore.getState();
+  const {
+    storedTally,
+    storage: { games },
+  } = appStore.getState();
   // `records` is null until they are up to date. `progress` runs from 0 to 1 in a long count.
   const figures = createStore(() => ({
-    records: null, progress: null, skippedCount: 0, canRetry: false,
+    records: null,
+    progress: null,
+    skippedCount: 0,
+    canRetry: false,
   }));
   let tally = null;
   let edition = null;
@@ -73,7 +79,7 @@ export default function createPlayerCount(appStore) {
       skippedCount: damagedCount + unreadableCount,
       canRetry: unreadableCount > 0,
     }));
-    if (isUnstored) isUnstored = !await storedTally.keep(tally.toStored());
+    if (isUnstored) isUnstored = !(await storedTally.keep(tally.toStored()));
   }
 
   /** Stops as soon as the figures are not wanted. The next update carries on from there. */

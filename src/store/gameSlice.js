@@ -13,11 +13,12 @@ import attempt from './attempt';
 
 export default function gameSlice(get) {
   /** `move` is a function of the game layer: the game and `args` in, a game out. */
-  const play = (move, ...args) => attempt(() => {
-    const game = move(get().game, ...args);
-    if (game !== get().game) get().storage.games.save(game);
-    return game;
-  }, get().showError);
+  const play = (move, ...args) =>
+    attempt(() => {
+      const game = move(get().game, ...args);
+      if (game !== get().game) get().storage.games.save(game);
+      return game;
+    }, get().showError);
 
   return {
     play,
@@ -30,9 +31,10 @@ export default function gameSlice(get) {
     },
 
     /** The new game is saved first, and the one that it overtakes is then ended. */
-    startGame: (setup, { endCurrent = false, carried } = {}) => play((current) => {
-      refuseIf(isActive(current) && !endCurrent && 'End the current game first');
-      return createGame(setup, carried);
-    }),
+    startGame: (setup, { endCurrent = false, carried } = {}) =>
+      play((current) => {
+        refuseIf(isActive(current) && !endCurrent && 'End the current game first');
+        return createGame(setup, carried);
+      }),
   };
 }

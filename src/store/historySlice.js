@@ -9,7 +9,10 @@ import listActions from './listActions';
 export default function historySlice(get, device) {
   const games = () => get().storage.games;
   const storedTally = createDerivedValue({
-    key: 'playerTally', device, queue: () => get().storage.queue, hasUnsaved: () => get().hasUnsaved,
+    key: 'playerTally',
+    device,
+    queue: () => get().storage.queue,
+    hasUnsaved: () => get().hasUnsaved,
   });
 
   return {

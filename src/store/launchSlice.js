@@ -14,9 +14,7 @@ import openStorage from '../services/storage/openStorage';
 const WRITE_RECOVERED = 'Saving failed, then worked on a second try. Nothing was lost.';
 const WRITE_FAILED = 'Could not save. Storage may be full.';
 
-const NOTHING = {
-  items: [], hasMore: false, damagedCount: 0, unreadableCount: 0,
-};
+const NOTHING = { items: [], hasMore: false, damagedCount: 0, unreadableCount: 0 };
 
 const skippedIn = (list) => list.damagedCount + list.unreadableCount;
 
@@ -43,7 +41,11 @@ export default function launchSlice(set, get, device) {
     }
     set({
       game,
-      history: refreshed(history, { ...games, items: isActive(game) ? older : games.items }, 'game'),
+      history: refreshed(
+        history,
+        { ...games, items: isActive(game) ? older : games.items },
+        'game',
+      ),
       templates: refreshed(templates, storage.templates.contents(), 'template'),
     });
   }
@@ -54,7 +56,9 @@ export default function launchSlice(set, get, device) {
       format: FORMAT,
       kinds: {
         games: {
-          parse: parseStoredGame, isPinned: isActive, beforeRewrite: get().storedTally.discard,
+          parse: parseStoredGame,
+          isPinned: isActive,
+          beforeRewrite: get().storedTally.discard,
         },
         templates: { parse: parseStoredTemplate },
       },

@@ -14,11 +14,12 @@ export default function templatesSlice(get) {
     templatesActions: listActions(templates),
 
     /** Saves a new template, or new content for the one that it `replaces`. */
-    saveTemplate: (namedSetup, replaces) => attempt(() => {
-      const template = toTemplate(namedSetup, replaces);
-      templates().save(template);
-      return template;
-    }, get().showError),
+    saveTemplate: (namedSetup, replaces) =>
+      attempt(() => {
+        const template = toTemplate(namedSetup, replaces);
+        templates().save(template);
+        return template;
+      }, get().showError),
 
     async findTemplateNamed(name) {
       for await (const page of templates().scan()) {

@@ -11,9 +11,8 @@ export default function toastSlice(set) {
     set(({ toasts }) => ({ toasts: [...toasts.filter(outlives), toast] }));
   };
 
-  const dismiss = (isDone) => set(({ toasts }) => (
-    { toasts: toasts.filter((toast) => !isDone(toast)) }
-  ));
+  const dismiss = (isDone) =>
+    set(({ toasts }) => ({ toasts: toasts.filter((toast) => !isDone(toast)) }));
 
   return {
     toasts: [],

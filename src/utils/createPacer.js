@@ -5,7 +5,9 @@ export default function createPacer() {
   let turnStart = Date.now();
   return async function pause() {
     if (Date.now() - turnStart < TURN_MS) return;
-    await new Promise((resume) => { setTimeout(resume); });
+    await new Promise((resume) => {
+      setTimeout(resume);
+    });
     turnStart = Date.now();
   };
 }

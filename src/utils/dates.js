@@ -7,6 +7,12 @@ export function playedText({ createdAt, endedAt }) {
   return `${start.format('lll')} – ${end.format(end.isSame(start, 'day') ? 'LT' : 'lll')}`;
 }
 
-export const recentTimeText = (time) => moment(time).calendar(null, {
-  sameDay: '[Today], LT', lastDay: '[Yesterday], LT', lastWeek: 'dddd, LT', nextDay: 'll', nextWeek: 'll', sameElse: 'll',
-});
+export const recentTimeText = (time) =>
+  moment(time).calendar(null, {
+    sameDay: '[Today], LT',
+    lastDay: '[Yesterday], LT',
+    lastWeek: 'dddd, LT',
+    nextDay: 'll',
+    nextWeek: 'll',
+    sameElse: 'll',
+  });

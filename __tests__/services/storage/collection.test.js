@@ -3,7 +3,10 @@ import { newGame, storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import { launchStore, readAll, settled } from '../../support/stores';
 
-const onDay = (game, day) => ({ ...game, createdAt: new Date(Date.UTC(2026, 0, day)).toISOString() });
+const onDay = (game, day) => ({
+  ...game,
+  createdAt: new Date(Date.UTC(2026, 0, day)).toISOString(),
+});
 const pastOn = (day) => onDay(endGame(newGame()), day);
 const idsOf = (records) => records.map(({ id }) => id);
 
@@ -16,20 +19,28 @@ test('a new install writes its schemaVersion', async () => {
   expect(device.snapshot()).toEqual({ schemaVersion: '2' });
 });
 
-test.each([[400, 0], [199, 1], [161, 20], [1, 30]])('a game of day %i is saved in date order, and the live game stays live', async (day, position) => {
-  const device = memoryDevice(storedWith([active, ...past]));
-  const app = await launchStore(device);
-  const older = pastOn(day);
-  app.storage.games.save(older);
-  expect(app.game).toEqual(active);
-  await settled();
+test.each([
+  [400, 0],
+  [199, 1],
+  [161, 20],
+  [1, 30],
+])(
+  'a game of day %i is saved in date order, and the live game stays live',
+  async (day, position) => {
+    const device = memoryDevice(storedWith([active, ...past]));
+    const app = await launchStore(device);
+    const older = pastOn(day);
+    app.storage.games.save(older);
+    expect(app.game).toEqual(active);
+    await settled();
 
-  const expected = [...past.slice(0, position), older, ...past.slice(position)];
-  for (const opened of [app, await launchStore(device)]) {
-    expect(idsOf(await readAll(opened, 'history'))).toEqual(idsOf(expected));
-    expect(opened.game).toEqual(active);
-  }
-});
+    const expected = [...past.slice(0, position), older, ...past.slice(position)];
+    for (const opened of [app, await launchStore(device)]) {
+      expect(idsOf(await readAll(opened, 'history'))).toEqual(idsOf(expected));
+      expect(opened.game).toEqual(active);
+    }
+  },
+);
 
 test('a scan meets every game, and keeps none', async () => {
   const app = await launchStore(memoryDevice(storedWith([active, ...past])));

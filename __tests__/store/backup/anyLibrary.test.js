@@ -2,7 +2,15 @@ import fc from 'fast-check';
 import { endGame } from '../../../src/game/lifecycle';
 import { anyTable, SEEDED } from '../../support/arbitraries';
 import {
-  activeGame, backupOf, byId, onDay, pastGame, phoneOn, phoneWith, recordsOn, template,
+  activeGame,
+  backupOf,
+  byId,
+  onDay,
+  pastGame,
+  phoneOn,
+  phoneWith,
+  recordsOn,
+  template,
 } from '../../support/backups';
 import { newGame, play, totalsOf } from '../../support/games';
 import { readAll } from '../../support/stores';
@@ -23,66 +31,104 @@ function pastGameOf({ shape, rules, hands }, day) {
   return game.status === 'active' ? endGame(game) : game;
 }
 
-const newestFirst = (records) => [...records].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+const newestFirst = (records) =>
+  [...records].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
 /** Where both hold a record, the phone's differs, so that an overwrite would show. */
 function shareOut(placed, isPhoneEmpty, edit) {
-  const at = (...places) => placed.filter(([, place]) => places.includes(place)).map(([record]) => record);
+  const at = (...places) =>
+    placed.filter(([, place]) => places.includes(place)).map(([record]) => record);
   const phone = isPhoneEmpty ? [] : newestFirst([...at('phone'), ...at('both').map(edit)]);
   const file = newestFirst(at('file', 'both'));
   return { phone, file, missing: isPhoneEmpty ? file : at('file') };
 }
 
-test('any library restores onto an empty or overlapping one, and a second restore adds nothing', () => fc.assert(
-  fc.asyncProperty(anyLibrary, async ({
-    tables, names, isPhoneEmpty, fileIsPlaying, phoneIsPlaying,
-  }) => {
-    const games = shareOut(
-      [[pastGame(0), 'file'], ...tables.map(([table, place], index) => [pastGameOf(table, index + 1), place])],
-      isPhoneEmpty,
-      (game) => ({ ...game, endedAt: '2026-01-01T00:00:00.000Z' }),
-    );
-    const templates = shareOut(
-      names.map(([name, place], index) => [template(index, name), place]),
-      isPhoneEmpty,
-      (one) => ({ ...one, name: 'Edited' }),
-    );
-    const inFile = fileIsPlaying ? [activeGame(41)] : [];
-    const atTable = phoneIsPlaying && !isPhoneEmpty ? [activeGame(40)] : [];
-    const text = await backupOf([...inFile, ...games.file], templates.file);
-    const phone = await phoneWith([...atTable, ...games.phone], templates.phone);
+test('any library restores onto an empty or overlapping one, and a second restore adds nothing', () =>
+  fc.assert(
+    fc.asyncProperty(
+      anyLibrary,
+      async ({ tables, names, isPhoneEmpty, fileIsPlaying, phoneIsPlaying }) => {
+        const games = shareOut(
+          [
+            [pastGame(0), 'file'],
+            ...tables.map(([table, place], index) => [pastGameOf(table, index + 1), place]),
+          ],
+          isPhoneEmpty,
+          (game) => ({ ...game, endedAt: '2026-01-01T00:00:00.000Z' }),
+        );
+        const templates = shareOut(
+          names.map(([name, place], index) => [template(index, name), place]),
+          isPhoneEmpty,
+          (one) => ({ ...one, name: 'Edited' }),
+        );
+        const inFile = fileIsPlaying ? [activeGame(41)] : [];
+        const atTable = phoneIsPlaying && !isPhoneEmpty ? [activeGame(40)] : [];
+        const text = await backupOf([...inFile, ...games.file], templates.file);
+        const phone = await phoneWith([...atTable, ...games.phone], templates.phone);
 
-    expect(await phone.restore(text)).toMatchObject({
-      outcome: 'done',
-      added: { games: games.missing.length + inFile.length, templates: templates.missing.length },
-      alreadyThere: {
-        games: games.file.length - games.missing.length, templates: templates.file.length - templates.missing.length,
+        expect(await phone.restore(text)).toMatchObject({
+          outcome: 'done',
+          added: {
+            games: games.missing.length + inFile.length,
+            templates: templates.missing.length,
+          },
+          alreadyThere: {
+            games: games.file.length - games.missing.length,
+            templates: templates.file.length - templates.missing.length,
+          },
+          unreadable: { games: 0, templates: 0 },
+        });
+        const [active, ...ended] = [...atTable, ...inFile];
+        const history = newestFirst([
+          ...games.phone,
+          ...games.missing,
+          ...ended.map((game) => ({ ...game, status: 'ended', endedAt: expect.any(String) })),
+        ]);
+        for (const { app } of [phone, await phoneOn(phone.device)]) {
+          expect(app.game).toEqual(active ?? history[0]);
+          expect(await readAll(app, 'history')).toEqual(history);
+          expect(await readAll(app, 'templates')).toEqual(
+            newestFirst([...templates.phone, ...templates.missing]),
+          );
+        }
+
+        const writeCount = phone.device.writtenKeys().length;
+        expect((await phone.restore(text)).added).toEqual({ games: 0, templates: 0 });
+        expect(phone.device.writtenKeys()).toHaveLength(writeCount);
       },
-      unreadable: { games: 0, templates: 0 },
-    });
-    const [active, ...ended] = [...atTable, ...inFile];
-    const history = newestFirst([
-      ...games.phone, ...games.missing, ...ended.map((game) => ({ ...game, status: 'ended', endedAt: expect.any(String) })),
-    ]);
-    for (const { app } of [phone, await phoneOn(phone.device)]) {
-      expect(app.game).toEqual(active ?? history[0]);
-      expect(await readAll(app, 'history')).toEqual(history);
-      expect(await readAll(app, 'templates')).toEqual(newestFirst([...templates.phone, ...templates.missing]));
-    }
-
-    const writeCount = phone.device.writtenKeys().length;
-    expect((await phone.restore(text)).added).toEqual({ games: 0, templates: 0 });
-    expect(phone.device.writtenKeys()).toHaveLength(writeCount);
-  }),
-  { ...SEEDED, numRuns: 40 },
-));
-
-const anySplice = fc.tuple(fc.nat(), fc.constantFrom(0, 1, 1, 5, 300), fc.constantFrom('', '"', '{', ']', '\\', ',', '9', '-', '\0', 'é'))
-  .map(([spot, length, inserted]) => (text) => (
-    text.slice(0, spot % text.length) + inserted + text.slice((spot % text.length) + length)
+    ),
+    { ...SEEDED, numRuns: 40 },
   ));
 
-const anyWrongValue = fc.tuple(fc.nat(), fc.constantFrom('null', '0', '7', '-1', '1e300', '""', '"__proto__"', '"active"', '[]', '{}', 'true'))
+const anySplice = fc
+  .tuple(
+    fc.nat(),
+    fc.constantFrom(0, 1, 1, 5, 300),
+    fc.constantFrom('', '"', '{', ']', '\\', ',', '9', '-', '\0', 'é'),
+  )
+  .map(
+    ([spot, length, inserted]) =>
+      (text) =>
+        text.slice(0, spot % text.length) + inserted + text.slice((spot % text.length) + length),
+  );
+
+const anyWrongValue = fc
+  .tuple(
+    fc.nat(),
+    fc.constantFrom(
+      'null',
+      '0',
+      '7',
+      '-1',
+      '1e300',
+      '""',
+      '"__proto__"',
+      '"active"',
+      '[]',
+      '{}',
+      'true',
+    ),
+  )
   .map(([spot, value]) => (text) => {
     const values = [...text.matchAll(/(?<=":)("[^"]*"|[\w-]+)/g)];
     const { index, 0: old } = values[spot % values.length];
@@ -92,26 +138,36 @@ const anyWrongValue = fc.tuple(fc.nat(), fc.constantFrom('null', '0', '7', '-1',
 test('damage to a file never crashes a restore or harms what is stored', async () => {
   const own = [activeGame(9), pastGame(3)];
   const ownTemplates = [template(2)];
-  const text = await backupOf([activeGame(20), pastGame(4), own[1]], [template(5), ...ownTemplates]);
+  const text = await backupOf(
+    [activeGame(20), pastGame(4), own[1]],
+    [template(5), ...ownTemplates],
+  );
   const outcomes = new Set();
-  await fc.assert(fc.asyncProperty(
-    fc.array(fc.oneof(anySplice, anyWrongValue), { minLength: 1, maxLength: 3 }),
-    async (harms) => {
-      const phone = await phoneWith(own, ownTemplates);
-      const before = phone.device.snapshot();
-      const { outcome, reason, unreadable } = await phone.restore(harms.reduce((next, harm) => harm(next), text));
-      outcomes.add(unreadable?.games > 0 ? 'partly read' : outcome);
-      if (outcome === 'refused') {
-        expect(reason).not.toMatch(/could not be read/);
-        expect(phone.device.snapshot()).toEqual(before);
-      }
-      expect(recordsOn(phone.device, 'games')).toMatchObject(byId(own));
-      expect(recordsOn(phone.device, 'templates')).toMatchObject(byId(ownTemplates));
-      const { app } = await phoneOn(phone.device);
-      expect((await readAll(app, 'history')).flatMap(totalsOf).every(Number.isInteger)).toBe(true);
-      await readAll(app, 'templates');
-      expect([app.game, app.toasts]).toEqual([own[0], []]);
-    },
-  ), { ...SEEDED, numRuns: 400 });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.oneof(anySplice, anyWrongValue), { minLength: 1, maxLength: 3 }),
+      async (harms) => {
+        const phone = await phoneWith(own, ownTemplates);
+        const before = phone.device.snapshot();
+        const { outcome, reason, unreadable } = await phone.restore(
+          harms.reduce((next, harm) => harm(next), text),
+        );
+        outcomes.add(unreadable?.games > 0 ? 'partly read' : outcome);
+        if (outcome === 'refused') {
+          expect(reason).not.toMatch(/could not be read/);
+          expect(phone.device.snapshot()).toEqual(before);
+        }
+        expect(recordsOn(phone.device, 'games')).toMatchObject(byId(own));
+        expect(recordsOn(phone.device, 'templates')).toMatchObject(byId(ownTemplates));
+        const { app } = await phoneOn(phone.device);
+        expect((await readAll(app, 'history')).flatMap(totalsOf).every(Number.isInteger)).toBe(
+          true,
+        );
+        await readAll(app, 'templates');
+        expect([app.game, app.toasts]).toEqual([own[0], []]);
+      },
+    ),
+    { ...SEEDED, numRuns: 400 },
+  );
   expect(outcomes).toEqual(new Set(['done', 'partly read', 'refused']));
 });

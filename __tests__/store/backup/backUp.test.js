@@ -1,6 +1,11 @@
 import { writeBackup } from '../../../src/game/backup/backupFile';
 import {
-  activeGame, backupOf, pastGames, phoneOn, phoneWith, template,
+  activeGame,
+  backupOf,
+  pastGames,
+  phoneOn,
+  phoneWith,
+  template,
 } from '../../support/backups';
 import { storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
@@ -13,12 +18,18 @@ test('the file is plain JSON with every game and template, and storage is left a
   const templates = [template(2), template(1)];
   const phone = await phoneWith(games, templates);
   expect(await phone.backUp()).toEqual({
-    outcome: 'done', saved: { games: 31, templates: 2 }, leftOut: { games: 0, templates: 0 },
+    outcome: 'done',
+    saved: { games: 31, templates: 2 },
+    leftOut: { games: 0, templates: 0 },
   });
   const [{ name, text }] = memoryFiles.saved;
   expect(name).toMatch(/^spades-score-\d{4}-\d\d-\d\d\.json$/);
   expect(JSON.parse(text)).toEqual({
-    app: 'spades-score', format: 2, savedAt: expect.any(String), games, templates,
+    app: 'spades-score',
+    format: 2,
+    savedAt: expect.any(String),
+    games,
+    templates,
   });
   expect(phone.device.writtenKeys()).toEqual([]);
 });
@@ -36,19 +47,30 @@ test('damaged and unreadable records are counted and left out', async () => {
   device.data.set(`games/${games[1].id}`, '{"id":');
   device.data.set(`templates/${templates[0].id}`, '7');
   device.unreadableKeys.add(`games/${games[2].id}`);
-  expect(await (await phoneOn(device)).backUp()).toMatchObject({ leftOut: { games: 2, templates: 1 } });
-  expect(JSON.parse(memoryFiles.saved[0].text)).toMatchObject({ games: [games[0], games[3]], templates: [] });
+  expect(await (await phoneOn(device)).backUp()).toMatchObject({
+    leftOut: { games: 2, templates: 1 },
+  });
+  expect(JSON.parse(memoryFiles.saved[0].text)).toMatchObject({
+    games: [games[0], games[3]],
+    templates: [],
+  });
 });
 
 test('an empty phone saves no file', async () => {
-  expect(await (await phoneWith()).backUp()).toEqual({ outcome: 'refused', reason: expect.stringMatching(/no games/) });
+  expect(await (await phoneWith()).backUp()).toEqual({
+    outcome: 'refused',
+    reason: expect.stringMatching(/no games/),
+  });
   expectNoFile();
 });
 
 test('cancelling halfway stops reading, and leaves no file', async () => {
   const phone = await phoneWith(pastGames(60));
   const controller = new AbortController();
-  const report = await phone.backUp({ signal: controller.signal, onProgress: () => controller.abort() });
+  const report = await phone.backUp({
+    signal: controller.signal,
+    onProgress: () => controller.abort(),
+  });
   expect(report.outcome).toBe('cancelled');
   expect(phone.device.readKeys().length).toBeLessThan(30);
   expectNoFile();
@@ -56,7 +78,9 @@ test('cancelling halfway stops reading, and leaves no file', async () => {
 
 test('a full disk is named, and leaves no file', async () => {
   memoryFiles.freeBytes = 30000;
-  expect((await (await phoneWith(pastGames(60))).backUp()).reason).toMatch(/Storage may be full.*No space left/);
+  expect((await (await phoneWith(pastGames(60))).backUp()).reason).toMatch(
+    /Storage may be full.*No space left/,
+  );
   expectNoFile();
 });
 

@@ -1,7 +1,16 @@
 import restore from '../../../src/store/backup/restore';
 import format1 from '../../fixtures/format-1.json';
 import {
-  activeGame, backupOf, byId, fileOf, pastGame, pastGames, phoneOn, phoneWith, recordsOn, template,
+  activeGame,
+  backupOf,
+  byId,
+  fileOf,
+  pastGame,
+  pastGames,
+  phoneOn,
+  phoneWith,
+  recordsOn,
+  template,
 } from '../../support/backups';
 import { storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
@@ -17,7 +26,10 @@ describe('a file that was handled', () => {
   test.each([
     ['re-indented', (text) => JSON.stringify(JSON.parse(text), null, '\t')],
     ['on one line', (text) => JSON.stringify(JSON.parse(text))],
-    ['with its keys reordered', (text) => JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).reverse()))],
+    [
+      'with its keys reordered',
+      (text) => JSON.stringify(Object.fromEntries(Object.entries(JSON.parse(text)).reverse())),
+    ],
     ['with a byte-order mark', (text) => `\uFEFF${text}`],
     ['with CRLF', (text) => text.replaceAll('\n', '\r\n')],
   ])('restores the same %s', async (_, handle) => {
@@ -31,23 +43,34 @@ describe('a file that was handled', () => {
 describe('a file that is refused changes nothing', () => {
   const sound = fileOf(pastGames(2));
 
-  test.each([
-    ['empty', '', /is empty/],
-    ['blank', '\uFEFF \r\n', /is empty/],
-    ['another app’s', '{"games":[],"templates":[],"format":2}', /not a Spades Score backup/],
-    ['another app’s, naming ours', '{"app":"notes","title":"spades-score"}', /not a Spades Score backup/],
-    ['a picture', '\uFFFDPNG\r\n\u001A', /not a Spades Score backup/],
-    ['newer', fileOf(undefined, undefined, { format: 3 }), /newer version/],
-    ['without its games', fileOf(undefined), /damaged/],
-    ['missing a quote', JSON.stringify(JSON.parse(sound), null, 1).replace('"Ann"', '"Ann'), /damaged/],
-    ['followed by another', sound + sound, /damaged/],
-    ['said to be over 100 MB', sound, /over 100 MB/, 100000001],
-    ['over 100 MB, of unknown size', sound.padEnd(100000001), /over 100 MB/, null],
-  ].map(([name, text, reason, size]) => ({
-    name, text, reason, size,
-  })))('$name', async ({ text, reason, size }) => {
+  test.each(
+    [
+      ['empty', '', /is empty/],
+      ['blank', '\uFEFF \r\n', /is empty/],
+      ['another app’s', '{"games":[],"templates":[],"format":2}', /not a Spades Score backup/],
+      [
+        'another app’s, naming ours',
+        '{"app":"notes","title":"spades-score"}',
+        /not a Spades Score backup/,
+      ],
+      ['a picture', '\uFFFDPNG\r\n\u001A', /not a Spades Score backup/],
+      ['newer', fileOf(undefined, undefined, { format: 3 }), /newer version/],
+      ['without its games', fileOf(undefined), /damaged/],
+      [
+        'missing a quote',
+        JSON.stringify(JSON.parse(sound), null, 1).replace('"Ann"', '"Ann'),
+        /damaged/,
+      ],
+      ['followed by another', sound + sound, /damaged/],
+      ['said to be over 100 MB', sound, /over 100 MB/, 100000001],
+      ['over 100 MB, of unknown size', sound.padEnd(100000001), /over 100 MB/, null],
+    ].map(([name, text, reason, size]) => ({ name, text, reason, size })),
+  )('$name', async ({ text, reason, size }) => {
     const phone = await phoneWith([activeGame(9)]);
-    expect(await phone.restore(text, { size })).toEqual({ outcome: 'refused', reason: expect.stringMatching(reason) });
+    expect(await phone.restore(text, { size })).toEqual({
+      outcome: 'refused',
+      reason: expect.stringMatching(reason),
+    });
     expect([phone.device.writtenKeys(), memoryFiles.isPickedOpen]).toEqual([[], false]);
   });
 
@@ -62,18 +85,25 @@ describe('a file that is refused changes nothing', () => {
 
   test('one that the device cannot read is still released', async () => {
     const file = { size: 9, read: () => Promise.reject(new Error('Offline')), release: jest.fn() };
-    const report = await restore(null, file, { signal: new AbortController().signal, onProgress: () => {} });
+    const report = await restore(null, file, {
+      signal: new AbortController().signal,
+      onProgress: () => {},
+    });
     expect(report.reason).toBe('This file could not be read. (Offline)');
     expect(file.release).toHaveBeenCalledTimes(1);
   });
 });
 
 test('format-1 records come back as a launch would open them', async () => {
-  const stored = (list) => JSON.parse(format1[list]).map((id) => JSON.parse(format1[`${list}/${id}`]));
+  const stored = (list) =>
+    JSON.parse(format1[list]).map((id) => JSON.parse(format1[`${list}/${id}`]));
   const launched = await phoneOn(memoryDevice(format1));
   const phone = await phoneWith();
   const report = await phone.restore(fileOf(stored('games'), stored('templates'), { format: 1 }));
-  expect(report.added).toEqual({ games: stored('games').length, templates: stored('templates').length });
+  expect(report.added).toEqual({
+    games: stored('games').length,
+    templates: stored('templates').length,
+  });
   expect(phone.app.game).toEqual(launched.app.game);
   for (const list of ['history', 'templates']) {
     expect(byId(await readAll(phone.app, list))).toEqual(byId(await readAll(launched.app, list)));
@@ -83,12 +113,20 @@ test('format-1 records come back as a launch would open them', async () => {
 test('records that cannot be opened or stored are counted, and the rest come back', async () => {
   const [sound, other] = pastGames(2);
   const unreadable = [
-    null, 7, [1, 2], { ...other, players: [] }, { ...other, format: 3 }, { ...other, id: 'x'.repeat(65) },
+    null,
+    7,
+    [1, 2],
+    { ...other, players: [] },
+    { ...other, format: 3 },
+    { ...other, id: 'x'.repeat(65) },
     { ...other, rounds: [{ ...other.rounds[0], id: 'x'.repeat(2e6) }] },
   ];
   const phone = await phoneWith();
   expect(await phone.restore(fileOf([...unreadable, sound, sound], [sound]))).toEqual({
-    outcome: 'done', added: { games: 1, templates: 0 }, alreadyThere: { games: 1, templates: 0 }, unreadable: { games: 7, templates: 1 },
+    outcome: 'done',
+    added: { games: 1, templates: 0 },
+    alreadyThere: { games: 1, templates: 0 },
+    unreadable: { games: 7, templates: 1 },
   });
   expect(recordsOn(phone.device, 'games')).toEqual(byId([sound]));
 });
@@ -102,7 +140,10 @@ test('only a record that is surely damaged is replaced', async () => {
   device.corruptNextRead(misread);
   device.unreadableKeys.add(unreadable);
   const phone = await phoneOn(device);
-  expect(await phone.restore(fileOf(games))).toMatchObject({ added: { games: 1 }, alreadyThere: { games: 4 } });
+  expect(await phone.restore(fileOf(games))).toMatchObject({
+    added: { games: 1 },
+    alreadyThere: { games: 4 },
+  });
   expect(device.writtenKeys().filter((key) => key !== 'games')).toEqual(['playerTally', damaged]);
   expect(phone.app.history.items.slice(0, 2)).toEqual(games.slice(0, 2));
 });
@@ -116,13 +157,18 @@ describe('a game in progress in the file', () => {
     expect((await phoneOn(phone.device)).app.game).toEqual(game);
   });
 
-  test.each([['older', 1], ['newer', 9]])('is ended beside the one at the table, when %s', async (_, day) => {
+  test.each([
+    ['older', 1],
+    ['newer', 9],
+  ])('is ended beside the one at the table, when %s', async (_, day) => {
     const [atTable, inFile] = [activeGame(5), activeGame(day)];
     const phone = await phoneWith([atTable]);
     expect((await phone.restore(fileOf([inFile]))).gameInProgress).toBe('ended');
     for (const { app } of [phone, await phoneOn(phone.device)]) {
       expect(app.game).toEqual(atTable);
-      expect(await readAll(app, 'history')).toEqual([{ ...inFile, status: 'ended', endedAt: expect.any(String) }]);
+      expect(await readAll(app, 'history')).toEqual([
+        { ...inFile, status: 'ended', endedAt: expect.any(String) },
+      ]);
     }
   });
 
@@ -159,7 +205,9 @@ describe('a restore that stops halfway', () => {
     const games = incoming.slice(0, 6);
     const phone = await phoneWith(own);
     const moments = [];
-    phone.device.beforeCall = () => { moments.push(phone.device.snapshot()); };
+    phone.device.beforeCall = () => {
+      moments.push(phone.device.snapshot());
+    };
     await phone.restore(fileOf(games));
     expect(moments.length).toBeGreaterThan(games.length);
     for (const stored of moments) await expectWholeThenCompleted(memoryDevice(stored), games);
@@ -168,9 +216,11 @@ describe('a restore that stops halfway', () => {
   test('by Cancel', async () => {
     const phone = await phoneWith(own);
     const controller = new AbortController();
-    const onProgress = (step, fraction) => step === 'Adding games' && fraction >= 0.2 && controller.abort();
-    expect(await phone.restore(fileOf(incoming), { signal: controller.signal, onProgress }))
-      .toMatchObject({ outcome: 'cancelled', added: { games: 9 } });
+    const onProgress = (step, fraction) =>
+      step === 'Adding games' && fraction >= 0.2 && controller.abort();
+    expect(
+      await phone.restore(fileOf(incoming), { signal: controller.signal, onProgress }),
+    ).toMatchObject({ outcome: 'cancelled', added: { games: 9 } });
     await expectWholeThenCompleted(phone.device, incoming);
   });
 
@@ -180,11 +230,15 @@ describe('a restore that stops halfway', () => {
     const { setItem } = device;
     const sizeOf = (stored) => Object.values(stored).join('').length;
     const quota = sizeOf(device.snapshot()) + 41 * JSON.stringify(incoming[0]).length;
-    device.setItem = (key, text) => (
-      sizeOf({ ...device.snapshot(), [key]: text }) > quota ? Promise.reject(new Error('full')) : setItem(key, text)
-    );
+    device.setItem = (key, text) =>
+      sizeOf({ ...device.snapshot(), [key]: text }) > quota
+        ? Promise.reject(new Error('full'))
+        : setItem(key, text);
     const { outcome, added } = await phone.restore(fileOf(incoming));
-    expect([outcome, added.games]).toEqual(['full', Object.keys(recordsOn(device, 'games')).length - own.length]);
+    expect([outcome, added.games]).toEqual([
+      'full',
+      Object.keys(recordsOn(device, 'games')).length - own.length,
+    ]);
     app.setBid(app.game.players[0].id, { kind: 'normal', amount: 3 });
     app.setBid(app.game.players[0].id, undefined);
     await app.saveUnsaved();
@@ -196,7 +250,10 @@ describe('a restore that stops halfway', () => {
     const { app, device } = await phoneWith(own);
     const controller = new AbortController();
     const file = { size: null, read: () => new Promise(() => {}), release: jest.fn() };
-    const restoring = restore({ getState: () => app }, file, { signal: controller.signal, onProgress: () => {} });
+    const restoring = restore({ getState: () => app }, file, {
+      signal: controller.signal,
+      onProgress: () => {},
+    });
     controller.abort();
     expect(await restoring).toMatchObject({ outcome: 'cancelled', added: NONE });
     expect([device.writtenKeys(), file.release.mock.calls.length]).toEqual([[], 1]);

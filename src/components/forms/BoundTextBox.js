@@ -31,7 +31,4 @@ export default function BoundTextBox({ form, path, ...boxProps }) {
   );
 }
 
-BoundTextBox.propTypes = {
-  form: formShape.isRequired,
-  path: PropTypes.string.isRequired,
-};
+BoundTextBox.propTypes = { form: formShape.isRequired, path: PropTypes.string.isRequired };

@@ -15,7 +15,11 @@ export default function ErrorLine({ form, path, label }) {
   const { errors } = useFormState({ control: form.control, name: path });
   const message = get(errors, path)?.message;
   useAnnouncement(message && `${label}: ${message}`);
-  return message ? <AppText preset="detail" tone="bad" role="alert">{message}</AppText> : null;
+  return message ? (
+    <AppText preset="detail" tone="bad" role="alert">
+      {message}
+    </AppText>
+  ) : null;
 }
 
 ErrorLine.propTypes = {

@@ -11,15 +11,29 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import LabelledField from './LabelledField';
 
 export default function FieldDialog({
-  title, initial, schema, onSave, onClosed, children = undefined, ...fieldProps
+  title,
+  initial,
+  schema,
+  onSave,
+  onClosed,
+  children = undefined,
+  ...fieldProps
 }) {
   const form = useSchemaForm({
-    initial: { value: initial }, schema: z.object({ value: schema }), textPaths: () => ['value'],
+    initial: { value: initial },
+    schema: z.object({ value: schema }),
+    textPaths: () => ['value'],
   });
   const { isDirty } = useFormState({ control: form.control });
   return (
     // Android shows no keyboard for a field that takes the focus before its dialog is up.
-    <Overlay kind="dialog" title={title} holdsInput={isDirty} onShown={() => form.setFocus('value')} onClosed={onClosed}>
+    <Overlay
+      kind="dialog"
+      title={title}
+      holdsInput={isDirty}
+      onShown={() => form.setFocus('value')}
+      onClosed={onClosed}
+    >
       {(close) => {
         const save = () => form.submit(({ value }) => close(() => onSave(value)));
         return (

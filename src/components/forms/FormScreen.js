@@ -12,7 +12,13 @@ import { formShape } from '../recordShapes';
 import Screen from '../Screen';
 
 export default function FormScreen({
-  title, form, saveLabel = 'Save', onSave, disabled = false, preview = null, children,
+  title,
+  form,
+  saveLabel = 'Save',
+  onSave,
+  disabled = false,
+  preview = null,
+  children,
 }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control: form.control });

@@ -15,7 +15,8 @@ export default function HouseRulesRow({ form }) {
   const navigation = useNavigation();
   const { key: formKey, params } = useRoute();
   const count = useWatch({
-    control: form.control, compute: ({ rules }) => houseRulesInUse(rules).length,
+    control: form.control,
+    compute: ({ rules }) => houseRulesInUse(rules).length,
   });
 
   const chosen = params?.houseRules;
@@ -26,7 +27,10 @@ export default function HouseRulesRow({ form }) {
   const open = () => {
     Keyboard.dismiss();
     // The examples need numbers, so one that is half typed gives way to its starting value.
-    navigation.navigate('HouseRules', { formKey, rules: readRules(form.getValues('rules'), () => false) });
+    navigation.navigate('HouseRules', {
+      formKey,
+      rules: readRules(form.getValues('rules'), () => false),
+    });
   };
   return (
     <LinkRow

@@ -14,11 +14,18 @@ import ErrorLine from './ErrorLine';
 const styles = StyleSheet.create({ field: { gap: space.xs } });
 
 export default function LabelledField({
-  form, path, label, tone = 'muted', style = undefined, ...boxProps
+  form,
+  path,
+  label,
+  tone = 'muted',
+  style = undefined,
+  ...boxProps
 }) {
   return (
     <View style={[styles.field, style]}>
-      <AppText preset="detail" tone={tone}>{label}</AppText>
+      <AppText preset="detail" tone={tone}>
+        {label}
+      </AppText>
       <BoundTextBox form={form} path={path} label={label} {...boxProps} />
       <ErrorLine form={form} path={path} label={label} />
     </View>

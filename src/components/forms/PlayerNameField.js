@@ -22,7 +22,11 @@ const styles = StyleSheet.create({
 });
 
 export default function PlayerNameField({
-  form, seat, teamCount, onFocus = undefined, children = null,
+  form,
+  seat,
+  teamCount,
+  onFocus = undefined,
+  children = null,
 }) {
   const sideIndex = teamCount > 0 ? sideIndexOfSeat(seat, teamCount) : seat;
   const letter = teamCount > 0 && teamLetter(sideIndex);
@@ -31,7 +35,13 @@ export default function PlayerNameField({
   return (
     <View>
       <View style={styles.line}>
-        <AppText preset="strong" tone={sideTone(sideIndex)} maxFontSizeMultiplier={MAX_FONT_SCALE.tight} aria-hidden style={styles.mark}>
+        <AppText
+          preset="strong"
+          tone={sideTone(sideIndex)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.tight}
+          aria-hidden
+          style={styles.mark}
+        >
           {letter || seat + 1}
         </AppText>
         <BoundTextBox testID={`name-${seat}`} onFocus={onFocus} style={styles.box} {...field} />

@@ -16,14 +16,13 @@ const RECENT_GAMES = 12;
 
 const styles = StyleSheet.create({ names: { gap: space.xs, paddingLeft: space.xl } });
 
-export default function RecentNames({
-  form, seat, seatCount, onPick,
-}) {
+export default function RecentNames({ form, seat, seatCount, onPick }) {
   const game = useAppState((state) => state.game);
   const { items, hasMore } = useAppState((state) => state.history);
   const { readMore } = useAppState((state) => state.historyActions);
   const seated = useWatch({
-    control: form.control, compute: (typed) => typed.playerNames.slice(0, seatCount),
+    control: form.control,
+    compute: (typed) => typed.playerNames.slice(0, seatCount),
   });
 
   const needsMore = hasMore && items.length < RECENT_GAMES;
@@ -32,10 +31,19 @@ export default function RecentNames({
   }, [needsMore, readMore]);
 
   const names = game ? recentNames([game, ...items.slice(0, RECENT_GAMES)], seated, seat) : [];
-  return names.length > 0 && (
-    <ScrollView horizontal testID="recent-names" keyboardShouldPersistTaps="always" contentContainerStyle={styles.names}>
-      {names.map((name) => <Chip key={name} label={name} onPress={() => onPick(name)} />)}
-    </ScrollView>
+  return (
+    names.length > 0 && (
+      <ScrollView
+        horizontal
+        testID="recent-names"
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.names}
+      >
+        {names.map((name) => (
+          <Chip key={name} label={name} onPress={() => onPick(name)} />
+        ))}
+      </ScrollView>
+    )
   );
 }
 

@@ -20,9 +20,7 @@ const styles = StyleSheet.create({
 
 const testIdOf = (rule) => rule.testID ?? `rule-${rule.key}`;
 
-export default function RuleLine({
-  form, rule, number = undefined, value = undefined, note = '',
-}) {
+export default function RuleLine({ form, rule, number = undefined, value = undefined, note = '' }) {
   const typed = rule.range ? rule : number;
   const typedField = typed && { form, path: `rules.${typed.key}`, label: typed.label };
   const isSwitch = !rule.range && !rule.options;
@@ -51,11 +49,20 @@ export default function RuleLine({
         )}
         {typed && <BoundTextBox isNumber testID={testIdOf(typed)} {...typedField} />}
         {isSwitch && (
-        <ToggleSwitch label={rule.label} testID={testIdOf(rule)} value={value} onChange={change} />
+          <ToggleSwitch
+            label={rule.label}
+            testID={testIdOf(rule)}
+            value={value}
+            onChange={change}
+          />
         )}
       </View>
       {typed && <ErrorLine {...typedField} />}
-      {note !== '' && <AppText preset="detail" tone="muted">{note}</AppText>}
+      {note !== '' && (
+        <AppText preset="detail" tone="muted">
+          {note}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -14,16 +14,18 @@ export default function RulesFields({ form, isOffered, children = null }) {
   const shown = RULES.filter((rule) => isOffered(rule) && applies(rule, rules));
   return (
     <Section>
-      {shown.filter((rule) => !rule.beside).map((rule) => (
-        <RuleLine
-          key={rule.key}
-          form={form}
-          rule={rule}
-          number={shown.find(({ beside }) => beside === rule.key)}
-          value={rules[rule.key]}
-          note={rule.explain?.(rules)}
-        />
-      ))}
+      {shown
+        .filter((rule) => !rule.beside)
+        .map((rule) => (
+          <RuleLine
+            key={rule.key}
+            form={form}
+            rule={rule}
+            number={shown.find(({ beside }) => beside === rule.key)}
+            value={rules[rule.key]}
+            note={rule.explain?.(rules)}
+          />
+        ))}
       {children}
     </Section>
   );

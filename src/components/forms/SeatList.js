@@ -58,7 +58,9 @@ export default function SeatList({ form, seatCount, teamCount }) {
       seat={seat}
       isLifted={drag?.from === seat}
       shift={shiftOf(seat, drag)}
-      onMeasured={(middle) => { middles.current[seat] = middle; }}
+      onMeasured={(middle) => {
+        middles.current[seat] = middle;
+      }}
       onDrag={(offset) => hover(seat, offset)}
       onDrop={(offset) => {
         setDrag(null);

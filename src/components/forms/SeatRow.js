@@ -12,7 +12,10 @@ import Glyph from '../../design-system/components/Glyph';
 import { centred, space, TOUCH_SIZE } from '../../design-system/tokens';
 
 const STEPS = { moveUp: -1, moveDown: 1 };
-const STEP_ACTIONS = [{ name: 'moveUp', label: 'Move up' }, { name: 'moveDown', label: 'Move down' }];
+const STEP_ACTIONS = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
 
 const useStyles = themedStyles((palette) => ({
   row: { gap: space.xs, backgroundColor: palette.card },
@@ -21,7 +24,14 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function SeatRow({
-  seat, isLifted, shift, onMeasured, onDrag, onDrop, onStep, children,
+  seat,
+  isLifted,
+  shift,
+  onMeasured,
+  onDrag,
+  onDrop,
+  onStep,
+  children,
 }) {
   const styles = useStyles();
   const [offset] = useState(() => new Animated.Value(0));

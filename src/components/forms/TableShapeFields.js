@@ -43,7 +43,13 @@ export default function TableShapeFields({ form }) {
   return (
     <>
       <View style={styles.line}>
-        <Segments label="Mode" options={MODES} value={mode} onChange={(next) => form.change('mode', next)} style={styles.grow} />
+        <Segments
+          label="Mode"
+          options={MODES}
+          value={mode}
+          onChange={(next) => form.change('mode', next)}
+          style={styles.grow}
+        />
         <Segments
           label={`Number of ${sideNoun}`}
           options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}

@@ -16,24 +16,23 @@ const styles = StyleSheet.create({
 });
 
 export default function TeamNameFields({ form, teamCount }) {
-  return teamCount > 0 && (
-    <View style={styles.line}>
-      {Array.from({ length: teamCount }, (_, index) => (
-        <LabelledField
-          key={index}
-          form={form}
-          path={`teamNames.${index}`}
-          label={`Name of team ${teamLetter(index)}`}
-          tone={sideTone(index)}
-          testID={`team-name-${index}`}
-          style={styles.field}
-        />
-      ))}
-    </View>
+  return (
+    teamCount > 0 && (
+      <View style={styles.line}>
+        {Array.from({ length: teamCount }, (_, index) => (
+          <LabelledField
+            key={index}
+            form={form}
+            path={`teamNames.${index}`}
+            label={`Name of team ${teamLetter(index)}`}
+            tone={sideTone(index)}
+            testID={`team-name-${index}`}
+            style={styles.field}
+          />
+        ))}
+      </View>
+    )
   );
 }
 
-TeamNameFields.propTypes = {
-  form: formShape.isRequired,
-  teamCount: PropTypes.number.isRequired,
-};
+TeamNameFields.propTypes = { form: formShape.isRequired, teamCount: PropTypes.number.isRequired };

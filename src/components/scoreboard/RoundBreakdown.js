@@ -15,9 +15,7 @@ import { space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
 import { adjustmentTitle, bagsAddedText, enteredText } from '../../game/text/resultText';
 import { dealerText } from '../../game/text/roundText';
-import {
-  countOf, deltaText, joinParts, totalText,
-} from '../../game/text/words';
+import { countOf, deltaText, joinParts, totalText } from '../../game/text/words';
 import { gameShape, sheetEntryShape } from '../recordShapes';
 import ResultLines from './ResultLines';
 
@@ -26,32 +24,44 @@ const useStyles = themedStyles((palette) => ({
   sum: { paddingTop: space.xs, borderTopWidth: 1, borderColor: palette.line },
 }));
 
-export default function RoundBreakdown({
-  game, entry, onClosed, children = undefined,
-}) {
+export default function RoundBreakdown({ game, entry, onClosed, children = undefined }) {
   const styles = useStyles();
-  const {
-    round, adjustment, results, totals,
-  } = entry;
+  const { round, adjustment, results, totals } = entry;
   return (
-    <Overlay kind="sheet" title={round ? `Round ${round.index}` : adjustmentTitle(adjustment)} onClosed={onClosed}>
+    <Overlay
+      kind="sheet"
+      title={round ? `Round ${round.index}` : adjustmentTitle(adjustment)}
+      onClosed={onClosed}
+    >
       {(close) => (
         <>
           <ScrollView tabIndex={0} contentContainerStyle={styles.sides}>
-            {round && <AppText preset="detail" tone="muted">{dealerText(game, round)}</AppText>}
-            {sidesOf(game).map((side, index) => (round || side.id === adjustment.sideId) && (
-              <Panel key={side.id} testID={`breakdown-${index}`}>
-                <AppText preset="strong" tone={sideTone(index)}>{side.name}</AppText>
-                {round && <AppText preset="detail">{enteredText(game, round, side)}</AppText>}
-                <ResultLines players={game.players} result={results[side.id]} />
-                <SplitRow label={bagsAddedText(results[side.id])} style={styles.sum}>
-                  <AppText preset="figure">{deltaText(results[side.id].delta)}</AppText>
-                </SplitRow>
-                <AppText preset="caption" tone="muted">
-                  {joinParts([`Total ${totalText(totals[side.id])}`, `${countOf(results[side.id].bagsAfter, 'bag')} held`])}
-                </AppText>
-              </Panel>
-            ))}
+            {round && (
+              <AppText preset="detail" tone="muted">
+                {dealerText(game, round)}
+              </AppText>
+            )}
+            {sidesOf(game).map(
+              (side, index) =>
+                (round || side.id === adjustment.sideId) && (
+                  <Panel key={side.id} testID={`breakdown-${index}`}>
+                    <AppText preset="strong" tone={sideTone(index)}>
+                      {side.name}
+                    </AppText>
+                    {round && <AppText preset="detail">{enteredText(game, round, side)}</AppText>}
+                    <ResultLines players={game.players} result={results[side.id]} />
+                    <SplitRow label={bagsAddedText(results[side.id])} style={styles.sum}>
+                      <AppText preset="figure">{deltaText(results[side.id].delta)}</AppText>
+                    </SplitRow>
+                    <AppText preset="caption" tone="muted">
+                      {joinParts([
+                        `Total ${totalText(totals[side.id])}`,
+                        `${countOf(results[side.id].bagsAfter, 'bag')} held`,
+                      ])}
+                    </AppText>
+                  </Panel>
+                ),
+            )}
           </ScrollView>
           {children?.(close)}
         </>

@@ -11,9 +11,7 @@ import { MAX_FONT_SCALE } from '../../design-system/typography';
 import { deltaText, totalText } from '../../game/text/words';
 import useTableStyles from './tableStyles';
 
-export default function RoundCell({
-  name, total, delta, summary, penalty, isCrowded,
-}) {
+export default function RoundCell({ name, total, delta, summary, penalty, isCrowded }) {
   const styles = useTableStyles();
   const maxFontSizeMultiplier = isCrowded ? 1 : MAX_FONT_SCALE.tight;
   return (
@@ -26,12 +24,24 @@ export default function RoundCell({
         >
           {totalText(total)}
         </AppText>
-        <AppText preset="detail" tone={pointsTone(delta)} maxFontSizeMultiplier={maxFontSizeMultiplier}>
+        <AppText
+          preset="detail"
+          tone={pointsTone(delta)}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+        >
           {deltaText(delta)}
         </AppText>
       </View>
-      {summary !== '' && <AppText preset="caption" tone="muted" maxFontSizeMultiplier={maxFontSizeMultiplier}>{summary}</AppText>}
-      {penalty !== '' && <AppText preset="caption" tone="bad" maxFontSizeMultiplier={maxFontSizeMultiplier}>{penalty}</AppText>}
+      {summary !== '' && (
+        <AppText preset="caption" tone="muted" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {summary}
+        </AppText>
+      )}
+      {penalty !== '' && (
+        <AppText preset="caption" tone="bad" maxFontSizeMultiplier={maxFontSizeMultiplier}>
+          {penalty}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -11,16 +11,21 @@ import { sheetEntryShape, sideShape } from '../recordShapes';
 import RoundCell from './RoundCell';
 import useTableStyles from './tableStyles';
 
-export default function RoundRow({
-  sides, entry, testID, onOpen,
-}) {
+export default function RoundRow({ sides, entry, testID, onOpen }) {
   const styles = useTableStyles();
-  const {
-    round, adjustment, results, totals,
-  } = entry;
+  const { round, adjustment, results, totals } = entry;
   return (
-    <Tappable testID={testID} accessibilityHint="Shows how it was scored" onPress={() => onOpen(entry)} style={styles.row}>
-      {adjustment && <AppText preset="caption" style={styles.note}>{adjustmentTitle(adjustment)}</AppText>}
+    <Tappable
+      testID={testID}
+      accessibilityHint="Shows how it was scored"
+      onPress={() => onOpen(entry)}
+      style={styles.row}
+    >
+      {adjustment && (
+        <AppText preset="caption" style={styles.note}>
+          {adjustmentTitle(adjustment)}
+        </AppText>
+      )}
       <View style={styles.columns}>
         <AppText
           preset="caption"
@@ -31,19 +36,21 @@ export default function RoundRow({
         >
           {round?.index ?? '±'}
         </AppText>
-        {sides.map(({ id, name }) => (results[id].lines.length === 0 ? (
-          <View key={id} style={styles.cell} />
-        ) : (
-          <RoundCell
-            key={id}
-            name={name}
-            total={totals[id]}
-            delta={results[id].delta}
-            summary={resultSummary(results[id])}
-            penalty={penaltyText(results[id])}
-            isCrowded={sides.length > 2}
-          />
-        )))}
+        {sides.map(({ id, name }) =>
+          results[id].lines.length === 0 ? (
+            <View key={id} style={styles.cell} />
+          ) : (
+            <RoundCell
+              key={id}
+              name={name}
+              total={totals[id]}
+              delta={results[id].delta}
+              summary={resultSummary(results[id])}
+              penalty={penaltyText(results[id])}
+              isCrowded={sides.length > 2}
+            />
+          ),
+        )}
       </View>
     </Tappable>
   );

@@ -31,15 +31,23 @@ export default function RoundTable({ game, onOpen }) {
   const shownCount = ROWS_AT_A_TIME + earlierCount;
   const showEarlier = () => setOpened({ rowCount: sheet.length, earlierCount: shownCount });
 
-  const testIdOf = ({ round, adjustment }) => (
-    round ? `round-${round.index}` : `adjustment-${game.adjustments.indexOf(adjustment) + 1}`
-  );
+  const testIdOf = ({ round, adjustment }) =>
+    round ? `round-${round.index}` : `adjustment-${game.adjustments.indexOf(adjustment) + 1}`;
   const rows = (
     <>
       {sheet.length === 0 && (
-        <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>No rounds scored</AppText>
+        <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>
+          No rounds scored
+        </AppText>
       )}
-      {sheet.length > shownCount && <PushButton label="Show earlier rounds" kind="link" onPress={showEarlier} style={styles.row} />}
+      {sheet.length > shownCount && (
+        <PushButton
+          label="Show earlier rounds"
+          kind="link"
+          onPress={showEarlier}
+          style={styles.row}
+        />
+      )}
       {sheet.slice(-shownCount).map((entry) => (
         <RoundRow
           key={(entry.round ?? entry.adjustment).id}
@@ -56,10 +64,14 @@ export default function RoundTable({ game, onOpen }) {
     <View style={styles.frame}>
       <CappedTextScale>
         <View style={styles.head}>
-          <AppText preset="caption" tone="muted" allowFontScaling={false} style={styles.index}>#</AppText>
+          <AppText preset="caption" tone="muted" allowFontScaling={false} style={styles.index}>
+            #
+          </AppText>
           {sides.map(({ id, name }, index) => (
             <View key={id} style={styles.cell}>
-              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>{name}</AppText>
+              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>
+                {name}
+              </AppText>
             </View>
           ))}
         </View>
@@ -67,13 +79,12 @@ export default function RoundTable({ game, onOpen }) {
           <NewestInView rowCount={sheet.length} isFollowing={earlierCount === 0}>
             {rows}
           </NewestInView>
-        ) : rows}
+        ) : (
+          rows
+        )}
       </CappedTextScale>
     </View>
   );
 }
 
-RoundTable.propTypes = {
-  game: gameShape.isRequired,
-  onOpen: PropTypes.func.isRequired,
-};
+RoundTable.propTypes = { game: gameShape.isRequired, onOpen: PropTypes.func.isRequired };

@@ -25,14 +25,21 @@ export default function ScoreChart({ game }) {
   if (lines[0].points.length === 1) return null;
 
   const target = hasTarget(game.rules) ? game.rules.targetScore : null;
-  const {
-    left, right, levels, paths, tagHeights, rounds, roundsHeight,
-  } = chartLayout({ lines, target, width });
+  const { left, right, levels, paths, tagHeights, rounds, roundsHeight } = chartLayout({
+    lines,
+    target,
+    width,
+  });
   const targetLook = { testID: 'chart-target', stroke: palette.muted, strokeDasharray: [2, 2] };
   const lookAt = (total) => (total === target ? targetLook : { stroke: palette.line });
 
   return (
-    <Panel testID="score-chart" accessible accessibilityRole="image" accessibilityLabel={chartText(lines, target)}>
+    <Panel
+      testID="score-chart"
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={chartText(lines, target)}
+    >
       <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${width} ${CHART_HEIGHT}`}>
         {levels.map(({ total, y }) => (
           <G key={total}>

@@ -25,8 +25,15 @@ export default function ScoreChartKey({ lines }) {
     <View style={styles.key}>
       {lines.map((line, index) => (
         <View key={line.id} style={styles.entry}>
-          <Svg {...SAMPLE}><ScoreChartLine sideIndex={index} path={SAMPLE_PATH} /></Svg>
-          <AppText testID={`chart-key-${index}`} preset="smallLabel" tone={sideTone(index)} style={styles.name}>
+          <Svg {...SAMPLE}>
+            <ScoreChartLine sideIndex={index} path={SAMPLE_PATH} />
+          </Svg>
+          <AppText
+            testID={`chart-key-${index}`}
+            preset="smallLabel"
+            tone={sideTone(index)}
+            style={styles.name}
+          >
             {joinParts([line.isNumbered && line.tag, inlineName(line.name)])}
           </AppText>
         </View>

@@ -9,9 +9,7 @@ import { toneShape } from '../../design-system/propShapes';
 import { FONTS } from '../../design-system/typography';
 import { LABEL_SIZE } from './chartLayout';
 
-export default function ScoreChartLabel({
-  text, x, y, anchor, tone = 'muted',
-}) {
+export default function ScoreChartLabel({ text, x, y, anchor, tone = 'muted' }) {
   return (
     <Text
       x={x}

@@ -25,10 +25,9 @@ export default function Scoreboard({ game }) {
 
   const halfPage = (Math.min(width, PAGE_WIDTH) - 2 * space.lg - space.sm) / 2 - 2 * (space.md + 1);
   const longest = Math.max(3, ...sides.map(({ id }) => totalText(game.totals[id]).length));
-  const totalSize = Math.floor(Math.min(
-    (halfPage * (isRow ? 0.8 : 1)) / (longest * FIGURE_WIDTH),
-    height / (isRow ? 18 : 11),
-  ));
+  const totalSize = Math.floor(
+    Math.min((halfPage * (isRow ? 0.8 : 1)) / (longest * FIGURE_WIDTH), height / (isRow ? 18 : 11)),
+  );
 
   return (
     <View style={isRow ? styles.rows : styles.cards}>

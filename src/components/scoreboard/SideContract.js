@@ -20,14 +20,23 @@ const useStyles = themedStyles((palette) => ({
   words: { maxWidth: '100%' },
 }));
 
-export default function SideContract({
-  contract, partnerBids, index, isInline,
-}) {
+export default function SideContract({ contract, partnerBids, index, isInline }) {
   const styles = useStyles();
   return (
     <View style={[styles.box, isInline && styles.inline]}>
-      <AppText testID={`contract-${index}`} preset="figure" style={styles.words}>{contract}</AppText>
-      {partnerBids !== '' && <AppText preset="detail" tone="muted" numberOfLines={linesForNames(partnerBids)} style={styles.words}>{partnerBids}</AppText>}
+      <AppText testID={`contract-${index}`} preset="figure" style={styles.words}>
+        {contract}
+      </AppText>
+      {partnerBids !== '' && (
+        <AppText
+          preset="detail"
+          tone="muted"
+          numberOfLines={linesForNames(partnerBids)}
+          style={styles.words}
+        >
+          {partnerBids}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -17,8 +17,14 @@ const styles = StyleSheet.create({
 export default function SideName({ name, index, isWinner }) {
   return (
     <View style={styles.line}>
-      <AppText preset="strong" tone={sideTone(index)} numberOfLines={1} style={styles.name}>{inlineName(name)}</AppText>
-      {isWinner && <AppText testID={`winner-${index}`} preset="detail">&nbsp;· Winner</AppText>}
+      <AppText preset="strong" tone={sideTone(index)} numberOfLines={1} style={styles.name}>
+        {inlineName(name)}
+      </AppText>
+      {isWinner && (
+        <AppText testID={`winner-${index}`} preset="detail">
+          &nbsp;· Winner
+        </AppText>
+      )}
     </View>
   );
 }

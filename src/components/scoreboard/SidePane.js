@@ -19,13 +19,13 @@ const styles = StyleSheet.create({
 
 export const paneLines = styles.lines;
 
-export default function SidePane({
-  index, name, facts, children,
-}) {
+export default function SidePane({ index, name, facts, children }) {
   return (
     <View testID={`stake-${index}`} accessible style={styles.pane}>
       <View style={styles.head}>
-        <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1} style={styles.name}>{name}</AppText>
+        <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
         <AppText preset="caption" style={styles.facts}>{`\u00A0· ${facts}`}</AppText>
       </View>
       {children}

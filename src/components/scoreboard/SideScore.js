@@ -12,9 +12,7 @@ import { inRow, space, wrapping } from '../../design-system/tokens';
 import { linesForNames } from '../../design-system/typography';
 import { isActive, openRoundOf } from '../../game/progress';
 import { hasTarget } from '../../game/rules';
-import {
-  bagStatus, dangerText, partnersText, targetProgress,
-} from '../../game/text/gameText';
+import { bagStatus, dangerText, partnersText, targetProgress } from '../../game/text/gameText';
 import { contractText, partnerBidsText } from '../../game/text/roundText';
 import { totalText } from '../../game/text/words';
 import { gameShape, sideShape } from '../recordShapes';
@@ -22,9 +20,7 @@ import SideContract from './SideContract';
 import SideName from './SideName';
 
 const useStyles = themedStyles((palette) => ({
-  card: {
-    flex: 1, minWidth: 0, gap: 2, paddingHorizontal: space.sm, paddingVertical: space.sm,
-  },
+  card: { flex: 1, minWidth: 0, gap: 2, paddingHorizontal: space.sm, paddingVertical: space.sm },
   row: { paddingVertical: space.xs, gap: 2 },
   winner: { borderColor: palette.primary, boxShadow: `0 0 0 2px ${palette.primary}` },
   columns: { ...inRow, gap: space.sm },
@@ -33,14 +29,10 @@ const useStyles = themedStyles((palette) => ({
   line: { ...wrapping, columnGap: space.sm },
   words: { maxWidth: '100%' },
   beside: { maxWidth: '36%' },
-  track: {
-    height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.line,
-  },
+  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.line },
 }));
 
-export default function SideScore({
-  game, side, index, isRow, totalSize,
-}) {
+export default function SideScore({ game, side, index, isRow, totalSize }) {
   const styles = useStyles();
   const colour = usePalette()[sideTone(index)];
   const isWinner = game.winnerSideIds.includes(side.id);
@@ -54,7 +46,11 @@ export default function SideScore({
   const names = (
     <View style={isRow ? styles.line : styles.names}>
       <SideName name={side.name} index={index} isWinner={isWinner} />
-      {partners !== '' && <AppText preset="detail" numberOfLines={linesForNames(partners)} style={styles.words}>{partners}</AppText>}
+      {partners !== '' && (
+        <AppText preset="detail" numberOfLines={linesForNames(partners)} style={styles.words}>
+          {partners}
+        </AppText>
+      )}
     </View>
   );
   const score = (
@@ -69,11 +65,24 @@ export default function SideScore({
   );
   const standing = (
     <View style={isRow && styles.line}>
-      {progress && <AppText preset="caption" tone="muted">{progress.text}</AppText>}
-      <AppText testID={`bags-${index}`} preset="label" tone={bags.isNear ? 'warning' : 'text'} style={styles.words}>
+      {progress && (
+        <AppText preset="caption" tone="muted">
+          {progress.text}
+        </AppText>
+      )}
+      <AppText
+        testID={`bags-${index}`}
+        preset="label"
+        tone={bags.isNear ? 'warning' : 'text'}
+        style={styles.words}
+      >
         {bags.text}
       </AppText>
-      {danger !== '' && <AppText preset="label" tone="bad" style={styles.words}>{danger}</AppText>}
+      {danger !== '' && (
+        <AppText preset="label" tone="bad" style={styles.words}>
+          {danger}
+        </AppText>
+      )}
     </View>
   );
   const contract = bid !== '' && (
@@ -107,7 +116,9 @@ export default function SideScore({
       {score}
       {progress && (
         <View style={styles.track}>
-          <View style={{ flex: 1, width: `${progress.fraction * 100}%`, backgroundColor: colour }} />
+          <View
+            style={{ flex: 1, width: `${progress.fraction * 100}%`, backgroundColor: colour }}
+          />
         </View>
       )}
       {standing}

@@ -15,7 +15,12 @@ export default function TotalsChange({ before, after = undefined }) {
     <View style={paneLines}>
       <CappedTextScale cap="slot">
         {sidesOf(before).map(({ id, name }, index) => (
-          <SidePane key={id} index={index} name={name} facts={countOf((after ?? before).bags[id], 'bag')}>
+          <SidePane
+            key={id}
+            index={index}
+            name={name}
+            facts={countOf((after ?? before).bags[id], 'bag')}
+          >
             <AppText testID={`change-${index}`} preset="smallFigure">
               {`${totalText(before.totals[id])} → ${after ? totalText(after.totals[id]) : '…'}`}
             </AppText>
@@ -26,7 +31,4 @@ export default function TotalsChange({ before, after = undefined }) {
   );
 }
 
-TotalsChange.propTypes = {
-  before: gameShape.isRequired,
-  after: gameShape,
-};
+TotalsChange.propTypes = { before: gameShape.isRequired, after: gameShape };

@@ -11,10 +11,7 @@ import { totalText } from '../../game/text/words';
 import { gameShape } from '../recordShapes';
 import SideName from './SideName';
 
-const styles = StyleSheet.create({
-  row: { ...inRow, gap: space.sm },
-  names: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { ...inRow, gap: space.sm }, names: { flex: 1 } });
 
 export default function TotalsList({ game }) {
   return sidesOf(game).map((side, index) => {
@@ -24,9 +21,15 @@ export default function TotalsList({ game }) {
       <View key={side.id} style={styles.row}>
         <View style={styles.names}>
           <SideName name={side.name} index={index} isWinner={isWinner} />
-          {game.mode === 'teams' && <AppText preset="detail" tone="muted">{partnersText(game, side)}</AppText>}
+          {game.mode === 'teams' && (
+            <AppText preset="detail" tone="muted">
+              {partnersText(game, side)}
+            </AppText>
+          )}
         </View>
-        <AppText preset="figure" tone={hasLost ? 'muted' : 'text'}>{totalText(game.totals[side.id])}</AppText>
+        <AppText preset="figure" tone={hasLost ? 'muted' : 'text'}>
+          {totalText(game.totals[side.id])}
+        </AppText>
       </View>
     );
   });

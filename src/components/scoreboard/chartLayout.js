@@ -51,9 +51,9 @@ export default function chartLayout({ lines, target, width }) {
     if (levels.every((level) => Math.abs(level.y - y) >= LABEL_HEIGHT)) levels.push({ total, y });
   });
 
-  const paths = lines.map(({ points }) => (
-    points.map(({ round, total }) => ({ x: xOf(round), y: yOf(total) }))
-  ));
+  const paths = lines.map(({ points }) =>
+    points.map(({ round, total }) => ({ x: xOf(round), y: yOf(total) })),
+  );
   return {
     left,
     right,

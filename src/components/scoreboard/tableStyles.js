@@ -4,18 +4,12 @@ import { space } from '../../design-system/tokens';
 
 /** The round table's frame and columns. A rule between the sides keeps their figures apart. */
 export default themedStyles((palette) => ({
-  frame: {
-    ...panelLook(palette), flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden',
-  },
+  frame: { ...panelLook(palette), flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
   // Its rule lies on the first row's, and stays when that row scrolls away.
-  head: {
-    flexDirection: 'row', marginBottom: -1, borderBottomWidth: 1, borderColor: palette.line,
-  },
+  head: { flexDirection: 'row', marginBottom: -1, borderBottomWidth: 1, borderColor: palette.line },
   row: { borderTopWidth: 1, borderColor: palette.line },
   columns: { flexDirection: 'row', flexGrow: 1 },
-  index: {
-    width: 30, marginTop: space.sm, alignSelf: 'flex-start', textAlign: 'center',
-  },
+  index: { width: 30, marginTop: space.sm, alignSelf: 'flex-start', textAlign: 'center' },
   cell: {
     flex: 1,
     minWidth: 0,
@@ -26,7 +20,10 @@ export default themedStyles((palette) => ({
     borderColor: palette.line,
   },
   figures: {
-    flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs + 2,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.xs + 2,
   },
   note: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: palette.key },
   empty: { padding: space.md },

@@ -25,9 +25,7 @@ export default function ActionDock({ actions, children = null }) {
       <View style={styles.column}>
         {children && <CappedTextScale cap="slot">{children}</CappedTextScale>}
         <View style={styles.buttons}>
-          {actions.map(({
-            label, kind, disabled, onPress,
-          }) => (
+          {actions.map(({ label, kind, disabled, onPress }) => (
             <PushButton
               key={label}
               label={label}
@@ -44,11 +42,13 @@ export default function ActionDock({ actions, children = null }) {
 }
 
 ActionDock.propTypes = {
-  actions: PropTypes.arrayOf(PropTypes.shape({
-    label: PropTypes.string.isRequired,
-    kind: PropTypes.string,
-    disabled: PropTypes.bool,
-    onPress: PropTypes.func.isRequired,
-  })).isRequired,
+  actions: PropTypes.arrayOf(
+    PropTypes.shape({
+      label: PropTypes.string.isRequired,
+      kind: PropTypes.string,
+      disabled: PropTypes.bool,
+      onPress: PropTypes.func.isRequired,
+    }),
+  ).isRequired,
   children: PropTypes.node,
 };

@@ -13,12 +13,15 @@ import { ScaleCapContext } from './CappedTextScale';
 
 const presets = StyleSheet.create(textPresets);
 
-const useTones = themedStyles((palette) => (
-  Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }]))
-));
+const useTones = themedStyles((palette) =>
+  Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])),
+);
 
 export default function AppText({
-  preset = 'body', tone = 'text', style = undefined, ...textProps
+  preset = 'body',
+  tone = 'text',
+  style = undefined,
+  ...textProps
 }) {
   const tones = useTones();
   const cap = useContext(ScaleCapContext);

@@ -35,12 +35,11 @@ export default function Chip({ label, isOn = undefined, ...tappableProps }) {
       {...tappableProps}
     >
       {isOn && <Glyph name="checkmark" size={12} tone="card" />}
-      <AppText preset="detail" tone={isOn ? 'card' : 'text'} style={styles.label}>{label}</AppText>
+      <AppText preset="detail" tone={isOn ? 'card' : 'text'} style={styles.label}>
+        {label}
+      </AppText>
     </Tappable>
   );
 }
 
-Chip.propTypes = {
-  label: PropTypes.string.isRequired,
-  isOn: PropTypes.bool,
-};
+Chip.propTypes = { label: PropTypes.string.isRequired, isOn: PropTypes.bool };

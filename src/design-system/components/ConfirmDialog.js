@@ -12,7 +12,12 @@ import Overlay from './Overlay';
 const styles = StyleSheet.create({ body: { gap: space.sm } });
 
 export default function ConfirmDialog({
-  title, message, confirmLabel, onConfirm, onClosed, children = null,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClosed,
+  children = null,
 }) {
   return (
     <Overlay kind="dialog" title={title} onClosed={onClosed}>
@@ -22,7 +27,12 @@ export default function ConfirmDialog({
             <AppText tone="muted">{message}</AppText>
             {children}
           </ScrollView>
-          <DialogButtons label={confirmLabel} kind="danger" onPress={() => close(onConfirm)} onCancel={close} />
+          <DialogButtons
+            label={confirmLabel}
+            kind="danger"
+            onPress={() => close(onConfirm)}
+            onCancel={close}
+          />
         </>
       )}
     </Overlay>

@@ -14,24 +14,42 @@ import Tappable from './Tappable';
 const LABEL_PADDING = (TOUCH_SIZE - textPresets.strong.lineHeight) / 2;
 
 const styles = StyleSheet.create({
-  row: {
-    ...inRow, minHeight: 52, gap: space.sm, paddingVertical: space.xs,
-  },
+  row: { ...inRow, minHeight: 52, gap: space.sm, paddingVertical: space.xs },
   words: { flex: 1 },
   label: { paddingVertical: LABEL_PADDING, marginVertical: -LABEL_PADDING },
 });
 
 export default function DescribedButton({
-  label, detail = '', tone = undefined, before = null, after = null, testID, onPress, ...labelProps
+  label,
+  detail = '',
+  tone = undefined,
+  before = null,
+  after = null,
+  testID,
+  onPress,
+  ...labelProps
 }) {
   return (
-    <Tappable testID={testID} accessible={false} accessibilityRole="none" tabIndex={-1} onPress={onPress} style={styles.row}>
+    <Tappable
+      testID={testID}
+      accessible={false}
+      accessibilityRole="none"
+      tabIndex={-1}
+      onPress={onPress}
+      style={styles.row}
+    >
       {before}
       <View style={styles.words}>
         <Tappable accessibilityLabel={label} onPress={onPress} style={styles.label} {...labelProps}>
-          <AppText preset="strong" tone={tone}>{label}</AppText>
+          <AppText preset="strong" tone={tone}>
+            {label}
+          </AppText>
         </Tappable>
-        {detail !== '' && <AppText preset="detail" tone="muted">{detail}</AppText>}
+        {detail !== '' && (
+          <AppText preset="detail" tone="muted">
+            {detail}
+          </AppText>
+        )}
       </View>
       {after}
     </Tappable>

@@ -8,15 +8,11 @@ import { space } from '../tokens';
 import PushButton from './PushButton';
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, paddingTop: space.sm },
   button: { flexGrow: 1 },
 });
 
-export default function DialogButtons({
-  label, kind, onPress, onCancel,
-}) {
+export default function DialogButtons({ label, kind, onPress, onCancel }) {
   return (
     <View style={styles.row}>
       <PushButton label="Cancel" kind="outline" onPress={onCancel} style={styles.button} />

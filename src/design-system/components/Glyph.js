@@ -11,8 +11,4 @@ export default function Glyph({ name, size = 24, tone = 'text' }) {
   return <Ionicons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
 }
 
-Glyph.propTypes = {
-  name: PropTypes.string.isRequired,
-  size: PropTypes.number,
-  tone: toneShape,
-};
+Glyph.propTypes = { name: PropTypes.string.isRequired, size: PropTypes.number, tone: toneShape };

@@ -11,9 +11,7 @@ import Tappable from './Tappable';
 
 const styles = StyleSheet.create({ centred });
 
-export default function IconButton({
-  icon, label, style = undefined, ...tappableProps
-}) {
+export default function IconButton({ icon, label, style = undefined, ...tappableProps }) {
   return (
     <Tappable accessibilityLabel={label} style={[styles.centred, style]} {...tappableProps}>
       <Glyph name={icon} />

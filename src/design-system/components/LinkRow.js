@@ -16,7 +16,9 @@ const styles = StyleSheet.create({
 export default function LinkRow({ value, ...buttonProps }) {
   const after = (
     <>
-      <AppText preset="label" tone="primary" style={styles.value}>{value}</AppText>
+      <AppText preset="label" tone="primary" style={styles.value}>
+        {value}
+      </AppText>
       <Glyph name="chevron-forward" size={16} tone="primary" />
     </>
   );

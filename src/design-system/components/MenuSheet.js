@@ -17,9 +17,7 @@ export default function MenuSheet({ title, items, onClosed }) {
     <Overlay kind="sheet" title={title} onClosed={onClosed}>
       {(close) => (
         <ScrollView>
-          {items.map(({
-            label, detail, icon, tone, isChosen, onPress,
-          }, index) => (
+          {items.map(({ label, detail, icon, tone, isChosen, onPress }, index) => (
             <DescribedButton
               // eslint-disable-next-line react/no-array-index-key -- two players may share a name
               key={index}
@@ -27,7 +25,9 @@ export default function MenuSheet({ title, items, onClosed }) {
               label={label}
               detail={detail}
               tone={tone}
-              before={<Glyph name={icon ?? CHOICE_ICONS[isChosen]} tone={isChosen ? 'primary' : tone} />}
+              before={
+                <Glyph name={icon ?? CHOICE_ICONS[isChosen]} tone={isChosen ? 'primary' : tone} />
+              }
               accessibilityRole={isChosen === undefined ? 'button' : 'radio'}
               aria-checked={isChosen}
               onPress={() => close(onPress)}
@@ -41,13 +41,15 @@ export default function MenuSheet({ title, items, onClosed }) {
 
 MenuSheet.propTypes = {
   title: PropTypes.string.isRequired,
-  items: PropTypes.arrayOf(PropTypes.shape({
-    label: PropTypes.string.isRequired,
-    detail: PropTypes.string,
-    icon: PropTypes.string,
-    tone: toneShape,
-    isChosen: PropTypes.bool,
-    onPress: PropTypes.func.isRequired,
-  })).isRequired,
+  items: PropTypes.arrayOf(
+    PropTypes.shape({
+      label: PropTypes.string.isRequired,
+      detail: PropTypes.string,
+      icon: PropTypes.string,
+      tone: toneShape,
+      isChosen: PropTypes.bool,
+      onPress: PropTypes.func.isRequired,
+    }),
+  ).isRequired,
   onClosed: PropTypes.func.isRequired,
 };

@@ -8,18 +8,14 @@
  */
 
 import { useRef, useState } from 'react';
-import {
-  KeyboardAvoidingView, Platform, Pressable, View,
-} from 'react-native';
+import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import deferred from '../deferred';
 import { NOTHING_TO_REVEAL, RevealContext } from '../reveal';
 import { shieldSpotOf } from '../tapShield';
-import {
-  inRow, pageColumn, space, TOUCH_SIZE,
-} from '../tokens';
+import { inRow, pageColumn, space, TOUCH_SIZE } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import SpotShield from './SpotShield';
@@ -40,18 +36,26 @@ const useStyles = themedStyles((palette) => ({
   sheetStage: { justifyContent: 'flex-end' },
   dialogStage: { justifyContent: 'center', paddingHorizontal: space.xl },
   box: {
-    ...pageColumn, maxHeight: '88%', gap: space.sm, paddingTop: space.sm, backgroundColor: palette.card,
+    ...pageColumn,
+    maxHeight: '88%',
+    gap: space.sm,
+    paddingTop: space.sm,
+    backgroundColor: palette.card,
   },
   sheet: { borderTopLeftRadius: space.lg, borderTopRightRadius: space.lg },
-  dialog: {
-    maxWidth: 400, borderRadius: space.lg, borderWidth: 1, borderColor: palette.line,
-  },
+  dialog: { maxWidth: 400, borderRadius: space.lg, borderWidth: 1, borderColor: palette.line },
   heading: { ...inRow, minHeight: TOUCH_SIZE },
   title: { flex: 1 },
 }));
 
 export default function Overlay({
-  title, kind, holdsInput = false, onShown = () => {}, onLeave = undefined, onClosed, children,
+  title,
+  kind,
+  holdsInput = false,
+  onShown = () => {},
+  onLeave = undefined,
+  onClosed,
+  children,
 }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -79,7 +83,14 @@ export default function Overlay({
 
   // A screen reader leaves by Close, Cancel or its own escape gesture.
   const backdrop = (
-    <Pressable testID="backdrop" aria-hidden accessible={false} tabIndex={-1} onPress={pressBackdrop} style={styles.backdrop} />
+    <Pressable
+      testID="backdrop"
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      onPress={pressBackdrop}
+      style={styles.backdrop}
+    />
   );
 
   return (
@@ -107,7 +118,9 @@ export default function Overlay({
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[`${kind}Stage`]]}>
         <View style={[styles.box, styles[kind], { paddingBottom }]}>
           <View style={styles.heading}>
-            <AppText preset="title" accessibilityRole="header" style={styles.title}>{title}</AppText>
+            <AppText preset="title" accessibilityRole="header" style={styles.title}>
+              {title}
+            </AppText>
             {isSheet && <IconButton icon="close" label="Close" testID="close" onPress={dismiss} />}
           </View>
           <RevealContext.Provider value={NOTHING_TO_REVEAL}>

@@ -21,7 +21,10 @@ const LABEL_TONES = {
 
 const useStyles = themedStyles((palette) => {
   const boxed = {
-    minHeight: 50, paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: RADIUS,
+    minHeight: 50,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: RADIUS,
   };
   const bare = { paddingHorizontal: space.sm };
   return {
@@ -37,7 +40,12 @@ const useStyles = themedStyles((palette) => {
 });
 
 export default function PushButton({
-  label, onPress, kind = 'primary', disabled = false, hint = undefined, testID = undefined,
+  label,
+  onPress,
+  kind = 'primary',
+  disabled = false,
+  hint = undefined,
+  testID = undefined,
   style = undefined,
 }) {
   const styles = useStyles();
@@ -52,7 +60,9 @@ export default function PushButton({
       style={[styles.button, styles[look], style]}
     >
       <CappedTextScale>
-        <AppText preset="strong" tone={LABEL_TONES[look]} style={styles.label}>{label}</AppText>
+        <AppText preset="strong" tone={LABEL_TONES[look]} style={styles.label}>
+          {label}
+        </AppText>
       </CappedTextScale>
     </Tappable>
   );

@@ -11,9 +11,7 @@ import { pageColumn, space } from '../tokens';
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  column: {
-    ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md,
-  },
+  column: { ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md },
 });
 
 export default function ScrollBody({ children }) {
@@ -46,7 +44,9 @@ export default function ScrollBody({ children }) {
       contentContainerStyle={styles.grow}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => { viewport.current.top = nativeEvent.contentOffset.y; }}
+      onScroll={({ nativeEvent }) => {
+        viewport.current.top = nativeEvent.contentOffset.y;
+      }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;
         scrollToWanted();

@@ -13,13 +13,14 @@ const styles = StyleSheet.create({ section: { gap: space.sm } });
 export default function Section({ title = undefined, children }) {
   return (
     <Panel style={styles.section}>
-      {title && <AppText preset="strong" accessibilityRole="header">{title}</AppText>}
+      {title && (
+        <AppText preset="strong" accessibilityRole="header">
+          {title}
+        </AppText>
+      )}
       {children}
     </Panel>
   );
 }
 
-Section.propTypes = {
-  title: PropTypes.string,
-  children: PropTypes.node.isRequired,
-};
+Section.propTypes = { title: PropTypes.string, children: PropTypes.node.isRequired };

@@ -14,15 +14,17 @@ import Tappable from './Tappable';
 const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.key },
   segment: {
-    ...centred, flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm, borderRadius: RADIUS,
+    ...centred,
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.sm,
+    borderRadius: RADIUS,
   },
   chosen: { backgroundColor: palette.text },
   label: { textAlign: 'center' },
 }));
 
-export default function Segments({
-  label, options, value, onChange, style = undefined,
-}) {
+export default function Segments({ label, options, value, onChange, style = undefined }) {
   const styles = useStyles();
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.group, style]}>

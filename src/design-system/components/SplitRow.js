@@ -9,18 +9,21 @@ import { inRow, space } from '../tokens';
 import AppText from './AppText';
 import CappedTextScale from './CappedTextScale';
 
-const styles = StyleSheet.create({
-  row: { ...inRow, gap: space.sm },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { ...inRow, gap: space.sm }, label: { flex: 1 } });
 
 export default function SplitRow({
-  label, preset = 'detail', tone = 'muted', style = undefined, children = null,
+  label,
+  preset = 'detail',
+  tone = 'muted',
+  style = undefined,
+  children = null,
 }) {
   return (
     <View style={[styles.row, style]}>
       <CappedTextScale>
-        <AppText preset={preset} tone={tone} style={styles.label}>{label}</AppText>
+        <AppText preset={preset} tone={tone} style={styles.label}>
+          {label}
+        </AppText>
         {children}
       </CappedTextScale>
     </View>

@@ -10,13 +10,23 @@ const SIZE = 48;
 
 const styles = StyleSheet.create({
   shield: {
-    position: 'absolute', width: SIZE, height: SIZE, marginLeft: -SIZE / 2, marginTop: -SIZE / 2,
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    marginLeft: -SIZE / 2,
+    marginTop: -SIZE / 2,
   },
 });
 
 export default function SpotShield() {
   const spot = useShieldedSpot();
-  return spot && (
-    <View testID="tap-shield" collapsable={false} style={[styles.shield, { left: spot.x, top: spot.y }]} />
+  return (
+    spot && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        style={[styles.shield, { left: spot.x, top: spot.y }]}
+      />
+    )
   );
 }

@@ -15,7 +15,10 @@ const styles = StyleSheet.create({
 });
 
 export default function Tappable({
-  onPress, isRepeatable = false, style = undefined, ...pressableProps
+  onPress,
+  isRepeatable = false,
+  style = undefined,
+  ...pressableProps
 }) {
   const press = (event) => {
     if (!isRepeatable) shieldSpotOf(event);

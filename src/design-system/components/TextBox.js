@@ -33,7 +33,12 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function TextBox({
-  label, error = undefined, isNumber = false, onFocus = undefined, style = undefined, focusRef,
+  label,
+  error = undefined,
+  isNumber = false,
+  onFocus = undefined,
+  style = undefined,
+  focusRef,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -43,12 +48,16 @@ export default function TextBox({
   useReveal(input, focusCount > 0, { contentKey: `${focusCount} ${error}`, roomBelow: ROOM_BELOW });
 
   // A field that has the focus already may have been scrolled away, and gets no focus event.
-  useImperativeHandle(focusRef, () => ({
-    focus() {
-      input.current.focus();
-      setFocusCount((count) => count + 1);
-    },
-  }), []);
+  useImperativeHandle(
+    focusRef,
+    () => ({
+      focus() {
+        input.current.focus();
+        setFocusCount((count) => count + 1);
+      },
+    }),
+    [],
+  );
 
   return (
     <TextInput
@@ -68,8 +77,11 @@ export default function TextBox({
       }}
       onBlur={() => setFocusCount(0)}
       style={[
-        styles.input, isNumber && styles.number, style,
-        focusCount > 0 && styles.focused, error && styles.invalid,
+        styles.input,
+        isNumber && styles.number,
+        style,
+        focusCount > 0 && styles.focused,
+        error && styles.invalid,
       ]}
       {...inputProps}
     />

@@ -14,9 +14,7 @@ import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
-  row: {
-    ...pageColumn, ...inRow, minHeight: 54, paddingHorizontal: space.xs,
-  },
+  row: { ...pageColumn, ...inRow, minHeight: 54, paddingHorizontal: space.xs },
   title: { flex: 1, paddingHorizontal: space.xs },
   titleAlone: { paddingHorizontal: space.md },
 }));
@@ -31,7 +29,11 @@ export default function TitleBar({ title, hasBack, action = null }) {
       <View style={styles.row}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
         <CappedTextScale cap={action ? 'slot' : 'tight'}>
-          <AppText preset="title" accessibilityRole="header" style={[styles.title, !hasBack && styles.titleAlone]}>
+          <AppText
+            preset="title"
+            accessibilityRole="header"
+            style={[styles.title, !hasBack && styles.titleAlone]}
+          >
             {title}
           </AppText>
         </CappedTextScale>

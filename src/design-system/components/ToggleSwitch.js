@@ -9,9 +9,7 @@ import { usePalette } from '../appearance';
 // A phone sizes its own; a browser would draw it 20 high.
 const styles = StyleSheet.create({ size: Platform.select({ web: { height: 26 }, default: {} }) });
 
-export default function ToggleSwitch({
-  label, value, onChange, testID,
-}) {
+export default function ToggleSwitch({ label, value, onChange, testID }) {
   const palette = usePalette();
   return (
     <Switch

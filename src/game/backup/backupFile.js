@@ -39,9 +39,11 @@ const outlineSchema = z.object({ format: z.int().check(z.gte(1)), templates: lis
 export const isNewerFormat = (stored) => Number.isInteger(stored?.format) && stored.format > FORMAT;
 
 // In ASCII a character is a byte, and no editor's choice of encoding can change a name.
-const toAsciiJson = (value) => JSON.stringify(value).replace(/[^ -~]/g, (sign) => (
-  `\\u${sign.charCodeAt(0).toString(16).padStart(4, '0')}`
-));
+const toAsciiJson = (value) =>
+  JSON.stringify(value).replace(
+    /[^ -~]/g,
+    (sign) => `\\u${sign.charCodeAt(0).toString(16).padStart(4, '0')}`,
+  );
 
 async function* piecesOf(pagesOf) {
   yield `${OPENING},"format":${FORMAT},"savedAt":"${timestamp()}"`;
@@ -73,8 +75,8 @@ export const requireReadableSize = (size) => refuseIf(size > MAX_BYTES && TOO_LA
 
 function recordAt(text, place, parse) {
   const record = Array.isArray(place) ? parse(parseJson(text.slice(...place))) : undefined;
-  const isStorable = record && STORABLE_ID.test(record.id)
-    && JSON.stringify(record).length <= MAX_RECORD_LENGTH;
+  const isStorable =
+    record && STORABLE_ID.test(record.id) && JSON.stringify(record).length <= MAX_RECORD_LENGTH;
   return isStorable ? record : undefined;
 }
 
@@ -98,7 +100,7 @@ export function* readBackup(fileText) {
   refuseIf(file.app !== APP && FOREIGN);
   refuseIf(isNewerFormat(file) && NEWER);
   refuseIf(!outlineSchema.safeParse(file).success && DAMAGED);
-  return LISTS.flatMap((name) => file[name].map((place) => (
-    { list: name, read: () => recordAt(text, place, PARSERS[name]) }
-  )));
+  return LISTS.flatMap((name) =>
+    file[name].map((place) => ({ list: name, read: () => recordAt(text, place, PARSERS[name]) })),
+  );
 }

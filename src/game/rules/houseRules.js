@@ -6,9 +6,14 @@ import { itemiseRound, TEN_BID } from '../../scoring';
 import { countOf, deltaText, totalText } from '../text/words';
 import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './inForce';
 
-const DOUBLING = [['off', 'Off'], ['made', 'Double if made'], ['both', 'Double either way']];
+const DOUBLING = [
+  ['off', 'Off'],
+  ['made', 'Double if made'],
+  ['both', 'Double either way'],
+];
 
-const offOrUpTo = (most) => Array.from({ length: most + 1 }, (_, count) => [count, count ? `${count}` : 'Off']);
+const offOrUpTo = (most) =>
+  Array.from({ length: most + 1 }, (_, count) => [count, count ? `${count}` : 'Off']);
 
 /** What the engine gives a side whose players each bid and took `[kind, amount, taken]`. */
 function worked(rules, ...hands) {
@@ -22,24 +27,25 @@ function worked(rules, ...hands) {
   return `${deltaText(side.delta)}${side.bagsAdded > 0 ? ` and ${countOf(side.bagsAdded, 'bag')}` : ''}`;
 }
 
-const madeAndSet = (rules, kind, amount) => (
-  `${amount}, take ${amount}: ${worked(rules, [kind, amount, amount])}. Take ${amount - 1}: ${worked(rules, [kind, amount, amount - 1])}`
-);
+const madeAndSet = (rules, kind, amount) =>
+  `${amount}, take ${amount}: ${worked(rules, [kind, amount, amount])}. Take ${amount - 1}: ${worked(rules, [kind, amount, amount - 1])}`;
 
 function failedNilExample(rules) {
   const kind = rules.allowNil ? 'nil' : 'blindNil';
   return `${rules.allowNil ? 'Nil' : 'Blind Nil'} takes 1, partner bids 4 and takes 3: ${worked(rules, [kind, 0, 1], ['normal', 4, 3])}`;
 }
 
-const needsTricks = (key, name, least) => (rules) => (
+const needsTricks = (key, name, least) => (rules) =>
   rules[key] !== 'off' && !hasRisingDeal(rules) && rules.tricksPerRound < least
     ? { tricksPerRound: `${name} needs at least ${least} tricks per round` }
-    : undefined
-);
+    : undefined;
 
 const FAILED_NIL_TRICKS = {
   bags: ['Bags', 'They earn no points and never count toward a partner’s contract.'],
-  points: ['Bags and points', 'They are bags that score as overtricks do, even if the partner is set.'],
+  points: [
+    'Bags and points',
+    'They are bags that score as overtricks do, even if the partner is set.',
+  ],
   help: ['Help partner', 'They count toward the contract, and only the surplus are overtricks.'],
   ignored: ['Ignored', 'They are neither bags nor points.'],
 };
@@ -61,7 +67,10 @@ export default [
     key: 'overtricksScore',
     label: 'Overtricks score',
     initial: true,
-    options: [[true, '1 each'], [false, 'Nothing']],
+    options: [
+      [true, '1 each'],
+      [false, 'Nothing'],
+    ],
     explain: (rules) => `Bid 6, take 8: ${worked(rules, ['normal', 6, 8])}`,
   },
   {
@@ -69,9 +78,10 @@ export default [
     label: 'Minimum bid',
     initial: 0,
     options: offOrUpTo(6),
-    explain: ({ minimumBid }) => (
-      minimumBid ? `Each side bids at least ${minimumBid}, unless it bids only nils` : 'Any bid is allowed'
-    ),
+    explain: ({ minimumBid }) =>
+      minimumBid
+        ? `Each side bids at least ${minimumBid}, unless it bids only nils`
+        : 'Any bid is allowed',
   },
   {
     key: 'tenBid',
@@ -86,9 +96,10 @@ export default [
     label: 'Blind bids',
     initial: 'off',
     options: DOUBLING,
-    explain: (rules) => (rules.blindBid === 'off'
-      ? `No side bids ${LEAST_BLIND_BID} or more unseen`
-      : `Blind ${madeAndSet(rules, 'blind', LEAST_BLIND_BID)}`),
+    explain: (rules) =>
+      rules.blindBid === 'off'
+        ? `No side bids ${LEAST_BLIND_BID} or more unseen`
+        : `Blind ${madeAndSet(rules, 'blind', LEAST_BLIND_BID)}`,
     conflict: needsTricks('blindBid', 'A blind bid', LEAST_BLIND_BID),
   },
   {
@@ -99,18 +110,23 @@ export default [
     suggestion: 100,
     isLoss: true,
     applies: (rules) => rules.allowBlindNil || rules.blindBid !== 'off',
-    explain: ({ blindDeficit }) => (
-      blindDeficit ? `A side may go blind from ${blindDeficit} behind the leader` : 'Anyone may go blind'
-    ),
+    explain: ({ blindDeficit }) =>
+      blindDeficit
+        ? `A side may go blind from ${blindDeficit} behind the leader`
+        : 'Anyone may go blind',
   },
   {
     key: 'firstHandBidsItself',
     label: 'First hand bids itself',
     initial: false,
-    options: [[false, 'Off'], [true, 'On']],
-    explain: (rules) => (rules.firstHandBidsItself
-      ? `Round 1 has no bids. Take 8: ${worked(rules, [null, 0, 8])}, and no bags`
-      : 'Round 1 is bid as usual'),
+    options: [
+      [false, 'Off'],
+      [true, 'On'],
+    ],
+    explain: (rules) =>
+      rules.firstHandBidsItself
+        ? `Round 1 has no bids. Take 8: ${worked(rules, [null, 0, 8])}, and no bags`
+        : 'Round 1 is bid as usual',
   },
   {
     key: 'losingScore',
@@ -119,17 +135,19 @@ export default [
     range: [-1000, -50],
     suggestion: -200,
     isLoss: true,
-    explain: ({ losingScore }) => (
-      losingScore ? `A side at ${totalText(losingScore)} or lower is out` : 'No score is too low to play on'
-    ),
+    explain: ({ losingScore }) =>
+      losingScore
+        ? `A side at ${totalText(losingScore)} or lower is out`
+        : 'No score is too low to play on',
   },
   {
     key: 'setLimit',
     label: 'Sets that lose',
     initial: 0,
     options: offOrUpTo(5),
-    explain: ({ setLimit }) => (
-      setLimit ? `A side that is set ${countOf(setLimit, 'time')} is out` : 'Any number of sets plays on'
-    ),
+    explain: ({ setLimit }) =>
+      setLimit
+        ? `A side that is set ${countOf(setLimit, 'time')} is out`
+        : 'Any number of sets plays on',
   },
 ].map((rule) => ({ ...rule, isHouse: true }));

@@ -15,6 +15,10 @@ export const allowedNilKinds = (rules) => [
   ...(rules.allowBlindNil ? ['blindNil'] : []),
 ];
 
-export const allowsBid = (rules, { kind }) => ({
-  normal: true, nil: rules.allowNil, blindNil: rules.allowBlindNil, blind: rules.blindBid !== 'off',
-}[kind]);
+export const allowsBid = (rules, { kind }) =>
+  ({
+    normal: true,
+    nil: rules.allowNil,
+    blindNil: rules.allowBlindNil,
+    blind: rules.blindBid !== 'off',
+  })[kind];

@@ -17,13 +17,10 @@ export const applies = (rule, rules) => rule.applies?.(rules) ?? true;
 
 export const isInUse = (rule, rules) => applies(rule, rules) && rules[rule.key] !== rule.initial;
 
-export const houseRulesInUse = (rules) => (
-  RULES.filter((rule) => rule.isHouse && isInUse(rule, rules))
-);
+export const houseRulesInUse = (rules) =>
+  RULES.filter((rule) => rule.isHouse && isInUse(rule, rules));
 
-function schemaOf({
-  options, range, suggestion, initial,
-}) {
+function schemaOf({ options, range, suggestion, initial }) {
   if (options) return z.literal(options.map(([value]) => value));
   if (!range) return z.boolean();
   return suggestion ? z.union([wholeNumber(...range), z.literal(initial)]) : wholeNumber(...range);
@@ -32,10 +29,12 @@ function schemaOf({
 export const RULE_SCHEMAS = byKey(schemaOf);
 
 /** `[key, message]` for each pair of rules that cannot work together. */
-const conflictsIn = (rules) => (
-  RULES.flatMap((rule) => Object.entries(rule.conflict?.(rules) ?? {}))
-);
+const conflictsIn = (rules) =>
+  RULES.flatMap((rule) => Object.entries(rule.conflict?.(rules) ?? {}));
 
-export const rulesSchema = z.object(RULE_SCHEMAS).check(z.superRefine((rules, context) => {
-  for (const [key, message] of conflictsIn(rules)) context.addIssue({ code: 'custom', path: [key], message });
-}));
+export const rulesSchema = z.object(RULE_SCHEMAS).check(
+  z.superRefine((rules, context) => {
+    for (const [key, message] of conflictsIn(rules))
+      context.addIssue({ code: 'custom', path: [key], message });
+  }),
+);

@@ -18,11 +18,13 @@ const nilRules = (name, allowKey, valueKey, initial) => [
     label: `${name} allowed`,
     initial: true,
     isUpdatable: true,
-    view: ({ [allowKey]: isAllowed, [valueKey]: worth }) => [{
-      label: name,
-      value: isAllowed ? 'Allowed' : 'Not allowed',
-      detail: isAllowed ? `${deltaText(worth)} if made, ${deltaText(-worth)} if failed` : '',
-    }],
+    view: ({ [allowKey]: isAllowed, [valueKey]: worth }) => [
+      {
+        label: name,
+        value: isAllowed ? 'Allowed' : 'Not allowed',
+        detail: isAllowed ? `${deltaText(worth)} if made, ${deltaText(-worth)} if failed` : '',
+      },
+    ],
     summary: (rules) => (rules[allowKey] ? `${name} ${rules[valueKey]}` : `No ${name}`),
   },
   {
@@ -50,11 +52,18 @@ export default [
     explain: (rules) => (hasTarget(rules) ? '' : PROGRESSIVE_ENDING),
     view: (rules) => [
       { label: 'Round style', value: ROUND_STYLES[rules.roundStyle] },
-      hasTarget(rules) ? {
-        label: 'End condition',
-        value: `${rules.targetScore} points`,
-        detail: 'The highest total at or above the target wins. After a tie at the top, play goes on.',
-      } : { label: 'End condition', value: countOf(PROGRESSIVE_ROUNDS, 'round'), detail: PROGRESSIVE_ENDING },
+      hasTarget(rules)
+        ? {
+            label: 'End condition',
+            value: `${rules.targetScore} points`,
+            detail:
+              'The highest total at or above the target wins. After a tie at the top, play goes on.',
+          }
+        : {
+            label: 'End condition',
+            value: countOf(PROGRESSIVE_ROUNDS, 'round'),
+            detail: PROGRESSIVE_ENDING,
+          },
       {
         label: 'Contract',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
@@ -98,9 +107,8 @@ export default [
       },
       { label: 'Bag limit', value: bagPenaltyOn ? `${bagLimit}` : 'None' },
     ],
-    summary: ({ bagPenaltyOn, bagLimit, bagPenaltyPoints }) => (
-      bagPenaltyOn ? `${bagLimit} bags ${deltaText(-bagPenaltyPoints)}` : 'No bag penalty'
-    ),
+    summary: ({ bagPenaltyOn, bagLimit, bagPenaltyPoints }) =>
+      bagPenaltyOn ? `${bagLimit} bags ${deltaText(-bagPenaltyPoints)}` : 'No bag penalty',
   },
   {
     key: 'bagPenaltyPoints',
@@ -127,7 +135,11 @@ export default [
     initial: true,
     isUpdatable: true,
     view: (rules) => [
-      { label: 'Trick validation', value: onOrOff(rules.validateTricks), detail: validationText(rules) },
+      {
+        label: 'Trick validation',
+        value: onOrOff(rules.validateTricks),
+        detail: validationText(rules),
+      },
     ],
     summary: (rules) => (rules.validateTricks ? '' : 'Tricks not validated'),
   },

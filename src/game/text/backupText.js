@@ -4,16 +4,16 @@
 
 import { countOf, joinParts } from './words';
 
-const recordsText = ({ games, templates }) => joinParts(
-  [games > 0 && countOf(games, 'game'), templates > 0 && countOf(templates, 'template')],
-  ' and ',
-);
+const recordsText = ({ games, templates }) =>
+  joinParts(
+    [games > 0 && countOf(games, 'game'), templates > 0 && countOf(templates, 'template')],
+    ' and ',
+  );
 
-const lineIfAny = (label, counts) => (recordsText(counts) ? [`${label}: ${recordsText(counts)}`] : []);
+const lineIfAny = (label, counts) =>
+  recordsText(counts) ? [`${label}: ${recordsText(counts)}`] : [];
 
-export function backupReport({
-  outcome, reason, saved, leftOut,
-}) {
+export function backupReport({ outcome, reason, saved, leftOut }) {
   if (outcome === 'refused') return { title: 'Could not back up', lines: [reason] };
   if (outcome === 'cancelled') return null;
   return {
@@ -24,7 +24,10 @@ export function backupReport({
 
 const RESTORE_ENDINGS = {
   done: { title: 'Restore finished', advice: [] },
-  cancelled: { title: 'Restore cancelled', advice: ['Restore the same file again to add the rest.'] },
+  cancelled: {
+    title: 'Restore cancelled',
+    advice: ['Restore the same file again to add the rest.'],
+  },
   full: {
     title: 'Storage is full',
     advice: ['Nothing was lost. Make room, then restore the same file again to add the rest.'],
@@ -37,9 +40,15 @@ const GAME_IN_PROGRESS = {
 };
 
 export function restoreReport({
-  outcome, reason, added, alreadyThere, unreadable, gameInProgress,
+  outcome,
+  reason,
+  added,
+  alreadyThere,
+  unreadable,
+  gameInProgress,
 }) {
-  if (outcome === 'refused') return { title: 'Could not restore', lines: [reason, 'Nothing was changed.'] };
+  if (outcome === 'refused')
+    return { title: 'Could not restore', lines: [reason, 'Nothing was changed.'] };
   const { title, advice } = RESTORE_ENDINGS[outcome];
   return {
     title,

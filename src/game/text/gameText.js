@@ -3,15 +3,11 @@
  */
 
 import { leadersAmong, PROGRESSIVE_ROUNDS, ruleThatOuts } from '../../scoring';
-import {
-  finalizedRoundsOf, isActive, openRoundOf, setsOf,
-} from '../progress';
+import { finalizedRoundsOf, isActive, openRoundOf, setsOf } from '../progress';
 import { bidsItself, hasEntries } from '../roundShape';
 import { hasTarget } from '../rules';
 import { isDefaultName, playerById, sidesOf } from '../seating';
-import {
-  countOf, deltaText, inlineName, joinParts, listNames, totalText,
-} from './words';
+import { countOf, deltaText, inlineName, joinParts, listNames, totalText } from './words';
 
 const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;
@@ -23,7 +19,8 @@ export function roundTitle(game) {
 
 const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
 
-export const partnersText = (game, side) => (game.mode === 'teams' ? listNames(playersOf(game, side)) : '');
+export const partnersText = (game, side) =>
+  game.mode === 'teams' ? listNames(playersOf(game, side)) : '';
 
 /** A side at the target in a live game is tied for the lead, or behind sides that are. */
 export function targetProgress({ rules: { targetScore }, totals }, sideId) {
@@ -37,7 +34,10 @@ export function targetProgress({ rules: { targetScore }, totals }, sideId) {
 }
 
 export function bagStatus(game, sideId) {
-  const { rules, bags: { [sideId]: bags } } = game;
+  const {
+    rules,
+    bags: { [sideId]: bags },
+  } = game;
   const toPenalty = rules.bagLimit - bags;
   const isNear = isActive(game) && rules.bagPenaltyOn && toPenalty <= BAG_WARNING_DISTANCE;
   const warning = isNear && `${toPenalty} from ${deltaText(-rules.bagPenaltyPoints)}`;
@@ -48,10 +48,12 @@ export function bagStatus(game, sideId) {
 export function dangerText(game, sideId) {
   const { losingScore, setLimit } = game.rules;
   const margin = game.totals[sideId] - losingScore;
-  return isActive(game) ? joinParts([
-    losingScore && margin <= LOSING_WARNING_DISTANCE && `${countOf(margin, 'point')} from out`,
-    setLimit - setsOf(game)[sideId] === 1 && 'One set from out',
-  ]) : '';
+  return isActive(game)
+    ? joinParts([
+        losingScore && margin <= LOSING_WARNING_DISTANCE && `${countOf(margin, 'point')} from out`,
+        setLimit - setsOf(game)[sideId] === 1 && 'One set from out',
+      ])
+    : '';
 }
 
 export function outcomeText(game) {
@@ -66,7 +68,10 @@ export function endReasonText(game) {
   const standing = { rules, totals, sets: setsOf(game) };
   const outs = sidesOf(game).flatMap(({ id, name }) => {
     const rule = ruleThatOuts(id, standing);
-    const how = rule === 'setLimit' ? `set ${countOf(standing.sets[id], 'time')}` : `down to ${totalText(totals[id])}`;
+    const how =
+      rule === 'setLimit'
+        ? `set ${countOf(standing.sets[id], 'time')}`
+        : `down to ${totalText(totals[id])}`;
     return rule ? `${inlineName(name)} is out: ${how}` : [];
   });
   const ending = hasTarget(rules) ? `Reached ${rules.targetScore}` : 'Highest total';
@@ -78,18 +83,23 @@ export function endReasonText(game) {
 
 /** `wins` holds each side's wins in the series. Partners go by their names once they have any. */
 export function seriesText(game, wins) {
-  const score = Object.values(wins).sort((a, b) => b - a).join('–');
+  const score = Object.values(wins)
+    .sort((a, b) => b - a)
+    .join('–');
   const leaders = leadersAmong(Object.keys(wins), wins);
   if (leaders.length > 1) return `The series is tied ${score}`;
   const side = sidesOf(game).find(({ id }) => id === leaders[0]);
   const partners = playersOf(game, side);
   const areNamed = partners.length > 1 && !partners.some(({ name }) => isDefaultName(name));
-  return areNamed ? `${listNames(partners)} lead ${score}` : `${inlineName(side.name)} leads ${score}`;
+  return areNamed
+    ? `${listNames(partners)} lead ${score}`
+    : `${inlineName(side.name)} leads ${score}`;
 }
 
-export const totalsText = (game) => (
-  sidesOf(game).map(({ id, name }) => `${inlineName(name)} ${totalText(game.totals[id])}`).join(', ')
-);
+export const totalsText = (game) =>
+  sidesOf(game)
+    .map(({ id, name }) => `${inlineName(name)} ${totalText(game.totals[id])}`)
+    .join(', ');
 
 /** What a player should know before a move that turns `game` into `next`. */
 export function endingText(game, next) {
@@ -104,17 +114,23 @@ export function endingText(game, next) {
 export function consequenceText(game, next) {
   const [before, after] = [game, next].map(openRoundOf);
   const isDropped = before && hasEntries(before) && !(after && hasEntries(after));
-  return joinParts([
-    endingText(game, next),
-    isDropped && `The bids and tricks of round ${before.index} are dropped`,
-  ], '. ');
+  return joinParts(
+    [
+      endingText(game, next),
+      isDropped && `The bids and tricks of round ${before.index} are dropped`,
+    ],
+    '. ',
+  );
 }
 
 export function roundDeletionText(game, round) {
   const isLast = round.index === finalizedRoundsOf(game).length;
   if (isLast) return 'This cannot be undone';
-  return joinParts([
-    'Later rounds move up and are rescored',
-    bidsItself(game, round) && 'Round 2 becomes the first hand, and loses its bids',
-  ], '. ');
+  return joinParts(
+    [
+      'Later rounds move up and are rescored',
+      bidsItself(game, round) && 'Round 2 becomes the first hand, and loses its bids',
+    ],
+    '. ',
+  );
 }

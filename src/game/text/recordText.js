@@ -11,11 +11,11 @@ export const recordName = ({ names }) => listNames(names.map((name) => ({ name }
 
 export const outOfText = (made, tried) => `${made} of ${tried}`;
 
-export const rateText = (made, tried) => (tried > 0 ? `${Math.round((100 * made) / tried)}%` : NONE);
+export const rateText = (made, tried) =>
+  tried > 0 ? `${Math.round((100 * made) / tried)}%` : NONE;
 
-export const averageText = (sum, count) => (
-  count > 0 ? (Math.round((10 * sum) / count) / 10).toFixed(1) : NONE
-);
+export const averageText = (sum, count) =>
+  count > 0 ? (Math.round((10 * sum) / count) / 10).toFixed(1) : NONE;
 
 /** A row of Players. A partnership has no `nils`. */
 export const recordCells = (record) => ({

@@ -6,13 +6,22 @@ import { bidsOfSide, rowIdOf } from '../../scoring';
 import { rowIdsOfSide } from '../roundShape';
 import { playerById, sidesOf } from '../seating';
 import {
-  BID_LABELS, bidText, capitalised, countOf, deltaText, inlineName, joinParts,
+  BID_LABELS,
+  bidText,
+  capitalised,
+  countOf,
+  deltaText,
+  inlineName,
+  joinParts,
 } from './words';
 
 const DOUBLED_BY = { blindBid: 'blind, doubled', tenBid: 'ten for 200' };
 
 const NIL_TRICK_USES = {
-  bags: 'to bags', points: 'to bags and points', help: 'to the contract', ignored: 'ignored',
+  bags: 'to bags',
+  points: 'to bags and points',
+  help: 'to the contract',
+  ignored: 'ignored',
 };
 
 export const nilOutcome = ({ kind, made }) => `${BID_LABELS[kind]} ${made ? 'made' : 'failed'}`;
@@ -22,10 +31,13 @@ const linesOfType = (result, type) => result.lines.filter((line) => line.type ==
 export function lineText(players, line) {
   switch (line.type) {
     case 'contract':
-      return joinParts([
-        line.made ? `Made ${line.contract}` : `Set: ${line.taken} of ${line.contract}`,
-        DOUBLED_BY[line.doubledBy],
-      ], ', ');
+      return joinParts(
+        [
+          line.made ? `Made ${line.contract}` : `Set: ${line.taken} of ${line.contract}`,
+          DOUBLED_BY[line.doubledBy],
+        ],
+        ', ',
+      );
     case 'overtricks':
       return joinParts([countOf(line.bags, 'overtrick'), line.points === 0 && 'bags only'], ', ');
     case 'nil':
@@ -46,19 +58,26 @@ export function bagsAddedText({ bagsAdded }) {
   return `${bagsAdded > 0 ? '+' : '−'}${countOf(Math.abs(bagsAdded), 'bag')}`;
 }
 
-export const penaltyText = ({ penalty }) => (penalty > 0 ? `Bag penalty ${deltaText(-penalty)}` : '');
+export const penaltyText = ({ penalty }) =>
+  penalty > 0 ? `Bag penalty ${deltaText(-penalty)}` : '';
 
 function contractSummary({ made, contract, taken }) {
   return `${made ? '' : 'set: '}bid\u00A0${contract}, took\u00A0${taken}`;
 }
 
 /** A side's round or adjustment in a few words, for the round table. */
-export const resultSummary = (result) => capitalised(joinParts([
-  ...linesOfType(result, 'nil').map(nilOutcome),
-  ...linesOfType(result, 'contract').map(contractSummary),
-  ...linesOfType(result, 'firstHand').map(({ taken }) => `took\u00A0${taken}`),
-  ...linesOfType(result, 'adjustment').map(({ bags }) => bags !== 0 && bagsAddedText(result)),
-], ', '));
+export const resultSummary = (result) =>
+  capitalised(
+    joinParts(
+      [
+        ...linesOfType(result, 'nil').map(nilOutcome),
+        ...linesOfType(result, 'contract').map(contractSummary),
+        ...linesOfType(result, 'firstHand').map(({ taken }) => `took\u00A0${taken}`),
+        ...linesOfType(result, 'adjustment').map(({ bags }) => bags !== 0 && bagsAddedText(result)),
+      ],
+      ', ',
+    ),
+  );
 
 export const adjustmentTitle = ({ note }) => joinParts(['Adjustment', inlineName(note)], ': ');
 
@@ -66,7 +85,10 @@ export const adjustmentTitle = ({ note }) => joinParts(['Adjustment', inlineName
 export function roundToastText(game, results) {
   const parts = sidesOf(game).map(({ id, name }) => {
     const result = results[id];
-    const causes = joinParts([...linesOfType(result, 'nil').map(nilOutcome), penaltyText(result)], ', ');
+    const causes = joinParts(
+      [...linesOfType(result, 'nil').map(nilOutcome), penaltyText(result)],
+      ', ',
+    );
     return `${inlineName(name)} ${deltaText(result.delta)}${causes && ` (${causes})`}`;
   });
   return parts.length > 2 ? joinParts(parts) : parts.join('\n');
@@ -76,9 +98,14 @@ export function roundToastText(game, results) {
 export function enteredText(game, round, side) {
   const bids = bidsOfSide(side, round.bids);
   const rowIds = new Set([...bids.map(rowIdOf), ...rowIdsOfSide(side, round, 'tricks')]);
-  return [...rowIds].map((id) => {
-    const bid = bids.find((one) => rowIdOf(one) === id);
-    const numbers = [bid && `bid ${bidText(bid)}`, id in round.tricks && `took ${round.tricks[id]}`];
-    return `${inlineName((playerById(game, id) ?? side).name)} ${joinParts(numbers, ', ')}`;
-  }).join('\n');
+  return [...rowIds]
+    .map((id) => {
+      const bid = bids.find((one) => rowIdOf(one) === id);
+      const numbers = [
+        bid && `bid ${bidText(bid)}`,
+        id in round.tricks && `took ${round.tricks[id]}`,
+      ];
+      return `${inlineName((playerById(game, id) ?? side).name)} ${joinParts(numbers, ', ')}`;
+    })
+    .join('\n');
 }

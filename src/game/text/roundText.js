@@ -2,21 +2,23 @@
  * The open round in words: its bids, its dealer, and what entry asks for next.
  */
 
+import { bidsOfSide, contractOf, isNil, isNilMade } from '../../scoring';
+import { bidsProblem, minimumProblem, tricksCounted, tricksProblem } from '../roundChecks';
 import {
-  bidsOfSide, contractOf, isNil, isNilMade,
-} from '../../scoring';
-import {
-  bidsProblem, minimumProblem, tricksCounted, tricksProblem,
-} from '../roundChecks';
-import {
-  bidOf, dealerOf, emptyRowsOf, hasEntries, isEntered, rowsOf, sideOfRow, stepOf, tricksInRound,
+  bidOf,
+  dealerOf,
+  emptyRowsOf,
+  hasEntries,
+  isEntered,
+  rowsOf,
+  sideOfRow,
+  stepOf,
+  tricksInRound,
 } from '../roundShape';
 import { allowedNilKinds, hasRisingDeal } from '../rules';
 import { playerById, sidesOf } from '../seating';
 import { nilOutcome } from './resultText';
-import {
-  bidText, countOf, inlineName, joinParts, listNames,
-} from './words';
+import { bidText, countOf, inlineName, joinParts, listNames } from './words';
 
 /** "Bid 5 + Nil", or '' before the side has bid. */
 export function contractText(side, round) {
@@ -27,11 +29,13 @@ export function contractText(side, round) {
 }
 
 /** Each partner's own bid. A side that is one row has none. */
-export const partnerBidsText = (game, side, round) => (game.mode === 'teams'
-  ? bidsOfSide(side, round.bids).filter((bid) => bid.playerId).map((bid) => (
-    `${inlineName(playerById(game, bid.playerId).name)}: ${bidText(bid)}`
-  )).join(', ')
-  : '');
+export const partnerBidsText = (game, side, round) =>
+  game.mode === 'teams'
+    ? bidsOfSide(side, round.bids)
+        .filter((bid) => bid.playerId)
+        .map((bid) => `${inlineName(playerById(game, bid.playerId).name)}: ${bidText(bid)}`)
+        .join(', ')
+    : '';
 
 /** A row's bid beside its tricks. `made` is set for a nil once its tricks are in. */
 export function bidStatus(game, round, rowId) {
@@ -44,19 +48,20 @@ export function bidStatus(game, round, rowId) {
 }
 
 /** Without validation a table may deal any number, so no count is "of" anything. */
-const outOfDeal = (game, round, count) => (
-  game.rules.validateTricks ? `${count} of ${tricksInRound(game, round)}` : `${count}`
-);
+const outOfDeal = (game, round, count) =>
+  game.rules.validateTricks ? `${count} of ${tricksInRound(game, round)}` : `${count}`;
 
-export const dealerText = (game, round) => (
-  `${inlineName(dealerOf(game, round).name)} ${hasEntries(round) ? 'dealt' : 'deals'}`
-);
+export const dealerText = (game, round) =>
+  `${inlineName(dealerOf(game, round).name)} ${hasEntries(round) ? 'dealt' : 'deals'}`;
 
 export function dealText(game, round) {
-  if (stepOf(round) === 'tricks' && round.bids.length > 0) return `${outOfDeal(game, round, contractOf(round.bids))} bid`;
+  if (stepOf(round) === 'tricks' && round.bids.length > 0)
+    return `${outOfDeal(game, round, contractOf(round.bids))} bid`;
   return joinParts([
     hasRisingDeal(game.rules) && `Deal ${countOf(tricksInRound(game, round), 'card')}`,
-    stepOf(round) === 'bids' ? `${inlineName(rowsOf(game, round)[0].name)} bids first` : 'No bids this round',
+    stepOf(round) === 'bids'
+      ? `${inlineName(rowsOf(game, round)[0].name)} bids first`
+      : 'No bids this round',
   ]);
 }
 
@@ -65,14 +70,17 @@ export function promptText(game, round, highlightedId) {
   const isBidding = stepOf(round) === 'bids';
   const row = rowsOf(game, round).find(({ id }) => id === highlightedId);
   const count = outOfDeal(game, round, isBidding ? contractOf(round.bids) : tricksCounted(round));
-  if (!row) return { lead: '', rest: `${count} ${isBidding ? 'bid' : 'counted'}. Tap a row to change it.` };
-  return { lead: `${inlineName(row.name)} ${isBidding ? 'bids' : 'took'}…`, rest: `${count} so far` };
+  if (!row)
+    return { lead: '', rest: `${count} ${isBidding ? 'bid' : 'counted'}. Tap a row to change it.` };
+  return {
+    lead: `${inlineName(row.name)} ${isBidding ? 'bids' : 'took'}…`,
+    rest: `${count} so far`,
+  };
 }
 
 /** A plain 0 where a nil could have been bid is most often a slip, and costs the bonus. */
-export const isPlainZero = (game, bid) => (
-  bid?.kind === 'normal' && bid.amount === 0 && allowedNilKinds(game.rules).length > 0
-);
+export const isPlainZero = (game, bid) =>
+  bid?.kind === 'normal' && bid.amount === 0 && allowedNilKinds(game.rules).length > 0;
 
 function plainZeroText(game, round) {
   const rows = rowsOf(game, round).filter(({ id }) => isPlainZero(game, bidOf(round, id)));
@@ -92,16 +100,15 @@ function overbidText(game, round) {
 export function hintOf(game, round, highlightedId) {
   const isBidding = stepOf(round) === 'bids';
   const problem = isBidding ? bidsProblem(game, round) : tricksProblem(game, round);
-  const isCountOff = emptyRowsOf(game, round).length === 0
-    || tricksCounted(round) > tricksInRound(game, round);
+  const isCountOff =
+    emptyRowsOf(game, round).length === 0 || tricksCounted(round) > tricksInRound(game, round);
   const wrong = isBidding
-    ? minimumProblem(game, round) ?? overbidText(game, round) ?? plainZeroText(game, round)
+    ? (minimumProblem(game, round) ?? overbidText(game, round) ?? plainZeroText(game, round))
     : isCountOff && problem;
   if (wrong) return { text: wrong, isWrong: true };
   const isUnderWay = highlightedId && !isEntered(round, highlightedId);
-  return { text: isUnderWay ? '' : problem ?? '', isWrong: false };
+  return { text: isUnderWay ? '' : (problem ?? ''), isWrong: false };
 }
 
-export const dealOfferText = ({ risingDeal, tricksPerRound }) => (
-  risingDeal ? 'Use a rising deal' : `Play ${tricksPerRound} tricks`
-);
+export const dealOfferText = ({ risingDeal, tricksPerRound }) =>
+  risingDeal ? 'Use a rising deal' : `Play ${tricksPerRound} tricks`;

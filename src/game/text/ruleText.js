@@ -4,20 +4,14 @@
 
 import { openRoundOf } from '../progress';
 import { isEntered, rowsOf } from '../roundShape';
-import {
-  applies, houseRulesInUse, isInUse, RULES,
-} from '../rules';
+import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
 import { seatedOnSide } from '../seating';
 import { consequenceText } from './gameText';
-import {
-  countOf, inlineName, joinParts, listNames, onOrOff, totalText,
-} from './words';
+import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from './words';
 
 export const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
 
-export function ruleValueText({
-  options, range, suggestion, initial,
-}, value) {
+export function ruleValueText({ options, range, suggestion, initial }, value) {
   if (options) return options.find(([option]) => option === value)[1];
   if (!range) return onOrOff(value);
   return suggestion && value === initial ? 'Off' : totalText(value);
@@ -29,13 +23,16 @@ function plainView(rule, rules) {
   return [{ label: rule.label, value, detail: rule.explain?.(rules) }];
 }
 
-export const describeRules = (rules) => RULES
-  .filter((rule) => applies(rule, rules))
-  .flatMap((rule) => rule.view?.(rules) ?? plainView(rule, rules));
+export const describeRules = (rules) =>
+  RULES.filter((rule) => applies(rule, rules)).flatMap(
+    (rule) => rule.view?.(rules) ?? plainView(rule, rules),
+  );
 
 function summaryOf(rule, rules) {
   if (rule.summary) return rule.summary(rules);
-  return plainView(rule, rules).map(({ label, value }) => (value === 'On' ? label : `${label} ${value}`))[0];
+  return plainView(rule, rules).map(({ label, value }) =>
+    value === 'On' ? label : `${label} ${value}`,
+  )[0];
 }
 
 export function ruleSummary(rules) {
@@ -49,29 +46,41 @@ export function ruleSummary(rules) {
 /** What to ask before a change of rules that turns `game` into `changed`, if anything. */
 export function ruleChangeWarning(game, changed) {
   if (changed.status === 'finished') {
-    return { title: 'Change the rules?', message: `${consequenceText(game, changed)}.`, confirmLabel: 'Change rules' };
+    return {
+      title: 'Change the rules?',
+      message: `${consequenceText(game, changed)}.`,
+      confirmLabel: 'Change rules',
+    };
   }
   const [before, after] = [game, changed].map(openRoundOf);
-  const clearedIn = (step) => rowsOf(game, before, step)
-    .filter(({ id }) => isEntered(before, id, step) && !isEntered(after, id, step));
+  const clearedIn = (step) =>
+    rowsOf(game, before, step).filter(
+      ({ id }) => isEntered(before, id, step) && !isEntered(after, id, step),
+    );
   const [bidders, takers] = ['bids', 'tricks'].map(clearedIn);
   const step = bidders.length > 0 ? 'bids' : 'tricks';
-  const cleared = joinParts([
-    bidders.length > 0 && `what ${listNames(bidders)} bid`,
-    takers.length > 0 && `what ${listNames(takers)} took`,
-  ], ', or ');
-  return cleared && {
-    title: `Clear these ${step}?`,
-    message: `The new rules do not allow ${cleared}. ${step === 'bids' ? 'Round 1 goes back to bidding; other' : 'Other'} ${step} stay.`,
-    confirmLabel: `Clear ${step}`,
-  };
+  const cleared = joinParts(
+    [
+      bidders.length > 0 && `what ${listNames(bidders)} bid`,
+      takers.length > 0 && `what ${listNames(takers)} took`,
+    ],
+    ', or ',
+  );
+  return (
+    cleared && {
+      title: `Clear these ${step}?`,
+      message: `The new rules do not allow ${cleared}. ${step === 'bids' ? 'Round 1 goes back to bidding; other' : 'Other'} ${step} stay.`,
+      confirmLabel: `Clear ${step}`,
+    }
+  );
 }
 
 /** One line for each side of a setup. */
 export function setupSidesText({ mode, teamNames, playerNames }) {
   const players = playerNames.map((name) => ({ name }));
   if (mode !== 'teams') return [listNames(players)];
-  return teamNames.map((name, index) => (
-    `${inlineName(name)}: ${listNames(seatedOnSide(players, index, teamNames.length))}`
-  ));
+  return teamNames.map(
+    (name, index) =>
+      `${inlineName(name)}: ${listNames(seatedOnSide(players, index, teamNames.length))}`,
+  );
 }

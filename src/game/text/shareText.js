@@ -21,8 +21,11 @@ export function resultMessage(game) {
     ...highestFirst.map((side) => sideLine(game, side)),
     endReasonText(game),
   ];
-  const rounds = sheetOf(game).slice(-MOST_LINES).map(({ round, totals }) => (
-    `${round ? `Round ${round.index}` : 'Adjustment'}: ${highestFirst.map(({ id }) => totalText(totals[id])).join(' / ')}`
-  ));
+  const rounds = sheetOf(game)
+    .slice(-MOST_LINES)
+    .map(
+      ({ round, totals }) =>
+        `${round ? `Round ${round.index}` : 'Adjustment'}: ${highestFirst.map(({ id }) => totalText(totals[id])).join(' / ')}`,
+    );
   return joinParts([result.join('\n'), rounds.join('\n')], '\n\n');
 }

@@ -32,5 +32,5 @@ export function listNames(named) {
 }
 
 export function bidText({ kind, amount }) {
-  return kind === 'blind' ? `blind ${amount}` : BID_LABELS[kind] ?? `${amount}`;
+  return kind === 'blind' ? `blind ${amount}` : (BID_LABELS[kind] ?? `${amount}`);
 }

@@ -20,7 +20,9 @@ export default function NoticeSheet({ name, text, onClosed }) {
         <ScrollView testID="notice-text" tabIndex={TAB_INDEX} contentContainerStyle={styles.body}>
           {text.split('\n').map((paragraph, index) => (
             // eslint-disable-next-line react/no-array-index-key -- a paragraph may come twice
-            <AppText key={index} preset="detail">{paragraph}</AppText>
+            <AppText key={index} preset="detail">
+              {paragraph}
+            </AppText>
           ))}
         </ScrollView>
       )}

@@ -46,7 +46,14 @@ export default function ProgressDialog({ title, run, onResult }) {
 
   if (isGone) return null;
   return (
-    <Overlay kind="dialog" title={title} holdsInput onShown={start} onLeave={stop} onClosed={() => setIsGone(true)}>
+    <Overlay
+      kind="dialog"
+      title={title}
+      holdsInput
+      onShown={start}
+      onLeave={stop}
+      onClosed={() => setIsGone(true)}
+    >
       {() => (
         <>
           <SplitRow label={isStopping ? 'Stopping' : step} preset="body">

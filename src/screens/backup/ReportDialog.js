@@ -17,7 +17,9 @@ export default function ReportDialog({ title, lines, onClosed }) {
       {(close) => (
         <>
           <ScrollView testID="work-report" contentContainerStyle={styles.body}>
-            {lines.map((line) => <AppText key={line}>{line}</AppText>)}
+            {lines.map((line) => (
+              <AppText key={line}>{line}</AppText>
+            ))}
           </ScrollView>
           <PushButton label="Done" onPress={close} />
         </>

@@ -11,9 +11,7 @@ import BidToggles from './BidToggles';
 import EntryRow from './EntryRow';
 import useEntry from './useEntry';
 
-export default function BidRow({
-  rowId, slug, name, sideIndex,
-}) {
+export default function BidRow({ rowId, slug, name, sideIndex }) {
   const shown = useEntry(({ game, round }) => {
     const bid = bidOf(round, rowId);
     const dealer = dealerOf(game, round);

@@ -19,9 +19,7 @@ const styles = StyleSheet.create({
 
 export default function BidToggles({ rowId, slug, name }) {
   const actions = useEntryActions();
-  const {
-    isTeam, kind, nil, blindNil, blind, withheld,
-  } = useEntry(({ game, round }) => ({
+  const { isTeam, kind, nil, blindNil, blind, withheld } = useEntry(({ game, round }) => ({
     isTeam: round.joined.bids.includes(rowId),
     kind: bidOf(round, rowId)?.kind ?? 'normal',
     ...offerFor(game, round, rowId),
@@ -50,7 +48,11 @@ export default function BidToggles({ rowId, slug, name }) {
       {!isTeam && nil && toggle('nil', BID_LABELS.nil, 'nil')}
       {!isTeam && blindNil && toggle('blindNil', BID_LABELS.blindNil, 'blind')}
       {blind && toggle('blind', 'Blind bid', 'blind-bid')}
-      {withheld !== '' && <AppText preset="caption" tone="muted" style={styles.note}>{withheld}</AppText>}
+      {withheld !== '' && (
+        <AppText preset="caption" tone="muted" style={styles.note}>
+          {withheld}
+        </AppText>
+      )}
     </View>
   );
 }

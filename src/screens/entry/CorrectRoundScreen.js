@@ -50,5 +50,9 @@ export default function CorrectRoundScreen() {
       <TotalsChange before={game} after={after} />
     </EntryDock>
   );
-  return <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>{guard.dialog}</EntryLayout>;
+  return (
+    <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>
+      {guard.dialog}
+    </EntryLayout>
+  );
 }

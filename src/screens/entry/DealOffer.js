@@ -13,7 +13,14 @@ export default function DealOffer() {
   const { request, dialog } = useRuleChange();
   return (
     <>
-      {deal && <PushButton label={dealOfferText(deal)} testID="adopt-deal" kind="outline" onPress={() => request(deal)} />}
+      {deal && (
+        <PushButton
+          label={dealOfferText(deal)}
+          testID="adopt-deal"
+          kind="outline"
+          onPress={() => request(deal)}
+        />
+      )}
       {dialog}
     </>
   );

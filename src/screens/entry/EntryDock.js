@@ -14,7 +14,12 @@ import NumberPad from './NumberPad';
 import useEntry, { EntryContext } from './useEntry';
 
 export default function EntryDock({
-  endingOf, finishLabel, onSaveBids, onReopenBids, onFinish, children,
+  endingOf,
+  finishLabel,
+  onSaveBids,
+  onReopenBids,
+  onFinish,
+  children,
 }) {
   const entry = useContext(EntryContext);
   const { isBidding, hasBids, isBlocked } = useEntry(({ game, round }) => ({
@@ -35,9 +40,9 @@ export default function EntryDock({
   const buttons = isBidding
     ? [{ label: 'Save bids', disabled: isBlocked, onPress: onSaveBids }]
     : [
-      ...(hasBids ? [{ label: 'Back to bids', kind: 'outline', onPress: onReopenBids }] : []),
-      { label: finishLabel, disabled: isBlocked, onPress: finish },
-    ];
+        ...(hasBids ? [{ label: 'Back to bids', kind: 'outline', onPress: onReopenBids }] : []),
+        { label: finishLabel, disabled: isBlocked, onPress: finish },
+      ];
 
   return (
     <>

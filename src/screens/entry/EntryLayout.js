@@ -14,9 +14,7 @@ import SideScores from './SideScores';
 import TeamSwitch from './TeamSwitch';
 import { EntryContext } from './useEntry';
 
-export default function EntryLayout({
-  entry, titleOf, dock, children = null,
-}) {
+export default function EntryLayout({ entry, titleOf, dock, children = null }) {
   const title = useStore(entry, ({ round }) => titleOf(round));
   const isCounting = useStore(entry, ({ round }) => stepOf(round) === 'tricks');
   const hasTeams = useStore(entry, ({ game }) => game.mode === 'teams');

@@ -13,17 +13,12 @@ import { hintOf, promptText } from '../../game/text/roundText';
 import { joinParts } from '../../game/text/words';
 import useEntry, { useEntryActions } from './useEntry';
 
-const styles = StyleSheet.create({
-  line: inRow,
-  words: { flex: 1 },
-});
+const styles = StyleSheet.create({ line: inRow, words: { flex: 1 } });
 
 /** `endingOf(game)` says what finishing the round as it stands would do to the game. */
 export default function EntryPrompt({ endingOf }) {
   const { clear } = useEntryActions();
-  const {
-    lead, rest, hint, hintTone,
-  } = useEntry(({ game, round, highlightedId }) => {
+  const { lead, rest, hint, hintTone } = useEntry(({ game, round, highlightedId }) => {
     const { text, isWrong } = hintOf(game, round, highlightedId);
     return {
       ...promptText(game, round, highlightedId),
@@ -40,7 +35,11 @@ export default function EntryPrompt({ endingOf }) {
           {lead !== '' && <AppText preset="label">{`${lead} `}</AppText>}
           {rest}
         </AppText>
-        {hint !== '' && <AppText testID="entry-hint" preset="label" tone={hintTone}>{hint}</AppText>}
+        {hint !== '' && (
+          <AppText testID="entry-hint" preset="label" tone={hintTone}>
+            {hint}
+          </AppText>
+        )}
       </View>
       <PushButton label="Clear" kind="link" onPress={clear} />
     </View>

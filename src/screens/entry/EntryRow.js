@@ -16,9 +16,7 @@ import Stepper from './Stepper';
 import useEntry, { useEntryActions } from './useEntry';
 
 const useStyles = themedStyles((palette) => ({
-  row: {
-    ...panelLook(palette), ...inRow, paddingVertical: space.xs + 2,
-  },
+  row: { ...panelLook(palette), ...inRow, paddingVertical: space.xs + 2 },
   // The thicker border takes its room from the padding, so that nothing shifts.
   highlighted: {
     borderWidth: 3,
@@ -34,8 +32,16 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function EntryRow({
-  rowId, slug, name, sideIndex, noun,
-  count = undefined, word = undefined, tag = '', warning = '', children = null,
+  rowId,
+  slug,
+  name,
+  sideIndex,
+  noun,
+  count = undefined,
+  word = undefined,
+  tag = '',
+  warning = '',
+  children = null,
 }) {
   const styles = useStyles();
   const palette = usePalette();
@@ -58,10 +64,20 @@ export default function EntryRow({
         <View style={styles.nameLine}>
           <View style={styles.named}>
             <View style={[styles.dot, { backgroundColor: palette[sideTone(sideIndex)] }]} />
-            <AppText preset="strong" numberOfLines={1} style={styles.words}>{name}</AppText>
+            <AppText preset="strong" numberOfLines={1} style={styles.words}>
+              {name}
+            </AppText>
           </View>
-          {tag !== '' && <AppText preset="caption" tone="muted" style={styles.words}>{tag}</AppText>}
-          {warning !== '' && <AppText preset="smallLabel" tone="warning" style={styles.words}>{warning}</AppText>}
+          {tag !== '' && (
+            <AppText preset="caption" tone="muted" style={styles.words}>
+              {tag}
+            </AppText>
+          )}
+          {warning !== '' && (
+            <AppText preset="smallLabel" tone="warning" style={styles.words}>
+              {warning}
+            </AppText>
+          )}
         </View>
         {children}
       </View>

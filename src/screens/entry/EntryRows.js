@@ -10,9 +10,13 @@ import useEntry from './useEntry';
 export default function EntryRows() {
   const { game, round } = useEntry();
   const Row = stepOf(round) === 'bids' ? BidRow : TrickRow;
-  return rowsOf(game, round).map(({
-    id, name, seat, sideIndex, isTeam,
-  }) => (
-    <Row key={id} rowId={id} slug={isTeam ? `team-${sideIndex}` : `${seat}`} name={name} sideIndex={sideIndex} />
+  return rowsOf(game, round).map(({ id, name, seat, sideIndex, isTeam }) => (
+    <Row
+      key={id}
+      rowId={id}
+      slug={isTeam ? `team-${sideIndex}` : `${seat}`}
+      name={name}
+      sideIndex={sideIndex}
+    />
   ));
 }

@@ -44,14 +44,24 @@ export default function EntryScreen() {
   };
 
   const dock = (
-    <EntryDock endingOf={endingOf} finishLabel="Finalize" onSaveBids={saveBids} onReopenBids={reopenBids} onFinish={finalize}>
+    <EntryDock
+      endingOf={endingOf}
+      finishLabel="Finalize"
+      onSaveBids={saveBids}
+      onReopenBids={reopenBids}
+      onFinish={finalize}
+    >
       <DealOffer />
       <View style={paneLines}>
-        {
-sidesOf(entry.getState().game).map(({ id }, index) => <SideStake key={id} index={index} />)
-}
+        {sidesOf(entry.getState().game).map(({ id }, index) => (
+          <SideStake key={id} index={index} />
+        ))}
       </View>
     </EntryDock>
   );
-  return <EntryLayout entry={entry} titleOf={titleOf} dock={dock}><LockNotice /></EntryLayout>;
+  return (
+    <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>
+      <LockNotice />
+    </EntryLayout>
+  );
 }

@@ -13,12 +13,24 @@ import useEntry from './useEntry';
 
 export default function LockNotice() {
   const navigation = useNavigation();
-  const isDue = useEntry(({ game, round }) => stepOf(round) === 'tricks' && !areRulesLocked(game.rounds));
+  const isDue = useEntry(
+    ({ game, round }) => stepOf(round) === 'tricks' && !areRulesLocked(game.rounds),
+  );
   const isMiscounted = useEntry(({ game, round }) => isDue && hintOf(game, round, null).isWrong);
-  return isDue && (
-    <>
-      <AppText preset="detail" tone="muted">{LOCK_NOTICE}</AppText>
-      {isMiscounted && <PushButton label="Update Rules" kind="link" onPress={() => navigation.navigate('UpdateRules')} />}
-    </>
+  return (
+    isDue && (
+      <>
+        <AppText preset="detail" tone="muted">
+          {LOCK_NOTICE}
+        </AppText>
+        {isMiscounted && (
+          <PushButton
+            label="Update Rules"
+            kind="link"
+            onPress={() => navigation.navigate('UpdateRules')}
+          />
+        )}
+      </>
+    )
   );
 }

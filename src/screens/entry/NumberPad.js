@@ -10,7 +10,10 @@ import { stepOf } from '../../game/roundShape';
 import PadKey from './PadKey';
 import useEntry, { useEntryActions } from './useEntry';
 
-const KEY_ROWS = [[0, 1, 2, 3, 4, 5, 6], [7, 8, 9, 10, 11, 12, 13]];
+const KEY_ROWS = [
+  [0, 1, 2, 3, 4, 5, 6],
+  [7, 8, 9, 10, 11, 12, 13],
+];
 
 // Seven keys of 44 points fit a 360-point screen only with this gap.
 const KEY_GAP = 3;
@@ -23,9 +26,7 @@ const styles = StyleSheet.create({
 
 export default function NumberPad() {
   const { pressKey } = useEntryActions();
-  const {
-    least, most, ringed, isIdle,
-  } = useEntry(({ game, round, highlightedId }) => ({
+  const { least, most, ringed, isIdle } = useEntry(({ game, round, highlightedId }) => ({
     ...rangeOfRow(game, highlightedId),
     ringed: stepOf(round) === 'tricks' ? tricksLeftFor(game, highlightedId) : undefined,
     isIdle: !highlightedId,

@@ -23,9 +23,7 @@ const useStyles = themedStyles((palette) => ({
   disabled: { opacity: 0.3 },
 }));
 
-export default function PadKey({
-  count, isRinged, disabled, onPress,
-}) {
+export default function PadKey({ count, isRinged, disabled, onPress }) {
   const styles = useStyles();
   return (
     <Tappable

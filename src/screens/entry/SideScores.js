@@ -23,12 +23,17 @@ export default function SideScores() {
   const results = previewRound(game);
   return (
     <View style={styles.scores}>
-      {sidesOf(game).map((side, index) => isSideEntered(side, round, 'tricks') && (
-        <Panel key={side.id} testID={`side-${index}`} style={styles.score}>
-          <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>{side.name}</AppText>
-          <ResultLines players={game.players} result={results[side.id]} preset="caption" />
-        </Panel>
-      ))}
+      {sidesOf(game).map(
+        (side, index) =>
+          isSideEntered(side, round, 'tricks') && (
+            <Panel key={side.id} testID={`side-${index}`} style={styles.score}>
+              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>
+                {side.name}
+              </AppText>
+              <ResultLines players={game.players} result={results[side.id]} preset="caption" />
+            </Panel>
+          ),
+      )}
     </View>
   );
 }

@@ -13,9 +13,7 @@ import { deltaText } from '../../game/text/words';
 import useEntry from './useEntry';
 
 export default function SideStake({ index }) {
-  const {
-    name, step, facts, text, delta, isPending, wins,
-  } = useEntry(({ game, round }) => {
+  const { name, step, facts, text, delta, isPending, wins } = useEntry(({ game, round }) => {
     const side = sidesOf(game)[index];
     return { name: side.name, step: stepOf(round), ...stakeText(game, round, side) };
   });
@@ -23,7 +21,11 @@ export default function SideStake({ index }) {
   return (
     <SidePane index={index} name={name} facts={facts}>
       <AppText preset={step === 'bids' ? bidPreset : 'detail'} tone={isPending ? 'muted' : 'text'}>
-        {delta !== undefined && <AppText testID="delta" preset="tinyFigure" tone={pointsTone(delta)}>{deltaText(delta)}</AppText>}
+        {delta !== undefined && (
+          <AppText testID="delta" preset="tinyFigure" tone={pointsTone(delta)}>
+            {deltaText(delta)}
+          </AppText>
+        )}
         {text}
       </AppText>
     </SidePane>

@@ -8,9 +8,7 @@ import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import IconButton from '../../design-system/components/IconButton';
 import Tappable from '../../design-system/components/Tappable';
-import {
-  centred, inRow, RADIUS, space,
-} from '../../design-system/tokens';
+import { centred, inRow, RADIUS, space } from '../../design-system/tokens';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
 
 const STEPS = { increment: 1, decrement: -1 };
@@ -18,9 +16,7 @@ const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 
 const useStyles = themedStyles((palette) => ({
   stepper: inRow,
-  key: {
-    width: 46, height: 48, borderRadius: RADIUS, backgroundColor: palette.key,
-  },
+  key: { width: 46, height: 48, borderRadius: RADIUS, backgroundColor: palette.key },
   value: { ...centred, width: 52, height: 48 },
   figure: { textAlign: 'center' },
   slot: {
@@ -34,12 +30,25 @@ const useStyles = themedStyles((palette) => ({
 }));
 
 export default function Stepper({
-  slug, label, count = undefined, word = undefined, most, onStep, onSelect,
+  slug,
+  label,
+  count = undefined,
+  word = undefined,
+  most,
+  onStep,
+  onSelect,
 }) {
   const styles = useStyles();
   return (
     <View style={styles.stepper}>
-      <IconButton icon="remove" label={`Decrease ${label}`} testID={`minus-${slug}`} isRepeatable onPress={() => onStep(-1)} style={styles.key} />
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        testID={`minus-${slug}`}
+        isRepeatable
+        onPress={() => onStep(-1)}
+        style={styles.key}
+      />
       <Tappable
         testID={`value-${slug}`}
         accessibilityRole="adjustable"
@@ -54,13 +63,26 @@ export default function Stepper({
         onPress={onSelect}
         style={styles.value}
       >
-        {count === undefined ? <View style={styles.slot} /> : (
-          <AppText preset={word ? 'smallFigure' : 'bigFigure'} maxFontSizeMultiplier={MAX_FONT_SCALE.slot} style={styles.figure}>
+        {count === undefined ? (
+          <View style={styles.slot} />
+        ) : (
+          <AppText
+            preset={word ? 'smallFigure' : 'bigFigure'}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
+            style={styles.figure}
+          >
             {word ?? count}
           </AppText>
         )}
       </Tappable>
-      <IconButton icon="add" label={`Increase ${label}`} testID={`plus-${slug}`} isRepeatable onPress={() => onStep(1)} style={styles.key} />
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        testID={`plus-${slug}`}
+        isRepeatable
+        onPress={() => onStep(1)}
+        style={styles.key}
+      />
     </View>
   );
 }

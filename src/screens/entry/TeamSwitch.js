@@ -11,7 +11,10 @@ import { stepOf } from '../../game/roundShape';
 import { partingClears } from '../../game/teamRows';
 import useEntry, { useEntryActions } from './useEntry';
 
-const OPTIONS = [[false, 'By player'], [true, 'By team']];
+const OPTIONS = [
+  [false, 'By player'],
+  [true, 'By team'],
+];
 
 const styles = StyleSheet.create({ inTitle: { marginRight: space.md } });
 
@@ -26,7 +29,13 @@ export default function TeamSwitch() {
   const choose = (byTeam) => (!byTeam && wouldClear ? setIsAsking(true) : enterByTeam(byTeam));
   return (
     <>
-      <Segments label={`Enter ${step}`} options={OPTIONS} value={isByTeam} onChange={choose} style={styles.inTitle} />
+      <Segments
+        label={`Enter ${step}`}
+        options={OPTIONS}
+        value={isByTeam}
+        onChange={choose}
+        style={styles.inTitle}
+      />
       {isAsking && (
         <ConfirmDialog
           title={`Clear the teams’ ${step}?`}

@@ -10,15 +10,25 @@ import useEntry from './useEntry';
 
 const NIL_TONES = { true: 'good', false: 'bad' };
 
-export default function TrickRow({
-  rowId, slug, name, sideIndex,
-}) {
-  const { count, text, made } = useEntry(({ game, round }) => (
-    { count: round.tricks[rowId], ...bidStatus(game, round, rowId) }
-  ));
+export default function TrickRow({ rowId, slug, name, sideIndex }) {
+  const { count, text, made } = useEntry(({ game, round }) => ({
+    count: round.tricks[rowId],
+    ...bidStatus(game, round, rowId),
+  }));
   return (
-    <EntryRow rowId={rowId} slug={slug} name={name} sideIndex={sideIndex} noun="Tricks" count={count}>
-      {text !== '' && <AppText preset="detail" tone={NIL_TONES[made] ?? 'muted'}>{text}</AppText>}
+    <EntryRow
+      rowId={rowId}
+      slug={slug}
+      name={name}
+      sideIndex={sideIndex}
+      noun="Tricks"
+      count={count}
+    >
+      {text !== '' && (
+        <AppText preset="detail" tone={NIL_TONES[made] ?? 'muted'}>
+          {text}
+        </AppText>
+      )}
     </EntryRow>
   );
 }

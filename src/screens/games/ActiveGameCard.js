@@ -16,16 +16,17 @@ export default function ActiveGameCard({ game, onResume }) {
   return (
     <PanelButton testID="active-game" accessibilityHint="Opens the game" onPress={onResume}>
       <SplitRow label={`In progress · ${roundTitle(game)}`}>
-        <AppText preset="strong" tone="primary">Resume</AppText>
+        <AppText preset="strong" tone="primary">
+          Resume
+        </AppText>
         <Glyph name="chevron-forward" size={18} tone="primary" />
       </SplitRow>
       <TotalsList game={game} />
-      <AppText preset="caption" tone="muted">{ruleSummary(game.rules)}</AppText>
+      <AppText preset="caption" tone="muted">
+        {ruleSummary(game.rules)}
+      </AppText>
     </PanelButton>
   );
 }
 
-ActiveGameCard.propTypes = {
-  game: gameShape.isRequired,
-  onResume: PropTypes.func.isRequired,
-};
+ActiveGameCard.propTypes = { game: gameShape.isRequired, onResume: PropTypes.func.isRequired };

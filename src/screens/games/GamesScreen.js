@@ -23,7 +23,11 @@ export default function GamesScreen() {
           <PushButton label="New Game" kind="outline" onPress={openSetup} />
         </>
       ) : (
-        <Notice icon="albums" title="No game in progress" detail="Deal the cards, and keep score here.">
+        <Notice
+          icon="albums"
+          title="No game in progress"
+          detail="Deal the cards, and keep score here."
+        >
           <PushButton label="New Game" onPress={openSetup} />
         </Notice>
       )}

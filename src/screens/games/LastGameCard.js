@@ -32,16 +32,27 @@ export default function LastGameCard({ game }) {
   const isEnded = game.status === 'ended';
   return (
     <Panel>
-      <Tappable testID="last-game" accessibilityHint="Opens its result" onPress={() => navigation.navigate('GameOver')} style={styles.summary}>
+      <Tappable
+        testID="last-game"
+        accessibilityHint="Opens its result"
+        onPress={() => navigation.navigate('GameOver')}
+        style={styles.summary}
+      >
         <SplitRow label="Last game" preset="strong" tone="text">
           <RecentTime time={game.endedAt} />
           <Glyph name="chevron-forward" size={14} tone="muted" />
         </SplitRow>
         <TotalsList game={game} />
-        {isEnded && <AppText preset="detail" tone="muted">{outcomeText(game)}</AppText>}
+        {isEnded && (
+          <AppText preset="detail" tone="muted">
+            {outcomeText(game)}
+          </AppText>
+        )}
       </Tappable>
       <View style={styles.actions}>
-        {isEnded && <PushButton label="Resume" kind="outline" onPress={resume} style={styles.grow} />}
+        {isEnded && (
+          <PushButton label="Resume" kind="outline" onPress={resume} style={styles.grow} />
+        )}
         <PushButton label="Rematch" kind="outline" onPress={rematch} style={styles.grow} />
       </View>
       {sheet}

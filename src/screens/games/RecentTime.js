@@ -7,7 +7,11 @@ import AppText from '../../design-system/components/AppText';
 import { recentTimeText } from '../../utils/dates';
 
 export default function RecentTime({ time }) {
-  return <AppText preset="caption" tone="muted">{recentTimeText(time)}</AppText>;
+  return (
+    <AppText preset="caption" tone="muted">
+      {recentTimeText(time)}
+    </AppText>
+  );
 }
 
 RecentTime.propTypes = { time: PropTypes.string.isRequired };

@@ -26,23 +26,26 @@ export default function HistoryMenu() {
     setReport(result);
   };
 
-  const startBackup = () => setJob({
-    title: 'Backing up', run: (work) => backUp(store, work).then(backupReport),
-  });
+  const startBackup = () =>
+    setJob({ title: 'Backing up', run: (work) => backUp(store, work).then(backupReport) });
 
-  const startRestore = (file) => setJob({
-    title: 'Restoring', run: (work) => restore(store, file, work).then(restoreReport),
-  });
+  const startRestore = (file) =>
+    setJob({ title: 'Restoring', run: (work) => restore(store, file, work).then(restoreReport) });
 
-  const chooseBackup = () => pickTextFile().then(
-    (file) => file && startRestore(file),
-    (error) => store.getState().showError(refusedFor(error).reason),
-  );
+  const chooseBackup = () =>
+    pickTextFile().then(
+      (file) => file && startRestore(file),
+      (error) => store.getState().showError(refusedFor(error).reason),
+    );
 
   const items = [
     { label: 'Back up', icon: 'download-outline', onPress: startBackup },
     { label: 'Restore', icon: 'folder-open-outline', onPress: chooseBackup },
-    { label: 'About', icon: 'information-circle-outline', onPress: () => navigation.navigate('About') },
+    {
+      label: 'About',
+      icon: 'information-circle-outline',
+      onPress: () => navigation.navigate('About'),
+    },
   ];
 
   return (

@@ -32,7 +32,9 @@ export default function HistoryRow({ game, testID, onDelete }) {
   };
   const renderDrawer = () => (
     <View style={styles.drawer}>
-      {isSwiped && <PushButton label="Delete" kind="danger" onPress={askToDelete} style={styles.button} />}
+      {isSwiped && (
+        <PushButton label="Delete" kind="danger" onPress={askToDelete} style={styles.button} />
+      )}
     </View>
   );
 

@@ -15,7 +15,10 @@ import PlayersView from '../players/PlayersView';
 import HistoryMenu from './HistoryMenu';
 import HistoryRow from './HistoryRow';
 
-const VIEWS = [['games', 'Games'], ['players', 'Players']];
+const VIEWS = [
+  ['games', 'Games'],
+  ['players', 'Players'],
+];
 
 const styles = StyleSheet.create({ views: { ...pageColumn, paddingTop: space.md } });
 
@@ -27,11 +30,19 @@ export default function HistoryScreen() {
       <View style={styles.views}>
         <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       </View>
-      {view === 'players' ? <PlayersView /> : (
+      {view === 'players' ? (
+        <PlayersView />
+      ) : (
         <ManagedRecordList
           list="history"
           noun="game"
-          empty={<Notice icon="time" title="No games yet" detail="Finished and ended games are kept here." />}
+          empty={
+            <Notice
+              icon="time"
+              title="No games yet"
+              detail="Finished and ended games are kept here."
+            />
+          }
           renderRow={(game, index, askToDelete) => (
             <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
           )}

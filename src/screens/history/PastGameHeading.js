@@ -13,9 +13,13 @@ export default function PastGameHeading({ game }) {
   return (
     <>
       <SplitRow label={outcomeText(game)} preset="strong" tone="text">
-        <AppText preset="detail" tone="muted">{MODE_LABELS[game.mode]}</AppText>
+        <AppText preset="detail" tone="muted">
+          {MODE_LABELS[game.mode]}
+        </AppText>
       </SplitRow>
-      <AppText preset="caption" tone="muted">{playedText(game)}</AppText>
+      <AppText preset="caption" tone="muted">
+        {playedText(game)}
+      </AppText>
     </>
   );
 }

@@ -22,7 +22,9 @@ export default function PastGameScreen() {
     <Screen title="Past Game" action={<ShareButton game={game} />}>
       <Panel>
         <PastGameHeading game={game} />
-        <AppText preset="caption" tone="muted">{endReasonText(game)}</AppText>
+        <AppText preset="caption" tone="muted">
+          {endReasonText(game)}
+        </AppText>
       </Panel>
       <Scoreboard game={game} />
       <ScoreChart game={game} />

@@ -10,7 +10,11 @@ import ScrollBody from '../../design-system/components/ScrollBody';
 export default function CrashScreen({ resetErrorBoundary }) {
   return (
     <ScrollBody>
-      <Notice icon="warning" title="Something went wrong" detail="This screen could not be shown. Your games are unchanged.">
+      <Notice
+        icon="warning"
+        title="Something went wrong"
+        detail="This screen could not be shown. Your games are unchanged."
+      >
         <PushButton label="Back to Games" onPress={resetErrorBoundary} />
       </Notice>
     </ScrollBody>

@@ -23,13 +23,19 @@ export default function StorageProblemScreen({ problem, load }) {
         <Notice
           icon="warning"
           title="Saved games could not be loaded"
-          detail={hasFailedAgain
-            ? 'It failed again. Open anyway skips what cannot be read, and keeps it on the device.'
-            : 'The device’s storage could not be read. Nothing has been changed.'}
+          detail={
+            hasFailedAgain
+              ? 'It failed again. Open anyway skips what cannot be read, and keeps it on the device.'
+              : 'The device’s storage could not be read. Nothing has been changed.'
+          }
         >
           <PushButton label="Try again" onPress={retry} />
           {hasFailedAgain && (
-            <PushButton label="Open anyway" kind="outline" onPress={() => load({ skipUnreadable: true })} />
+            <PushButton
+              label="Open anyway"
+              kind="outline"
+              onPress={() => load({ skipUnreadable: true })}
+            />
           )}
         </Notice>
       )}

@@ -42,7 +42,10 @@ export default function AdjustScoreScreen() {
   });
   const values = useWatch({ control: form.control, compute: readAdjustment });
   // The fields say what is wrong, so the preview only waits.
-  const after = attempt(() => judge(withAdjustment(game, values, id)), () => {});
+  const after = attempt(
+    () => judge(withAdjustment(game, values, id)),
+    () => {},
+  );
   const consequence = after ? consequenceText(game, after) : '';
   useAnnouncement(consequence);
 
@@ -54,13 +57,19 @@ export default function AdjustScoreScreen() {
   const preview = (
     <>
       <TotalsChange before={game} after={after} />
-      {consequence !== '' && <AppText testID="consequence" preset="label" role="alert">{consequence}</AppText>}
+      {consequence !== '' && (
+        <AppText testID="consequence" preset="label" role="alert">
+          {consequence}
+        </AppText>
+      )}
     </>
   );
 
   return (
     <FormScreen title="Adjust score" form={form} onSave={save} preview={preview}>
-      <AppText preset="detail" tone="muted">For a fine, a renege, or a game begun on paper.</AppText>
+      <AppText preset="detail" tone="muted">
+        For a fine, a renege, or a game begun on paper.
+      </AppText>
       <Section>
         <View accessibilityRole="radiogroup" accessibilityLabel="Side" style={styles.sides}>
           {sides.map((side, index) => (
@@ -76,7 +85,13 @@ export default function AdjustScoreScreen() {
         </View>
         <AmountLine form={form} path="points" label="Points" />
         <AmountLine form={form} path="bags" label="Bags" />
-        <LabelledField form={form} path="note" label="Note (optional)" testID="adjust-note" autoCapitalize="sentences" />
+        <LabelledField
+          form={form}
+          path="note"
+          label="Note (optional)"
+          testID="adjust-note"
+          autoCapitalize="sentences"
+        />
       </Section>
     </FormScreen>
   );

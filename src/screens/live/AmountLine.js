@@ -12,7 +12,10 @@ import AppText from '../../design-system/components/AppText';
 import Segments from '../../design-system/components/Segments';
 import { inRow, space } from '../../design-system/tokens';
 
-const DIRECTIONS = [[1, 'Add'], [-1, 'Subtract']];
+const DIRECTIONS = [
+  [1, 'Add'],
+  [-1, 'Subtract'],
+];
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
@@ -24,7 +27,9 @@ export default function AmountLine({ form, path, label }) {
   const sign = useWatch({ control: form.control, name: `signs.${path}` });
   return (
     <View testID={`amount-${path}`} style={styles.field}>
-      <AppText preset="detail" tone="muted">{label}</AppText>
+      <AppText preset="detail" tone="muted">
+        {label}
+      </AppText>
       <View style={styles.line}>
         <Segments
           label={`${label}, up or down`}
@@ -33,7 +38,14 @@ export default function AmountLine({ form, path, label }) {
           onChange={(next) => form.change(`signs.${path}`, next)}
           style={styles.grow}
         />
-        <BoundTextBox form={form} path={path} label={label} testID={`adjust-${path}`} placeholder="0" isNumber />
+        <BoundTextBox
+          form={form}
+          path={path}
+          label={label}
+          testID={`adjust-${path}`}
+          placeholder="0"
+          isNumber
+        />
       </View>
       <ErrorLine form={form} path={path} label={label} />
     </View>

@@ -9,9 +9,7 @@ import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import { consequenceText } from '../../game/text/gameText';
 import { joinParts } from '../../game/text/words';
 
-export default function DeletionDialog({
-  game, after, message, ...dialogProps
-}) {
+export default function DeletionDialog({ game, after, message, ...dialogProps }) {
   return (
     <ConfirmDialog
       message={`${joinParts([message, consequenceText(game, after)], '. ')}.`}

@@ -18,11 +18,17 @@ export default function EditNamesScreen() {
   const [{ game, play }] = useState(useStoreApi().getState);
   const form = useSchemaForm({ initial: namesOf(game), schema: namesSchema, textPaths: namePaths });
   const isValid = useWatch({
-    control: form.control, compute: (names) => namesSchema.safeParse(names).success,
+    control: form.control,
+    compute: (names) => namesSchema.safeParse(names).success,
   });
   const teamCount = game.teams.length;
   return (
-    <FormScreen title="Edit Names" form={form} onSave={(names, leave) => play(renameAll, names) && leave()} disabled={!isValid}>
+    <FormScreen
+      title="Edit Names"
+      form={form}
+      onSave={(names, leave) => play(renameAll, names) && leave()}
+      disabled={!isValid}
+    >
       <Section title="Players">
         {game.players.map(({ id, seat }) => (
           <PlayerNameField key={id} form={form} seat={seat} teamCount={teamCount} />

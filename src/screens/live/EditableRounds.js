@@ -54,15 +54,16 @@ export default function EditableRounds({ game }) {
   const [deletion, setDeletion] = useState(null);
   const edits = opened && editsOf(game, opened);
 
-  const askToDelete = () => setDeletion({
-    ...edits.question,
-    game,
-    after: judge(edits.preview()),
-    onConfirm() {
-      const after = play(...edits.move);
-      if (after) followStatus(navigation, game, after);
-    },
-  });
+  const askToDelete = () =>
+    setDeletion({
+      ...edits.question,
+      game,
+      after: judge(edits.preview()),
+      onConfirm() {
+        const after = play(...edits.move);
+        if (after) followStatus(navigation, game, after);
+      },
+    });
 
   return (
     <>
@@ -71,9 +72,17 @@ export default function EditableRounds({ game }) {
         <RoundBreakdown game={game} entry={opened} onClosed={() => setOpened(null)}>
           {(close) => (
             <View style={styles.actions}>
-              {edits.problem
-                ? <AppText preset="caption" tone="muted">{edits.problem}</AppText>
-                : <PushButton label={edits.deleteLabel} kind="dangerLink" onPress={() => close(askToDelete)} />}
+              {edits.problem ? (
+                <AppText preset="caption" tone="muted">
+                  {edits.problem}
+                </AppText>
+              ) : (
+                <PushButton
+                  label={edits.deleteLabel}
+                  kind="dangerLink"
+                  onPress={() => close(askToDelete)}
+                />
+              )}
               <PushButton
                 label={edits.editLabel}
                 kind="outline"

@@ -13,14 +13,9 @@ export default function GameMenu({ onEndGame, onClosed }) {
     { label: 'Edit Names', icon: 'create-outline', onPress: opens('EditNames') },
     { label: 'View Rules', icon: 'book-outline', onPress: opens('ViewRules') },
     { label: 'Update Rules', icon: 'options-outline', onPress: opens('UpdateRules') },
-    {
-      label: 'End Game', icon: 'stop-circle-outline', tone: 'bad', onPress: onEndGame,
-    },
+    { label: 'End Game', icon: 'stop-circle-outline', tone: 'bad', onPress: onEndGame },
   ];
   return <MenuSheet title="This game" items={items} onClosed={onClosed} />;
 }
 
-GameMenu.propTypes = {
-  onEndGame: PropTypes.func.isRequired,
-  onClosed: PropTypes.func.isRequired,
-};
+GameMenu.propTypes = { onEndGame: PropTypes.func.isRequired, onClosed: PropTypes.func.isRequired };

@@ -35,12 +35,18 @@ export default function GameOverScreen() {
     isEnded ? { label: 'Resume', onPress: resume } : { label: 'Rematch', onPress: rematch },
   ];
   return (
-    <Screen title="Game Over" action={<ShareButton game={game} />} dock={<ActionDock actions={actions} />}>
+    <Screen
+      title="Game Over"
+      action={<ShareButton game={game} />}
+      dock={<ActionDock actions={actions} />}
+    >
       <View>
         <AppText testID="winner" preset="headline" accessibilityRole="header" style={styles.words}>
           {outcomeText(game)}
         </AppText>
-        <AppText testID="end-reason" preset="detail" tone="muted" style={styles.words}>{endReasonText(game)}</AppText>
+        <AppText testID="end-reason" preset="detail" tone="muted" style={styles.words}>
+          {endReasonText(game)}
+        </AppText>
         {game.series && <SeriesScore game={game} />}
       </View>
       <Scoreboard game={game} />
@@ -48,7 +54,11 @@ export default function GameOverScreen() {
       <EditableRounds game={game} />
       <View style={styles.links}>
         {lastRound && (
-          <PushButton label="Correct round" kind="link" onPress={() => navigation.navigate('CorrectRound', { roundId: lastRound.id })} />
+          <PushButton
+            label="Correct round"
+            kind="link"
+            onPress={() => navigation.navigate('CorrectRound', { roundId: lastRound.id })}
+          />
         )}
         {isEnded && <PushButton label="Rematch" kind="link" onPress={rematch} />}
       </View>

@@ -49,26 +49,47 @@ export default function LiveGameScreen() {
   };
 
   const mainAction = round
-    ? { label: round.state === 'bidding' ? 'Enter Bids' : 'Enter Tricks', onPress: () => navigation.navigate('Entry') }
+    ? {
+        label: round.state === 'bidding' ? 'Enter Bids' : 'Enter Tricks',
+        onPress: () => navigation.navigate('Entry'),
+      }
     : { label: 'End Game', kind: 'danger', onPress: askToEnd };
 
   return (
     <Screen
       title={roundTitle(game)}
-      action={<IconButton icon="ellipsis-horizontal" label="Game menu" testID="game-menu" onPress={() => setOverlay('menu')} />}
+      action={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Game menu"
+          testID="game-menu"
+          onPress={() => setOverlay('menu')}
+        />
+      }
       dock={<ActionDock actions={[mainAction]} />}
     >
       <Scoreboard game={game} />
-      {round ? <RoundStatus game={game} round={round} /> : <AppText preset="label">{GAME_FULL}</AppText>}
+      {round ? (
+        <RoundStatus game={game} round={round} />
+      ) : (
+        <AppText preset="label">{GAME_FULL}</AppText>
+      )}
       <View style={styles.room}>
         {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
         <View style={StyleSheet.absoluteFill}>
           <EditableRounds game={game} />
-          <PushButton label="Adjust score" kind="link" onPress={() => navigation.navigate('AdjustScore')} style={styles.adjust} />
+          <PushButton
+            label="Adjust score"
+            kind="link"
+            onPress={() => navigation.navigate('AdjustScore')}
+            style={styles.adjust}
+          />
         </View>
       </View>
       {overlay === 'menu' && <GameMenu onEndGame={askToEnd} onClosed={closeOverlay} />}
-      {overlay === 'end' && <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />}
+      {overlay === 'end' && (
+        <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />
+      )}
     </Screen>
   );
 }

@@ -29,16 +29,26 @@ export default function RoundStatus({ game, round }) {
   const navigation = useNavigation();
   const play = useAppState((state) => state.play);
   const [isChoosing, setIsChoosing] = useState(false);
-  const changeBids = () => navigation.isFocused() && play(reopenBids) && navigation.navigate('Entry');
+  const changeBids = () =>
+    navigation.isFocused() && play(reopenBids) && navigation.navigate('Entry');
 
   return (
     <View testID="round-status" style={styles.line}>
       <CappedTextScale>
-        <Tappable testID="dealer" accessibilityHint="Chooses the dealer" onPress={() => setIsChoosing(true)} style={styles.dealer}>
-          <AppText preset="label" tone="primary" style={styles.name}>{dealerText(game, round)}</AppText>
+        <Tappable
+          testID="dealer"
+          accessibilityHint="Chooses the dealer"
+          onPress={() => setIsChoosing(true)}
+          style={styles.dealer}
+        >
+          <AppText preset="label" tone="primary" style={styles.name}>
+            {dealerText(game, round)}
+          </AppText>
           <Glyph name="chevron-forward" size={14} tone="primary" />
         </Tappable>
-        <AppText preset="detail" tone="muted" style={styles.deal}>{dealText(game, round)}</AppText>
+        <AppText preset="detail" tone="muted" style={styles.deal}>
+          {dealText(game, round)}
+        </AppText>
       </CappedTextScale>
       {round.state === 'bidsEntered' && round.bids.length > 0 && (
         <PushButton label="Change bids" kind="link" onPress={changeBids} />
@@ -58,7 +68,4 @@ export default function RoundStatus({ game, round }) {
   );
 }
 
-RoundStatus.propTypes = {
-  game: gameShape.isRequired,
-  round: roundShape.isRequired,
-};
+RoundStatus.propTypes = { game: gameShape.isRequired, round: roundShape.isRequired };

@@ -7,15 +7,15 @@ import Screen from '../../components/Screen';
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
 import SplitRow from '../../design-system/components/SplitRow';
-import {
-  averageText, outOfText, rateText, recordName,
-} from '../../game/text/recordText';
+import { averageText, outOfText, rateText, recordName } from '../../game/text/recordText';
 import RecordTables from './RecordTables';
 
 function figureRows(figures) {
   return figures.map(([id, label, value]) => (
     <SplitRow key={id} label={label} preset="body">
-      <AppText testID={`player-${id}`} preset="smallFigure">{value}</AppText>
+      <AppText testID={`player-${id}`} preset="smallFigure">
+        {value}
+      </AppText>
     </SplitRow>
   ));
 }

@@ -25,23 +25,33 @@ const styles = StyleSheet.create({ periods: { ...wrapping, gap: space.sm } });
 
 function emptyNotice(records, progress) {
   if (!records) return progress === null ? null : <CountingNotice progress={progress} />;
-  return records.length > 0
-    ? <Notice icon="people" title="No games this year" detail="Choose All time for earlier years." />
-    : <Notice icon="people" title="No players yet" detail="Name the players when you start a game, and their records are kept here." />;
+  return records.length > 0 ? (
+    <Notice icon="people" title="No games this year" detail="Choose All time for earlier years." />
+  ) : (
+    <Notice
+      icon="people"
+      title="No players yet"
+      detail="Name the players when you start a game, and their records are kept here."
+    />
+  );
 }
 
 export default function PlayersView() {
   const navigation = useNavigation();
   const { retryUnreadable } = useAppState((state) => state.historyActions);
-  const {
-    records, progress, skippedCount, canRetry,
-  } = usePlayerFigures();
+  const { records, progress, skippedCount, canRetry } = usePlayerFigures();
   const [period, setPeriod] = useState('year');
-  const { players, partnerships } = rankRecords(records ?? [], period === 'year' && yearOf(timestamp()));
+  const { players, partnerships } = rankRecords(
+    records ?? [],
+    period === 'year' && yearOf(timestamp()),
+  );
 
-  const open = (player) => navigation.navigate('Player', {
-    player, partnerships: partnershipsOf(player, partnerships), period: PERIODS[period],
-  });
+  const open = (player) =>
+    navigation.navigate('Player', {
+      player,
+      partnerships: partnershipsOf(player, partnerships),
+      period: PERIODS[period],
+    });
 
   const header = (
     <>
@@ -60,7 +70,9 @@ export default function PlayersView() {
         </CappedTextScale>
       </View>
       {records && skippedCount > 0 && (
-        <SplitRow label={`Not counted: ${countOf(skippedCount, 'saved game')} that could not be read`}>
+        <SplitRow
+          label={`Not counted: ${countOf(skippedCount, 'saved game')} that could not be read`}
+        >
           {canRetry && <PushButton label="Try again" kind="link" onPress={retryUnreadable} />}
         </SplitRow>
       )}

@@ -13,11 +13,21 @@ export default function RecordHead({ isPlayers = false }) {
   const styles = useRecordTableStyles();
   return (
     <View style={[styles.row, styles.head]}>
-      <RecordCell {...HEADING} accessibilityRole="header" style={styles.name}>{isPlayers ? 'Player' : 'Partners'}</RecordCell>
+      <RecordCell {...HEADING} accessibilityRole="header" style={styles.name}>
+        {isPlayers ? 'Player' : 'Partners'}
+      </RecordCell>
       <View style={isPlayers ? styles.playerFigures : styles.partnerFigures}>
-        <RecordCell {...HEADING} style={styles.count}>Won</RecordCell>
-        <RecordCell {...HEADING} style={styles.rate}>Win rate</RecordCell>
-        {isPlayers && <RecordCell {...HEADING} style={styles.count}>Nils made</RecordCell>}
+        <RecordCell {...HEADING} style={styles.count}>
+          Won
+        </RecordCell>
+        <RecordCell {...HEADING} style={styles.rate}>
+          Win rate
+        </RecordCell>
+        {isPlayers && (
+          <RecordCell {...HEADING} style={styles.count}>
+            Nils made
+          </RecordCell>
+        )}
         {isPlayers && <View style={styles.chevron} />}
       </View>
     </View>

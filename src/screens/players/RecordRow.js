@@ -10,9 +10,7 @@ import { recordCells, recordName, recordSummary } from '../../game/text/recordTe
 import RecordCell from './RecordCell';
 import { CHEVRON_SIZE, recordShape, useRecordTableStyles } from './recordTable';
 
-export default function RecordRow({
-  record, isLast, testID, onOpen = undefined,
-}) {
+export default function RecordRow({ record, isLast, testID, onOpen = undefined }) {
   const styles = useRecordTableStyles();
   const { won, winRate, nils } = recordCells(record);
   const row = {
@@ -22,18 +20,28 @@ export default function RecordRow({
   };
   const cells = (
     <>
-      <RecordCell preset="label" style={styles.name}>{recordName(record)}</RecordCell>
+      <RecordCell preset="label" style={styles.name}>
+        {recordName(record)}
+      </RecordCell>
       <View style={nils ? styles.playerFigures : styles.partnerFigures}>
         <RecordCell style={styles.count}>{won}</RecordCell>
-        <RecordCell preset="tinyFigure" style={styles.rate}>{winRate}</RecordCell>
+        <RecordCell preset="tinyFigure" style={styles.rate}>
+          {winRate}
+        </RecordCell>
         {nils && <RecordCell style={styles.count}>{nils}</RecordCell>}
         {onOpen && <Glyph name="chevron-forward" size={CHEVRON_SIZE} tone="muted" />}
       </View>
     </>
   );
-  return onOpen
-    ? <Tappable accessibilityHint="Shows more figures" onPress={() => onOpen(record)} {...row}>{cells}</Tappable>
-    : <View accessible role="group" {...row}>{cells}</View>;
+  return onOpen ? (
+    <Tappable accessibilityHint="Shows more figures" onPress={() => onOpen(record)} {...row}>
+      {cells}
+    </Tappable>
+  ) : (
+    <View accessible role="group" {...row}>
+      {cells}
+    </View>
+  );
 }
 
 RecordRow.propTypes = {

@@ -17,22 +17,33 @@ const styles = StyleSheet.create({
 function itemsOf(records, isPlayers) {
   const name = isPlayers ? 'record' : 'partnership';
   const rows = records.map((record, index) => ({
-    key: record.owner, record, isPlayers, testID: `${name}-${index}`, isLast: index === records.length - 1,
+    key: record.owner,
+    record,
+    isPlayers,
+    testID: `${name}-${index}`,
+    isLast: index === records.length - 1,
   }));
   return rows.length > 0 ? [{ key: name, isPlayers }, ...rows] : [];
 }
 
 export default function RecordTables({
-  players = [], partnerships, header, empty = null, onOpen = undefined,
+  players = [],
+  partnerships,
+  header,
+  empty = null,
+  onOpen = undefined,
 }) {
-  const renderItem = ({ item }) => (item.record ? (
-    <RecordRow
-      record={item.record}
-      isLast={item.isLast}
-      testID={item.testID}
-      onOpen={item.isPlayers ? onOpen : undefined}
-    />
-  ) : <RecordHead isPlayers={item.isPlayers} />);
+  const renderItem = ({ item }) =>
+    item.record ? (
+      <RecordRow
+        record={item.record}
+        isLast={item.isLast}
+        testID={item.testID}
+        onOpen={item.isPlayers ? onOpen : undefined}
+      />
+    ) : (
+      <RecordHead isPlayers={item.isPlayers} />
+    );
   return (
     <FlatList
       testID="records-list"

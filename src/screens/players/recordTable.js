@@ -1,15 +1,15 @@
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
-import {
-  inRow, RADIUS, space, TOUCH_SIZE, wrapping,
-} from '../../design-system/tokens';
+import { inRow, RADIUS, space, TOUCH_SIZE, wrapping } from '../../design-system/tokens';
 
 export const CHEVRON_SIZE = 14;
 
 const FIGURES = { ...inRow, gap: space.xs, marginLeft: 'auto' };
 
 export const recordShape = PropTypes.shape({
-  names: PropTypes.arrayOf(PropTypes.string), games: PropTypes.number, wins: PropTypes.number,
+  names: PropTypes.arrayOf(PropTypes.string),
+  games: PropTypes.number,
+  wins: PropTypes.number,
 });
 
 /** A table is drawn a row at a time, so that a list can leave out those that are off the screen. */
@@ -28,9 +28,7 @@ export const useRecordTableStyles = themedStyles((palette) => ({
   },
   head: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
   body: { minHeight: TOUCH_SIZE },
-  last: {
-    marginBottom: space.sm, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS,
-  },
+  last: { marginBottom: space.sm, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
   // A name too long for its column takes the line, and the figures go below it.
   name: { flexGrow: 1, maxWidth: '100%', textAlign: 'left' },
   playerFigures: { ...FIGURES, width: '76%' },

@@ -13,11 +13,12 @@ import { readRuleNumber } from '../../game/formValues';
 import { totalText } from '../../game/text/words';
 import { wholeNumber } from '../../game/valueSchemas';
 
-const SWITCH_OPTIONS = [[false, 'Off'], [true, 'On']];
+const SWITCH_OPTIONS = [
+  [false, 'Off'],
+  [true, 'On'],
+];
 
-export default function HouseRuleChooser({
-  rule, rules, onChoose, onClosed,
-}) {
+export default function HouseRuleChooser({ rule, rules, onChoose, onClosed }) {
   const explain = (value) => rule.explain?.({ ...rules, [rule.key]: value });
   if (!rule.range) {
     const items = (rule.options ?? SWITCH_OPTIONS).map(([value, label]) => ({
@@ -38,15 +39,27 @@ export default function HouseRuleChooser({
       testID="house-rule-number"
       isNumber
       initial={totalText(isOn ? rules[rule.key] : rule.suggestion)}
-      schema={
-z.pipe(z.transform((typed) => readRuleNumber(rule, typed)), wholeNumber(...rule.range))
-}
+      schema={z.pipe(
+        z.transform((typed) => readRuleNumber(rule, typed)),
+        wholeNumber(...rule.range),
+      )}
       onSave={onChoose}
       onClosed={onClosed}
     >
-      {(close) => (isOn
-        ? <PushButton label="Turn off" kind="link" onPress={() => close(() => onChoose(rule.initial))} />
-        : <AppText preset="detail" tone="muted">{`For example: ${explain(rule.suggestion)}`}</AppText>)}
+      {(close) =>
+        isOn ? (
+          <PushButton
+            label="Turn off"
+            kind="link"
+            onPress={() => close(() => onChoose(rule.initial))}
+          />
+        ) : (
+          <AppText
+            preset="detail"
+            tone="muted"
+          >{`For example: ${explain(rule.suggestion)}`}</AppText>
+        )
+      }
     </FieldDialog>
   );
 }

@@ -46,7 +46,9 @@ export default function HouseRulesScreen() {
               onPress={() => setOpened(rule)}
             />
             {Object.values(rule.conflict?.(rules) ?? {}).map((message) => (
-              <AppText key={message} preset="detail" tone="bad" role="alert">{message}</AppText>
+              <AppText key={message} preset="detail" tone="bad" role="alert">
+                {message}
+              </AppText>
             ))}
           </View>
         ))}

@@ -29,20 +29,18 @@ export default function RuleChangeForm({ title, game }) {
     schema,
     textPaths: ({ rules }) => rulePaths(rules, isUpdatable),
   });
-  const save = ({ rules }, leave) => ruleChange.request(rules, (updated) => (
-    leave(() => leaveAfterMove(navigation, game, updated))
-  ));
+  const save = ({ rules }, leave) =>
+    ruleChange.request(rules, (updated) => leave(() => leaveAfterMove(navigation, game, updated)));
 
   return (
     <FormScreen title={title} form={form} onSave={save}>
-      <AppText preset="detail" tone="muted">{LOCK_NOTICE}</AppText>
+      <AppText preset="detail" tone="muted">
+        {LOCK_NOTICE}
+      </AppText>
       <RulesFields form={form} isOffered={isUpdatable} />
       {ruleChange.dialog}
     </FormScreen>
   );
 }
 
-RuleChangeForm.propTypes = {
-  title: PropTypes.string.isRequired,
-  game: gameShape.isRequired,
-};
+RuleChangeForm.propTypes = { title: PropTypes.string.isRequired, game: gameShape.isRequired };

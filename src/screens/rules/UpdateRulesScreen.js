@@ -16,7 +16,11 @@ export default function UpdateRulesScreen() {
   if (!areRulesLocked(game.rounds)) return <RuleChangeForm title={TITLE} game={game} />;
   return (
     <Screen title={TITLE}>
-      <Notice icon="lock-closed" title={RULES_LOCKED} detail="Every round of a game is scored by the same rules." />
+      <Notice
+        icon="lock-closed"
+        title={RULES_LOCKED}
+        detail="Every round of a game is scored by the same rules."
+      />
     </Screen>
   );
 }

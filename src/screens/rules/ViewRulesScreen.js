@@ -18,7 +18,11 @@ export default function ViewRulesScreen() {
           <SplitRow label={label} preset="strong" tone="text">
             <AppText>{value}</AppText>
           </SplitRow>
-          {detail ? <AppText preset="detail" tone="muted">{detail}</AppText> : null}
+          {detail ? (
+            <AppText preset="detail" tone="muted">
+              {detail}
+            </AppText>
+          ) : null}
         </Panel>
       ))}
     </Screen>

@@ -21,7 +21,10 @@ export default function SetupScreen() {
   const { template, carried } = useRoute().params ?? {};
   const store = useStoreApi();
   const form = useSchemaForm({
-    initial: setupForm(template), read: readSetup, schema: setupSchema, textPaths: setupPaths,
+    initial: setupForm(template),
+    read: readSetup,
+    schema: setupSchema,
+    textPaths: setupPaths,
   });
   const [pending, setPending] = useState(null);
 
@@ -41,7 +44,11 @@ export default function SetupScreen() {
       <TemplateActions form={form} initialName={template?.name ?? ''} />
       <SetupFields form={form} />
       {pending && (
-      <EndGameDialog title="End the current game first?" onConfirm={pending.start} onClosed={() => setPending(null)} />
+        <EndGameDialog
+          title="End the current game first?"
+          onConfirm={pending.start}
+          onClosed={() => setPending(null)}
+        />
       )}
     </FormScreen>
   );

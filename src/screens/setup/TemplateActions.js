@@ -55,14 +55,20 @@ export default function TemplateActions({ form, initialName }) {
   return (
     <View style={styles.line}>
       <PushButton label="Load template" kind="link" onPress={() => open('load')} />
-      <PushButton label="Save as template" kind="link" onPress={() => form.submit(() => open('name'))} />
+      <PushButton
+        label="Save as template"
+        kind="link"
+        onPress={() => form.submit(() => open('name'))}
+      />
       {overlay?.kind === 'load' && (
         <LoadTemplateSheet
           onPick={(template) => (isDirty ? open('discard', template) : load(template))}
           onClosed={onClosed}
         />
       )}
-      {overlay?.kind === 'discard' && <DiscardDialog onConfirm={() => load(overlay.template)} onClosed={onClosed} />}
+      {overlay?.kind === 'discard' && (
+        <DiscardDialog onConfirm={() => load(overlay.template)} onClosed={onClosed} />
+      )}
       {overlay?.kind === 'name' && (
         <FieldDialog
           title="Name this template"

@@ -12,9 +12,7 @@ import PushButton from '../../design-system/components/PushButton';
 import { inRow, space } from '../../design-system/tokens';
 
 const styles = StyleSheet.create({
-  actions: {
-    ...inRow, flexWrap: 'wrap', gap: space.sm, paddingTop: space.xs,
-  },
+  actions: { ...inRow, flexWrap: 'wrap', gap: space.sm, paddingTop: space.xs },
   start: { flexGrow: 1 },
 });
 
@@ -25,9 +23,24 @@ export default function TemplateCard({ template, testID, onDelete }) {
     <Panel testID={testID}>
       <TemplateSummary template={template} />
       <View style={styles.actions}>
-        <PushButton label="Start game" hint={template.name} onPress={open('Setup')} style={styles.start} />
-        <PushButton label="Edit" kind="link" hint={template.name} onPress={open('TemplateEditor')} />
-        <PushButton label="Delete" kind="dangerLink" hint={template.name} onPress={() => onDelete(template)} />
+        <PushButton
+          label="Start game"
+          hint={template.name}
+          onPress={open('Setup')}
+          style={styles.start}
+        />
+        <PushButton
+          label="Edit"
+          kind="link"
+          hint={template.name}
+          onPress={open('TemplateEditor')}
+        />
+        <PushButton
+          label="Delete"
+          kind="dangerLink"
+          hint={template.name}
+          onPress={() => onDelete(template)}
+        />
       </View>
     </Panel>
   );

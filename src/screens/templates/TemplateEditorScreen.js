@@ -27,7 +27,9 @@ export default function TemplateEditorScreen() {
       form={form}
       onSave={(setup, leave) => saveTemplate(setup, template) && leave()}
     >
-      <Panel><LabelledField form={form} path="name" label="Template name" testID="template-name" /></Panel>
+      <Panel>
+        <LabelledField form={form} path="name" label="Template name" testID="template-name" />
+      </Panel>
       <SetupFields form={form} />
     </FormScreen>
   );

@@ -19,16 +19,30 @@ export default function TemplatesScreen() {
       title="Templates"
       isTab
       isList
-      action={<PushButton label="New template" kind="link" onPress={() => navigation.navigate('TemplateEditor')} />}
+      action={
+        <PushButton
+          label="New template"
+          kind="link"
+          onPress={() => navigation.navigate('TemplateEditor')}
+        />
+      }
     >
       <ManagedRecordList
         list="templates"
         noun="template"
-        empty={<Notice icon="bookmarks" title={NO_TEMPLATES} detail="A template keeps the names, seats and rules." />}
+        empty={
+          <Notice
+            icon="bookmarks"
+            title={NO_TEMPLATES}
+            detail="A template keeps the names, seats and rules."
+          />
+        }
         renderRow={(template, index, askToDelete) => (
           <TemplateCard template={template} testID={`template-${index}`} onDelete={askToDelete} />
         )}
-        deletionText={({ name }) => `“${inlineName(name)}” will be gone for good. Games started from it stay as they are.`}
+        deletionText={({ name }) =>
+          `“${inlineName(name)}” will be gone for good. Games started from it stay as they are.`
+        }
         onDelete={deleteTemplate}
       />
     </Screen>

@@ -16,7 +16,13 @@ export const PAGE_SIZE = 12;
  * record that is not pinned is replaced or removed.
  */
 export default function createCollection({
-  name, device, queue, parse, isPinned = () => false, onChange, beforeRewrite = () => {},
+  name,
+  device,
+  queue,
+  parse,
+  isPinned = () => false,
+  onChange,
+  beforeRewrite = () => {},
 }) {
   const prefix = `${name}/`;
   const order = createRecordOrder(isPinned);
@@ -34,15 +40,17 @@ export default function createCollection({
     const wanted = ids.filter(isUnread);
     const keys = wanted.map((id) => prefix + id);
     const texts = keys.length > 0 ? await readKeys(device, keys) : null;
-    return ids.filter((id) => present.has(id) && !isSkipped(id)).flatMap((id) => {
-      const record = loaded.get(id) ?? parse(parseJson(texts?.get(prefix + id)));
-      if (record?.id === id) {
-        order.rank(record);
-        return record;
-      }
-      (texts?.has(prefix + id) ? damaged : unreadable).add(id);
-      return [];
-    });
+    return ids
+      .filter((id) => present.has(id) && !isSkipped(id))
+      .flatMap((id) => {
+        const record = loaded.get(id) ?? parse(parseJson(texts?.get(prefix + id)));
+        if (record?.id === id) {
+          order.rank(record);
+          return record;
+        }
+        (texts?.has(prefix + id) ? damaged : unreadable).add(id);
+        return [];
+      });
   }
 
   /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
@@ -164,7 +172,7 @@ export default function createCollection({
      */
     async adopt(record) {
       if (present.has(record.id)) beforeRewrite();
-      if (!await queue.tryWrite(prefix + record.id, record)) return false;
+      if (!(await queue.tryWrite(prefix + record.id, record))) return false;
       if (damaged.delete(record.id)) order.remove(record.id);
       present.add(record.id);
       order.rank(record);

@@ -6,9 +6,7 @@
 import parseJson from '../../utils/parseJson';
 import { readKeys } from './reading';
 
-export default function createDerivedValue({
-  key, device, queue, hasUnsaved,
-}) {
+export default function createDerivedValue({ key, device, queue, hasUnsaved }) {
   let isRemoving = false;
   let edition = 0;
 
@@ -23,7 +21,11 @@ export default function createDerivedValue({
       if (isRemoving) return;
       isRemoving = true;
       queue().remove(key);
-      queue().flush().then(() => { isRemoving = false; });
+      queue()
+        .flush()
+        .then(() => {
+          isRemoving = false;
+        });
     },
 
     /** What an earlier launch kept, unless it has been discarded since. */

@@ -14,7 +14,13 @@ const VERSION_KEY = 'schemaVersion';
  * read are left alone and the rest opens.
  */
 export default async function openStorage({
-  device, format, kinds, skipUnreadable, onChange, onFailure, onUnsaved,
+  device,
+  format,
+  kinds,
+  skipUnreadable,
+  onChange,
+  onFailure,
+  onUnsaved,
 }) {
   const allKeys = await device.getAllKeys().catch(() => undefined);
   if (!allKeys) return { status: 'unreadable' };
@@ -29,9 +35,7 @@ export default async function openStorage({
 
   const queue = createWriteQueue(device, { onFailure, onUnsaved });
   const open = async (name) => {
-    const collection = createCollection({
-      name, device, queue, onChange, ...kinds[name],
-    });
+    const collection = createCollection({ name, device, queue, onChange, ...kinds[name] });
     await collection.open(allKeys, texts.get(name));
     return collection;
   };
@@ -46,7 +50,5 @@ export default async function openStorage({
   if (texts.has(VERSION_KEY) && versionText !== `${format}`) queue.write(VERSION_KEY, format);
   games.writeList();
   templates.writeList();
-  return {
-    status: 'ready', games, templates, queue,
-  };
+  return { status: 'ready', games, templates, queue };
 }

@@ -6,7 +6,10 @@ export async function readKeys(device, keys) {
     // One unreadable key fails a whole multiGet.
     const texts = new Map();
     for (const key of keys) {
-      await device.getItem(key).then((text) => texts.set(key, text), () => {});
+      await device.getItem(key).then(
+        (text) => texts.set(key, text),
+        () => {},
+      );
     }
     return texts;
   }

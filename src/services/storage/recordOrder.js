@@ -66,7 +66,10 @@ export default function createRecordOrder(isPinned) {
     /** Sorts all ranked ids. One that could not be read has no rank, and keeps its position. */
     sort() {
       const slots = [...listed, ...takeRankedLoose()];
-      const sorted = slots.filter((id) => ranks.has(id)).sort(byRank).reverse();
+      const sorted = slots
+        .filter((id) => ranks.has(id))
+        .sort(byRank)
+        .reverse();
       listed = slots.map((id) => (ranks.has(id) ? sorted.pop() : id));
     },
   };

@@ -13,7 +13,11 @@ export default function createWriteQueue(device, { onFailure, onUnsaved }) {
   let draining = null;
   let retryTimer = null;
 
-  const succeeds = (call) => call.then(() => true, () => false);
+  const succeeds = (call) =>
+    call.then(
+      () => true,
+      () => false,
+    );
   const setItem = (key, value) => succeeds(device.setItem(key, JSON.stringify(value)));
 
   function forget(key) {

@@ -41,12 +41,16 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
 
   try {
     const fileName = `spades-score-${moment().format('YYYY-MM-DD')}.json`;
-    if (!await saveTextFile(fileName, pieces())) return { outcome: 'cancelled' };
+    if (!(await saveTextFile(fileName, pieces()))) return { outcome: 'cancelled' };
     const leftOut = Object.fromEntries(LISTS.map((list) => [list, stored[list] - saved[list]]));
     return { outcome: 'done', saved, leftOut };
   } catch (error) {
-    if (error instanceof Refusal) return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };
-    return { outcome: 'refused', reason: `The file could not be written. Storage may be full. (${error.message})` };
+    if (error instanceof Refusal)
+      return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };
+    return {
+      outcome: 'refused',
+      reason: `The file could not be written. Storage may be full. (${error.message})`,
+    };
   } finally {
     // Shows any damage that was met now, not at the next tap of a round.
     await storage.games.readFirst(1);

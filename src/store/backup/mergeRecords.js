@@ -31,8 +31,8 @@ export default async function mergeRecords(store, entries, { signal, onProgress 
   const newPastGameIds = [];
 
   async function adoptGameInProgress(game) {
-    const restored = await isTableFree(store.getState()) ? game : endGame(game);
-    if (!await storage.games.adopt(restored)) return false;
+    const restored = (await isTableFree(store.getState())) ? game : endGame(game);
+    if (!(await storage.games.adopt(restored))) return false;
     report.gameInProgress ??= restored.status;
     // It takes the table at once, so that a second one finds the table taken.
     if (isActive(restored)) await storage.games.tidy();
@@ -52,7 +52,7 @@ export default async function mergeRecords(store, entries, { signal, onProgress 
       const { list, read } = entries[index];
       const record = read();
       if (!record) report.unreadable[list] += 1;
-      else if (!await storage[list].isVacant(record.id, isNewerFormat)) {
+      else if (!(await storage[list].isVacant(record.id, isNewerFormat))) {
         report.alreadyThere[list] += 1;
       } else if (await adopt(list, record)) report.added[list] += 1;
       else return 'full';

@@ -7,10 +7,11 @@ import Refusal from '../../game/Refusal';
 import createPacer from '../../utils/createPacer';
 import mergeRecords from './mergeRecords';
 
-const whenAborted = (signal) => new Promise((resolve) => {
-  if (signal.aborted) resolve();
-  else signal.addEventListener('abort', resolve);
-});
+const whenAborted = (signal) =>
+  new Promise((resolve) => {
+    if (signal.aborted) resolve();
+    else signal.addEventListener('abort', resolve);
+  });
 
 /** The file's entries, or none if cancelled. */
 async function entriesOf(file, { signal, onProgress }) {
@@ -36,7 +37,8 @@ async function entriesOf(file, { signal, onProgress }) {
 
 export const refusedFor = (error) => ({
   outcome: 'refused',
-  reason: error instanceof Refusal ? error.message : `This file could not be read. (${error.message})`,
+  reason:
+    error instanceof Refusal ? error.message : `This file could not be read. (${error.message})`,
 });
 
 /** `file` is from `pickTextFile`. Resolves as `mergeRecords` does, or 'refused' with a `reason`. */
