@@ -7,7 +7,7 @@ import auditScreen from './support/auditScreen.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 
-const { createGame, endGame } = await importSource('src/game/lifecycle.js');
+const { createGame, endGame } = await importSource('src/game/moves/lifecycle.js');
 const { A_WINS, B_WINS, copiesOf, gameOf } = await importSource('__tests__/support/players.js');
 
 const LONG_NAMES = [

@@ -5,7 +5,7 @@ import importSource from './support/source.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
 
 const { BIG_HAND, PLAIN_HAND, newGame, play, setupOf, times } = games;
-const { createGame } = await importSource('src/game/lifecycle.js');
+const { createGame } = await importSource('src/game/moves/lifecycle.js');
 
 const wonGames = (count) =>
   Array.from({ length: count }, () => play(newGame({ targetScore: 100 }), BIG_HAND));

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renameAll } from '../../src/game/lifecycle';
+import { renameAll } from '../../src/game/moves/lifecycle';
 import { BIG_HAND, newGame, PLAIN_HAND, play, withBids } from '../support/games';
 import {
   isShown,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { endGame } from '../../src/game/lifecycle';
+import { endGame } from '../../src/game/moves/lifecycle';
 import { BIG_HAND, newGame, PLAIN_HAND, play, times, withBids } from '../support/games';
 import {
   launchWith,

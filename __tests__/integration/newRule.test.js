@@ -2,7 +2,7 @@
 
 import { screen } from '@testing-library/react-native';
 import RULES from '../../src/game/rules/declarations';
-import UPGRADES from '../../src/game/upgrades';
+import UPGRADES from '../../src/game/stored/upgrades';
 import format1 from '../fixtures/format-1.json';
 import memoryDevice from '../support/memoryDevice';
 

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { endGame } from '../../src/game/lifecycle';
+import { endGame } from '../../src/game/moves/lifecycle';
 import { storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createGame, endGame } from '../../src/game/lifecycle';
+import { createGame, endGame } from '../../src/game/moves/lifecycle';
 import { BIG_HAND, BOTH_SET, newGame, PLAIN_HAND, play, setupOf } from '../support/games';
 import { isShown, launchWith, press, tap, textsOf } from '../support/phone';
 

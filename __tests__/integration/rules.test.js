@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { updateRules } from '../../src/game/ruleChange';
+import { updateRules } from '../../src/game/moves/ruleChange';
 import { newGame, PLAIN_HAND, play, withBids, withTricks } from '../support/games';
 import {
   button,

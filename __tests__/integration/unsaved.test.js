@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { endGame } from '../../src/game/lifecycle';
+import { endGame } from '../../src/game/moves/lifecycle';
 import { BIG_HAND, newGame } from '../support/games';
 import {
   enterHand,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { parseStoredGame } from '../../src/game/storedGame';
+import { parseStoredGame } from '../../src/game/stored/storedGame';
 import { anyRules, anyShape, SEEDED, sideCountOf } from '../support/arbitraries';
 import { bagsOf, setupOf, toBid, totalsOf } from '../support/games';
 import memoryDevice from '../support/memoryDevice';

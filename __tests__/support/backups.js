@@ -2,8 +2,8 @@
  * Backs up and restores at the level of the store, through the stand-in file dialogs.
  */
 
-import { endGame } from '../../src/game/lifecycle';
-import { toTemplate } from '../../src/game/setup';
+import { endGame } from '../../src/game/moves/lifecycle';
+import { toTemplate } from '../../src/game/stored/setup';
 import { pickTextFile } from '../../src/services/files';
 import backUp from '../../src/store/backup/backUp';
 import restore from '../../src/store/backup/restore';

@@ -3,11 +3,17 @@
  * 'nil', 'blindNil' or such as 'blind 8'. A list with one entry for each team is entered by team.
  */
 
-import { enterByTeam, finalizeRound, saveBids, setBid, setTricks } from '../../src/game/entry';
-import { FORMAT } from '../../src/game/formats';
-import { adjustScore } from '../../src/game/adjustments';
-import { createGame } from '../../src/game/lifecycle';
-import { openRoundOf } from '../../src/game/progress';
+import {
+  enterByTeam,
+  finalizeRound,
+  saveBids,
+  setBid,
+  setTricks,
+} from '../../src/game/moves/entry';
+import { FORMAT } from '../../src/game/stored/formats';
+import { adjustScore } from '../../src/game/moves/adjustments';
+import { createGame } from '../../src/game/moves/lifecycle';
+import { openRoundOf } from '../../src/game/round/progress';
 import { DEFAULT_RULES } from '../../src/game/rules';
 import { sidesOf } from '../../src/game/seating';
 

@@ -1,4 +1,4 @@
-import { createGame } from '../../src/game/lifecycle';
+import { createGame } from '../../src/game/moves/lifecycle';
 import { play, setupOf } from './games';
 
 export const A_WINS = [

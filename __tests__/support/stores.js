@@ -1,9 +1,9 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { adjustScore, deleteAdjustment } from '../../src/game/adjustments';
-import { correctRound, deleteRound } from '../../src/game/correction';
-import * as entryMoves from '../../src/game/entry';
-import { endGame, resumeGame } from '../../src/game/lifecycle';
-import { updateRules } from '../../src/game/ruleChange';
+import { adjustScore, deleteAdjustment } from '../../src/game/moves/adjustments';
+import { correctRound, deleteRound } from '../../src/game/moves/correction';
+import * as entryMoves from '../../src/game/moves/entry';
+import { endGame, resumeGame } from '../../src/game/moves/lifecycle';
+import { updateRules } from '../../src/game/moves/ruleChange';
 import createAppStore from '../../src/store/createAppStore';
 import { toBid } from './games';
 

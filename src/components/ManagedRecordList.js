@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import ConfirmDialog from '../design-system/components/ConfirmDialog';
 import PushButton from '../design-system/components/PushButton';
 import SplitRow from '../design-system/components/SplitRow';
-import { countOf } from '../game/text/words';
+import { countOf } from '../game/words';
 import { useAppState } from '../store/StoreContext';
 import PagedRecordList from './PagedRecordList';
 

@@ -5,7 +5,7 @@
 import AppText from '../design-system/components/AppText';
 import SplitRow from '../design-system/components/SplitRow';
 import { ruleSummary, setupSidesText } from '../game/text/ruleText';
-import { MODE_LABELS } from '../game/text/words';
+import { MODE_LABELS } from '../game/words';
 import { templateShape } from './recordShapes';
 
 export default function TemplateSummary({ template }) {

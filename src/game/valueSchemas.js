@@ -4,7 +4,7 @@
 
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod/mini';
-import { totalText } from './text/words';
+import { totalText } from './words';
 
 export const rangeMessage = (min, max) =>
   `Enter a whole number from ${totalText(min)} to ${totalText(max)}`;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import ConfirmDialog from '../design-system/components/ConfirmDialog';
-import { judge } from '../game/progress';
-import { updateRules, withRules } from '../game/ruleChange';
+import { judge } from '../game/round/progress';
+import { updateRules, withRules } from '../game/moves/ruleChange';
 import { ruleChangeWarning } from '../game/text/ruleText';
 import attempt from '../store/attempt';
 import { useStoreApi } from '../store/StoreContext';

@@ -1,4 +1,4 @@
-import { isActive } from '../game/progress';
+import { isActive } from '../game/round/progress';
 
 const stackOf = (...names) => ({
   index: names.length,

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import MenuSheet from '../design-system/components/MenuSheet';
-import { resumeGame } from '../game/lifecycle';
-import { newPartners, sameTable, setupOfGame } from '../game/rematch';
+import { resumeGame } from '../game/moves/lifecycle';
+import { newPartners, sameTable, setupOfGame } from '../game/moves/rematch';
 import { setupSidesText } from '../game/text/ruleText';
-import { inlineName } from '../game/text/words';
+import { inlineName } from '../game/words';
 import { useAppState } from '../store/StoreContext';
 import { stackFor } from './gameRoutes';
 

@@ -1,9 +1,9 @@
 import { createStore } from 'zustand';
-import gameSlice from './gameSlice';
-import historySlice from './historySlice';
-import launchSlice from './launchSlice';
-import templatesSlice from './templatesSlice';
-import toastSlice from './toastSlice';
+import gameSlice from './slices/gameSlice';
+import historySlice from './slices/historySlice';
+import launchSlice from './slices/launchSlice';
+import templatesSlice from './slices/templatesSlice';
+import toastSlice from './slices/toastSlice';
 
 /** `device` is AsyncStorage, or anything with its interface. */
 export default function createAppStore(device) {

@@ -1,4 +1,4 @@
-import { endGame } from '../../../src/game/lifecycle';
+import { endGame } from '../../../src/game/moves/lifecycle';
 import { newGame, storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import { launchStore, readAll, settled } from '../../support/stores';

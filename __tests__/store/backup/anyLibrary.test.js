@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { endGame } from '../../../src/game/lifecycle';
+import { endGame } from '../../../src/game/moves/lifecycle';
 import { anyTable, SEEDED } from '../../support/arbitraries';
 import {
   activeGame,

@@ -1,4 +1,4 @@
-import { writeBackup } from '../../../src/game/backup/backupFile';
+import { writeBackup } from '../../../src/game/stored/backupFile';
 import {
   activeGame,
   backupOf,

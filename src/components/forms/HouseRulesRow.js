@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import LinkRow from '../../design-system/components/LinkRow';
-import { readRules } from '../../game/formValues';
+import { readRules } from '../../game/forms/formValues';
 import { houseRulesInUse } from '../../game/rules';
 import { formShape } from '../recordShapes';
 

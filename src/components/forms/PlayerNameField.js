@@ -10,7 +10,7 @@ import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
 import { sideIndexOfSeat, teamLetter } from '../../game/seating';
-import { joinParts } from '../../game/text/words';
+import { joinParts } from '../../game/words';
 import { formShape } from '../recordShapes';
 import BoundTextBox from './BoundTextBox';
 import ErrorLine from './ErrorLine';

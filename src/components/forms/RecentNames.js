@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import { useWatch } from 'react-hook-form';
 import Chip from '../../design-system/components/Chip';
 import { space } from '../../design-system/tokens';
-import recentNames from '../../game/recentNames';
+import recentNames from '../../game/stats/recentNames';
 import { useAppState } from '../../store/StoreContext';
 import { formShape } from '../recordShapes';
 

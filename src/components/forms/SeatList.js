@@ -5,7 +5,7 @@
 import { useRef, useState } from 'react';
 import PropTypes from 'prop-types';
 import { announce } from '../../design-system/useAnnouncement';
-import { moveSeat } from '../../game/formValues';
+import { moveSeat } from '../../game/forms/formValues';
 import { tick } from '../../services/haptics';
 import { formShape } from '../recordShapes';
 import PlayerNameField from './PlayerNameField';

@@ -7,11 +7,11 @@ import { useWatch } from 'react-hook-form';
 import AppText from '../../design-system/components/AppText';
 import Segments from '../../design-system/components/Segments';
 import { space, wrapping } from '../../design-system/tokens';
-import { reseatForTeams } from '../../game/formValues';
-import { THREE_SIDED_DEALS } from '../../game/outlook';
+import { reseatForTeams } from '../../game/forms/formValues';
+import { THREE_SIDED_DEALS } from '../../game/round/outlook';
 import { hasRisingDeal, USUAL_TRICKS } from '../../game/rules';
 import { SIDE_COUNTS } from '../../game/seating';
-import { MODE_LABELS } from '../../game/text/words';
+import { MODE_LABELS } from '../../game/words';
 import { formShape } from '../recordShapes';
 
 const MODES = Object.entries(MODE_LABELS);

@@ -7,7 +7,7 @@ import AppText from '../../design-system/components/AppText';
 import SplitRow from '../../design-system/components/SplitRow';
 import { pointsTone } from '../../design-system/palettes';
 import { lineText } from '../../game/text/resultText';
-import { deltaText } from '../../game/text/words';
+import { deltaText } from '../../game/words';
 import { resultShape } from '../recordShapes';
 
 export default function ResultLines({ players, result, preset = 'detail' }) {

@@ -15,7 +15,7 @@ import { space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
 import { adjustmentTitle, bagsAddedText, enteredText } from '../../game/text/resultText';
 import { dealerText } from '../../game/text/roundText';
-import { countOf, deltaText, joinParts, totalText } from '../../game/text/words';
+import { countOf, deltaText, joinParts, totalText } from '../../game/words';
 import { gameShape, sheetEntryShape } from '../recordShapes';
 import ResultLines from './ResultLines';
 

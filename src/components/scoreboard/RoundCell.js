@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { pointsTone } from '../../design-system/palettes';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
-import { deltaText, totalText } from '../../game/text/words';
+import { deltaText, totalText } from '../../game/words';
 import useTableStyles from './tableStyles';
 
 export default function RoundCell({ name, total, delta, summary, penalty, isCrowded }) {

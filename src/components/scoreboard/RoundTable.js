@@ -10,7 +10,7 @@ import AppText from '../../design-system/components/AppText';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import PushButton from '../../design-system/components/PushButton';
 import { sideTone } from '../../design-system/palettes';
-import { isActive, sheetOf } from '../../game/progress';
+import { isActive, sheetOf } from '../../game/round/progress';
 import { sidesOf } from '../../game/seating';
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { gameShape } from '../recordShapes';

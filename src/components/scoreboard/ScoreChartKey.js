@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
-import { inlineName, joinParts } from '../../game/text/words';
+import { inlineName, joinParts } from '../../game/words';
 import ScoreChartLine from './ScoreChartLine';
 
 const SAMPLE = { width: 31, height: 4 };

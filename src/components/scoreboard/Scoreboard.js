@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { PAGE_WIDTH, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
-import { totalText } from '../../game/text/words';
+import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
 import SideScore from './SideScore';
 

@@ -7,7 +7,7 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { sideTone } from '../../design-system/palettes';
 import { wrapping } from '../../design-system/tokens';
-import { inlineName } from '../../game/text/words';
+import { inlineName } from '../../game/words';
 
 const styles = StyleSheet.create({
   line: { ...wrapping, maxWidth: '100%' },

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import AppText from '../../design-system/components/AppText';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { sidesOf } from '../../game/seating';
-import { countOf, totalText } from '../../game/text/words';
+import { countOf, totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
 import SidePane, { paneLines } from './SidePane';
 

@@ -7,7 +7,7 @@ import AppText from '../../design-system/components/AppText';
 import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
 import { partnersText } from '../../game/text/gameText';
-import { totalText } from '../../game/text/words';
+import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
 import SideName from './SideName';
 

@@ -2,7 +2,7 @@
  * Where everything on the score chart goes, in points from its top left corner.
  */
 
-import { totalText } from '../../game/text/words';
+import { totalText } from '../../game/words';
 
 export const CHART_HEIGHT = 160;
 export const LABEL_SIZE = 12;

@@ -3,7 +3,7 @@
  */
 
 import { itemiseRound, TEN_BID } from '../../scoring';
-import { countOf, deltaText, totalText } from '../text/words';
+import { countOf, deltaText, totalText } from '../words';
 import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './inForce';
 
 const DOUBLING = [

@@ -2,7 +2,7 @@
  * What a backup and a restore report: a `title` and its `lines`, or null for nothing.
  */
 
-import { countOf, joinParts } from './words';
+import { countOf, joinParts } from '../words';
 
 const recordsText = ({ games, templates }) =>
   joinParts(

@@ -2,7 +2,7 @@
  * The score chart in words, for those who cannot see it.
  */
 
-import { countOf, inlineName, joinParts, totalText } from './words';
+import { countOf, inlineName, joinParts, totalText } from '../words';
 
 const pointText = ({ round, total }) =>
   `${totalText(total)} ${round === 0 ? 'before round 1' : `after round ${round}`}`;

@@ -3,11 +3,11 @@
  */
 
 import { leadersAmong, PROGRESSIVE_ROUNDS, ruleThatOuts } from '../../scoring';
-import { finalizedRoundsOf, isActive, openRoundOf, setsOf } from '../progress';
-import { bidsItself, hasEntries } from '../roundShape';
+import { finalizedRoundsOf, isActive, openRoundOf, setsOf } from '../round/progress';
+import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
 import { isDefaultName, playerById, sidesOf } from '../seating';
-import { countOf, deltaText, inlineName, joinParts, listNames, totalText } from './words';
+import { countOf, deltaText, inlineName, joinParts, listNames, totalText } from '../words';
 
 const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;

@@ -2,8 +2,8 @@
  * A player's or partnership's record in words.
  */
 
-import { isPlayer } from '../playerRecords';
-import { joinParts, listNames } from './words';
+import { isPlayer } from '../stats/playerRecords';
+import { joinParts, listNames } from '../words';
 
 const NONE = '–';
 

@@ -3,7 +3,7 @@
  */
 
 import { bidsOfSide, rowIdOf } from '../../scoring';
-import { rowIdsOfSide } from '../roundShape';
+import { rowIdsOfSide } from '../round/roundShape';
 import { playerById, sidesOf } from '../seating';
 import {
   BID_LABELS,
@@ -13,7 +13,7 @@ import {
   deltaText,
   inlineName,
   joinParts,
-} from './words';
+} from '../words';
 
 const DOUBLED_BY = { blindBid: 'blind, doubled', tenBid: 'ten for 200' };
 

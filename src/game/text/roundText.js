@@ -3,7 +3,7 @@
  */
 
 import { bidsOfSide, contractOf, isNil, isNilMade } from '../../scoring';
-import { bidsProblem, minimumProblem, tricksCounted, tricksProblem } from '../roundChecks';
+import { bidsProblem, minimumProblem, tricksCounted, tricksProblem } from '../round/roundChecks';
 import {
   bidOf,
   dealerOf,
@@ -14,11 +14,11 @@ import {
   sideOfRow,
   stepOf,
   tricksInRound,
-} from '../roundShape';
+} from '../round/roundShape';
 import { allowedNilKinds, hasRisingDeal } from '../rules';
 import { playerById, sidesOf } from '../seating';
 import { nilOutcome } from './resultText';
-import { bidText, countOf, inlineName, joinParts, listNames } from './words';
+import { bidText, countOf, inlineName, joinParts, listNames } from '../words';
 
 /** "Bid 5 + Nil", or '' before the side has bid. */
 export function contractText(side, round) {

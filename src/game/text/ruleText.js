@@ -2,12 +2,12 @@
  * Rules in words, from their declarations and the values in force.
  */
 
-import { openRoundOf } from '../progress';
-import { isEntered, rowsOf } from '../roundShape';
+import { openRoundOf } from '../round/progress';
+import { isEntered, rowsOf } from '../round/roundShape';
 import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
 import { seatedOnSide } from '../seating';
 import { consequenceText } from './gameText';
-import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from './words';
+import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from '../words';
 
 export const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
 

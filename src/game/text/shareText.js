@@ -2,10 +2,10 @@
  * A past game's result as a chat message. Nothing is set in columns, which a chat would not keep.
  */
 
-import { sheetOf } from '../progress';
+import { sheetOf } from '../round/progress';
 import { sidesOf } from '../seating';
 import { endReasonText, outcomeText, partnersText } from './gameText';
-import { inlineName, joinParts, totalText } from './words';
+import { inlineName, joinParts, totalText } from '../words';
 
 const MOST_LINES = 20;
 

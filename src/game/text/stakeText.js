@@ -3,10 +3,10 @@
  * `delta` once its tricks are in.
  */
 
-import { previewRound, stakeOf } from '../outlook';
-import { isSideEntered, stepOf } from '../roundShape';
+import { previewRound, stakeOf } from '../round/outlook';
+import { isSideEntered, stepOf } from '../round/roundShape';
 import { contractText } from './roundText';
-import { countOf, joinParts, totalText } from './words';
+import { countOf, joinParts, totalText } from '../words';
 
 function bidStake(game, round, side) {
   const facts = joinParts([totalText(game.totals[side.id]), countOf(game.bags[side.id], 'bag')]);

@@ -3,9 +3,9 @@
  */
 
 import PropTypes from 'prop-types';
-import { bidOf, dealerOf } from '../../game/roundShape';
+import { bidOf, dealerOf } from '../../game/round/roundShape';
 import { isPlainZero } from '../../game/text/roundText';
-import { BID_LABELS } from '../../game/text/words';
+import { BID_LABELS } from '../../game/words';
 import { isNil } from '../../scoring';
 import BidToggles from './BidToggles';
 import EntryRow from './EntryRow';

@@ -7,9 +7,9 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import Chip from '../../design-system/components/Chip';
 import { space, wrapping } from '../../design-system/tokens';
-import { offerFor } from '../../game/roundChecks';
-import { bidOf } from '../../game/roundShape';
-import { BID_LABELS } from '../../game/text/words';
+import { offerFor } from '../../game/round/roundChecks';
+import { bidOf } from '../../game/round/roundShape';
+import { BID_LABELS } from '../../game/words';
 import useEntry, { useEntryActions } from './useEntry';
 
 const styles = StyleSheet.create({

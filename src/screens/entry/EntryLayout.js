@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import { storeShape } from '../../components/recordShapes';
 import Screen from '../../components/Screen';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
-import { stepOf } from '../../game/roundShape';
+import { stepOf } from '../../game/round/roundShape';
 import EntryRows from './EntryRows';
 import SideScores from './SideScores';
 import TeamSwitch from './TeamSwitch';

@@ -8,9 +8,9 @@ import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
 import { inRow } from '../../design-system/tokens';
 import useAnnouncement from '../../design-system/useAnnouncement';
-import { isReadyToScore } from '../../game/outlook';
+import { isReadyToScore } from '../../game/round/outlook';
 import { hintOf, promptText } from '../../game/text/roundText';
-import { joinParts } from '../../game/text/words';
+import { joinParts } from '../../game/words';
 import useEntry, { useEntryActions } from './useEntry';
 
 const styles = StyleSheet.create({ line: inRow, words: { flex: 1 } });

@@ -11,7 +11,7 @@ import { panelLook } from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { useReveal } from '../../design-system/reveal';
 import { inRow, space, wrapping } from '../../design-system/tokens';
-import { tricksInRound } from '../../game/roundShape';
+import { tricksInRound } from '../../game/round/roundShape';
 import Stepper from './Stepper';
 import useEntry, { useEntryActions } from './useEntry';
 

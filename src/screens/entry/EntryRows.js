@@ -2,7 +2,7 @@
  * A row for each number of the open step, in bidding order.
  */
 
-import { rowsOf, stepOf } from '../../game/roundShape';
+import { rowsOf, stepOf } from '../../game/round/roundShape';
 import BidRow from './BidRow';
 import TrickRow from './TrickRow';
 import useEntry from './useEntry';

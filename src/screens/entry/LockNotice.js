@@ -5,7 +5,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
-import { stepOf } from '../../game/roundShape';
+import { stepOf } from '../../game/round/roundShape';
 import { hintOf } from '../../game/text/roundText';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
 import { areRulesLocked } from '../../scoring';

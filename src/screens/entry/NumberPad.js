@@ -4,9 +4,9 @@
  */
 
 import { StyleSheet, View } from 'react-native';
-import { rangeOfRow } from '../../game/entry';
-import { tricksLeftFor } from '../../game/outlook';
-import { stepOf } from '../../game/roundShape';
+import { rangeOfRow } from '../../game/moves/entry';
+import { tricksLeftFor } from '../../game/round/outlook';
+import { stepOf } from '../../game/round/roundShape';
 import PadKey from './PadKey';
 import useEntry, { useEntryActions } from './useEntry';
 

@@ -6,10 +6,10 @@ import PropTypes from 'prop-types';
 import SidePane from '../../components/scoreboard/SidePane';
 import AppText from '../../design-system/components/AppText';
 import { pointsTone } from '../../design-system/palettes';
-import { stepOf } from '../../game/roundShape';
+import { stepOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import stakeText from '../../game/text/stakeText';
-import { deltaText } from '../../game/text/words';
+import { deltaText } from '../../game/words';
 import useEntry from './useEntry';
 
 export default function SideStake({ index }) {

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import Segments from '../../design-system/components/Segments';
 import { space } from '../../design-system/tokens';
-import { stepOf } from '../../game/roundShape';
-import { partingClears } from '../../game/teamRows';
+import { stepOf } from '../../game/round/roundShape';
+import { partingClears } from '../../game/round/teamRows';
 import useEntry, { useEntryActions } from './useEntry';
 
 const OPTIONS = [

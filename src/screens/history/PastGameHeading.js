@@ -6,7 +6,7 @@ import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import SplitRow from '../../design-system/components/SplitRow';
 import { outcomeText } from '../../game/text/gameText';
-import { MODE_LABELS } from '../../game/text/words';
+import { MODE_LABELS } from '../../game/words';
 import { playedText } from '../../utils/dates';
 
 export default function PastGameHeading({ game }) {

@@ -7,7 +7,7 @@ import { gameShape } from '../../components/recordShapes';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import { consequenceText } from '../../game/text/gameText';
-import { joinParts } from '../../game/text/words';
+import { joinParts } from '../../game/words';
 
 export default function DeletionDialog({ game, after, message, ...dialogProps }) {
   return (

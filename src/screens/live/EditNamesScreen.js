@@ -8,9 +8,9 @@ import FormScreen from '../../components/forms/FormScreen';
 import PlayerNameField from '../../components/forms/PlayerNameField';
 import TeamNameFields from '../../components/forms/TeamNameFields';
 import Section from '../../design-system/components/Section';
-import { namePaths } from '../../game/formValues';
-import { namesOf, renameAll } from '../../game/lifecycle';
-import { namesSchema } from '../../game/setup';
+import { namePaths } from '../../game/forms/formValues';
+import { namesOf, renameAll } from '../../game/moves/lifecycle';
+import { namesSchema } from '../../game/stored/setup';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 

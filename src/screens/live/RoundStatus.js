@@ -13,8 +13,8 @@ import MenuSheet from '../../design-system/components/MenuSheet';
 import PushButton from '../../design-system/components/PushButton';
 import Tappable from '../../design-system/components/Tappable';
 import { inRow, space } from '../../design-system/tokens';
-import { chooseDealer, reopenBids } from '../../game/entry';
-import { dealerOf } from '../../game/roundShape';
+import { chooseDealer, reopenBids } from '../../game/moves/entry';
+import { dealerOf } from '../../game/round/roundShape';
 import { dealerText, dealText } from '../../game/text/roundText';
 import { useAppState } from '../../store/StoreContext';
 

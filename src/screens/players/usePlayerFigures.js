@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import createPlayerCount from '../../store/createPlayerCount';
+import createPlayerCount from '../../store/players/createPlayerCount';
 import { useStoreApi } from '../../store/StoreContext';
 
 // A restore changes the store many times, and is counted once, when it has gone quiet.

@@ -9,8 +9,8 @@ import { ruleShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import MenuSheet from '../../design-system/components/MenuSheet';
 import PushButton from '../../design-system/components/PushButton';
-import { readRuleNumber } from '../../game/formValues';
-import { totalText } from '../../game/text/words';
+import { readRuleNumber } from '../../game/forms/formValues';
+import { totalText } from '../../game/words';
 import { wholeNumber } from '../../game/valueSchemas';
 
 const SWITCH_OPTIONS = [

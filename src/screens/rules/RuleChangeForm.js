@@ -9,7 +9,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import RulesFields from '../../components/forms/RulesFields';
 import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
-import { readRules, rulePaths, rulesForm } from '../../game/formValues';
+import { readRules, rulePaths, rulesForm } from '../../game/forms/formValues';
 import { rulesSchema } from '../../game/rules';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
 import useRuleChange from '../../hooks/useRuleChange';

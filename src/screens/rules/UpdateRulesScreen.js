@@ -4,7 +4,7 @@
 
 import Notice from '../../design-system/components/Notice';
 import Screen from '../../components/Screen';
-import { RULES_LOCKED } from '../../game/ruleChange';
+import { RULES_LOCKED } from '../../game/moves/ruleChange';
 import useShownGame from '../../hooks/useShownGame';
 import { areRulesLocked } from '../../scoring';
 import RuleChangeForm from './RuleChangeForm';

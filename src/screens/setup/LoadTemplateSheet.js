@@ -9,7 +9,7 @@ import TemplateSummary from '../../components/TemplateSummary';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
 import PanelButton from '../../design-system/components/PanelButton';
-import { NO_TEMPLATES } from '../../game/text/words';
+import { NO_TEMPLATES } from '../../game/words';
 
 const styles = StyleSheet.create({ flush: { paddingHorizontal: 0, paddingVertical: 0 } });
 

@@ -7,7 +7,7 @@ import ManagedRecordList from '../../components/ManagedRecordList';
 import Screen from '../../components/Screen';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import { inlineName, NO_TEMPLATES } from '../../game/text/words';
+import { inlineName, NO_TEMPLATES } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
 import TemplateCard from './TemplateCard';
 

@@ -3,7 +3,7 @@
  */
 
 import moment from 'moment';
-import { LISTS, writeBackup } from '../../game/backup/backupFile';
+import { LISTS, writeBackup } from '../../game/stored/backupFile';
 import Refusal, { refuseIf } from '../../game/Refusal';
 import { saveTextFile } from '../../services/files';
 

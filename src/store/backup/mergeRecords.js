@@ -3,11 +3,11 @@
  * point leaves storage whole.
  */
 
-import { isNewerFormat, LISTS } from '../../game/backup/backupFile';
-import { endGame } from '../../game/lifecycle';
-import { isActive } from '../../game/progress';
+import { isNewerFormat, LISTS } from '../../game/stored/backupFile';
+import { endGame } from '../../game/moves/lifecycle';
+import { isActive } from '../../game/round/progress';
 import createPacer from '../../utils/createPacer';
-import listActions from '../listActions';
+import listActions from '../slices/listActions';
 
 // Storage filled to the brim could save neither the list of games nor the next bid.
 const SHARE_GIVEN_BACK = 0.05;

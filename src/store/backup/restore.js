@@ -2,7 +2,7 @@
  * Restores a backup file: checks all of it, then merges its records.
  */
 
-import { readBackup, requireReadableSize } from '../../game/backup/backupFile';
+import { readBackup, requireReadableSize } from '../../game/stored/backupFile';
 import Refusal from '../../game/Refusal';
 import createPacer from '../../utils/createPacer';
 import mergeRecords from './mergeRecords';

@@ -1,0 +1,29 @@
+import { chooseDealer } from '../../../src/game/moves/entry';
+import { createGame } from '../../../src/game/moves/lifecycle';
+import { newPartners, sameTable } from '../../../src/game/moves/rematch';
+import { dealerOf } from '../../../src/game/round/roundShape';
+import { partnersText } from '../../../src/game/text/gameText';
+import { BIG_HAND, newGame, play } from '../../support/games';
+
+const start = ({ setup, carried }) => createGame(setup, carried);
+
+test('at the same table the deal moves on from the last dealer', () => {
+  const drawn = newGame({ targetScore: 200 });
+  const game = play(chooseDealer(drawn, drawn.players[1].id), BIG_HAND, BIG_HAND);
+  expect(dealerOf(game, { index: 2 }).name).toBe('Cy');
+  expect(dealerOf(start(sameTable(game)), { index: 1 }).name).toBe('Di');
+});
+
+test.each([
+  ['2 teams', 3, 6],
+  ['3 teams', 5, 15],
+])('with %s, %i games of new partners pair everyone with everyone', (shape, count, pairCount) => {
+  const pairs = new Set();
+  let game = newGame({}, shape);
+  for (let played = 0; played < count; played += 1) {
+    for (const team of game.teams) pairs.add(partnersText(game, team).split(' & ').sort().join());
+    game = start(newPartners(game));
+  }
+  expect(pairs.size).toBe(pairCount);
+  expect(game.series).toBeNull();
+});

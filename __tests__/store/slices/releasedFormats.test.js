@@ -1,0 +1,118 @@
+// Each fixture is a device's storage as a release left it. Never edit one: add a migration.
+
+import { sheetOf } from '../../../src/game/round/progress';
+import { DEFAULT_RULES } from '../../../src/game/rules';
+import format1 from '../../fixtures/format-1.json';
+import format2 from '../../fixtures/format-2.json';
+import { bagsOf, totalsOf, winnersOf } from '../../support/games';
+import memoryDevice from '../../support/memoryDevice';
+import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
+
+const recordsOf = (name, stored = format1) =>
+  JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
+
+describe('storage of format 1', () => {
+  test('opens whole', async () => {
+    const app = await launchStore(memoryDevice(format1));
+    const games = [app.game, ...(await readAll(app, 'history'))];
+    expect(games).toMatchObject(recordsOf('games'));
+    expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates'));
+    expect(toastsOf(app)).toEqual([]);
+    expect(
+      games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),
+    ).toEqual([
+      ['active', [71, 50], [1, 0], []],
+      ['finished', [200, 121], [0, 1], ['Ann']],
+      ['ended', [0, 0, 0, 0], [0, 0, 0, 0], []],
+      ['ended', [70, -180, -14], [0, 1, 1], []],
+      ['finished', [663, 663, 533], [13, 13, 13], ['Ann', 'Ben']],
+      ['finished', [261, 160], [1, 0], ['Team A']],
+    ]);
+  });
+
+  test('plays on from the middle of its round', async () => {
+    const app = await launchStore(memoryDevice(format1));
+    app.setTricks(app.game.players[2].id, 4);
+    app.setTricks(app.game.players[3].id, 5);
+    expect(totalsOf(app.finalizeRound())).toEqual([141, 0]);
+  });
+});
+
+describe('the first launch after an update from format 1', () => {
+  const everything = async (app) => [
+    app.game,
+    await readAll(app, 'history'),
+    await readAll(app, 'templates'),
+  ];
+
+  test('gives every record the default house rules, and rewrites only what changes', async () => {
+    const device = memoryDevice(format1);
+    const app = await launchStore(device);
+    const added = Object.entries(DEFAULT_RULES).filter(
+      ([key]) => !(key in recordsOf('games')[0].rules),
+    );
+    for (const { rules } of (await everything(app)).flat()) {
+      expect(rules).toMatchObject(Object.fromEntries(added));
+    }
+    expect(device.snapshot()).toEqual({ ...format1, schemaVersion: '2' });
+    app.setTricks(app.game.players[2].id, 4);
+    await settled();
+    expect(device.writtenKeys()).toEqual(['schemaVersion', `games/${app.game.id}`]);
+  });
+
+  test('loses nothing, killed at any call', async () => {
+    const device = memoryDevice(format1);
+    const points = [];
+    device.beforeCall = () => {
+      points.push(device.snapshot());
+    };
+    const app = await launchStore(device);
+    const before = await everything(app);
+    app.setTricks(app.game.players[2].id, 4);
+    await settled();
+    expect(points.length).toBeGreaterThan(5);
+    for (const point of points)
+      expect(await everything(await launchStore(memoryDevice(point)))).toEqual(before);
+    expect(await everything(await launchStore(device))).toEqual(await everything(app));
+  });
+
+  test('leaves a finished game’s result as it was stored, though today’s scoring would differ', async () => {
+    const won = recordsOf('games').at(-1);
+    const [teamA, teamB] = won.teams.map(({ id }) => id);
+    won.rounds[0].sideDeltas[teamB].points += 200;
+    const rejudged = { ...won, totals: { [teamA]: 261, [teamB]: 360 }, winnerSideIds: [teamB] };
+    const app = await launchStore(
+      memoryDevice({ ...format1, [`games/${won.id}`]: JSON.stringify(rejudged) }),
+    );
+    const game = (await readAll(app, 'history')).at(-1);
+    expect([totalsOf(game), winnersOf(game)]).toEqual([[261, 360], ['Team B']]);
+    expect(sheetOf(game).at(-1).totals).toEqual(rejudged.totals);
+  });
+});
+
+describe('storage of format 2', () => {
+  test('opens whole', async () => {
+    const app = await launchStore(memoryDevice(format2));
+    const games = [app.game, ...(await readAll(app, 'history'))];
+    expect(games).toMatchObject(recordsOf('games', format2));
+    expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates', format2));
+    expect(toastsOf(app)).toEqual([]);
+    expect(
+      games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),
+    ).toEqual([
+      ['active', [51, 50], [0, 0], []],
+      ['finished', [120, 10], [0, 0], ['Team A']],
+      ['finished', [-98, 101, 200], [2, 0, 0], ['Cy']],
+      ['ended', [20, 101], [0, 1], []],
+      ['finished', [-230, 290], [0, 6], ['Team B']],
+    ]);
+  });
+
+  test('plays on by team from the middle of its round, in its series', async () => {
+    const app = await launchStore(memoryDevice(format2));
+    app.setTricks(app.game.players[1].id, 0);
+    app.setTricks(app.game.players[3].id, 6);
+    expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
+    expect(Object.values(await app.countSeries(app.game))).toEqual([1, 1]);
+  });
+});

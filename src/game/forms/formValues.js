@@ -1,0 +1,132 @@
+/**
+ * A form holds what was typed, as typed. Reading it gives the values to validate.
+ */
+
+import { applies, DEFAULT_RULES, RULE_SCHEMAS, RULES } from '../rules';
+import { defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, teamLetter } from '../seating';
+import readNumber from './typedNumber';
+
+const TYPED_RULES = RULES.filter((rule) => rule.range && !rule.isHouse);
+const MOST_TEAMS = Math.max(...SIDE_COUNTS.teams);
+
+export function readRuleNumber({ isLoss, range }, typed) {
+  const number = readNumber(typed);
+  return isLoss ? Math.abs(number) * Math.sign(range[0]) : number;
+}
+
+const mapTyped = (rules, convert) => ({
+  ...rules,
+  ...Object.fromEntries(TYPED_RULES.map((rule) => [rule.key, convert(rule)])),
+});
+
+export const rulesForm = (rules) => ({
+  ...mapTyped(rules, ({ key }) => String(rules[key])),
+  startedFrom: rules,
+});
+
+/** A hidden field cannot show an error, so a bad value in one gives way to its starting value. */
+export function readRules({ startedFrom, ...form }, isShown = (rule) => applies(rule, form)) {
+  return mapTyped(form, (rule) => {
+    const value = readRuleNumber(rule, form[rule.key]);
+    const isKept = isShown(rule) || RULE_SCHEMAS[rule.key].safeParse(value).success;
+    return isKept ? value : startedFrom[rule.key];
+  });
+}
+
+const NEW_SETUP = { mode: 'teams', teamNames: [], playerNames: [], rules: DEFAULT_RULES };
+
+/** The form has a name for every possible seat and team, so a change of mode loses none. */
+export function setupForm({ name = '', mode, teamNames, playerNames, rules } = NEW_SETUP) {
+  return {
+    name,
+    mode,
+    sideCounts: {
+      teams: teamNames.length || 2,
+      individual: mode === 'individual' ? playerNames.length : 4,
+    },
+    teamNames: Array.from(
+      { length: MOST_TEAMS },
+      (_, index) => teamNames[index] ?? `Team ${teamLetter(index)}`,
+    ),
+    playerNames: Array.from(
+      { length: seatCount('teams', MOST_TEAMS) },
+      (_, seat) => playerNames[seat] ?? defaultNameAt(seat),
+    ),
+    rules: rulesForm(rules),
+  };
+}
+
+export function readSetup(form) {
+  const { name, mode } = form;
+  const sideCount = form.sideCounts[mode];
+  return {
+    name,
+    mode,
+    teamNames: mode === 'teams' ? form.teamNames.slice(0, sideCount) : [],
+    playerNames: form.playerNames.slice(0, seatCount(mode, sideCount)),
+    rules: readRules(form.rules),
+  };
+}
+
+export function moveSeat(playerNames, from, to) {
+  const moved = playerNames.filter((_, seat) => seat !== from);
+  moved.splice(to, 0, playerNames[from]);
+  return moved;
+}
+
+/** Reseats the names so that teams keep their players. A name never typed takes its new number. */
+export function reseatForTeams(playerNames, fromCount, toCount) {
+  const seatsByTeam = (teamCount) => {
+    const seats = [...playerNames.keys()];
+    const used = seatCount('teams', teamCount);
+    const teams = Array.from({ length: teamCount }, (_, team) =>
+      seatedOnSide(seats.slice(0, used), team, teamCount),
+    );
+    return [...teams.flat(), ...seats.slice(used)];
+  };
+  const [from, to] = [fromCount, toCount].map(seatsByTeam);
+  return playerNames.map((_, seat) => {
+    const oldSeat = from[to.indexOf(seat)];
+    const name = playerNames[oldSeat];
+    return name === defaultNameAt(oldSeat) ? defaultNameAt(seat) : name;
+  });
+}
+
+/** The paths of a form's text fields, from top to bottom. */
+export const namePaths = ({ teamNames, playerNames }) => [
+  ...playerNames.map((_, seat) => `playerNames.${seat}`),
+  ...teamNames.map((_, index) => `teamNames.${index}`),
+];
+
+export const rulePaths = (rules, isOffered = () => true) =>
+  TYPED_RULES.filter((rule) => isOffered(rule) && applies(rule, rules)).map(
+    ({ key }) => `rules.${key}`,
+  );
+
+export const setupPaths = (setup) => [...namePaths(setup), ...rulePaths(setup.rules)];
+
+const signOf = (amount) => (amount < 0 ? -1 : 1);
+const sizeText = (amount) => (amount ? `${Math.abs(amount)}` : '');
+
+/** An amount is a direction and a size, since a number pad has no minus. */
+export const adjustmentForm = ({ sideId, points = 0, bags = 0, note = '' }) => ({
+  sideId,
+  signs: { points: signOf(points), bags: signOf(bags) },
+  points: sizeText(points),
+  bags: sizeText(bags),
+  note,
+});
+
+export function readAdjustment(form) {
+  const amountOf = (key) => {
+    const typed = form[key].trim() === '' ? 0 : readNumber(form[key]);
+    // A minus that was typed anyway is meant.
+    return typed <= 0 ? typed : typed * form.signs[key];
+  };
+  return {
+    sideId: form.sideId,
+    points: amountOf('points'),
+    bags: amountOf('bags'),
+    note: form.note,
+  };
+}

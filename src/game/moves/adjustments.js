@@ -1,0 +1,75 @@
+/**
+ * Points or bags written in for one side, between rounds: a fine, or a game begun on paper.
+ */
+
+import * as z from 'zod/mini';
+import { newId } from '../idsAndClock';
+import { finalizedRoundsOf, NO_GAME, requireActive, settle } from '../round/progress';
+import { parseOrRefuse, refuseIf } from '../Refusal';
+import { sidesOf } from '../seating';
+import { idSchema, noteSchema, rangeMessage, wholeNumber } from '../valueSchemas';
+
+export const MAX_ADJUSTMENTS = 500;
+
+const upOrDownTo = (most) => wholeNumber(-most, most, rangeMessage(0, most));
+
+export const adjustmentFields = {
+  sideId: idSchema,
+  points: upOrDownTo(1000),
+  bags: upOrDownTo(100),
+  note: noteSchema,
+};
+
+export const adjustmentSchema = z
+  .object(adjustmentFields)
+  .check(
+    z.refine(({ points, bags }) => points !== 0 || bags !== 0, {
+      message: 'Enter points, bags or both',
+      path: ['points'],
+    }),
+  );
+
+function requireAdjustment(game, adjustmentId) {
+  refuseIf(!game && NO_GAME);
+  refuseIf(
+    !game.adjustments.some(({ id }) => id === adjustmentId) &&
+      'That adjustment is not in this game',
+  );
+}
+
+/** The game, not yet rescored, with a new adjustment, or with the one of this `id` changed. */
+export function withAdjustment(game, values, id) {
+  const fields = parseOrRefuse(adjustmentSchema, values);
+  if (id) requireAdjustment(game, id);
+  else requireActive(game);
+  refuseIf(
+    !sidesOf(game).some((side) => side.id === fields.sideId) && 'That side is not in this game',
+  );
+  if (id) {
+    const adjustments = game.adjustments.map((one) =>
+      one.id === id ? { ...one, ...fields } : one,
+    );
+    return { ...game, adjustments };
+  }
+  refuseIf(
+    game.adjustments.length === MAX_ADJUSTMENTS &&
+      `A game holds at most ${MAX_ADJUSTMENTS} adjustments`,
+  );
+  const added = { ...fields, afterRound: finalizedRoundsOf(game).length };
+  return { ...game, adjustments: [...game.adjustments, added] };
+}
+
+export function adjustScore(game, values, id) {
+  const { adjustments } = withAdjustment(game, values, id);
+  return settle({
+    ...game,
+    adjustments: adjustments.map((one) => ({ id: one.id ?? newId(), ...one })),
+  });
+}
+
+export function withoutAdjustment(game, adjustmentId) {
+  requireAdjustment(game, adjustmentId);
+  return { ...game, adjustments: game.adjustments.filter(({ id }) => id !== adjustmentId) };
+}
+
+export const deleteAdjustment = (game, id) => settle(withoutAdjustment(game, id));

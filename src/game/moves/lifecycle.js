@@ -1,0 +1,69 @@
+/**
+ * Moves on a game as a whole: start it, rename its players, end it early, resume it.
+ */
+
+import { FORMAT } from '../stored/formats';
+import { requireActive, settle } from '../round/progress';
+import { parseOrRefuse, refuseIf } from '../Refusal';
+import { namesSchema, setupSchema } from '../stored/setup';
+import { newId, timestamp } from '../idsAndClock';
+import { seatedOnSide } from '../seating';
+
+/** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
+export function createGame(setup, { byTeam, dealerSeat = null, series = null } = {}) {
+  const { mode, playerNames, teamNames, rules } = parseOrRefuse(setupSchema, setup);
+  const playerIds = playerNames.map(newId);
+  const teams = teamNames.map((name, index) => ({
+    id: newId(),
+    name,
+    playerIds: seatedOnSide(playerIds, index, teamNames.length),
+  }));
+  const players = playerIds.map((id, seat) => ({
+    id,
+    name: playerNames[seat],
+    seat,
+    teamId: teams.find((team) => team.playerIds.includes(id))?.id ?? null,
+  }));
+  const isBlindTable = mode === 'teams' && rules.blindBid !== 'off';
+  const game = settle({
+    format: FORMAT,
+    id: newId(),
+    mode,
+    players,
+    teams,
+    rules,
+    byTeam: (mode === 'teams' && byTeam) || { bids: isBlindTable, tricks: isBlindTable },
+    series,
+    rounds: [],
+    adjustments: [],
+    createdAt: timestamp(),
+  });
+  return { ...game, rounds: [{ ...game.rounds[0], dealerSeat }] };
+}
+
+export const namesOf = ({ teams, players }) => ({
+  teamNames: teams.map(({ name }) => name),
+  playerNames: players.map(({ name }) => name),
+});
+
+export function renameAll(game, names) {
+  requireActive(game);
+  const { teamNames, playerNames } = parseOrRefuse(namesSchema, names);
+  const fits = teamNames.length === game.teams.length && playerNames.length === game.players.length;
+  refuseIf(!fits && 'Every team and player needs one name');
+  return {
+    ...game,
+    teams: game.teams.map((team, index) => ({ ...team, name: teamNames[index] })),
+    players: game.players.map((player, seat) => ({ ...player, name: playerNames[seat] })),
+  };
+}
+
+export function endGame(game) {
+  requireActive(game);
+  return { ...game, status: 'ended', endedAt: timestamp() };
+}
+
+export function resumeGame(game) {
+  refuseIf(game?.status !== 'ended' && 'Only a game that was ended early can be resumed');
+  return settle({ ...game, status: 'active', endedAt: null });
+}

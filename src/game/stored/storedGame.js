@@ -1,0 +1,132 @@
+/**
+ * The stored form of a game, and the checks it must pass to be opened.
+ */
+
+import * as z from 'zod/mini';
+import { isFinalized } from '../../scoring';
+import { adjustmentFields, MAX_ADJUSTMENTS } from '../moves/adjustments';
+import { FORMAT, upgrade } from './formats';
+import { finalizedRoundsOf, isActive, settle } from '../round/progress';
+import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
+import { bidsItself, rowIdsOf } from '../round/roundShape';
+import { MAX_ROUNDS, rulesSchema } from '../rules';
+import { isTableShape, seatedOnSide, sideIndexOfSeat, sidesOf } from '../seating';
+import { modeSchema } from './setup';
+import { idSchema, nameSchema, timestampSchema } from '../valueSchemas';
+
+const count = z.int().check(z.gte(0));
+const ids = z.array(idSchema);
+const forEachStep = (schema) => z.object({ bids: schema, tricks: schema });
+const sideDelta = z.object({ points: z.int(), bagsAdded: z.int(), penalty: count });
+const sideDeltas = z.record(idSchema, sideDelta);
+
+const roundSchema = z.object({
+  id: idSchema,
+  index: count,
+  state: z.enum(['bidding', 'bidsEntered', 'finalized']),
+  dealerSeat: z.nullable(count),
+  joined: forEachStep(ids),
+  bids: z.array(
+    z.object({
+      playerId: z.optional(idSchema),
+      teamId: z.optional(idSchema),
+      amount: count,
+      kind: z.enum(['normal', 'nil', 'blindNil', 'blind']),
+    }),
+  ),
+  tricks: z.record(idSchema, count),
+  sideDeltas,
+});
+
+const gameSchema = z.object({
+  format: z.literal(FORMAT),
+  id: idSchema,
+  mode: modeSchema,
+  players: z.array(
+    z.object({ id: idSchema, name: nameSchema, seat: count, teamId: z.nullable(idSchema) }),
+  ),
+  teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: ids })),
+  rules: rulesSchema,
+  byTeam: forEachStep(z.boolean()),
+  series: z.nullable(z.object({ id: idSchema, startedAt: timestampSchema })),
+  rounds: z.array(roundSchema).check(z.maxLength(MAX_ROUNDS)),
+  adjustments: z
+    .array(z.object({ id: idSchema, ...adjustmentFields, afterRound: count, sideDeltas }))
+    .check(z.maxLength(MAX_ADJUSTMENTS)),
+  status: z.enum(['active', 'finished', 'ended']),
+  totals: z.record(idSchema, z.int()),
+  bags: z.record(idSchema, count),
+  winnerSideIds: ids,
+  createdAt: timestampSchema,
+  endedAt: z.nullable(timestampSchema),
+});
+
+const idsOf = (items) => items.map(({ id }) => id);
+const areDistinct = (some) => new Set(some).size === some.length;
+const areAmong = (some, known) => areDistinct(some) && some.every((id) => known.includes(id));
+const areAllOf = (some, known) => some.length === known.length && areAmong(some, known);
+
+function isSeatingSound({ mode, players, teams }) {
+  const teamIdAt = (seat) =>
+    mode === 'teams' ? teams[sideIndexOfSeat(seat, teams.length)].id : null;
+  return (
+    isTableShape(mode, players.length, teams.length) &&
+    areDistinct(idsOf([...players, ...teams])) &&
+    players.every((player, seat) => player.seat === seat && player.teamId === teamIdAt(seat)) &&
+    teams.every((team, index) =>
+      areAllOf(team.playerIds, seatedOnSide(idsOf(players), index, teams.length)),
+    )
+  );
+}
+
+function isRoundSound(game, round, position) {
+  const hasNoBids = bidsItself(game, round);
+  const areBidsIn =
+    round.bids.length === (hasNoBids ? 0 : rowIdsOf(game, round, 'bids').length) &&
+    !countingProblem(game, round);
+  const areTricksIn =
+    areAllOf(Object.keys(round.tricks), rowIdsOf(game, round, 'tricks')) &&
+    !tricksProblem(game, round);
+  const mayBeOpen = game.status !== 'finished' && position === game.rounds.length - 1;
+  return (
+    round.index === position + 1 &&
+    (round.dealerSeat ?? 0) < game.players.length &&
+    Object.values(round.joined).every((teamIds) => areAmong(teamIds, idsOf(game.teams))) &&
+    !entriesProblem(game, round) &&
+    (round.state === 'bidding' ? !hasNoBids : areBidsIn) &&
+    (isFinalized(round) ? areTricksIn : mayBeOpen)
+  );
+}
+
+/** A past game is not rescored, so its stored result must be complete. */
+function isResultSound(game, sideIds) {
+  const scored = [...finalizedRoundsOf(game), ...game.adjustments];
+  return [game.totals, game.bags, ...scored.map((one) => one.sideDeltas)].every((bySideId) =>
+    areAllOf(Object.keys(bySideId), sideIds),
+  );
+}
+
+function isSound(game) {
+  if (!isSeatingSound(game)) return false;
+  const sideIds = idsOf(sidesOf(game));
+  const played = finalizedRoundsOf(game).length;
+  return (
+    areDistinct(idsOf([...game.rounds, ...game.adjustments])) &&
+    game.rounds.every((round, position) => isRoundSound(game, round, position)) &&
+    game.adjustments.every((one) => sideIds.includes(one.sideId) && one.afterRound <= played) &&
+    areAmong(game.winnerSideIds, sideIds) &&
+    game.winnerSideIds.length > 0 === (game.status === 'finished') &&
+    (game.endedAt === null) === isActive(game) &&
+    (isActive(game) || isResultSound(game, sideIds))
+  );
+}
+
+/**
+ * The game in today's format, or undefined if it is damaged. A game in progress is rescored from
+ * its rounds. A past game keeps the result that it was given.
+ */
+export function parseStoredGame(stored) {
+  const game = gameSchema.safeParse(upgrade('game', stored)).data;
+  if (!game || !isSound(game)) return undefined;
+  return isActive(game) ? settle(game) : game;
+}

@@ -1,0 +1,92 @@
+/**
+ * Opens storage, and publishes what its collections hold: `game`, `history` and `templates`.
+ * Nothing else sets those. The last two are `{ items, hasMore, damagedCount, unreadableCount }`.
+ */
+
+import { shallow } from 'zustand/shallow';
+import { FORMAT } from '../../game/stored/formats';
+import { endGame } from '../../game/moves/lifecycle';
+import { isActive } from '../../game/round/progress';
+import { parseStoredTemplate } from '../../game/stored/setup';
+import { parseStoredGame } from '../../game/stored/storedGame';
+import openStorage from '../../services/storage/openStorage';
+
+const WRITE_RECOVERED = 'Saving failed, then worked on a second try. Nothing was lost.';
+const WRITE_FAILED = 'Could not save. Storage may be full.';
+
+const NOTHING = { items: [], hasMore: false, damagedCount: 0, unreadableCount: 0 };
+
+const skippedIn = (list) => list.damagedCount + list.unreadableCount;
+
+export default function launchSlice(set, get, device) {
+  let opening = null;
+
+  /** Keeps the list that is shown if it reads the same, so that a tap does not render it. */
+  function refreshed(shown, list, noun) {
+    if (skippedIn(list) > skippedIn(shown)) get().showError(`A saved ${noun} could not be read`);
+    const items = shallow(shown.items, list.items) ? shown.items : list.items;
+    return shallow(shown, { ...list, items }) ? shown : { ...list, items };
+  }
+
+  function publish() {
+    const { storage, history, templates } = get();
+    if (!storage) return;
+    const games = storage.games.contents();
+    const [game = null, ...older] = games.items;
+    // Only one game can be active. Saving publishes again.
+    const overtaken = older.find(isActive);
+    if (overtaken) {
+      storage.games.save(endGame(overtaken));
+      return;
+    }
+    set({
+      game,
+      history: refreshed(
+        history,
+        { ...games, items: isActive(game) ? older : games.items },
+        'game',
+      ),
+      templates: refreshed(templates, storage.templates.contents(), 'template'),
+    });
+  }
+
+  async function open(skipUnreadable) {
+    const { status, ...storage } = await openStorage({
+      device,
+      format: FORMAT,
+      kinds: {
+        games: {
+          parse: parseStoredGame,
+          isPinned: isActive,
+          beforeRewrite: get().storedTally.discard,
+        },
+        templates: { parse: parseStoredTemplate },
+      },
+      skipUnreadable,
+      onChange: publish,
+      onFailure: ({ recovered }) => get().showError(recovered ? WRITE_RECOVERED : WRITE_FAILED),
+      onUnsaved: (hasUnsaved) => hasUnsaved !== get().hasUnsaved && set({ hasUnsaved }),
+    });
+    if (status === 'ready') set({ storage });
+    else opening = null;
+    publish();
+    set({ launch: status });
+  }
+
+  return {
+    launch: 'loading',
+    storage: null,
+    hasUnsaved: false,
+    // The game in progress, or else the last one played.
+    game: null,
+    history: NOTHING,
+    templates: NOTHING,
+
+    load({ skipUnreadable = false } = {}) {
+      opening ??= open(skipUnreadable);
+      return opening;
+    },
+
+    saveUnsaved: () => get().storage?.queue.flush(),
+  };
+}
