@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/moves/lifecycle';
-import { toTemplate } from '../../src/game/stored/setup';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { newGame, PLAIN_HAND, play, setupOf, storedWith } from '../support/games';
 import memoryDevice, { READS, WRITES } from '../support/memoryDevice';
 import {

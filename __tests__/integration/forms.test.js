@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { endGame, renameAll } from '../../src/game/moves/lifecycle';
-import { toTemplate } from '../../src/game/stored/setup';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { newGame, setupOf, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {

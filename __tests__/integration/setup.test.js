@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { toTemplate } from '../../src/game/stored/setup';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { newGame, PLAIN_HAND, play, setupOf, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {

@@ -3,7 +3,7 @@
  */
 
 import { endGame } from '../../src/game/moves/lifecycle';
-import { toTemplate } from '../../src/game/stored/setup';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { pickTextFile } from '../../src/services/files';
 import backUp from '../../src/store/backup/backUp';
 import restore from '../../src/store/backup/restore';

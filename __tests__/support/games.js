@@ -13,7 +13,7 @@ import {
 import { FORMAT } from '../../src/game/stored/formats';
 import { adjustScore } from '../../src/game/moves/adjustments';
 import { createGame } from '../../src/game/moves/lifecycle';
-import { openRoundOf } from '../../src/game/round/progress';
+import { openRoundOf } from '../../src/game/gameState';
 import { DEFAULT_RULES } from '../../src/game/rules';
 import { sidesOf } from '../../src/game/seating';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import ConfirmDialog from '../design-system/components/ConfirmDialog';
-import { judge } from '../game/round/progress';
+import { judge } from '../game/round/rescore';
 import { updateRules, withRules } from '../game/moves/ruleChange';
 import { ruleChangeWarning } from '../game/text/ruleText';
 import attempt from '../store/attempt';

@@ -9,7 +9,7 @@ import PropTypes from 'prop-types';
 import { SchemeContext, usePalette } from '../design-system/appearance';
 import { loadDeferred } from '../design-system/deferred';
 import { FONTS } from '../design-system/typography';
-import { isActive } from '../game/round/progress';
+import { isActive } from '../game/gameState';
 import { stackFor, TABS_ALONE } from '../screens/gameRoutes';
 import { useStoreApi } from '../store/StoreContext';
 import STACK_SCREENS from './stackScreens';

@@ -1,4 +1,4 @@
-import { isActive } from '../game/round/progress';
+import { isActive } from '../game/gameState';
 
 const stackOf = (...names) => ({
   index: names.length,

@@ -7,7 +7,7 @@ import {
   stepNumber,
 } from '../../../src/game/moves/entry';
 import { createGame, endGame, renameAll } from '../../../src/game/moves/lifecycle';
-import { openRoundOf } from '../../../src/game/round/progress';
+import { openRoundOf } from '../../../src/game/gameState';
 import { updateRules } from '../../../src/game/moves/ruleChange';
 import { dealerOf } from '../../../src/game/round/roundShape';
 import {

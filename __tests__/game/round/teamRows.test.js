@@ -8,7 +8,7 @@ import {
   setBid,
   setTricks,
 } from '../../../src/game/moves/entry';
-import { openRoundOf } from '../../../src/game/round/progress';
+import { openRoundOf } from '../../../src/game/gameState';
 import { rowsOf } from '../../../src/game/round/roundShape';
 import { anyHand, anyValues, SEEDED } from '../../support/arbitraries';
 import {

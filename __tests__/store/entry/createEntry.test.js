@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { openRoundOf } from '../../../src/game/round/progress';
+import { openRoundOf } from '../../../src/game/gameState';
 import { bidOf, rowsOf, stepOf } from '../../../src/game/round/roundShape';
 import { parseStoredGame } from '../../../src/game/stored/storedGame';
 import createAppStore from '../../../src/store/createAppStore';

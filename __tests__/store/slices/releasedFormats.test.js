@@ -1,6 +1,6 @@
 // Each fixture is a device's storage as a release left it. Never edit one: add a migration.
 
-import { sheetOf } from '../../../src/game/round/progress';
+import { sheetOf } from '../../../src/game/round/scoreSheet';
 import { DEFAULT_RULES } from '../../../src/game/rules';
 import format1 from '../../fixtures/format-1.json';
 import format2 from '../../fixtures/format-2.json';

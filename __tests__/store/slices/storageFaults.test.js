@@ -1,5 +1,5 @@
 import { endGame } from '../../../src/game/moves/lifecycle';
-import { toTemplate } from '../../../src/game/stored/setup';
+import { toTemplate } from '../../../src/game/stored/storedTemplate';
 import {
   BIG_HAND,
   newGame,

@@ -10,7 +10,7 @@ import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
 import { linesForNames } from '../../design-system/typography';
-import { isActive, openRoundOf } from '../../game/round/progress';
+import { isActive, openRoundOf } from '../../game/gameState';
 import { hasTarget } from '../../game/rules';
 import { bagStatus, dangerText, partnersText, targetProgress } from '../../game/text/gameText';
 import { contractText, partnerBidsText } from '../../game/text/roundText';

@@ -2,32 +2,12 @@
  * Points or bags written in for one side, between rounds: a fine, or a game begun on paper.
  */
 
-import * as z from 'zod/mini';
 import { newId } from '../idsAndClock';
-import { finalizedRoundsOf, NO_GAME, requireActive, settle } from '../round/progress';
+import { settle } from '../round/rescore';
+import { finalizedRoundsOf, NO_GAME, requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { sidesOf } from '../seating';
-import { idSchema, noteSchema, rangeMessage, wholeNumber } from '../valueSchemas';
-
-export const MAX_ADJUSTMENTS = 500;
-
-const upOrDownTo = (most) => wholeNumber(-most, most, rangeMessage(0, most));
-
-export const adjustmentFields = {
-  sideId: idSchema,
-  points: upOrDownTo(1000),
-  bags: upOrDownTo(100),
-  note: noteSchema,
-};
-
-export const adjustmentSchema = z
-  .object(adjustmentFields)
-  .check(
-    z.refine(({ points, bags }) => points !== 0 || bags !== 0, {
-      message: 'Enter points, bags or both',
-      path: ['points'],
-    }),
-  );
+import { adjustmentSchema, MAX_ADJUSTMENTS } from '../stored/adjustmentSchema';
 
 function requireAdjustment(game, adjustmentId) {
   refuseIf(!game && NO_GAME);

@@ -6,15 +6,9 @@
 import isEqual from 'fast-deep-equal';
 import { isFinalized, rowIdOf } from '../../scoring';
 import { completedRoundOf } from './entry';
-import {
-  blankRound,
-  finalizedRoundsOf,
-  NO_GAME,
-  openRoundOf,
-  replaceRound,
-  replayGame,
-  settle,
-} from '../round/progress';
+import { blankRound, settle } from '../round/rescore';
+import { replayGame } from '../round/scoreSheet';
+import { finalizedRoundsOf, NO_GAME, openRoundOf, replaceRound } from '../gameState';
 import { refuseIf } from '../Refusal';
 import { bidsProblem, blindProblem, countingProblem, entriesProblem } from '../round/roundChecks';
 import { bidsItself } from '../round/roundShape';

@@ -3,7 +3,8 @@
  */
 
 import { isNil, rowIdOf, takenBy } from '../../scoring';
-import { openRoundOf, replaceRound, requireActive, settle } from '../round/progress';
+import { settle } from '../round/rescore';
+import { openRoundOf, replaceRound, requireActive } from '../gameState';
 import { refuseIf } from '../Refusal';
 import {
   bidProblem,

@@ -3,7 +3,8 @@
  */
 
 import { FORMAT } from '../stored/formats';
-import { requireActive, settle } from '../round/progress';
+import { settle } from '../round/rescore';
+import { requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setup';
 import { newId, timestamp } from '../idsAndClock';

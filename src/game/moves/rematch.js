@@ -1,12 +1,10 @@
 /**
- * The next game of an evening, and the series that games at the same table make.
+ * The next game of an evening.
  */
 
-import { bySide } from '../../scoring';
 import { namesOf } from './lifecycle';
-import { finalizedRoundsOf } from '../round/progress';
+import { finalizedRoundsOf } from '../gameState';
 import { dealerOf } from '../round/roundShape';
-import { sidesOf } from '../seating';
 
 export const setupOfGame = (game) => ({ mode: game.mode, ...namesOf(game), rules: game.rules });
 
@@ -36,12 +34,4 @@ export function newPartners(game) {
     setup: { ...setup, playerNames: nextPairing(setup.playerNames) },
     carried: { byTeam: game.byTeam },
   };
-}
-
-/** Wins by side of `game`, over the games of its series. Sides keep their seats throughout. */
-export function seriesWins(game, games) {
-  const sides = sidesOf(game);
-  const hasWon = (played, side) =>
-    played.winnerSideIds.includes(sidesOf(played)[sides.indexOf(side)]?.id);
-  return bySide(sides, (side) => games.filter((played) => hasWon(played, side)).length);
 }

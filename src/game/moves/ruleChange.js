@@ -3,7 +3,8 @@
  */
 
 import { areRulesLocked } from '../../scoring';
-import { openRoundOf, replaceRound, requireActive, settle } from '../round/progress';
+import { settle } from '../round/rescore';
+import { openRoundOf, replaceRound, requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { bidProblem, bidsProblem, countProblem } from '../round/roundChecks';
 import { RULES, rulesSchema } from '../rules';

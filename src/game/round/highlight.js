@@ -3,7 +3,7 @@
  */
 
 import { isNil } from '../../scoring';
-import { openRoundOf } from './progress';
+import { openRoundOf } from '../gameState';
 import { bidOf, isEntered, rowsOf, stepOf } from './roundShape';
 
 function rowStatesOf(game) {

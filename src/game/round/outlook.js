@@ -12,7 +12,8 @@ import {
   itemiseRound,
   sumOf,
 } from '../../scoring';
-import { openRoundOf, setsOf } from './progress';
+import { setsOf } from './scoreSheet';
+import { openRoundOf } from '../gameState';
 import { tricksCounted, tricksProblem } from './roundChecks';
 import { emptyRowsOf, isSideEntered, rowIdsOf, stepOf, tricksInRound } from './roundShape';
 import { hasRisingDeal, hasTarget } from '../rules';

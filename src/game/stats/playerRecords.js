@@ -4,7 +4,7 @@
  */
 
 import { sumOf } from '../../scoring';
-import { sheetOf } from '../round/progress';
+import { sheetOf } from '../round/scoreSheet';
 import { isDefaultName, nameKeyOf, playerById, sidesOf } from '../seating';
 
 export const COUNTS = [

@@ -3,7 +3,7 @@
  */
 
 import { graphemeSegments } from 'unicode-segmenter/grapheme';
-import { sheetOf } from '../round/progress';
+import { sheetOf } from '../round/scoreSheet';
 import { isDefaultName, nameKeyOf, sidesOf, teamLetter } from '../seating';
 
 function initialOf({ name }, index) {

@@ -7,7 +7,7 @@ import parseJson from '../../utils/parseJson';
 import { FORMAT } from './formats';
 import { timestamp } from '../idsAndClock';
 import { refuseIf } from '../Refusal';
-import { parseStoredTemplate } from './setup';
+import { parseStoredTemplate } from './storedTemplate';
 import { parseStoredGame } from './storedGame';
 import outlineOf from './outline';
 

@@ -4,9 +4,10 @@
 
 import * as z from 'zod/mini';
 import { isFinalized } from '../../scoring';
-import { adjustmentFields, MAX_ADJUSTMENTS } from '../moves/adjustments';
+import { adjustmentFields, MAX_ADJUSTMENTS } from './adjustmentSchema';
 import { FORMAT, upgrade } from './formats';
-import { finalizedRoundsOf, isActive, settle } from '../round/progress';
+import { settle } from '../round/rescore';
+import { finalizedRoundsOf, isActive } from '../gameState';
 import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
 import { bidsItself, rowIdsOf } from '../round/roundShape';
 import { MAX_ROUNDS, rulesSchema } from '../rules';

@@ -3,7 +3,8 @@
  */
 
 import { leadersAmong, PROGRESSIVE_ROUNDS, ruleThatOuts } from '../../scoring';
-import { finalizedRoundsOf, isActive, openRoundOf, setsOf } from '../round/progress';
+import { setsOf } from '../round/scoreSheet';
+import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
 import { isDefaultName, playerById, sidesOf } from '../seating';

@@ -2,7 +2,7 @@
  * Rules in words, from their declarations and the values in force.
  */
 
-import { openRoundOf } from '../round/progress';
+import { openRoundOf } from '../gameState';
 import { isEntered, rowsOf } from '../round/roundShape';
 import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
 import { seatedOnSide } from '../seating';

@@ -2,7 +2,7 @@
  * A past game's result as a chat message. Nothing is set in columns, which a chat would not keep.
  */
 
-import { sheetOf } from '../round/progress';
+import { sheetOf } from '../round/scoreSheet';
 import { sidesOf } from '../seating';
 import { endReasonText, outcomeText, partnersText } from './gameText';
 import { inlineName, joinParts, totalText } from '../words';

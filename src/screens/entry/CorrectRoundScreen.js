@@ -8,7 +8,7 @@ import { useStore } from 'zustand';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
 import { isReadyToScore } from '../../game/round/outlook';
-import { judge } from '../../game/round/progress';
+import { judge } from '../../game/round/rescore';
 import { consequenceText } from '../../game/text/gameText';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import createEntry from '../../store/entry/createEntry';

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
 import Screen from '../../components/Screen';
-import { isActive } from '../../game/round/progress';
+import { isActive } from '../../game/gameState';
 import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
 import LastGameCard from './LastGameCard';

@@ -13,7 +13,7 @@ import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
 import { deleteAdjustment, withoutAdjustment } from '../../game/moves/adjustments';
 import { deleteRound, deletionProblem, withoutRound } from '../../game/moves/correction';
-import { judge } from '../../game/round/progress';
+import { judge } from '../../game/round/rescore';
 import { roundDeletionText } from '../../game/text/gameText';
 import { useAppState } from '../../store/StoreContext';
 import { followStatus } from '../gameRoutes';

@@ -12,7 +12,7 @@ import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
 import { wrapping } from '../../design-system/tokens';
-import { finalizedRoundsOf } from '../../game/round/progress';
+import { finalizedRoundsOf } from '../../game/gameState';
 import { endReasonText, outcomeText } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
 import useLastGameActions from '../useLastGameActions';

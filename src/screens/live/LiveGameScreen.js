@@ -16,7 +16,7 @@ import PushButton from '../../design-system/components/PushButton';
 import { space } from '../../design-system/tokens';
 import { GAME_FULL } from '../../game/moves/entry';
 import { endGame } from '../../game/moves/lifecycle';
-import { openRoundOf } from '../../game/round/progress';
+import { openRoundOf } from '../../game/gameState';
 import { roundTitle } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
 import { useAppState } from '../../store/StoreContext';

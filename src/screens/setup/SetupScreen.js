@@ -9,7 +9,7 @@ import EndGameDialog from '../../components/EndGameDialog';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
-import { isActive } from '../../game/round/progress';
+import { isActive } from '../../game/gameState';
 import { setupSchema } from '../../game/stored/setup';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';

@@ -5,7 +5,7 @@
 
 import { isNewerFormat, LISTS } from '../../game/stored/backupFile';
 import { endGame } from '../../game/moves/lifecycle';
-import { isActive } from '../../game/round/progress';
+import { isActive } from '../../game/gameState';
 import createPacer from '../../utils/createPacer';
 import listActions from '../slices/listActions';
 

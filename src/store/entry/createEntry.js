@@ -17,7 +17,7 @@ import {
   stepNumber,
 } from '../../game/moves/entry';
 import { highlightAfter, openingHighlight } from '../../game/round/highlight';
-import { openRoundOf } from '../../game/round/progress';
+import { openRoundOf } from '../../game/gameState';
 import { bidOf, rowsOf, stepOf } from '../../game/round/roundShape';
 import { LEAST_BLIND_BID } from '../../game/rules';
 import { isNil } from '../../scoring';

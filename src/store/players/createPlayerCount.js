@@ -5,7 +5,7 @@
 
 import { createStore } from 'zustand';
 import createTally from '../../game/stats/playerTally';
-import { isActive } from '../../game/round/progress';
+import { isActive } from '../../game/gameState';
 
 // A count of fewer games than this is over before its progress could be read.
 const LEAST_WITH_PROGRESS = 50;

@@ -6,7 +6,7 @@
 import { finalizeRound } from '../../game/moves/entry';
 import { createGame } from '../../game/moves/lifecycle';
 import { previewRound } from '../../game/round/outlook';
-import { isActive } from '../../game/round/progress';
+import { isActive } from '../../game/gameState';
 import { refuseIf } from '../../game/Refusal';
 import { roundToastText } from '../../game/text/resultText';
 import attempt from '../attempt';

@@ -2,7 +2,8 @@
  * Past games: reading further back, deleting one, the score of a series, and Players' tally.
  */
 
-import { seriesOf, seriesWins } from '../../game/moves/rematch';
+import { seriesOf } from '../../game/moves/rematch';
+import { seriesWins } from '../../game/stats/series';
 import createDerivedValue from '../../services/storage/derivedValue';
 import listActions from './listActions';
 

@@ -6,8 +6,8 @@
 import { shallow } from 'zustand/shallow';
 import { FORMAT } from '../../game/stored/formats';
 import { endGame } from '../../game/moves/lifecycle';
-import { isActive } from '../../game/round/progress';
-import { parseStoredTemplate } from '../../game/stored/setup';
+import { isActive } from '../../game/gameState';
+import { parseStoredTemplate } from '../../game/stored/storedTemplate';
 import { parseStoredGame } from '../../game/stored/storedGame';
 import openStorage from '../../services/storage/openStorage';
 

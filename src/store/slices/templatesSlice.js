@@ -3,7 +3,7 @@
  */
 
 import { nameKeyOf } from '../../game/seating';
-import { toTemplate } from '../../game/stored/setup';
+import { toTemplate } from '../../game/stored/storedTemplate';
 import attempt from '../attempt';
 import listActions from './listActions';
 

@@ -1,55 +1,14 @@
 /**
- * Where a game stands. Every stored score is set here, from one replay of the rounds.
+ * Rescoring a game, and opening its next round. Every stored score is set here, from one replay.
  */
 
-import { bySide, findWinners, isFinalized, replayRounds, sideDeltasOf } from '../../scoring';
+import { findWinners, sideDeltasOf } from '../../scoring';
+import { isActive, openRoundOf } from '../gameState';
 import { newId, timestamp } from '../idsAndClock';
-import { refuseIf } from '../Refusal';
-import { bidsItself } from './roundShape';
 import { MAX_ROUNDS } from '../rules';
 import { sidesOf } from '../seating';
-
-export const NO_GAME = 'No game is in progress';
-
-export const isActive = (game) => game?.status === 'active';
-
-export const requireActive = (game) => refuseIf(!isActive(game) && NO_GAME);
-
-/** The round being entered. A game that was ended early keeps it, for when it is resumed. */
-export function openRoundOf({ rounds }) {
-  const last = rounds.at(-1);
-  return last && !isFinalized(last) ? last : undefined;
-}
-
-export const finalizedRoundsOf = ({ rounds }) => rounds.filter(isFinalized);
-
-export const replaceRound = (game, round) => ({
-  ...game,
-  rounds: game.rounds.map((other) => (other.id === round.id ? round : other)),
-});
-
-export const replayGame = (game) => replayRounds({ ...game, sides: sidesOf(game) });
-
-/** How often each side has been set. Only a limit on sets makes that worth a replay. */
-export const setsOf = (game) => (game.rules.setLimit ? replayGame(game).sets : {});
-
-/** The replay's sheet. A past game's stored scores stand, even if today's engine would differ. */
-export function sheetOf(game) {
-  const { sheet } = replayGame(game);
-  if (isActive(game)) return sheet;
-  const sides = sidesOf(game);
-  let totals = bySide(sides, () => 0);
-  return sheet.map((entry) => {
-    const { sideDeltas } = entry.round ?? entry.adjustment;
-    const results = bySide(sides, ({ id }) => ({
-      ...entry.results[id],
-      ...sideDeltas[id],
-      delta: sideDeltas[id].points - sideDeltas[id].penalty,
-    }));
-    totals = bySide(sides, ({ id }) => totals[id] + results[id].delta);
-    return { ...entry, results, totals };
-  });
-}
+import { bidsItself } from './roundShape';
+import { replayGame } from './scoreSheet';
 
 /**
  * The game rescored, with the status and winners that its latest totals give it. A game that was

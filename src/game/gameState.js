@@ -1,0 +1,25 @@
+/**
+ * Whether a game is in progress, and which of its rounds are open or finalized.
+ */
+
+import { isFinalized } from '../scoring';
+import { refuseIf } from './Refusal';
+
+export const NO_GAME = 'No game is in progress';
+
+export const isActive = (game) => game?.status === 'active';
+
+export const requireActive = (game) => refuseIf(!isActive(game) && NO_GAME);
+
+/** The round being entered. A game that was ended early keeps it, for when it is resumed. */
+export function openRoundOf({ rounds }) {
+  const last = rounds.at(-1);
+  return last && !isFinalized(last) ? last : undefined;
+}
+
+export const finalizedRoundsOf = ({ rounds }) => rounds.filter(isFinalized);
+
+export const replaceRound = (game, round) => ({
+  ...game,
+  rounds: game.rounds.map((other) => (other.id === round.id ? round : other)),
+});
