@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import gameSlice from './slices/gameSlice';
 import historySlice from './slices/historySlice';
-import launchSlice from './slices/launchSlice';
+import storageSlice from './slices/storageSlice';
 import templatesSlice from './slices/templatesSlice';
 import toastSlice from './slices/toastSlice';
 
@@ -9,7 +9,7 @@ import toastSlice from './slices/toastSlice';
 export default function createAppStore(device) {
   return createStore((set, get) => ({
     ...toastSlice(set),
-    ...launchSlice(set, get, device),
+    ...storageSlice(set, get, device),
     ...gameSlice(get),
     ...historySlice(get, device),
     ...templatesSlice(get),

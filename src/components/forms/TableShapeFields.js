@@ -8,7 +8,7 @@ import AppText from '../../design-system/components/AppText';
 import Segments from '../../design-system/components/Segments';
 import { space, wrapping } from '../../design-system/tokens';
 import { reseatForTeams } from '../../game/forms/formValues';
-import { THREE_SIDED_DEALS } from '../../game/round/outlook';
+import { THREE_SIDED_DEALS } from '../../game/round/roundPreview';
 import { hasRisingDeal, USUAL_TRICKS } from '../../game/rules';
 import { SIDE_COUNTS } from '../../game/seating';
 import { MODE_LABELS } from '../../game/words';

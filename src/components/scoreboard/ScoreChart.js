@@ -9,7 +9,7 @@ import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { PAGE_WIDTH, space } from '../../design-system/tokens';
 import { hasTarget } from '../../game/rules';
-import scoreLinesOf from '../../game/stats/scoreLines';
+import chartLinesOf from '../../game/stats/chartLines';
 import { chartText } from '../../game/text/chartText';
 import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
@@ -21,7 +21,7 @@ import ScoreChartLine from './ScoreChartLine';
 export default function ScoreChart({ game }) {
   const palette = usePalette();
   const width = Math.min(useWindowDimensions().width, PAGE_WIDTH) - 2 * (space.lg + space.md + 1);
-  const lines = scoreLinesOf(game);
+  const lines = chartLinesOf(game);
   if (lines[0].points.length === 1) return null;
 
   const target = hasTarget(game.rules) ? game.rules.targetScore : null;

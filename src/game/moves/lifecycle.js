@@ -6,7 +6,7 @@ import { FORMAT } from '../stored/formats';
 import { settle } from '../round/rescore';
 import { requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
-import { namesSchema, setupSchema } from '../stored/setup';
+import { namesSchema, setupSchema } from '../stored/setupSchemas';
 import { newId, timestamp } from '../idsAndClock';
 import { seatedOnSide } from '../seating';
 

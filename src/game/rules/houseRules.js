@@ -4,7 +4,7 @@
 
 import { itemiseRound, TEN_BID } from '../../scoring';
 import { countOf, deltaText, totalText } from '../words';
-import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './inForce';
+import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './ruleQueries';
 
 const DOUBLING = [
   ['off', 'Off'],

@@ -6,7 +6,7 @@ import * as z from 'zod/mini';
 import { wholeNumber } from '../valueSchemas';
 import RULES from './declarations';
 
-export * from './inForce';
+export * from './ruleQueries';
 export { RULES };
 
 const byKey = (valueOf) => Object.fromEntries(RULES.map((rule) => [rule.key, valueOf(rule)]));

@@ -4,7 +4,7 @@
 
 import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { countOf, deltaText, onOrOff } from '../words';
-import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './inForce';
+import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './ruleQueries';
 
 const POINT_VALUES = [1, 1000];
 

@@ -12,7 +12,7 @@ import { countingProblem, entriesProblem, tricksProblem } from '../round/roundCh
 import { bidsItself, rowIdsOf } from '../round/roundShape';
 import { MAX_ROUNDS, rulesSchema } from '../rules';
 import { isTableShape, seatedOnSide, sideIndexOfSeat, sidesOf } from '../seating';
-import { modeSchema } from './setup';
+import { modeSchema } from './setupSchemas';
 import { idSchema, nameSchema, timestampSchema } from '../valueSchemas';
 
 const count = z.int().check(z.gte(0));

@@ -7,7 +7,7 @@ import { newId, timestamp } from '../idsAndClock';
 import { parseOrRefuse } from '../Refusal';
 import { idSchema, templateNameSchema, timestampSchema } from '../valueSchemas';
 import { FORMAT, upgrade } from './formats';
-import { setupWith } from './setup';
+import { setupWith } from './setupSchemas';
 
 const templateSchema = setupWith({
   format: z.literal(FORMAT),

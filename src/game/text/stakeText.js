@@ -3,7 +3,7 @@
  * `delta` once its tricks are in.
  */
 
-import { previewRound, stakeOf } from '../round/outlook';
+import { previewRound, stakeOf } from '../round/roundPreview';
 import { isSideEntered, stepOf } from '../round/roundShape';
 import { contractText } from './roundText';
 import { countOf, joinParts, totalText } from '../words';

@@ -3,7 +3,7 @@
  */
 
 import PushButton from '../../design-system/components/PushButton';
-import { dealThatFits } from '../../game/round/outlook';
+import { dealThatFits } from '../../game/round/roundPreview';
 import { dealOfferText } from '../../game/text/roundText';
 import useRuleChange from '../../hooks/useRuleChange';
 import useEntry from './useEntry';

@@ -8,7 +8,7 @@ import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
 import { inRow } from '../../design-system/tokens';
 import useAnnouncement from '../../design-system/useAnnouncement';
-import { isReadyToScore } from '../../game/round/outlook';
+import { isReadyToScore } from '../../game/round/roundPreview';
 import { hintOf, promptText } from '../../game/text/roundText';
 import { joinParts } from '../../game/words';
 import useEntry, { useEntryActions } from './useEntry';

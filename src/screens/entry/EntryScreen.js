@@ -6,12 +6,12 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { paneLines } from '../../components/scoreboard/SidePane';
-import { previewRound, standingAfter } from '../../game/round/outlook';
+import { previewRound, standingAfter } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import { endingText } from '../../game/text/gameText';
 import { capitalised } from '../../game/words';
-import createEntry from '../../store/entry/createEntry';
+import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
 import DealOffer from './DealOffer';
@@ -29,7 +29,7 @@ function endingOf(game) {
 export default function EntryScreen() {
   const navigation = useNavigation();
   const store = useStoreApi();
-  const [entry] = useState(() => createEntry(store));
+  const [entry] = useState(() => createRoundEntryStore(store));
   const cameFromTricks = useRef(false);
 
   const saveBids = () => entry.actions.saveBids() && !cameFromTricks.current && navigation.goBack();

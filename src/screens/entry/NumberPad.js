@@ -5,7 +5,7 @@
 
 import { StyleSheet, View } from 'react-native';
 import { rangeOfRow } from '../../game/moves/entry';
-import { tricksLeftFor } from '../../game/round/outlook';
+import { tricksLeftFor } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
 import PadKey from './PadKey';
 import useEntry, { useEntryActions } from './useEntry';

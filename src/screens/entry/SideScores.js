@@ -8,7 +8,7 @@ import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
-import { previewRound } from '../../game/round/outlook';
+import { previewRound } from '../../game/round/roundPreview';
 import { isSideEntered } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import useEntry from './useEntry';

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-/** Holds what `createEntry` made: for the live round, or for a correction. */
+/** Holds what `createRoundEntryStore` made: for the live round, or for a correction. */
 export const EntryContext = createContext(null);
 
 const whole = (state) => state;

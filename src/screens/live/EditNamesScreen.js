@@ -10,7 +10,7 @@ import TeamNameFields from '../../components/forms/TeamNameFields';
 import Section from '../../design-system/components/Section';
 import { namePaths } from '../../game/forms/formValues';
 import { namesOf, renameAll } from '../../game/moves/lifecycle';
-import { namesSchema } from '../../game/stored/setup';
+import { namesSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import createPlayerCount from '../../store/players/createPlayerCount';
+import createPlayerFiguresStore from '../../store/players/createPlayerFiguresStore';
 import { useStoreApi } from '../../store/StoreContext';
 
 // A restore changes the store many times, and is counted once, when it has gone quiet.
@@ -11,7 +11,7 @@ const QUIET_MS = 150;
 const counts = new WeakMap();
 
 function countFor(store) {
-  if (!counts.has(store)) counts.set(store, createPlayerCount(store));
+  if (!counts.has(store)) counts.set(store, createPlayerFiguresStore(store));
   return counts.get(store);
 }
 

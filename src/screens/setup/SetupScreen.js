@@ -10,7 +10,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
 import { isActive } from '../../game/gameState';
-import { setupSchema } from '../../game/stored/setup';
+import { setupSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 import { stackFor } from '../gameRoutes';

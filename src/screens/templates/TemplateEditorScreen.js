@@ -8,7 +8,7 @@ import LabelledField from '../../components/forms/LabelledField';
 import SetupFields from '../../components/forms/SetupFields';
 import Panel from '../../design-system/components/Panel';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
-import { namedSetupSchema } from '../../game/stored/setup';
+import { namedSetupSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useAppState } from '../../store/StoreContext';
 

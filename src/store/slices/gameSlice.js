@@ -5,7 +5,7 @@
 
 import { finalizeRound } from '../../game/moves/entry';
 import { createGame } from '../../game/moves/lifecycle';
-import { previewRound } from '../../game/round/outlook';
+import { previewRound } from '../../game/round/roundPreview';
 import { isActive } from '../../game/gameState';
 import { refuseIf } from '../../game/Refusal';
 import { roundToastText } from '../../game/text/resultText';

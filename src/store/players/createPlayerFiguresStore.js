@@ -11,7 +11,7 @@ import { isActive } from '../../game/gameState';
 const LEAST_WITH_PROGRESS = 50;
 const PROGRESS_STEPS = 50;
 
-export default function createPlayerCount(appStore) {
+export default function createPlayerFiguresStore(appStore) {
   const {
     storedTally,
     storage: { games },

@@ -16,7 +16,7 @@ function initialOf({ name }, index) {
  * A line's `points` are `{ round, total }`, from 0 at the start. An adjustment is a second point
  * at the round that it follows. Sides that share an initial are all numbered instead.
  */
-export default function scoreLinesOf(game) {
+export default function chartLinesOf(game) {
   const sides = sidesOf(game);
   const sheet = sheetOf(game);
   const initials = sides.map(initialOf);

@@ -3,7 +3,7 @@ import { correctRound } from '../../../src/game/moves/correction';
 import { endGame, resumeGame } from '../../../src/game/moves/lifecycle';
 import { rankRecords } from '../../../src/game/stats/playerRecords';
 import createAppStore from '../../../src/store/createAppStore';
-import createPlayerCount from '../../../src/store/players/createPlayerCount';
+import createPlayerFiguresStore from '../../../src/store/players/createPlayerFiguresStore';
 import format1 from '../../fixtures/format-1.json';
 import { SEEDED } from '../../support/arbitraries';
 import { PLAIN_HAND, play, roundAs, setupOf, storedWith } from '../../support/games';
@@ -19,7 +19,7 @@ async function launch(stored) {
   const store = createAppStore(device);
   await store.getState().load();
   await settled();
-  const count = createPlayerCount(store);
+  const count = createPlayerFiguresStore(store);
   return {
     ...count,
     device,

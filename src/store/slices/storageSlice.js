@@ -18,7 +18,7 @@ const NOTHING = { items: [], hasMore: false, damagedCount: 0, unreadableCount: 0
 
 const skippedIn = (list) => list.damagedCount + list.unreadableCount;
 
-export default function launchSlice(set, get, device) {
+export default function storageSlice(set, get, device) {
   let opening = null;
 
   /** Keeps the list that is shown if it reads the same, so that a tap does not render it. */

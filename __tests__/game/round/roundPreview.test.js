@@ -1,5 +1,5 @@
 import { setBid } from '../../../src/game/moves/entry';
-import { stakeOf } from '../../../src/game/round/outlook';
+import { stakeOf } from '../../../src/game/round/roundPreview';
 import { BIG_HAND, newGame, play, times, toBid } from '../../support/games';
 
 /** Team A's stake, from these totals, with these bids in so far. */

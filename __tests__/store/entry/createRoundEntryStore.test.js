@@ -3,7 +3,7 @@ import { openRoundOf } from '../../../src/game/gameState';
 import { bidOf, rowsOf, stepOf } from '../../../src/game/round/roundShape';
 import { parseStoredGame } from '../../../src/game/stored/storedGame';
 import createAppStore from '../../../src/store/createAppStore';
-import createEntry from '../../../src/store/entry/createEntry';
+import createRoundEntryStore from '../../../src/store/entry/createRoundEntryStore';
 import { anyShape, command, SEEDED } from '../../support/arbitraries';
 import { setupOf } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
@@ -41,7 +41,7 @@ test('a key, toggle or stepper changes no row but the one highlighted or touched
       const store = createAppStore(memoryDevice());
       await store.getState().load();
       store.getState().startGame(setupOf({}, shape));
-      const { actions, getState } = createEntry(store);
+      const { actions, getState } = createRoundEntryStore(store);
 
       function look() {
         const { game } = store.getState();

@@ -45,7 +45,7 @@ const layoutOf = (game) => {
 const highlightOf = (game, mark) =>
   mark?.layout === layoutOf(game) ? mark.rowId : openingHighlight(game);
 
-export default function createEntry(appStore, correctedRoundId) {
+export default function createRoundEntryStore(appStore, correctedRoundId) {
   const source = correctedRoundId ? createDraft(appStore, correctedRoundId) : appStore;
   const marks = createStore(() => ({ mark: null }));
   const plainBids = {};
