@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { correctRound } from '../../../src/game/moves/correction';
 import { endGame, resumeGame } from '../../../src/game/moves/lifecycle';
-import { rankRecords } from '../../../src/game/stats/playerRecords';
+import { rankFigures } from '../../../src/game/stats/playerFigures';
 import createAppStore from '../../../src/store/createAppStore';
 import createPlayerFiguresStore from '../../../src/store/players/createPlayerFiguresStore';
 import format1 from '../../fixtures/format-1.json';
@@ -31,7 +31,7 @@ async function launch(stored) {
     /** Ann's games, wins and rounds. */
     async ann() {
       await count.update();
-      const ann = rankRecords(count.figures.getState().records).players.find(
+      const ann = rankFigures(count.figures.getState().rows).players.find(
         ({ names }) => names[0] === 'Ann',
       );
       return ann ? [ann.games, ann.wins, ann.rounds] : [0, 0, 0];
@@ -152,7 +152,7 @@ test('a correction in the middle of a count starts it again', async () => {
 test('a count stops when it is not wanted, and carries on from there', async () => {
   const phone = await launch(storedWith(annWins(120)));
   await phone.update(() => phone.figures.getState().progress < 0.5);
-  expect([phone.gamesRead(), phone.figures.getState().records]).toEqual([72, null]);
+  expect([phone.gamesRead(), phone.figures.getState().rows]).toEqual([72, null]);
   expect([await phone.ann(), phone.gamesRead()]).toEqual([[120, 120, 120], 132]);
 });
 

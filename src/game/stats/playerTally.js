@@ -1,44 +1,44 @@
 /**
- * Records by year, summed over the games that have been counted so far, and their stored form.
+ * Figures by year, summed over the games that have been counted so far, and their stored form.
  */
 
-import { addRecord, COUNTS, recordsOfGame } from './playerRecords';
+import { addFigures, COUNTS, figuresOfGame } from './playerFigures';
 
 // Raise it whenever counting changes: a tally of any other version is counted again.
 const VERSION = 1;
 
-// A record is stored as a list in this order, since thousands of partnerships must fit in one key.
+// Figures are stored as a list in this order, since thousands of partnerships must fit in one key.
 const FIELDS = ['owner', 'names', 'year', 'lastPlayed', ...COUNTS];
 
-const toRow = (record) => FIELDS.map((field) => record[field]);
+const pack = (figures) => FIELDS.map((field) => figures[field]);
 
-function fromRow(row) {
-  const record = {};
+function unpack(row) {
+  const figures = {};
   FIELDS.forEach((field, index) => {
-    record[field] = row[index];
+    figures[field] = row[index];
   });
-  return record;
+  return figures;
 }
 
 const isName = (name) => typeof name === 'string';
 
 // Checked by hand: a schema for each field would take longer than drawing the screen.
-const isSound = (record) =>
-  isName(record.owner) &&
-  Array.isArray(record.names) &&
-  [1, 2].includes(record.names.length) &&
-  record.names.every(isName) &&
-  [record.year, record.lastPlayed].every(Number.isInteger) &&
-  COUNTS.every((count) => Number.isInteger(record[count]) && record[count] >= 0) &&
-  record.wins <= record.games &&
-  record.contractsMade <= record.contracts &&
-  record.nilsMade <= record.nils;
+const isSound = (figures) =>
+  isName(figures.owner) &&
+  Array.isArray(figures.names) &&
+  [1, 2].includes(figures.names.length) &&
+  figures.names.every(isName) &&
+  [figures.year, figures.lastPlayed].every(Number.isInteger) &&
+  COUNTS.every((count) => Number.isInteger(figures[count]) && figures[count] >= 0) &&
+  figures.wins <= figures.games &&
+  figures.contractsMade <= figures.contracts &&
+  figures.nilsMade <= figures.nils;
 
 function parseTally(stored) {
-  const { version, gameIds, rows } = stored ?? {};
-  if (version !== VERSION || !Array.isArray(gameIds) || !Array.isArray(rows)) return undefined;
-  const records = rows.map((row) => fromRow(row ?? []));
-  return records.every(isSound) ? { gameIds, records } : undefined;
+  const { version, gameIds, rows: packed } = stored ?? {};
+  if (version !== VERSION || !Array.isArray(gameIds) || !Array.isArray(packed)) return undefined;
+  const rows = packed.map((row) => unpack(row ?? []));
+  return rows.every(isSound) ? { gameIds, rows } : undefined;
 }
 
 /** Carries on from a `stored` tally, or starts from nothing if that is missing or damaged. */
@@ -46,20 +46,20 @@ export default function createTally(stored) {
   const start = parseTally(stored);
   const gameIds = new Set(start?.gameIds);
   const sums = new Map();
-  const add = (record) => addRecord(sums, `${record.year}${record.owner}`, record);
-  start?.records.forEach(add);
+  const add = (figures) => addFigures(sums, `${figures.year}${figures.owner}`, figures);
+  start?.rows.forEach(add);
 
-  const records = () => [...sums.values()];
+  const rows = () => [...sums.values()];
 
   return {
-    records,
+    rows,
     gameIds: () => [...gameIds],
     has: (gameId) => gameIds.has(gameId),
-    toStored: () => ({ version: VERSION, gameIds: [...gameIds], rows: records().map(toRow) }),
+    toStored: () => ({ version: VERSION, gameIds: [...gameIds], rows: rows().map(pack) }),
 
     count(game) {
       gameIds.add(game.id);
-      recordsOfGame(game).forEach(add);
+      figuresOfGame(game).forEach(add);
     },
   };
 }

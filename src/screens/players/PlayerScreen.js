@@ -7,8 +7,8 @@ import Screen from '../../components/Screen';
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
 import SplitRow from '../../design-system/components/SplitRow';
-import { averageText, outOfText, rateText, recordName } from '../../game/text/recordText';
-import RecordTables from './RecordTables';
+import { averageText, outOfText, rateText, ownerName } from '../../game/text/figuresText';
+import FiguresTables from './FiguresTables';
 
 function figureRows(figures) {
   return figures.map(([id, label, value]) => (
@@ -45,8 +45,8 @@ export default function PlayerScreen() {
     </>
   );
   return (
-    <Screen title={recordName(player)} isList>
-      <RecordTables partnerships={partnerships} header={header} />
+    <Screen title={ownerName(player)} isList>
+      <FiguresTables partnerships={partnerships} header={header} />
     </Screen>
   );
 }

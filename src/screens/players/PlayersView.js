@@ -1,5 +1,5 @@
 /**
- * Players, in History: each player's and partnership's record, this year or for all time.
+ * Players, in History: each player's and partnership's figures, this year or for all time.
  */
 
 import { useState } from 'react';
@@ -12,20 +12,20 @@ import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import { space, wrapping } from '../../design-system/tokens';
 import { timestamp } from '../../game/idsAndClock';
-import { partnershipsOf, rankRecords, yearOf } from '../../game/stats/playerRecords';
+import { partnershipsOf, rankFigures, yearOf } from '../../game/stats/playerFigures';
 import { countOf } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
 import CountingNotice from './CountingNotice';
-import RecordTables from './RecordTables';
+import FiguresTables from './FiguresTables';
 import usePlayerFigures from './usePlayerFigures';
 
 const PERIODS = { year: 'This year', all: 'All time' };
 
 const styles = StyleSheet.create({ periods: { ...wrapping, gap: space.sm } });
 
-function emptyNotice(records, progress) {
-  if (!records) return progress === null ? null : <CountingNotice progress={progress} />;
-  return records.length > 0 ? (
+function emptyNotice(rows, progress) {
+  if (!rows) return progress === null ? null : <CountingNotice progress={progress} />;
+  return rows.length > 0 ? (
     <Notice icon="people" title="No games this year" detail="Choose All time for earlier years." />
   ) : (
     <Notice
@@ -39,10 +39,10 @@ function emptyNotice(records, progress) {
 export default function PlayersView() {
   const navigation = useNavigation();
   const { retryUnreadable } = useAppState((state) => state.historyActions);
-  const { records, progress, skippedCount, canRetry } = usePlayerFigures();
+  const { rows, progress, skippedCount, canRetry } = usePlayerFigures();
   const [period, setPeriod] = useState('year');
-  const { players, partnerships } = rankRecords(
-    records ?? [],
+  const { players, partnerships } = rankFigures(
+    rows ?? [],
     period === 'year' && yearOf(timestamp()),
   );
 
@@ -69,7 +69,7 @@ export default function PlayersView() {
           ))}
         </CappedTextScale>
       </View>
-      {records && skippedCount > 0 && (
+      {rows && skippedCount > 0 && (
         <SplitRow
           label={`Not counted: ${countOf(skippedCount, 'saved game')} that could not be read`}
         >
@@ -80,11 +80,11 @@ export default function PlayersView() {
   );
 
   return (
-    <RecordTables
+    <FiguresTables
       players={players}
       partnerships={partnerships}
       header={header}
-      empty={emptyNotice(records, progress)}
+      empty={emptyNotice(rows, progress)}
       onOpen={open}
     />
   );

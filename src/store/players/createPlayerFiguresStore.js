@@ -16,9 +16,9 @@ export default function createPlayerFiguresStore(appStore) {
     storedTally,
     storage: { games },
   } = appStore.getState();
-  // `records` is null until they are up to date. `progress` runs from 0 to 1 in a long count.
+  // `rows` is null until they are up to date. `progress` runs from 0 to 1 in a long count.
   const figures = createStore(() => ({
-    records: null,
+    rows: null,
     progress: null,
     skippedCount: 0,
     canRetry: false,
@@ -38,7 +38,7 @@ export default function createPlayerFiguresStore(appStore) {
   async function openTally() {
     if (isOutdated()) {
       edition = storedTally.edition();
-      figures.setState({ records: null });
+      figures.setState({ rows: null });
       tally = createTally(await storedTally.read());
     }
     if (tally.gameIds().some((id) => !games.has(id) || games.isDamaged(id))) {
@@ -61,7 +61,7 @@ export default function createPlayerFiguresStore(appStore) {
       past.forEach(tally.count);
       doneCount += past.length;
       isUnstored ||= past.length > 0;
-      if (past.length > 0) figures.setState({ records: null });
+      if (past.length > 0) figures.setState({ rows: null });
       if (ids.length >= LEAST_WITH_PROGRESS) showProgress(doneCount / ids.length);
     }
   }
@@ -73,8 +73,8 @@ export default function createPlayerFiguresStore(appStore) {
       await countGames(isWanted);
     } while (isOutdated() || !isWanted());
     const { damagedCount, unreadableCount } = games.contents();
-    figures.setState(({ records }) => ({
-      records: records ?? tally.records(),
+    figures.setState(({ rows }) => ({
+      rows: rows ?? tally.rows(),
       progress: null,
       skippedCount: damagedCount + unreadableCount,
       canRetry: unreadableCount > 0,

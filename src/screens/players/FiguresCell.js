@@ -5,6 +5,6 @@
 import AppText from '../../design-system/components/AppText';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
 
-export default function RecordCell(textProps) {
+export default function FiguresCell(textProps) {
   return <AppText preset="detail" maxFontSizeMultiplier={MAX_FONT_SCALE.slot} {...textProps} />;
 }

@@ -1,6 +1,6 @@
 /**
- * What past games say about each player and partnership. A record has one name or two, and its
- * `owner` lists their keys, as JSON. Records add up in any order to the same result.
+ * What past games say about each player and partnership. Figures have one name or two, and their
+ * `owner` lists those names' keys, as JSON. They add up in any order to the same result.
  */
 
 import { sumOf } from '../../scoring';
@@ -66,8 +66,8 @@ function roundCounts(game, rounds, side, key) {
   };
 }
 
-/** A past game's records. One that was ended early counts for its rounds alone. */
-export function recordsOfGame(game) {
+/** A past game's figures. One that was ended early counts for its rounds alone. */
+export function figuresOfGame(game) {
   const rounds = sheetOf(game).filter(({ round }) => round);
   return seatedIn(game)
     .map(({ who, side, hasWon }) => ({
@@ -79,21 +79,21 @@ export function recordsOfGame(game) {
       wins: Number(hasWon),
       ...(isPlayer(who) && roundCounts(game, rounds, side, nameKeyOf(who.names[0]))),
     }))
-    .filter((record) => record.games + record.rounds > 0);
+    .filter((figures) => figures.games + figures.rounds > 0);
 }
 
-/** Adds `record` to the one at `place` in the Map `sums`. The latest spelling of a name is kept. */
-export function addRecord(sums, place, record) {
+/** Adds `figures` to those at `place` in the Map `sums`. The latest spelling of a name is kept. */
+export function addFigures(sums, place, figures) {
   const held = sums.get(place);
   if (!held) {
-    sums.set(place, record);
+    sums.set(place, figures);
     return;
   }
   const isLater =
-    (record.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${record.names}`)) > 0;
-  const sum = { ...(isLater ? record : held) };
+    (figures.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${figures.names}`)) > 0;
+  const sum = { ...(isLater ? figures : held) };
   COUNTS.forEach((count) => {
-    sum[count] = held[count] + record[count];
+    sum[count] = held[count] + figures[count];
   });
   sums.set(place, sum);
 }
@@ -105,15 +105,15 @@ const bestFirst = (a, b) =>
   inCodeOrder(a.owner, b.owner);
 
 /** The players and the partnerships of one `year`, or of all time, by win rate and then wins. */
-export function rankRecords(yearlyRecords, year) {
+export function rankFigures(yearlyFigures, year) {
   const sums = new Map();
-  yearlyRecords
-    .filter((record) => !year || record.year === year)
-    .forEach((record) => addRecord(sums, record.owner, record));
+  yearlyFigures
+    .filter((figures) => !year || figures.year === year)
+    .forEach((figures) => addFigures(sums, figures.owner, figures));
   const ranked = [...sums.values()].sort(bestFirst);
   return {
     players: ranked.filter(isPlayer),
-    partnerships: ranked.filter((record) => !isPlayer(record)),
+    partnerships: ranked.filter((figures) => !isPlayer(figures)),
   };
 }
 

@@ -1,13 +1,13 @@
 /**
- * A player's or partnership's record in words.
+ * A player's or partnership's figures in words.
  */
 
-import { isPlayer } from '../stats/playerRecords';
+import { isPlayer } from '../stats/playerFigures';
 import { joinParts, listNames } from '../words';
 
 const NONE = '–';
 
-export const recordName = ({ names }) => listNames(names.map((name) => ({ name })));
+export const ownerName = ({ names }) => listNames(names.map((name) => ({ name })));
 
 export const outOfText = (made, tried) => `${made} of ${tried}`;
 
@@ -18,15 +18,15 @@ export const averageText = (sum, count) =>
   count > 0 ? (Math.round((10 * sum) / count) / 10).toFixed(1) : NONE;
 
 /** A row of Players. A partnership has no `nils`. */
-export const recordCells = (record) => ({
-  won: outOfText(record.wins, record.games),
-  winRate: rateText(record.wins, record.games),
-  nils: isPlayer(record) && outOfText(record.nilsMade, record.nils),
+export const figureCells = (figures) => ({
+  won: outOfText(figures.wins, figures.games),
+  winRate: rateText(figures.wins, figures.games),
+  nils: isPlayer(figures) && outOfText(figures.nilsMade, figures.nils),
 });
 
 /** The row for a screen reader. It begins with what is shown, which voice control listens for. */
-export function recordSummary(record) {
-  const { won, winRate, nils } = recordCells(record);
-  const shown = joinParts([recordName(record), won, winRate, nils], ', ');
+export function figuresSummary(figures) {
+  const { won, winRate, nils } = figureCells(figures);
+  const shown = joinParts([ownerName(figures), won, winRate, nils], ', ');
   return `${shown} (${joinParts(['games won', 'win rate', nils && 'nils made'], ', ')})`;
 }

@@ -5,28 +5,28 @@
 import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { pageColumn, space } from '../../design-system/tokens';
-import RecordHead from './RecordHead';
-import RecordRow from './RecordRow';
-import { recordShape } from './recordTable';
+import FiguresHead from './FiguresHead';
+import FiguresRow from './FiguresRow';
+import { figuresShape } from './figuresTable';
 
 const styles = StyleSheet.create({
   column: { ...pageColumn, flexGrow: 1, paddingVertical: space.sm },
   header: { gap: space.sm, paddingBottom: space.sm },
 });
 
-function itemsOf(records, isPlayers) {
+function itemsOf(rows, isPlayers) {
   const name = isPlayers ? 'record' : 'partnership';
-  const rows = records.map((record, index) => ({
-    key: record.owner,
-    record,
+  const items = rows.map((figures, index) => ({
+    key: figures.owner,
+    figures,
     isPlayers,
     testID: `${name}-${index}`,
-    isLast: index === records.length - 1,
+    isLast: index === rows.length - 1,
   }));
-  return rows.length > 0 ? [{ key: name, isPlayers }, ...rows] : [];
+  return items.length > 0 ? [{ key: name, isPlayers }, ...items] : [];
 }
 
-export default function RecordTables({
+export default function FiguresTables({
   players = [],
   partnerships,
   header,
@@ -34,15 +34,15 @@ export default function RecordTables({
   onOpen = undefined,
 }) {
   const renderItem = ({ item }) =>
-    item.record ? (
-      <RecordRow
-        record={item.record}
+    item.figures ? (
+      <FiguresRow
+        figures={item.figures}
         isLast={item.isLast}
         testID={item.testID}
         onOpen={item.isPlayers ? onOpen : undefined}
       />
     ) : (
-      <RecordHead isPlayers={item.isPlayers} />
+      <FiguresHead isPlayers={item.isPlayers} />
     );
   return (
     <FlatList
@@ -61,9 +61,9 @@ export default function RecordTables({
   );
 }
 
-RecordTables.propTypes = {
-  players: PropTypes.arrayOf(recordShape),
-  partnerships: PropTypes.arrayOf(recordShape).isRequired,
+FiguresTables.propTypes = {
+  players: PropTypes.arrayOf(figuresShape),
+  partnerships: PropTypes.arrayOf(figuresShape).isRequired,
   header: PropTypes.node.isRequired,
   empty: PropTypes.node,
   onOpen: PropTypes.func,

@@ -1,15 +1,14 @@
 import fc from 'fast-check';
 import { createGame, endGame } from '../../../src/game/moves/lifecycle';
-import { rankRecords, recordsOfGame } from '../../../src/game/stats/playerRecords';
+import { rankFigures, figuresOfGame } from '../../../src/game/stats/playerFigures';
 import createTally from '../../../src/game/stats/playerTally';
 import { anyAdjustment, anyShape, SEEDED } from '../../support/arbitraries';
 import { play, setupOf, SHAPES } from '../../support/games';
 import { keepSheet, paperWinners } from '../../support/paperSheet';
 import { A_WINS, B_WINS, gameOf } from '../../support/players';
 
-const ranked = (...games) => rankRecords(games.flatMap(recordsOfGame));
-const lines = (records) =>
-  records.map(({ names, wins, games }) => `${names.join('+')} ${wins}/${games}`);
+const ranked = (...games) => rankFigures(games.flatMap(figuresOfGame));
+const lines = (rows) => rows.map(({ names, wins, games }) => `${names.join('+')} ${wins}/${games}`);
 
 test('the best win rate comes first, then the most wins; a name is spelt as it last was', () => {
   const { players, partnerships } = ranked(
@@ -32,8 +31,8 @@ test('default names are left out, and two seats of one name are one player and n
   expect([lines(players), partnerships]).toEqual([['al 1/1'], []]);
 });
 
-test('a game ended before any round makes no record', () => {
-  expect(recordsOfGame(endGame(gameOf(['Ann', 'Ben', 'Cy', 'Di'], [])))).toEqual([]);
+test('a game ended before any round makes no figures', () => {
+  expect(figuresOfGame(endGame(gameOf(['Ann', 'Ben', 'Cy', 'Di'], [])))).toEqual([]);
 });
 
 describe('over random histories', () => {
@@ -173,7 +172,7 @@ describe('over random histories', () => {
           const expected = countOnPaper(
             evenings.filter((evening) => !year || evening.year === year),
           );
-          const { players, partnerships } = rankRecords(tally.records(), year);
+          const { players, partnerships } = rankFigures(tally.rows(), year);
           const whose = ({ names }) =>
             names
               .map((name) => PEOPLE.get(name))
@@ -182,8 +181,8 @@ describe('over random histories', () => {
           expect([...players, ...partnerships].map(whose).sort()).toEqual(
             Object.keys(expected).sort(),
           );
-          [...players, ...partnerships].forEach((record) =>
-            expect(record).toMatchObject(expected[whose(record)]),
+          [...players, ...partnerships].forEach((figures) =>
+            expect(figures).toMatchObject(expected[whose(figures)]),
           );
         }
       }),

@@ -6,14 +6,14 @@ export const CHEVRON_SIZE = 14;
 
 const FIGURES = { ...inRow, gap: space.xs, marginLeft: 'auto' };
 
-export const recordShape = PropTypes.shape({
+export const figuresShape = PropTypes.shape({
   names: PropTypes.arrayOf(PropTypes.string),
   games: PropTypes.number,
   wins: PropTypes.number,
 });
 
 /** A table is drawn a row at a time, so that a list can leave out those that are off the screen. */
-export const useRecordTableStyles = themedStyles((palette) => ({
+export const useFiguresTableStyles = themedStyles((palette) => ({
   row: {
     ...wrapping,
     alignContent: 'center',
