@@ -1,8 +1,10 @@
 import { useRef, useState } from 'react';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import DiscardDialog from '../components/DiscardDialog';
 
-/** Asks before leaving a screen that holds unsaved changes. Call `release` once they are saved. */
+/**
+ * Holds a screen that has unsaved changes, and gives the `question` for a DiscardDialog when the
+ * user tries to leave it. Call `release` once they are saved.
+ */
 export default function useDiscardGuard(hasChanges) {
   const navigation = useNavigation();
   const isReleased = useRef(false);
@@ -17,11 +19,9 @@ export default function useDiscardGuard(hasChanges) {
     release: () => {
       isReleased.current = true;
     },
-    dialog: heldAction && (
-      <DiscardDialog
-        onConfirm={() => navigation.dispatch(heldAction)}
-        onClosed={() => setHeldAction(null)}
-      />
-    ),
+    question: heldAction && {
+      onConfirm: () => navigation.dispatch(heldAction),
+      onClosed: () => setHeldAction(null),
+    },
   };
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import ConfirmDialog from '../design-system/components/ConfirmDialog';
 import { judge } from '../game/round/rescore';
 import { updateRules, withRules } from '../game/moves/ruleChange';
 import { ruleChangeWarning } from '../game/text/ruleText';
@@ -7,8 +6,8 @@ import attempt from '../store/attempt';
 import { useStoreApi } from '../store/StoreContext';
 
 /**
- * `request(changes, onChanged)` updates the live game's rules. It asks first if that would clear a
- * number or end the game.
+ * `request(changes, onChanged)` updates the live game's rules. If that would clear a number or
+ * end the game, it first gives a `question` for a ConfirmDialog.
  */
 export default function useRuleChange() {
   const store = useStoreApi();
@@ -27,8 +26,5 @@ export default function useRuleChange() {
     else onConfirm();
   };
 
-  return {
-    request,
-    dialog: question && <ConfirmDialog {...question} onClosed={() => setQuestion(null)} />,
-  };
+  return { request, question: question && { ...question, onClosed: () => setQuestion(null) } };
 }

@@ -8,6 +8,7 @@ import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
 import ActionDock from '../../design-system/components/ActionDock';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
+import DiscardDialog from '../DiscardDialog';
 import { formShape } from '../recordShapes';
 import Screen from '../Screen';
 
@@ -32,7 +33,7 @@ export default function FormScreen({
   return (
     <Screen title={title} dock={<ActionDock actions={actions}>{preview}</ActionDock>}>
       {children}
-      {guard.dialog}
+      {guard.question && <DiscardDialog {...guard.question} />}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@
 import { useState } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
+import DiscardDialog from '../../components/DiscardDialog';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
 import { isReadyToScore } from '../../game/round/roundPreview';
@@ -52,7 +53,7 @@ export default function CorrectRoundScreen() {
   );
   return (
     <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>
-      {guard.dialog}
+      {guard.question && <DiscardDialog {...guard.question} />}
     </EntryLayout>
   );
 }

@@ -2,6 +2,7 @@
  * Adopts another deal with one tap, when round 1's counts fit it.
  */
 
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import PushButton from '../../design-system/components/PushButton';
 import { dealThatFits } from '../../game/round/roundPreview';
 import { dealOfferText } from '../../game/text/roundText';
@@ -10,7 +11,7 @@ import useEntry from './useEntry';
 
 export default function DealOffer() {
   const deal = useEntry(({ game }) => dealThatFits(game));
-  const { request, dialog } = useRuleChange();
+  const { request, question } = useRuleChange();
   return (
     <>
       {deal && (
@@ -21,7 +22,7 @@ export default function DealOffer() {
           onPress={() => request(deal)}
         />
       )}
-      {dialog}
+      {question && <ConfirmDialog {...question} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import FormScreen from '../../components/forms/FormScreen';
 import RulesFields from '../../components/forms/RulesFields';
 import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import { readRules, rulePaths, rulesForm } from '../../game/forms/formValues';
 import { rulesSchema } from '../../game/rules';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
@@ -38,7 +39,7 @@ export default function RuleChangeForm({ title, game }) {
         {LOCK_NOTICE}
       </AppText>
       <RulesFields form={form} isOffered={isUpdatable} />
-      {ruleChange.dialog}
+      {ruleChange.question && <ConfirmDialog {...ruleChange.question} />}
     </FormScreen>
   );
 }
