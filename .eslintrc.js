@@ -1,14 +1,22 @@
 const UI = ['components', 'design-system', 'hooks', 'navigation', 'screens'];
 
+// Inside game/, a folder imports only those before it, and the loose files import none.
+const GAME_ORDER = ['rules', 'round', 'stored', 'moves', 'stats', 'forms', 'text'].map(
+  (folder) => `game/${folder}`,
+);
+
 // Each layer, and the folders it may not import from.
 const OUT_OF_REACH = {
+  utils: ['scoring', 'game', 'services', 'store', ...UI],
   scoring: ['game', 'services', 'store', 'utils', ...UI],
   game: ['services', 'store', ...UI],
+  'game/*.js': GAME_ORDER,
+  ...Object.fromEntries(GAME_ORDER.map((folder, at) => [folder, GAME_ORDER.slice(at + 1)])),
   services: ['scoring', 'game', 'store', ...UI],
   store: UI,
-  'design-system': ['scoring', 'game', 'store', 'components', 'navigation', 'screens'],
+  'design-system': ['scoring', 'game', 'store', 'components', 'hooks', 'navigation', 'screens'],
+  hooks: ['components', 'design-system/components', 'navigation', 'screens', 'services/storage'],
   components: ['navigation', 'screens', 'services/storage'],
-  hooks: ['navigation', 'screens', 'services/storage'],
   screens: ['navigation', 'services/storage'],
 };
 
