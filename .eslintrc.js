@@ -27,7 +27,8 @@ const banImports = (files, group, message) => ({
 
 module.exports = {
   root: true,
-  extends: ['airbnb', 'airbnb/hooks', 'plugin:react/jsx-runtime', 'prettier'],
+  reportUnusedDisableDirectives: true,
+  extends: ['airbnb', 'plugin:react-hooks/recommended', 'plugin:react/jsx-runtime', 'prettier'],
   parserOptions: { ecmaVersion: 'latest' },
   ignorePatterns: ['dist/', 'coverage/', 'vendor/', 'android/', 'ios/', '!.*rc.js'],
   rules: {

@@ -32,7 +32,6 @@ export default function IosModal({ visible, onDismiss = () => {}, children }) {
   useEffect(() => {
     const timer = !visible && setTimeout(reportDismissal, DISMISSAL_MS);
     return () => clearTimeout(timer);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is no dependency
   }, [visible]);
 
   return isDismissed ? null : <View testID="modal">{children}</View>;

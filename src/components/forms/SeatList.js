@@ -2,7 +2,7 @@
  * The players' name fields in seat order. Dragging a row moves its name to another seat.
  */
 
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import PropTypes from 'prop-types';
 import { announce } from '../../design-system/useAnnouncement';
 import { moveSeat } from '../../game/forms/formValues';
@@ -21,13 +21,13 @@ function shiftOf(seat, drag) {
 
 export default function SeatList({ form, seatCount, teamCount }) {
   const seats = [...Array(seatCount).keys()];
-  const middles = useRef([]);
+  const [middles, setMiddles] = useState({});
   const [drag, setDrag] = useState(null);
   // The seat last typed in, since a tap on a recent name may take the focus from its field.
   const [namingSeat, setNamingSeat] = useState(null);
 
   const seatUnder = (from, offset) => {
-    const distanceTo = (seat) => Math.abs(middles.current[seat] - middles.current[from] - offset);
+    const distanceTo = (seat) => Math.abs(middles[seat] - middles[from] - offset);
     return seats.reduce((best, seat) => (distanceTo(seat) < distanceTo(best) ? seat : best), from);
   };
 
@@ -36,7 +36,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
     if (drag?.to === to) return;
     tick();
     setNamingSeat(null);
-    setDrag({ from, to, pitch: middles.current[1] - middles.current[0] });
+    setDrag({ from, to, pitch: middles[1] - middles[0] });
   };
 
   const move = (from, to) => {
@@ -58,9 +58,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
       seat={seat}
       isLifted={drag?.from === seat}
       shift={shiftOf(seat, drag)}
-      onMeasured={(middle) => {
-        middles.current[seat] = middle;
-      }}
+      onMeasured={(middle) => setMiddles((others) => ({ ...others, [seat]: middle }))}
       onDrag={(offset) => hover(seat, offset)}
       onDrop={(offset) => {
         setDrag(null);

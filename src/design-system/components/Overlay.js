@@ -7,7 +7,7 @@
  * that instead of closing it. `onShown` gets `close` too.
  */
 
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, Pressable, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
@@ -61,19 +61,15 @@ export default function Overlay({
   const { bottom } = useSafeAreaInsets();
   // The library misses a turned tablet or a resized window, and would shade only a part of it.
   const { width, height } = useSafeAreaFrame();
-  const [isVisible, setIsVisible] = useState(true);
-  const afterwards = useRef(null);
+  const [closing, setClosing] = useState(null);
   const isSheet = kind === 'sheet';
   const paddingBottom = space.lg + (isSheet ? bottom : 0);
 
-  const close = (then = () => {}) => {
-    if (!afterwards.current) afterwards.current = then;
-    setIsVisible(false);
-  };
+  const close = (afterwards) => setClosing((first) => first ?? { afterwards });
   const dismiss = onLeave ?? (() => close());
   const finish = () => {
     onClosed();
-    afterwards.current();
+    closing?.afterwards?.();
   };
 
   const pressBackdrop = (event) => {
@@ -95,7 +91,7 @@ export default function Overlay({
 
   return (
     <Modal
-      isVisible={isVisible}
+      isVisible={!closing}
       accessibilityLabel={title}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
