@@ -9,7 +9,6 @@ import { timestamp } from '../idsAndClock';
 import { refuseIf } from '../Refusal';
 import { parseStoredTemplate } from './storedTemplate';
 import { parseStoredGame } from './storedGame';
-import outlineOf from './outline';
 
 const MAX_MEGABYTES = 100;
 const MAX_BYTES = MAX_MEGABYTES * 1e6;
@@ -34,7 +33,7 @@ const TOO_LARGE = `This file is over ${MAX_MEGABYTES} MB, larger than any backup
 const TOO_MUCH = `The backup would be over ${MAX_MEGABYTES} MB, too large to restore. Delete some old games first.`;
 
 const list = z.array(z.unknown());
-const outlineSchema = z.object({ format: z.int().check(z.gte(1)), templates: list, games: list });
+const fileSchema = z.object({ format: z.int().check(z.gte(1)), templates: list, games: list });
 
 export const isNewerFormat = (stored) => Number.isInteger(stored?.format) && stored.format > FORMAT;
 
@@ -73,19 +72,23 @@ export async function* writeBackup(pagesOf) {
 
 export const requireReadableSize = (size) => refuseIf(size > MAX_BYTES && TOO_LARGE);
 
-function recordAt(text, place, parse) {
-  const record = Array.isArray(place) ? parse(parseJson(text.slice(...place))) : undefined;
+function storableRecord(stored, parse) {
+  const record = parse(stored);
   const isStorable =
     record && STORABLE_ID.test(record.id) && JSON.stringify(record).length <= MAX_RECORD_LENGTH;
   return isStorable ? record : undefined;
 }
 
+// Only chooses between two refusals, so a brace in a name does no harm.
+const looksCutOff = (text) =>
+  !text.endsWith('}') || text.split('{').length > text.split('}').length;
+
 /**
- * Checks the whole file, yielding the fraction done, and refuses one that is not a whole backup.
+ * Refuses a file that is not a whole backup.
  * Returns an entry `{ list, read }` for each record. `read()` gives the record in today's format,
  * or undefined if it is damaged.
  */
-export function* readBackup(fileText) {
+export function readBackup(fileText) {
   requireReadableSize(fileText.length);
   // A byte-order mark counts as white space here, though not in JSON.
   const text = fileText.trim();
@@ -93,14 +96,12 @@ export function* readBackup(fileText) {
   refuseIf(OPENING.startsWith(text) && CUT_OFF);
   refuseIf(!(text.startsWith('{') && text.includes(`"${APP}"`)) && FOREIGN);
 
-  const { outline, isCutOff } = yield* outlineOf(text);
-  refuseIf(isCutOff && CUT_OFF);
-  const file = parseJson(outline);
-  refuseIf(!file && DAMAGED);
+  const file = parseJson(text);
+  refuseIf(!file && (looksCutOff(text) ? CUT_OFF : DAMAGED));
   refuseIf(file.app !== APP && FOREIGN);
   refuseIf(isNewerFormat(file) && NEWER);
-  refuseIf(!outlineSchema.safeParse(file).success && DAMAGED);
+  refuseIf(!fileSchema.safeParse(file).success && DAMAGED);
   return LISTS.flatMap((name) =>
-    file[name].map((place) => ({ list: name, read: () => recordAt(text, place, PARSERS[name]) })),
+    file[name].map((stored) => ({ list: name, read: () => storableRecord(stored, PARSERS[name]) })),
   );
 }

@@ -4,7 +4,7 @@
 
 import { readBackup, requireReadableSize } from '../../game/stored/backupFile';
 import Refusal from '../../game/Refusal';
-import createPacer from '../../utils/createPacer';
+import { nextTurn } from '../../utils/createPacer';
 import mergeRecords from './mergeRecords';
 
 const whenAborted = (signal) =>
@@ -24,15 +24,9 @@ async function entriesOf(file, { signal, onProgress }) {
   } finally {
     await file.release();
   }
-  const pause = createPacer();
-  const reading = readBackup(text);
-  while (!signal.aborted) {
-    const { done, value } = reading.next();
-    if (done) return value;
-    onProgress('Reading the file', value);
-    await pause();
-  }
-  return [];
+  // The parse holds the screen, so the dialog first gets a turn to say why.
+  await nextTurn();
+  return signal.aborted ? [] : readBackup(text);
 }
 
 export const refusedFor = (error) => ({
