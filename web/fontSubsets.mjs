@@ -7,6 +7,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import subsetFont from 'subset-font';
+import ICONS from '../src/design-system/icons.js';
 
 const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 const inIonicons = (path) =>
@@ -24,16 +25,6 @@ async function readSource() {
   return (
     await Promise.all(scripts.map((name) => readFile(join(here('../src'), name), 'utf8')))
   ).join('\n');
-}
-
-/** Any quoted word counts as an icon's name, and brings its outline form along. */
-function iconsNamedIn(source, glyphs) {
-  const words = new Set(source.match(/(?<=['"`])[a-z0-9-]+(?=['"`])/g));
-  return Object.fromEntries(
-    Object.entries(glyphs).filter(
-      ([name]) => words.has(name) || words.has(name.replace(/-outline$/, '')),
-    ),
-  );
 }
 
 const unicodeRange = (text) =>
@@ -71,10 +62,10 @@ function interFaces(family, commonText) {
   ];
 }
 
-async function writeFonts({ keepsEveryIcon }) {
+async function writeFonts() {
   const source = await readSource();
   const allIcons = JSON.parse(await readFile(inIonicons('glyphmaps/Ionicons.json'), 'utf8'));
-  const icons = keepsEveryIcon ? allIcons : iconsNamedIn(source, allIcons);
+  const icons = Object.fromEntries(ICONS.map((name) => [name, allIcons[name]]));
   const commonText = LATIN_1 + PUNCTUATION + source.replace(/[ -~\p{Cc}]/gu, '');
   const faces = [
     ...INTER_FAMILIES.flatMap((family) => interFaces(family, commonText)),
@@ -94,10 +85,4 @@ async function writeFonts({ keepsEveryIcon }) {
   await writeFile(here('generated/Ionicons.json'), JSON.stringify(icons));
 }
 
-export default {
-  name: 'font-subsets',
-  async config(_, { command }) {
-    // The dev server keeps every icon, so that a newly named one needs no restart.
-    await writeFonts({ keepsEveryIcon: command === 'serve' });
-  },
-};
+export default { name: 'font-subsets', config: writeFonts };
