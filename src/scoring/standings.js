@@ -21,7 +21,7 @@ function inOrderOfPlay(rounds, adjustments) {
 }
 
 /** The `totals`, `bags` and `sets` that follow from one line's itemised `results`. */
-function standingAfter(before, sides, results) {
+export function standingAfter(before, sides, results) {
   return {
     totals: bySide(sides, ({ id }) => before.totals[id] + results[id].delta),
     bags: bySide(sides, ({ id }) => results[id].bagsAfter),

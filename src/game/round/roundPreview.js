@@ -8,8 +8,8 @@ import {
   contractOf,
   findWinners,
   isNil,
-  isSet,
   itemiseRound,
+  standingAfter,
   sumOf,
 } from '../../scoring';
 import { setsOf } from './scoreSheet';
@@ -32,13 +32,11 @@ export function previewRound(game) {
 }
 
 /** The totals, status and winners after the open round, if it gave these results. */
-export function standingAfter(game, results) {
-  const sides = sidesOf(game);
-  const setsBefore = setsOf(game);
-  const totals = bySide(sides, ({ id }) => game.totals[id] + results[id].delta);
+export function outcomeAfter(game, results) {
+  const { totals, sets } = standingAfter({ ...game, sets: setsOf(game) }, sidesOf(game), results);
   const winnerSideIds = findWinners({
     totals,
-    sets: bySide(sides, ({ id }) => (setsBefore[id] ?? 0) + Number(isSet(results[id]))),
+    sets,
     roundsPlayed: openRoundOf(game).index,
     rules: game.rules,
   });
@@ -77,7 +75,7 @@ export function stakeOf(game, side) {
   if (bids.length === 0) return undefined;
   const own = resultIfMade(game, side, bids);
   const spare = tricksInRound(game, round) - contractOf(bids);
-  const { totals, winnerSideIds } = standingAfter(
+  const { totals, winnerSideIds } = outcomeAfter(
     game,
     bySide(sidesOf(game), (other) =>
       other.id === side.id ? own : bestResult(game, other, round, spare),

@@ -9,7 +9,8 @@ import { sidesOf } from '../seating';
 export const replayGame = (game) => replayRounds({ ...game, sides: sidesOf(game) });
 
 /** How often each side has been set. Only a limit on sets makes that worth a replay. */
-export const setsOf = (game) => (game.rules.setLimit ? replayGame(game).sets : {});
+export const setsOf = (game) =>
+  game.rules.setLimit ? replayGame(game).sets : bySide(sidesOf(game), () => 0);
 
 /** The replay's sheet. A past game's stored scores stand, even if today's engine would differ. */
 export function sheetOf(game) {

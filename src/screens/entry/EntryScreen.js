@@ -6,7 +6,7 @@ import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { paneLines } from '../../components/scoreboard/SidePane';
-import { previewRound, standingAfter } from '../../game/round/roundPreview';
+import { previewRound, outcomeAfter } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import { endingText } from '../../game/text/gameText';
@@ -23,7 +23,7 @@ import SideStake from './SideStake';
 const titleOf = (round) => `${capitalised(stepOf(round))} · ${round.index}`;
 
 function endingOf(game) {
-  return endingText(game, { ...game, ...standingAfter(game, previewRound(game)) });
+  return endingText(game, { ...game, ...outcomeAfter(game, previewRound(game)) });
 }
 
 export default function EntryScreen() {
