@@ -25,6 +25,8 @@ export function sidesOf({ mode, teams, players }) {
   return mode === 'teams' ? teams : players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
 }
 
+export const sideById = (game, sideId) => sidesOf(game).find(({ id }) => id === sideId);
+
 export const playerById = ({ players }, playerId) => players.find(({ id }) => id === playerId);
 
 export const defaultNameAt = (seat) => `Player ${seat + 1}`;

@@ -5,7 +5,7 @@
 import { PROGRESSIVE_ROUNDS } from './constants';
 
 /** The rule that puts this side out of the game, if any. */
-export function ruleThatOuts(sideId, { totals, sets, rules: { losingScore, setLimit } }) {
+function ruleThatOuts(sideId, { totals, sets, rules: { losingScore, setLimit } }) {
   if (losingScore && totals[sideId] <= losingScore) return 'losingScore';
   return setLimit && sets[sideId] >= setLimit ? 'setLimit' : undefined;
 }
@@ -15,15 +15,23 @@ export function leadersAmong(sideIds, totals) {
   return sideIds.filter((id) => totals[id] === best);
 }
 
-/** The ids of the winning sides, or none while play goes on. */
-export function findWinners(standing) {
-  const { totals, roundsPlayed, rules } = standing;
-  const sideIds = Object.keys(totals);
-  const stillIn = sideIds.filter((id) => !ruleThatOuts(id, standing));
-  const leaders = leadersAmong(stillIn.length > 0 ? stillIn : sideIds, totals);
-  const hasRunItsCourse =
-    rules.roundStyle === 'progressive'
-      ? roundsPlayed >= PROGRESSIVE_ROUNDS
-      : totals[leaders[0]] >= rules.targetScore && leaders.length === 1;
-  return hasRunItsCourse || stillIn.length < sideIds.length ? leaders : [];
+function reasonToEnd({ totals, roundsPlayed, rules }, leaders) {
+  if (rules.roundStyle === 'progressive')
+    return roundsPlayed >= PROGRESSIVE_ROUNDS ? 'lastRound' : undefined;
+  return leaders.length === 1 && totals[leaders[0]] >= rules.targetScore ? 'target' : undefined;
+}
+
+/**
+ * The `winnerSideIds`, and the `reason` that the game is over: 'target', 'lastRound' or 'out'.
+ * `outs` has `{ sideId, rule }` for each side that is out. While play goes on there are none.
+ */
+export function findEnding(standing) {
+  const sideIds = Object.keys(standing.totals);
+  const outs = sideIds
+    .map((sideId) => ({ sideId, rule: ruleThatOuts(sideId, standing) }))
+    .filter(({ rule }) => rule);
+  const stillIn = sideIds.filter((id) => !outs.some(({ sideId }) => sideId === id));
+  const leaders = leadersAmong(stillIn.length > 0 ? stillIn : sideIds, standing.totals);
+  const reason = outs.length > 0 ? 'out' : reasonToEnd(standing, leaders);
+  return { winnerSideIds: reason ? leaders : [], reason, outs };
 }

@@ -2,7 +2,7 @@
  * Rescoring a game, and opening its next round. Every stored score is set here, from one replay.
  */
 
-import { findWinners, sideDeltasOf } from '../../scoring';
+import { findEnding, sideDeltasOf } from '../../scoring';
 import { isActive, openRoundOf } from '../gameState';
 import { newId, timestamp } from '../idsAndClock';
 import { MAX_ROUNDS } from '../rules';
@@ -25,7 +25,7 @@ export function judge(game) {
   const isEnded = game.status === 'ended';
   const winnerSideIds = isEnded
     ? []
-    : findWinners({ ...standing, roundsPlayed: played.length, rules: game.rules });
+    : findEnding({ ...standing, roundsPlayed: played.length, rules: game.rules }).winnerSideIds;
   const isWon = winnerSideIds.length > 0;
   return {
     ...game,

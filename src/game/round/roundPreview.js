@@ -6,7 +6,7 @@ import {
   bidsOfSide,
   bySide,
   contractOf,
-  findWinners,
+  findEnding,
   isNil,
   itemiseRound,
   standingAfter,
@@ -34,7 +34,7 @@ export function previewRound(game) {
 /** The totals, status and winners after the open round, if it gave these results. */
 export function outcomeAfter(game, results) {
   const { totals, sets } = standingAfter({ ...game, sets: setsOf(game) }, sidesOf(game), results);
-  const winnerSideIds = findWinners({
+  const { winnerSideIds } = findEnding({
     totals,
     sets,
     roundsPlayed: openRoundOf(game).index,

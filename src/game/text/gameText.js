@@ -2,12 +2,12 @@
  * A game's standing and outcome in words.
  */
 
-import { leadersAmong, PROGRESSIVE_ROUNDS, ruleThatOuts } from '../../scoring';
+import { findEnding, leadersAmong, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { setsOf } from '../round/scoreSheet';
 import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
-import { isDefaultName, playerById, sidesOf } from '../seating';
+import { isDefaultName, playerById, sideById, sidesOf } from '../seating';
 import { countOf, deltaText, inlineName, joinParts, listNames, totalText } from '../words';
 
 const BAG_WARNING_DISTANCE = 2;
@@ -66,19 +66,24 @@ export function outcomeText(game) {
 /** How long a past game ran, and why it ended. */
 export function endReasonText(game) {
   const { rules, totals } = game;
-  const standing = { rules, totals, sets: setsOf(game) };
-  const outs = sidesOf(game).flatMap(({ id, name }) => {
-    const rule = ruleThatOuts(id, standing);
+  const sets = setsOf(game);
+  const roundsPlayed = finalizedRoundsOf(game).length;
+  const { reason, outs } = findEnding({ rules, totals, sets, roundsPlayed });
+  const outText = ({ sideId, rule }) => {
     const how =
       rule === 'setLimit'
-        ? `set ${countOf(standing.sets[id], 'time')}`
-        : `down to ${totalText(totals[id])}`;
-    return rule ? `${inlineName(name)} is out: ${how}` : [];
-  });
-  const ending = hasTarget(rules) ? `Reached ${rules.targetScore}` : 'Highest total';
+        ? `set ${countOf(sets[sideId], 'time')}`
+        : `down to ${totalText(totals[sideId])}`;
+    return `${inlineName(sideById(game, sideId).name)} is out: ${how}`;
+  };
+  const reasons = {
+    target: `Reached ${rules.targetScore}`,
+    lastRound: 'Highest total',
+    out: joinParts(outs.map(outText)),
+  };
   return joinParts([
-    `After ${countOf(finalizedRoundsOf(game).length, 'round')}`,
-    game.status === 'finished' && (joinParts(outs) || ending),
+    `After ${countOf(roundsPlayed, 'round')}`,
+    game.status === 'finished' && reasons[reason],
   ]);
 }
 
