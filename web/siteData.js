@@ -2,11 +2,11 @@
  * localStorage, which holds the games and is shared with every other page of the origin.
  */
 
-const OUR_KEY = /^(schemaVersion|(games|templates)(\/.+)?)$/;
+import { isOurKey, VERSION_KEY } from '../src/services/storage/keys';
 
 export function isSiteDataBlocked() {
   try {
-    localStorage.getItem('schemaVersion');
+    localStorage.getItem(VERSION_KEY);
     return false;
   } catch {
     return true;
@@ -16,7 +16,7 @@ export function isSiteDataBlocked() {
 const ourData = () =>
   JSON.stringify(
     Object.keys(localStorage)
-      .filter((key) => OUR_KEY.test(key))
+      .filter(isOurKey)
       .sort()
       .map((key) => [key, localStorage.getItem(key)]),
   );
@@ -35,7 +35,7 @@ function startAfresh() {
 export function followOtherTabs() {
   window.addEventListener('storage', ({ storageArea, key }) => {
     const wasCleared = key === null;
-    if (storageArea === localStorage && (wasCleared || OUR_KEY.test(key))) startAfresh();
+    if (storageArea === localStorage && (wasCleared || isOurKey(key))) startAfresh();
   });
 
   // A page in the back/forward cache may miss those events.

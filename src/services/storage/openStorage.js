@@ -3,10 +3,9 @@
  */
 
 import createCollection from './collection';
+import { TOP_KEYS, VERSION_KEY } from './keys';
 import { readKeys } from './reading';
 import createWriteQueue from './writeQueue';
-
-const VERSION_KEY = 'schemaVersion';
 
 /**
  * Resolves to `{ status: 'ready', games, templates, queue }`, with the newest readable game loaded,
@@ -25,12 +24,11 @@ export default async function openStorage({
   const allKeys = await device.getAllKeys().catch(() => undefined);
   if (!allKeys) return { status: 'unreadable' };
 
-  const topKeys = [VERSION_KEY, ...Object.keys(kinds)];
-  const texts = await readKeys(device, topKeys);
+  const texts = await readKeys(device, TOP_KEYS);
   const versionText = texts.get(VERSION_KEY);
   const isVersionSound = versionText === null || /^[1-9]\d*$/.test(versionText);
   if (isVersionSound && Number(versionText) > format) return { status: 'newer' };
-  const isWhole = texts.size === topKeys.length && isVersionSound;
+  const isWhole = texts.size === TOP_KEYS.length && isVersionSound;
   if (!isWhole && !skipUnreadable) return { status: 'unreadable' };
 
   const queue = createWriteQueue(device, { onFailure, onUnsaved });

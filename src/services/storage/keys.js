@@ -1,0 +1,8 @@
+/**
+ * The keys that the app stores under. A record's key is its collection's, a slash and its id.
+ */
+
+export const VERSION_KEY = 'schemaVersion';
+export const TOP_KEYS = [VERSION_KEY, 'games', 'templates'];
+
+export const isOurKey = (key) => TOP_KEYS.includes(key.split('/')[0]);
