@@ -4,9 +4,10 @@
 
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles, usePalette } from '../../design-system/appearance';
+import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
+import ProgressBar from '../../design-system/components/ProgressBar';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
 import { linesForNames } from '../../design-system/typography';
@@ -29,12 +30,10 @@ const useStyles = themedStyles((palette) => ({
   line: { ...wrapping, columnGap: space.sm },
   words: { maxWidth: '100%' },
   beside: { maxWidth: '36%' },
-  track: { height: 4, borderRadius: 2, overflow: 'hidden', backgroundColor: palette.line },
 }));
 
 export default function SideScore({ game, side, index, isRow, totalSize }) {
   const styles = useStyles();
-  const colour = usePalette()[sideTone(index)];
   const isWinner = game.winnerSideIds.includes(side.id);
   const round = isActive(game) && openRoundOf(game);
   const progress = isActive(game) && hasTarget(game.rules) && targetProgress(game, side.id);
@@ -114,13 +113,7 @@ export default function SideScore({ game, side, index, isRow, totalSize }) {
     <Panel testID={`score-${index}`} style={[styles.card, isWinner && styles.winner]}>
       {names}
       {score}
-      {progress && (
-        <View style={styles.track}>
-          <View
-            style={{ flex: 1, width: `${progress.fraction * 100}%`, backgroundColor: colour }}
-          />
-        </View>
-      )}
+      {progress && <ProgressBar percent={100 * progress.fraction} tone={sideTone(index)} />}
       {standing}
       {contract}
     </Panel>

@@ -1,43 +1,42 @@
 /**
- * How far long work has come.
+ * How far something has come. Without a `label` it is decoration, beside words that say the same.
  */
 
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../appearance';
-import { space } from '../tokens';
+import { themedStyles, usePalette } from '../appearance';
+import { toneShape } from '../propShapes';
 
 const useStyles = themedStyles((palette) => ({
-  track: {
-    height: space.sm,
-    marginBottom: space.sm,
-    borderRadius: space.xs,
-    overflow: 'hidden',
-    backgroundColor: palette.line,
-  },
-  done: { height: '100%', backgroundColor: palette.primary },
+  track: { height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: palette.line },
 }));
 
-export default function ProgressBar({ label, percent, testID }) {
+export default function ProgressBar({
+  percent,
+  label = undefined,
+  tone = 'primary',
+  testID = undefined,
+}) {
   const styles = useStyles();
+  const backgroundColor = usePalette()[tone];
+  const spoken = label && {
+    accessible: true,
+    accessibilityRole: 'progressbar',
+    accessibilityLabel: label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percent,
+  };
   return (
-    <View
-      testID={testID}
-      accessible
-      accessibilityRole="progressbar"
-      accessibilityLabel={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.done, { width: `${percent}%` }]} />
+    <View testID={testID} style={styles.track} {...spoken}>
+      <View style={{ flex: 1, width: `${percent}%`, backgroundColor }} />
     </View>
   );
 }
 
 ProgressBar.propTypes = {
-  label: PropTypes.string.isRequired,
   percent: PropTypes.number.isRequired,
-  testID: PropTypes.string.isRequired,
+  label: PropTypes.string,
+  tone: toneShape,
+  testID: PropTypes.string,
 };
