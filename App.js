@@ -25,9 +25,13 @@ export default function App({ store = deviceStore, windowMetrics = initialWindow
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   useToastLifetimes(store);
 
-  // In the background the app may be ended before its next retry.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', store.getState().saveUnsaved);
+    const { refreshClock, saveUnsaved } = store.getState();
+    const subscription = AppState.addEventListener('change', () => {
+      refreshClock();
+      // In the background the app may be ended before its next retry.
+      saveUnsaved();
+    });
     return () => subscription.remove();
   }, [store]);
 

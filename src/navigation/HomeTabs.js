@@ -35,10 +35,10 @@ const tabOptions = (name, icon) => ({
 export default function HomeTabs() {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const { dismissNews } = useStoreApi().getState();
+  const { dismissNews, refreshClock } = useStoreApi().getState();
   return (
     <Tab.Navigator
-      screenListeners={{ tabPress: dismissNews }}
+      screenListeners={{ tabPress: dismissNews, focus: refreshClock }}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,

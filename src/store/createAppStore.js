@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import clockSlice from './slices/clockSlice';
 import gameSlice from './slices/gameSlice';
 import historySlice from './slices/historySlice';
 import storageSlice from './slices/storageSlice';
@@ -8,6 +9,7 @@ import toastSlice from './slices/toastSlice';
 /** `device` is AsyncStorage, or anything with its interface. */
 export default function createAppStore(device) {
   return createStore((set, get) => ({
+    ...clockSlice(set),
     ...toastSlice(set),
     ...storageSlice(set, get, device),
     ...gameSlice(get),

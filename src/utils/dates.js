@@ -7,8 +7,8 @@ export function playedText({ createdAt, endedAt }) {
   return `${start.format('lll')} – ${end.format(end.isSame(start, 'day') ? 'LT' : 'lll')}`;
 }
 
-export const recentTimeText = (time) =>
-  moment(time).calendar(null, {
+export const recentTimeText = (time, now) =>
+  moment(time).calendar(now, {
     sameDay: '[Today], LT',
     lastDay: '[Yesterday], LT',
     lastWeek: 'dddd, LT',

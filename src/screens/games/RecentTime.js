@@ -4,12 +4,14 @@
 
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
+import { useAppState } from '../../store/StoreContext';
 import { recentTimeText } from '../../utils/dates';
 
 export default function RecentTime({ time }) {
+  const now = useAppState((state) => state.now);
   return (
     <AppText preset="caption" tone="muted">
-      {recentTimeText(time)}
+      {recentTimeText(time, now)}
     </AppText>
   );
 }

@@ -11,7 +11,6 @@ import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import { space, wrapping } from '../../design-system/tokens';
-import { timestamp } from '../../game/idsAndClock';
 import { partnershipsOf, rankFigures, yearOf } from '../../game/stats/playerFigures';
 import { countOf } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
@@ -40,11 +39,9 @@ export default function PlayersView() {
   const navigation = useNavigation();
   const { retryUnreadable } = useAppState((state) => state.historyActions);
   const { rows, progress, skippedCount, canRetry } = usePlayerFigures();
+  const thisYear = useAppState((state) => yearOf(state.now));
   const [period, setPeriod] = useState('year');
-  const { players, partnerships } = rankFigures(
-    rows ?? [],
-    period === 'year' && yearOf(timestamp()),
-  );
+  const { players, partnerships } = rankFigures(rows ?? [], period === 'year' && thisYear);
 
   const open = (player) =>
     navigation.navigate('Player', {
