@@ -11,7 +11,7 @@ const { BIG_HAND, PLAIN_HAND, newGame, play, setupOf, storedWith, withBids, with
 
 const friday = {
   ...setupOf(),
-  format: 2,
+  format: newGame().format,
   id: 'friday',
   name: 'Friday',
   createdAt: new Date().toISOString(),

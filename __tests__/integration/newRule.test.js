@@ -40,6 +40,6 @@ test('a made-up rule is in every record of format 1', async () => {
     ...(await readAll(app, 'templates')),
   ];
   expect(records.map(({ format, rules }) => [format, rules.renegePenalty])).toEqual(
-    Array(8).fill([3, 40]),
+    Array(8).fill([UPGRADES.length + 1, 40]),
   );
 });

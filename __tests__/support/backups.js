@@ -2,6 +2,7 @@
  * Backs up and restores at the level of the store, through the stand-in file dialogs.
  */
 
+import { FORMAT } from '../../src/game/stored/formats';
 import { endGame } from '../../src/game/moves/lifecycle';
 import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { pickTextFile } from '../../src/services/files';
@@ -26,7 +27,7 @@ export const template = (day, name = `Table ${day}`) =>
 
 /** A backup written without the app's writer. */
 export const fileOf = (games, templates = [], fields = {}) =>
-  JSON.stringify({ app: 'spades-score', format: 2, templates, games, ...fields });
+  JSON.stringify({ app: 'spades-score', format: FORMAT, templates, games, ...fields });
 
 /** The records of one list on a device, by id. */
 export const recordsOn = (device, list) =>

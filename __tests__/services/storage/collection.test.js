@@ -1,3 +1,4 @@
+import { FORMAT } from '../../../src/game/stored/formats';
 import { endGame } from '../../../src/game/moves/lifecycle';
 import { newGame, storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
@@ -16,7 +17,7 @@ const past = Array.from({ length: 30 }, (_, age) => pastOn(200 - 2 * age));
 test('a new install writes its schemaVersion', async () => {
   const device = memoryDevice();
   await launchStore(device);
-  expect(device.snapshot()).toEqual({ schemaVersion: '2' });
+  expect(device.snapshot()).toEqual({ schemaVersion: `${FORMAT}` });
 });
 
 test.each([

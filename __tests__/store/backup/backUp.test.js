@@ -1,3 +1,4 @@
+import { FORMAT } from '../../../src/game/stored/formats';
 import { writeBackup } from '../../../src/game/stored/backupFile';
 import {
   activeGame,
@@ -26,7 +27,7 @@ test('the file is plain JSON with every game and template, and storage is left a
   expect(name).toMatch(/^spades-score-\d{4}-\d\d-\d\d\.json$/);
   expect(JSON.parse(text)).toEqual({
     app: 'spades-score',
-    format: 2,
+    format: FORMAT,
     savedAt: expect.any(String),
     games,
     templates,

@@ -1,3 +1,4 @@
+import { FORMAT } from '../../../src/game/stored/formats';
 import restore from '../../../src/store/backup/restore';
 import format1 from '../../fixtures/format-1.json';
 import {
@@ -54,7 +55,7 @@ describe('a file that is refused changes nothing', () => {
         /not a Spades Score backup/,
       ],
       ['a picture', '\uFFFDPNG\r\n\u001A', /not a Spades Score backup/],
-      ['newer', fileOf(undefined, undefined, { format: 3 }), /newer version/],
+      ['newer', fileOf(undefined, undefined, { format: FORMAT + 1 }), /newer version/],
       ['without its games', fileOf(undefined), /damaged/],
       [
         'missing a quote',
@@ -117,7 +118,7 @@ test('records that cannot be opened or stored are counted, and the rest come bac
     7,
     [1, 2],
     { ...other, players: [] },
-    { ...other, format: 3 },
+    { ...other, format: FORMAT + 1 },
     { ...other, id: 'x'.repeat(65) },
     { ...other, rounds: [{ ...other.rounds[0], id: 'x'.repeat(2e6) }] },
   ];
@@ -136,7 +137,7 @@ test('only a record that is surely damaged is replaced', async () => {
   const [, damaged, misread, unreadable, newer] = games.map(({ id }) => `games/${id}`);
   const device = memoryDevice(storedWith(games));
   device.data.set(damaged, '{');
-  device.data.set(newer, JSON.stringify({ ...games[4], format: 3 }));
+  device.data.set(newer, JSON.stringify({ ...games[4], format: FORMAT + 1 }));
   device.corruptNextRead(misread);
   device.unreadableKeys.add(unreadable);
   const phone = await phoneOn(device);

@@ -1,5 +1,6 @@
 // Each fixture is a device's storage as a release left it. Never edit one: add a migration.
 
+import { FORMAT } from '../../../src/game/stored/formats';
 import { sheetOf } from '../../../src/game/round/scoreSheet';
 import { DEFAULT_RULES } from '../../../src/game/rules';
 import format1 from '../../fixtures/format-1.json';
@@ -54,7 +55,7 @@ describe('the first launch after an update from format 1', () => {
     for (const { rules } of (await everything(app)).flat()) {
       expect(rules).toMatchObject(Object.fromEntries(added));
     }
-    expect(device.snapshot()).toEqual({ ...format1, schemaVersion: '2' });
+    expect(device.snapshot()).toEqual({ ...format1, schemaVersion: `${FORMAT}` });
     app.setTricks(app.game.players[2].id, 4);
     await settled();
     expect(device.writtenKeys()).toEqual(['schemaVersion', `games/${app.game.id}`]);

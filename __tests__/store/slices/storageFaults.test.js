@@ -1,3 +1,4 @@
+import { FORMAT } from '../../../src/game/stored/formats';
 import { endGame } from '../../../src/game/moves/lifecycle';
 import { toTemplate } from '../../../src/game/stored/storedTemplate';
 import {
@@ -210,7 +211,7 @@ describe('a read that fails at launch', () => {
 });
 
 test.each([
-  ['3', 'newer'],
+  [`${FORMAT + 1}`, 'newer'],
   ['one', 'unreadable'],
 ])('schemaVersion %j stops the launch as %s, and nothing is written', async (version, launch) => {
   const device = memoryDevice({ ...healthy(), schemaVersion: version, games: 'in another format' });
