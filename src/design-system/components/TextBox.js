@@ -69,6 +69,8 @@ export default function TextBox({
       autoComplete="off"
       autoCorrect={false}
       selectTextOnFocus
+      // Sideways, Android's own editor would cover the field's label and its error.
+      disableFullscreenUI
       maxFontSizeMultiplier={isNumber ? MAX_FONT_SCALE.slot : MAX_FONT_SCALE.roomy}
       placeholderTextColor={palette.muted}
       onFocus={() => {

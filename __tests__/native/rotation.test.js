@@ -1,0 +1,60 @@
+/**
+ * What the native projects must say for a phone to turn, and to lose nothing when it does.
+ */
+
+import { readFileSync } from 'node:fs';
+
+const read = (path) => readFileSync(path, 'utf8');
+
+describe('Android', () => {
+  const [activity] = read('android/app/src/main/AndroidManifest.xml').match(/<activity\s[^>]*>/);
+
+  test('follows the phone and its rotation lock', () => {
+    expect(activity).not.toContain('screenOrientation');
+  });
+
+  test('keeps the activity through every change that a turn makes', () => {
+    expect(activity.match(/configChanges="([^"]*)"/)[1].split('|')).toEqual(
+      expect.arrayContaining(['orientation', 'screenSize', 'smallestScreenSize', 'screenLayout']),
+    );
+  });
+
+  test('draws beside a display cutout, and counts it in the safe area', () => {
+    expect(read('android/gradle.properties')).toMatch(/^edgeToEdgeEnabled=true$/m);
+    expect(
+      read(
+        'node_modules/react-native/ReactAndroid/src/main/java/com/facebook/react/views/view/WindowUtil.kt',
+      ).match(/fun Window\.enableEdgeToEdge\(\)[^]*?\n}/)[0],
+    ).toContain('LAYOUT_IN_DISPLAY_CUTOUT_MODE_ALWAYS');
+    expect(
+      read(
+        'node_modules/react-native-safe-area-context/android/src/main/java/com/th3rdwave/safeareacontext/SafeAreaUtils.kt',
+      ),
+    ).toContain('WindowInsets.Type.displayCutout()');
+  });
+});
+
+describe('iOS', () => {
+  const orientationsUnder = (key) =>
+    read('ios/SpadesScorekeeper/Info.plist')
+      .match(`<key>${key}</key>\\s*<array>([^]*?)</array>`)[1]
+      .match(/(?<=UIInterfaceOrientation)\w+/g)
+      .sort();
+
+  test('an iPhone turns to either side', () => {
+    expect(orientationsUnder('UISupportedInterfaceOrientations')).toEqual([
+      'LandscapeLeft',
+      'LandscapeRight',
+      'Portrait',
+    ]);
+  });
+
+  test('an iPad turns all four ways', () => {
+    expect(orientationsUnder('UISupportedInterfaceOrientations~ipad')).toEqual([
+      'LandscapeLeft',
+      'LandscapeRight',
+      'Portrait',
+      'PortraitUpsideDown',
+    ]);
+  });
+});
