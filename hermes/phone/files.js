@@ -1,6 +1,6 @@
 /**
  * The native modules of the two file libraries, over files kept in memory. Jest uses them too.
- * Where the platforms differ, this is as strict as the stricter one.
+ * The app's own files are held to the stricter platform's rules.
  */
 
 const CACHE = '/app data/cache';
@@ -29,6 +29,8 @@ export const emptyDevice = () => ({
   /** The `{ name, text, size? }` that the user picks. With null, they cancel. */
   toPick: null,
   cancelsSave: false,
+  /** The text of the file that the user chooses to replace. */
+  savesOver: '',
   /** The app's writes fail once they pass this many bytes. */
   freeBytes: Infinity,
   /** What Android answers when it cannot write to the chosen place. */
@@ -52,10 +54,11 @@ export function fileModules(device, onDialog = () => {}) {
     if (isCancelled) fail('OPERATION_CANCELED', 'user canceled');
   }
 
-  function exportFile({ sourceUris: [uri], fileName }) {
+  function exportFile({ sourceUris: [uri], fileName }, beneath = '') {
     const path = decodeURIComponent(uri.match(/^file:\/\/([^\s?#]+)$/)[1]);
     const name = fileName ?? path.split('/').pop();
-    if (!device.saveError) device.saved.push({ name, text: textAt(path) });
+    const text = textAt(path) + beneath.slice(textAt(path).length);
+    if (!device.saveError) device.saved.push({ name, text });
     return [{ uri: 'content://documents/saved', name, error: device.saveError }];
   }
 
@@ -97,7 +100,8 @@ export function fileModules(device, onDialog = () => {}) {
       return { uri: 'content://documents/saved' };
     },
     writeDocuments({ uri, sourceUris }) {
-      if (uri) return exportFile(androidRequest);
+      // Android opens the file in mode "w", which does not truncate it.
+      if (uri) return exportFile(androidRequest, device.savesOver);
       showDialog(device.cancelsSave);
       return exportFile({ sourceUris });
     },

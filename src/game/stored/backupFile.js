@@ -15,6 +15,8 @@ const MAX_BYTES = MAX_MEGABYTES * 1e6;
 
 const APP = 'spades-score';
 const OPENING = `{"app":"${APP}"`;
+// As every release has written it. A record takes one line, so no other line looks like this.
+const LAST_LINE = /^]}$/m;
 
 // Templates are few, so they come first: a restore that runs out of room still has them.
 const PARSERS = { templates: parseStoredTemplate, games: parseStoredGame };
@@ -79,6 +81,18 @@ function storableRecord(stored, parse) {
   return isStorable ? record : undefined;
 }
 
+/** Android saves over a longer file without shortening it, so its end can follow the backup's. */
+function parseBeforeOlderTail(text) {
+  const lastLine = LAST_LINE.exec(text);
+  if (!lastLine) return undefined;
+  const end = lastLine.index + lastLine[0].length;
+  // A second whole backup is no leftover, and its games must not be dropped in silence.
+  const isFollowedByAnother = text.slice(end).trimStart().startsWith(OPENING);
+  const file = parseJson(text.slice(0, end));
+  refuseIf((isFollowedByAnother || !file) && DAMAGED);
+  return file;
+}
+
 // Only chooses between two refusals, so a brace in a name does no harm.
 const looksCutOff = (text) =>
   !text.endsWith('}') || text.split('{').length > text.split('}').length;
@@ -96,7 +110,7 @@ export function readBackup(fileText) {
   refuseIf(OPENING.startsWith(text) && CUT_OFF);
   refuseIf(!(text.startsWith('{') && text.includes(`"${APP}"`)) && FOREIGN);
 
-  const file = parseJson(text);
+  const file = parseJson(text) ?? parseBeforeOlderTail(text);
   refuseIf(!file && (looksCutOff(text) ? CUT_OFF : DAMAGED));
   refuseIf(file.app !== APP && FOREIGN);
   refuseIf(isNewerFormat(file) && NEWER);
