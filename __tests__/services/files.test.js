@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { pickTextFile, saveTextFile } from '../../src/services/files';
 import memoryFiles from '../support/memoryFiles';
@@ -88,5 +89,37 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     test('resolves null when the dialog is cancelled', async () => {
       expect(await pickTextFile()).toBeNull();
     });
+  });
+});
+
+describe('when Android cannot read a saved file’s metadata', () => {
+  const save = () => saveTextFile('a.json', piecesOf('{"savedAt":2}'));
+  const libraryErrors = readFileSync(
+    'node_modules/@react-native-documents/picker/android/src/main/java/com/reactnativedocumentpicker/MetadataGetter.kt',
+    'utf8',
+  ).match(/(?<=metadataReadingError\(\s*")[^"$]+/g);
+
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    [memoryFiles.metadataError] = libraryErrors;
+  });
+
+  test.each(libraryErrors)('the save counts: %s', async (error) => {
+    memoryFiles.metadataError = error;
+    expect(await save()).toBe(true);
+    expect([memoryFiles.saved[0].text, leftBehind()]).toEqual(['{"savedAt":2}', []]);
+  });
+
+  test('the save counts in a place that can only be written', async () => {
+    memoryFiles.readError = 'Permission Denial';
+    expect(await save()).toBe(true);
+  });
+
+  test.each([
+    ['a new file', ''],
+    ['an older backup', '{"savedAt":1}'],
+  ])('a write that never began on %s still fails', async (_, savesOver) => {
+    Object.assign(memoryFiles, { savesOver, saveError: 'No output stream' });
+    await expect(save()).rejects.toThrow('Nothing was written');
   });
 });

@@ -3,10 +3,14 @@
  * The app's own files are held to the stricter platform's rules.
  */
 
+import { bytesOf, toBase64 } from './bytes';
+
 const CACHE = '/app data/cache';
 const PICKED_URI = 'content://documents/picked';
+const SAVED_URI = 'content://documents/saved';
 
-const byteCount = (text) => encodeURIComponent(text).replace(/%../g, '.').length;
+const byteCount = (text) => bytesOf(text).length;
+const pathOf = (uri) => decodeURIComponent(uri.match(/^file:\/\/([^\s?#]+)$/)[1]);
 
 function fail(code, message) {
   throw Object.assign(new Error(message), { code });
@@ -35,6 +39,10 @@ export const emptyDevice = () => ({
   freeBytes: Infinity,
   /** What Android answers when it cannot write to the chosen place. */
   saveError: null,
+  /** What Android answers, in place of any `saveError`, when it cannot read the saved file's name. */
+  metadataError: null,
+  /** Why a file outside the app cannot be read. */
+  readError: null,
   isPickedOpen: false,
 });
 
@@ -49,17 +57,22 @@ export function fileModules(device, onDialog = () => {}) {
     Object.assign(device, { freeBytes }).appFiles.set(path, before + added);
   }
 
+  function savedText() {
+    if (device.readError) fail('ERR', device.readError);
+    return device.saveError ? device.savesOver : device.saved.at(-1).text;
+  }
+
   function showDialog(isCancelled) {
     onDialog('A file dialog');
     if (isCancelled) fail('OPERATION_CANCELED', 'user canceled');
   }
 
   function exportFile({ sourceUris: [uri], fileName }, beneath = '') {
-    const path = decodeURIComponent(uri.match(/^file:\/\/([^\s?#]+)$/)[1]);
+    const path = pathOf(uri);
     const name = fileName ?? path.split('/').pop();
     const text = textAt(path) + beneath.slice(textAt(path).length);
     if (!device.saveError) device.saved.push({ name, text });
-    return [{ uri: 'content://documents/saved', name, error: device.saveError }];
+    return [{ uri: SAVED_URI, name, error: device.metadataError ?? device.saveError }];
   }
 
   const FileAccess = {
@@ -72,6 +85,12 @@ export function fileModules(device, onDialog = () => {}) {
       appendFile: (path, text) => write(path, textAt(path), text),
       readFile: (path) =>
         path === PICKED_URI && device.isPickedOpen ? device.toPick.text : textAt(path),
+      // Only as Android does it: a short file is padded with zeros.
+      readFileChunk(uri, offset, length, encoding) {
+        if (encoding !== 'base64') fail('ERR', 'A chunk can end inside a character');
+        const bytes = bytesOf(uri === SAVED_URI ? savedText() : textAt(pathOf(uri)));
+        return toBase64(bytes.slice(offset, offset + length).padEnd(length, '\0'));
+      },
       unlink(path) {
         if (!device.appFiles.delete(path)) fail('ERR', `Nothing at ${path}`);
         [...device.appFiles.keys()]
@@ -97,7 +116,7 @@ export function fileModules(device, onDialog = () => {}) {
     saveDocument(request) {
       showDialog(device.cancelsSave);
       androidRequest = request;
-      return { uri: 'content://documents/saved' };
+      return { uri: SAVED_URI };
     },
     writeDocuments({ uri, sourceUris }) {
       // Android opens the file in mode "w", which does not truncate it.

@@ -3,6 +3,7 @@
  * call that the app has not made before fails until it is added here.
  */
 
+import { BASE64 } from './bytes';
 import { after, cancel, queueMicrotask } from './clock';
 import { report } from './faults';
 import { emptyDevice, fileModules } from './files';
@@ -11,7 +12,6 @@ import { ActionSheetManager, ShareModule } from './sharing';
 import storageModule from './storage';
 import { nativeDom, SCREEN } from './views';
 
-const BASE64 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789+/';
 const ANIMATION_MS = 200;
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const DISPLAY = { ...SCREEN, scale: 3, fontScale: 1 };

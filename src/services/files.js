@@ -11,6 +11,9 @@ import {
 import { Dirs, FileSystem } from 'react-native-file-access';
 
 const DRAFT_FOLDER = `${Dirs.CacheDir}/saving`;
+const METADATA_ERROR = 'Could not read file metadata';
+// Enough to hold the time at which a backup was saved.
+const START_BYTES = 128;
 
 function nullIfCancelled(error) {
   if (error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -33,6 +36,19 @@ async function writeDraft(fileName, pieces) {
   return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 }
 
+const startOf = (uri) => FileSystem.readFileChunk(uri, 0, START_BYTES, 'base64');
+
+/**
+ * Android has one `error` for a write that never began and for a saved file whose name it could not
+ * read back. The second hides the first, so the file itself is asked, where it can be read.
+ */
+async function requireWritten({ uri, error }, draftUri) {
+  if (!error) return;
+  if (!error.startsWith(METADATA_ERROR)) throw new Error(error);
+  const start = await startOf(uri).catch(() => null);
+  if (start !== null && start !== (await startOf(draftUri))) throw new Error('Nothing was written');
+}
+
 /** Saves an async iterable of strings as one JSON file. Resolves false if the user cancels. */
 export async function saveTextFile(fileName, pieces) {
   try {
@@ -43,8 +59,7 @@ export async function saveTextFile(fileName, pieces) {
       mimeType: 'application/json',
       copy: true,
     }).catch(nullIfCancelled);
-    // Android reports some failed writes in the result.
-    if (saved?.[0].error) throw new Error(saved[0].error);
+    if (saved) await requireWritten(saved[0], draftUri);
     return saved !== null;
   } finally {
     await removeDraft();
