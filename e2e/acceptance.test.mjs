@@ -94,7 +94,7 @@ phoneTest(
     await me.sees('Game Over');
     await me.press('Back to Games');
     await me.openTab('History');
-    assert.match(await me.read('history-0'), /Team A wins.*1560.*130/s);
+    assert.match(await me.read('history-0'), /Ann & Cy win.*1560.*130/s);
   },
 );
 
@@ -102,7 +102,7 @@ phoneTest('8. Fixed target end', holding(play(newGame(), ...times(4, BIG_HAND)))
   await me.seesEach('total', [480, 40]);
   await me.play([2, 5, 2, 4], [2, 5, 2, 4]);
   await me.sees('Game Over');
-  await me.sees('Team A wins');
+  await me.sees('Ann & Cy win');
   await me.seesEach('total', [520, 130]);
 });
 

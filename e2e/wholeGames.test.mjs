@@ -127,7 +127,7 @@ phoneTest(
   async (me) => {
     await me.play(['blindNil', 3, 4, 3], [0, 4, 6, 3]);
     await me.play(...PLAIN_HAND);
-    await me.sees('Team A wins');
+    await me.sees('Ann & Cy win');
     await me.page.reload();
     await me.tap('last-game');
     await me.tap('round-1');

@@ -98,7 +98,7 @@ test('7. Progressive end', async () => {
   await playHand(BIG_HAND);
   expect(screen.getByText('Game Over')).toBeVisible();
   await press('Back to Games', 'History');
-  expect(textOf('history-0')).toMatch(/Team A wins.*Ann & Cy1560Team BBen & Di130/);
+  expect(textOf('history-0')).toMatch(/Ann & Cy win.*Ann & Cy · Winner1560Ben & Di130/);
 });
 
 test('8. Fixed target end', async () => {
@@ -109,7 +109,7 @@ test('8. Fixed target end', async () => {
     [2, 5, 2, 4],
   ]);
   expect(screen.getByText('Game Over')).toBeVisible();
-  expect(textOf('winner')).toBe('Team A wins');
+  expect(textOf('winner')).toBe('Ann & Cy win');
   expect(shownTotals()).toEqual(['520', '130']);
 });
 

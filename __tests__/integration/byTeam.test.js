@@ -49,7 +49,7 @@ test('a nil opens its team for that round only, and the breakdown invents no spl
   await press('Finalize');
   expect(shownTotals()).toEqual(['62', '150']);
   await tap('round-1');
-  expect(textOf('breakdown-0')).toContain('Team A bid 6, took 8Made 6');
+  expect(textOf('breakdown-0')).toContain('Ann & Cy bid 6, took 8Made 6');
   expect(textOf('breakdown-1')).toContain('Ben bid 5, took 5\nDi bid Nil, took 0');
 
   await relaunch(device);
@@ -65,7 +65,7 @@ test('tricks can be counted by team after bids by player', async () => {
   await tap('pad-5');
   await press('Finalize');
   await tap('round-1');
-  expect(textOf('breakdown-0')).toContain('Ann bid 4\nCy bid 3\nTeam A took 8');
+  expect(textOf('breakdown-0')).toContain('Ann bid 4\nCy bid 3\nAnn & Cy took 8');
 });
 
 test('a team that bid as one is told why it counts as one', async () => {

@@ -87,9 +87,9 @@ test('a correction that ends the game says so first', async () => {
   );
   await correctRound(1);
   await retype({ 1: 1, 2: 6 });
-  expect(textOf('entry-hint')).toBe('This ends the game: Team A wins');
+  expect(textOf('entry-hint')).toBe('This ends the game: Ann & Cy win');
   await press('Save correction');
-  expect(textOf('winner')).toBe('Team A wins');
+  expect(textOf('winner')).toBe('Ann & Cy win');
 });
 
 describe('a game-ending round', () => {
@@ -98,7 +98,7 @@ describe('a game-ending round', () => {
   beforeEach(async () => {
     ({ device } = await launchWith(newGame({ targetScore: 100 })));
     await enterHand(BIG_HAND);
-    expect(textOf('entry-hint')).toBe('This ends the game: Team A wins');
+    expect(textOf('entry-hint')).toBe('This ends the game: Ann & Cy win');
     await press('Finalize', 'Correct round');
   });
 
@@ -118,6 +118,6 @@ describe('a game-ending round', () => {
     await press('Save correction');
     expect(shownTotals()).toEqual(['121', '−10']);
     await press('Back to Games', 'History');
-    expect(textsOf(/^history-\d/)).toEqual([expect.stringContaining('Ann & Cy121')]);
+    expect(textsOf(/^history-\d/)).toEqual([expect.stringContaining('Ann & Cy · Winner121')]);
   });
 });

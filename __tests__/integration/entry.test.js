@@ -75,8 +75,8 @@ describe('bid entry', () => {
 
   test('shows each contract, and allows one past 13 with a word', async () => {
     await fillRows([9, 'nil', 7, 4]);
-    expect(textOf('entry-hint')).toBe('Team A bid more than 13 tricks');
-    expect(textOf('stake-1')).toBe('Team B · 0 · 0 bagsBid 4 + Nil: 140 if made');
+    expect(textOf('entry-hint')).toBe('Ann & Cy bid more than 13 tricks');
+    expect(textOf('stake-1')).toBe('Ben & Di · 0 · 0 bagsBid 4 + Nil: 140 if made');
     expect(button('Save bids')).toBeEnabled();
   });
 
@@ -154,7 +154,7 @@ describe('trick entry', () => {
     await fillRows([0, 2, 5, 6]);
     await press('Finalize');
     expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
-      'Team A +141 (Nil made)\nTeam B −140 (Blind Nil failed)',
+      'Ann & Cy +141 (Nil made)\nBen & Di −140 (Blind Nil failed)',
       { queue: true },
     );
     await wait(4000);

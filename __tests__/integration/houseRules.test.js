@@ -149,7 +149,7 @@ test('a bid under the minimum is refused with the reason, unless the side bids o
   await launchWith(newGame({ minimumBid: 4 }));
   await press('Enter Bids');
   await fillRows(['nil', 'nil', 3, 'nil']);
-  expect(textOf('entry-hint')).toBe('Team A must bid at least 4');
+  expect(textOf('entry-hint')).toBe('Ann & Cy must bid at least 4');
   expect(button('Save bids')).toBeDisabled();
   await tap('plus-2');
   expect(button('Save bids')).toBeEnabled();
@@ -170,7 +170,7 @@ describe('a blind bid', () => {
     expect(textOf('contract-0')).toBe('Bid blind 8');
     await press('Enter Tricks');
     await tap('pad-9', 'pad-4');
-    expect(textOf('side-0')).toBe('Team AMade 8, blind, doubled+1601 overtrick+1');
+    expect(textOf('side-0')).toBe('Ann & CyMade 8, blind, doubled+1601 overtrick+1');
   });
 
   test('that was scored stands when the past changes, and its round can still be corrected', async () => {
@@ -203,8 +203,8 @@ test('a first hand that bids itself goes straight to the tricks', async () => {
 });
 
 test.each([
-  [{ setLimit: 2 }, 'One set from out', 'Team A is out: set 2 times'],
-  [{ losingScore: -160 }, '80 points from out', 'Team A is out: down to −160'],
+  [{ setLimit: 2 }, 'One set from out', 'Ann & Cy are out: set 2 times'],
+  [{ losingScore: -160 }, '80 points from out', 'Ann & Cy are out: down to −160'],
 ])('with %j a side is warned, and Game Over says why', async (rules, warning, reason) => {
   const hand = [
     [4, 3, 4, 3],
@@ -216,7 +216,7 @@ test.each([
   expect(textsOf(/^score-/).map((text) => text.includes(warning))).toEqual([true, false]);
   await playHand(hand);
   expect([textOf('winner'), textOf('end-reason')]).toEqual([
-    'Team B wins',
+    'Ben & Di win',
     `After 2 rounds · ${reason}`,
   ]);
 });

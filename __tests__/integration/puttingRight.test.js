@@ -129,7 +129,7 @@ describe('Adjust score', () => {
 
   test('takes points away without a minus key, is edited, shows in History, and is deleted', async () => {
     await launchWith(play(newGame(), PLAIN_HAND));
-    await press('Adjust score', 'Team B');
+    await press('Adjust score', 'Ben & Di');
     await subtract('points');
     await type('adjust-points', '30');
     await press('Save');
@@ -160,10 +160,10 @@ describe('Adjust score', () => {
     expect(isShown('Enter a whole number from 0 to 1000')).toBe(true);
     await type('adjust-points', '500');
     expect(textOf('consequence')).toBe(
-      'This ends the game: Team A wins. The bids and tricks of round 1 are dropped',
+      'This ends the game: Ann & Cy win. The bids and tricks of round 1 are dropped',
     );
     await press('Save');
-    expect([textOf('winner'), isShown('Correct round')]).toEqual(['Team A wins', false]);
+    expect([textOf('winner'), isShown('Correct round')]).toEqual(['Ann & Cy win', false]);
   });
 
   test('that is already past a lowered target makes Update Rules ask first', async () => {
@@ -171,9 +171,9 @@ describe('Adjust score', () => {
     await openMenuItem('Update Rules');
     await type('target-score', '300');
     await press('Save');
-    expect(isShown('This ends the game: Team B wins.')).toBe(true);
+    expect(isShown('This ends the game: Ben & Di win.')).toBe(true);
     await press('Change rules');
-    expect(textOf('winner')).toBe('Team B wins');
+    expect(textOf('winner')).toBe('Ben & Di win');
   });
 });
 

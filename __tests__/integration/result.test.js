@@ -17,9 +17,9 @@ describe('the score chart', () => {
       play(newGame({ targetScore: 100 }), BOTH_SET, { side: 1, points: 30 }, BIG_HAND, BIG_HAND),
     );
     const words =
-      'Running totals over 3 rounds. Target 100. Team A ended on 100, lowest −140 after round 1. ' +
-      'Team B ended on −90, lowest −140 after round 1. The lead changed 1 time, last to Team A in round 2';
-    expect([chartWords(), textsOf(/^chart-key/)]).toEqual([words, ['Team A', 'Team B']]);
+      'Running totals over 3 rounds. Target 100. Ann & Cy ended on 100, lowest −140 after round 1. ' +
+      'Ben & Di ended on −90, lowest −140 after round 1. The lead changed 1 time, last to Ann & Cy in round 2';
+    expect([chartWords(), textsOf(/^chart-key/)]).toEqual([words, ['Ann & Cy', 'Ben & Di']]);
     await press('Back to Games', 'History');
     await tap('history-0');
     expect(chartWords()).toBe(words);
@@ -46,7 +46,7 @@ describe('the score chart', () => {
   test('shows adjustments made before any round', async () => {
     await openLast(endGame(play(newGame(), { side: 1, points: 40 })));
     expect(chartWords()).toBe(
-      'Running totals over 0 rounds. Target 500. Team A ended on 0. Team B ended on 40. Only Team B led',
+      'Running totals over 0 rounds. Target 500. Ann & Cy ended on 0. Ben & Di ended on 40. Only Ben & Di led',
     );
   });
 });
@@ -67,7 +67,7 @@ describe('Share', () => {
       [
         {
           message:
-            'Spades: Team B wins\nTeam B (Ben & Di): 121\nTeam A (Ann & Cy): −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
+            'Spades: Ben & Di win\nBen & Di: 121\nAnn & Cy: −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
         },
       ],
     ]);

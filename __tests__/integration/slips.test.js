@@ -124,12 +124,12 @@ test('a side is not shown as set until all its counts are in', async () => {
   expect([isShown(/Set/), textsOf('entry-hint'), textOf('stake-1')]).toEqual([
     false,
     [],
-    'Team B · 0 bagsOn 50 · Bid 5',
+    'Ben & Di · 0 bagsOn 50 · Bid 5',
   ]);
   await keys(3);
   expect([textOf('side-1'), textOf('stake-1')]).toEqual([
-    'Team BSet: 4 of 5−50',
-    'Team B · 0 bags−50 to 0',
+    'Ben & DiSet: 4 of 5−50',
+    'Ben & Di · 0 bags−50 to 0',
   ]);
 });
 
@@ -138,7 +138,7 @@ test('the bids show where making them would take each side', async () => {
   await press('Enter Bids');
   await fillRows([2, 'nil', 2, 3]);
   expect(textsOf(/^stake-/)).toEqual([
-    'Team A · 467 · 8 bagsBid 4: 507 if made, wins',
-    'Team B · 342 · 0 bagsBid 3 + Nil: 472 if made',
+    'Ann & Cy · 467 · 8 bagsBid 4: 507 if made, wins',
+    'Ben & Di · 342 · 0 bagsBid 3 + Nil: 472 if made',
   ]);
 });

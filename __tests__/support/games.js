@@ -77,8 +77,9 @@ export const times = (count, hand) => Array(count).fill(hand);
 
 export const totalsOf = (game) => sidesOf(game).map(({ id }) => game.totals[id]);
 export const bagsOf = (game) => sidesOf(game).map(({ id }) => game.bags[id]);
+/** By their stored names. */
 export const winnersOf = (game) =>
-  sidesOf(game)
+  [...game.teams, ...game.players]
     .filter(({ id }) => game.winnerSideIds.includes(id))
     .map(({ name }) => name);
 

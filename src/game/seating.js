@@ -2,6 +2,8 @@
  * Who sits where: table shapes, sides and partners.
  */
 
+import { listNames } from './words';
+
 export const SIDE_COUNTS = { teams: [2, 3], individual: [2, 3, 4] };
 const TEAM_SIZE = 2;
 
@@ -20,13 +22,6 @@ export const sideIndexOfSeat = (seat, sideCount) => seat % sideCount;
 export const seatedOnSide = (seats, sideIndex, sideCount) =>
   seats.filter((_, seat) => sideIndexOfSeat(seat, sideCount) === sideIndex);
 
-/** A side is a team, or a player in individual mode. */
-export function sidesOf({ mode, teams, players }) {
-  return mode === 'teams' ? teams : players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
-}
-
-export const sideById = (game, sideId) => sidesOf(game).find(({ id }) => id === sideId);
-
 export const playerById = ({ players }, playerId) => players.find(({ id }) => id === playerId);
 
 export const defaultNameAt = (seat) => `Player ${seat + 1}`;
@@ -37,3 +32,20 @@ export const isDefaultName = (name) => /^Player [1-6]$/.test(name);
 export const nameKeyOf = (name) => name.normalize('NFKC').trim().toUpperCase().toLowerCase();
 
 export const teamLetter = (index) => 'ABC'[index];
+
+/** A team that kept its default name goes by its players', once both have their own. */
+export const goesByPlayers = (teamName, index, partners) =>
+  teamName === `Team ${teamLetter(index)}` && !partners.some(({ name }) => isDefaultName(name));
+
+/** A side is a team, or a player in individual mode. Its `name` is the one to show. */
+export function sidesOf({ mode, teams, players }) {
+  if (mode !== 'teams') return players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
+  return teams.map((team, index) => {
+    const partners = seatedOnSide(players, index, teams.length);
+    return goesByPlayers(team.name, index, partners)
+      ? { ...team, name: listNames(partners), isNamedByPlayers: true }
+      : team;
+  });
+}
+
+export const sideById = (game, sideId) => sidesOf(game).find(({ id }) => id === sideId);

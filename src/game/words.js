@@ -31,6 +31,16 @@ export function listNames(named) {
   return joinParts([names.slice(0, -1).join(', '), names.at(-1)], ' & ');
 }
 
+/** An "&" between two pairs would hide who is with whom. */
+export const listSides = (sides) =>
+  sides.some((side) => side.isNamedByPlayers)
+    ? sides.map(({ name }) => inlineName(name)).join(' and ')
+    : listNames(sides);
+
+/** "Team A wins", but "Ann & Cy win". */
+export const sideDoes = ({ name, isNamedByPlayers }, singular, plural) =>
+  `${inlineName(name)} ${isNamedByPlayers ? plural : singular}`;
+
 export function bidText({ kind, amount }) {
   return kind === 'blind' ? `blind ${amount}` : (BID_LABELS[kind] ?? `${amount}`);
 }

@@ -52,16 +52,16 @@ test('a round scores the same by team as by player', () => {
 
 test('a team with a nil stays player by player, in bids and in tricks', () => {
   const game = enterByTeam(reopenBids(withBids(newGame(), [4, 'nil', 3, 5])), true);
-  expect(rowNames(game)).toEqual(['Team A', 'Ben', 'Di']);
+  expect(rowNames(game)).toEqual(['Ann & Cy', 'Ben', 'Di']);
   const counting = enterByTeam(saveBids(game), true);
-  expect(rowNames(counting)).toEqual(['Team A', 'Ben', 'Di']);
+  expect(rowNames(counting)).toEqual(['Ann & Cy', 'Ben', 'Di']);
   expect(() => setTricks(counting, counting.teams[1].id, 5)).toThrow('has no row');
   expect(() => setBid(game, game.teams[0].id, toBid('nil'))).toThrow('one player’s bid');
 });
 
 test('a team that bid as one counts as one', () => {
   const game = withBids(newGame(), [7, 5]);
-  expect(rowNames(game)).toEqual(['Team A', 'Team B']);
+  expect(rowNames(game)).toEqual(['Ann & Cy', 'Ben & Di']);
   expect(() => enterByTeam(game, false)).toThrow('counts its tricks as one');
 });
 
@@ -77,13 +77,13 @@ test('bids too many for one row stay with their players', () => {
   expect(rowNames(enterByTeam(reopenBids(withBids(newGame(), [9, 1, 7, 1])), true))).toEqual([
     'Ann',
     'Cy',
-    'Team B',
+    'Ben & Di',
   ]);
 });
 
 test('each switch is remembered for the next round, and never locks', () => {
   const game = play(newGame(), [PLAIN_HAND[0], [8, 5]]);
   expect(rowNames(game)).toHaveLength(4);
-  expect(rowNames(withBids(game, PLAIN_HAND[0]))).toEqual(['Team B', 'Team A']);
-  expect(rowNames(enterByTeam(game, true))).toEqual(['Team B', 'Team A']);
+  expect(rowNames(withBids(game, PLAIN_HAND[0]))).toEqual(['Ben & Di', 'Ann & Cy']);
+  expect(rowNames(enterByTeam(game, true))).toEqual(['Ben & Di', 'Ann & Cy']);
 });

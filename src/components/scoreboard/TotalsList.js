@@ -17,13 +17,14 @@ export default function TotalsList({ game }) {
   return sidesOf(game).map((side, index) => {
     const isWinner = game.winnerSideIds.includes(side.id);
     const hasLost = game.status === 'finished' && !isWinner;
+    const partners = partnersText(game, side);
     return (
       <View key={side.id} style={styles.row}>
         <View style={styles.names}>
           <SideName name={side.name} index={index} isWinner={isWinner} />
-          {game.mode === 'teams' && (
+          {partners !== '' && (
             <AppText preset="detail" tone="muted">
-              {partnersText(game, side)}
+              {partners}
             </AppText>
           )}
         </View>

@@ -7,8 +7,17 @@ import { setsOf } from '../round/scoreSheet';
 import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
-import { isDefaultName, playerById, sideById, sidesOf } from '../seating';
-import { countOf, deltaText, inlineName, joinParts, listNames, totalText } from '../words';
+import { playerById, sideById, sidesOf } from '../seating';
+import {
+  countOf,
+  deltaText,
+  inlineName,
+  joinParts,
+  listNames,
+  listSides,
+  sideDoes,
+  totalText,
+} from '../words';
 
 const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;
@@ -20,8 +29,9 @@ export function roundTitle(game) {
 
 const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
 
+/** A team's players, unless its name says them already. */
 export const partnersText = (game, side) =>
-  game.mode === 'teams' ? listNames(playersOf(game, side)) : '';
+  game.mode === 'teams' && !side.isNamedByPlayers ? listNames(playersOf(game, side)) : '';
 
 /** A side at the target in a live game is tied for the lead, or behind sides that are. */
 export function targetProgress({ rules: { targetScore }, totals }, sideId) {
@@ -60,7 +70,9 @@ export function dangerText(game, sideId) {
 export function outcomeText(game) {
   if (game.status === 'ended') return 'Ended early';
   const winners = sidesOf(game).filter(({ id }) => game.winnerSideIds.includes(id));
-  return `${listNames(winners)} ${winners.length > 1 ? 'share the win' : 'wins'}`;
+  return winners.length > 1
+    ? `${listSides(winners)} share the win`
+    : sideDoes(winners[0], 'wins', 'win');
 }
 
 /** How long a past game ran, and why it ended. */
@@ -74,7 +86,7 @@ export function endReasonText(game) {
       rule === 'setLimit'
         ? `set ${countOf(sets[sideId], 'time')}`
         : `down to ${totalText(totals[sideId])}`;
-    return `${inlineName(sideById(game, sideId).name)} is out: ${how}`;
+    return `${sideDoes(sideById(game, sideId), 'is', 'are')} out: ${how}`;
   };
   const reasons = {
     target: `Reached ${rules.targetScore}`,
@@ -87,19 +99,14 @@ export function endReasonText(game) {
   ]);
 }
 
-/** `wins` holds each side's wins in the series. Partners go by their names once they have any. */
+/** `wins` holds each side's wins in the series. */
 export function seriesText(game, wins) {
   const score = Object.values(wins)
     .sort((a, b) => b - a)
     .join('–');
   const leaders = leadersAmong(Object.keys(wins), wins);
   if (leaders.length > 1) return `The series is tied ${score}`;
-  const side = sidesOf(game).find(({ id }) => id === leaders[0]);
-  const partners = playersOf(game, side);
-  const areNamed = partners.length > 1 && !partners.some(({ name }) => isDefaultName(name));
-  return areNamed
-    ? `${listNames(partners)} lead ${score}`
-    : `${inlineName(side.name)} leads ${score}`;
+  return `${sideDoes(sideById(game, leaders[0]), 'leads', 'lead')} ${score}`;
 }
 
 export const totalsText = (game) =>

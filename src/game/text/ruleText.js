@@ -5,7 +5,7 @@
 import { openRoundOf } from '../gameState';
 import { isEntered, rowsOf } from '../round/roundShape';
 import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
-import { seatedOnSide } from '../seating';
+import { goesByPlayers, seatedOnSide } from '../seating';
 import { consequenceText } from './gameText';
 import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from '../words';
 
@@ -79,8 +79,11 @@ export function ruleChangeWarning(game, changed) {
 export function setupSidesText({ mode, teamNames, playerNames }) {
   const players = playerNames.map((name) => ({ name }));
   if (mode !== 'teams') return [listNames(players)];
-  return teamNames.map(
-    (name, index) =>
-      `${inlineName(name)}: ${listNames(seatedOnSide(players, index, teamNames.length))}`,
-  );
+  return teamNames.map((name, index) => {
+    const partners = seatedOnSide(players, index, teamNames.length);
+    return joinParts(
+      [!goesByPlayers(name, index, partners) && inlineName(name), listNames(partners)],
+      ': ',
+    );
+  });
 }
