@@ -70,6 +70,20 @@ phoneTest(
   },
 );
 
+phoneTest('a file that is not text is refused by its cause', async (phone) => {
+  await phone.tap('tab-history');
+  await restore(phone, { bytes: 'PK\x03\x04\x14\0\0\0\x08\0\xA7\x9C\xFF' });
+  await dismiss(phone, 'This is a zip file');
+  await restore(phone, { bytes: '\x89PNG\r\n\x1A\n' });
+  await dismiss(phone, 'not a Spades Score backup');
+});
+
+phoneTest('a backup that kept the end of an older one is restored', async (phone) => {
+  await phone.tap('tab-history');
+  await restore(phone, { text: SAMPLE + SAMPLE.slice(-900) });
+  await dismiss(phone, 'Added: 2 games and 1 template');
+});
+
 phoneTest('About opens a licence notice', async (phone) => {
   await phone.tap('tab-history');
   await choose(phone, 'About');

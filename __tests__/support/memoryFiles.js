@@ -3,10 +3,11 @@
  * fields are those of `emptyDevice`; it is emptied before each test.
  */
 
+import { Platform } from 'react-native';
 import { emptyDevice, fileModules } from '../../hermes/phone/files';
 
 const memoryFiles = emptyDevice();
-const mockModules = fileModules(memoryFiles);
+const mockModules = fileModules(memoryFiles, () => Platform.OS);
 
 // By path, since neither package exports its native module.
 jest.mock(

@@ -3,7 +3,7 @@
  * The app's own files are held to the stricter platform's rules.
  */
 
-import { bytesOf, toBase64 } from './bytes';
+import { bytesOf, textOf, toBase64 } from './bytes';
 
 const CACHE = '/app data/cache';
 const PICKED_URI = 'content://documents/picked';
@@ -30,7 +30,7 @@ export const emptyDevice = () => ({
   appFiles: new Map(),
   /** Each `{ name, text }` that left through the save dialog. */
   saved: [],
-  /** The `{ name, text, size? }` that the user picks. With null, they cancel. */
+  /** The `{ name, size? }` that the user picks, with its `text` or `bytes`. With null, they cancel. */
   toPick: null,
   cancelsSave: false,
   /** The text of the file that the user chooses to replace. */
@@ -46,7 +46,7 @@ export const emptyDevice = () => ({
   isPickedOpen: false,
 });
 
-export function fileModules(device, onDialog = () => {}) {
+export function fileModules(device, currentPlatform, onDialog = () => {}) {
   const textAt = (path) => device.appFiles.get(path) ?? fail('ERR', `No file at ${path}`);
   let androidRequest;
 
@@ -55,6 +55,18 @@ export function fileModules(device, onDialog = () => {}) {
     const freeBytes = device.freeBytes - byteCount(added);
     if (freeBytes < 0) fail('ERR', 'No space left on device');
     Object.assign(device, { freeBytes }).appFiles.set(path, before + added);
+  }
+
+  const pickedBytes = () => device.toPick.bytes ?? bytesOf(device.toPick.text);
+
+  function readPicked(encoding) {
+    if (device.readError) fail('ERR', device.readError);
+    if (encoding === 'base64') return toBase64(pickedBytes());
+    const whenInvalid = () =>
+      currentPlatform() === 'ios'
+        ? fail('ERR', `Failed to read '${PICKED_URI}'. Its text encoding can’t be determined.`)
+        : '\uFFFD';
+    return device.toPick.text ?? textOf(pickedBytes(), whenInvalid);
   }
 
   function savedText() {
@@ -83,8 +95,8 @@ export function fileModules(device, onDialog = () => {}) {
         device.appFiles.has(path) ? fail('EEXIST', path) : device.appFiles.set(path, null) && path,
       writeFile: (path, text) => write(path, '', text),
       appendFile: (path, text) => write(path, textAt(path), text),
-      readFile: (path) =>
-        path === PICKED_URI && device.isPickedOpen ? device.toPick.text : textAt(path),
+      readFile: (path, encoding) =>
+        path === PICKED_URI && device.isPickedOpen ? readPicked(encoding) : textAt(path),
       // Only as Android does it: a short file is padded with zeros.
       readFileChunk(uri, offset, length, encoding) {
         if (encoding !== 'base64') fail('ERR', 'A chunk can end inside a character');
@@ -104,7 +116,7 @@ export function fileModules(device, onDialog = () => {}) {
     pick({ mode, type }) {
       if (!['*/*', 'public.item'].includes(type[0])) fail('ERR', 'The file is greyed out');
       showDialog(!device.toPick);
-      const { name, text, size = byteCount(text) } = device.toPick;
+      const { name, text, size = pickedBytes().length } = device.toPick;
       if (mode === 'import') device.appFiles.set(`/app data/inbox/${name}`, text);
       Object.assign(device, { isPickedOpen: true });
       return [{ uri: PICKED_URI, name, size }];

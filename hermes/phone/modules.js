@@ -75,7 +75,6 @@ const reactNative = {
 };
 
 const libraries = {
-  ...fileModules(fileDevice, requireNoModal),
   ReactNativeKCKeepAwake: ignoring('activate deactivate'),
   RNCSafeAreaContext: constants({ initialWindowMetrics: { frame: SCREEN, insets: INSETS } }),
   RNGestureHandlerModule: {
@@ -129,6 +128,7 @@ const platforms = {
 export const nativeModules = (platform, stored) => ({
   ...reactNative,
   ...libraries,
+  ...fileModules(fileDevice, () => platform, requireNoModal),
   ...platforms[platform],
   RNCAsyncStorage: storageModule(stored),
 });

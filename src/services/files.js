@@ -8,12 +8,13 @@ import {
   releaseSecureAccess,
   saveDocuments,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 
 const DRAFT_FOLDER = `${Dirs.CacheDir}/saving`;
 const METADATA_ERROR = 'Could not read file metadata';
 // Enough to hold the time at which a backup was saved.
-const START_BYTES = 128;
+const START_BYTES = 120;
 
 function nullIfCancelled(error) {
   if (error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -66,18 +67,29 @@ export async function saveTextFile(fileName, pieces) {
   }
 }
 
+/** iOS gives one error code for a file that it cannot open and for one that is not text. */
+async function withFirstBytes(error, uri) {
+  // Its call for a part of a file would crash the app if the read failed.
+  const base64 = await FileSystem.readFile(uri, 'base64');
+  return Object.assign(error, { firstBytes: atob(base64.slice(0, (START_BYTES / 3) * 4)) });
+}
+
+async function readText(uri) {
+  try {
+    return await FileSystem.readFile(uri);
+  } catch (error) {
+    throw Platform.OS === 'ios' ? await withFirstBytes(error, uri) : error;
+  }
+}
+
 /**
  * Resolves null if the user cancels. The file is read where it lies, so no copy is made; call
  * `release` when done with it. `size` is in bytes, or null if the file's provider does not tell.
+ * Android reads any bytes as text. On iOS `read` rejects for other files, with their `firstBytes`.
  */
 export async function pickTextFile() {
   const picked = await pick({ mode: 'open' }).catch(nullIfCancelled);
   if (picked === null) return null;
   const [{ name, size, uri }] = picked;
-  return {
-    name,
-    size,
-    read: () => FileSystem.readFile(uri),
-    release: () => releaseSecureAccess([uri]),
-  };
+  return { name, size, read: () => readText(uri), release: () => releaseSecureAccess([uri]) };
 }

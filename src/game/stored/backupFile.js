@@ -17,6 +17,7 @@ const APP = 'spades-score';
 const OPENING = `{"app":"${APP}"`;
 // As every release has written it. A record takes one line, so no other line looks like this.
 const LAST_LINE = /^]}$/m;
+const ZIP_SIGNATURE = 'PK\x03\x04';
 
 // Templates are few, so they come first: a restore that runs out of room still has them.
 const PARSERS = { templates: parseStoredTemplate, games: parseStoredGame };
@@ -28,6 +29,8 @@ const MAX_RECORD_LENGTH = 1.5e6;
 
 const EMPTY = 'This file is empty. Choose another backup.';
 const FOREIGN = 'This file is not a Spades Score backup. Choose one that was saved with Back up.';
+const ZIPPED = 'This is a zip file. If it holds a backup, unzip it and choose the file inside.';
+const UNOPENED = 'This file could not be opened. If it is in a cloud drive, download it first.';
 const CUT_OFF = 'This backup is cut off before its end. Copy it again, or choose another.';
 const DAMAGED = 'This backup is damaged. Copy it again, or choose another.';
 const NEWER = 'This backup is from a newer version of Spades Score. Update the app to restore it.';
@@ -74,6 +77,13 @@ export async function* writeBackup(pagesOf) {
 
 export const requireReadableSize = (size) => refuseIf(size > MAX_BYTES && TOO_LARGE);
 
+/** Refuses a file that gave no text. It has `firstBytes` if it could be opened. */
+export function refuseUnread({ firstBytes }) {
+  refuseIf(firstBytes === undefined && UNOPENED);
+  refuseIf(firstBytes.startsWith(ZIP_SIGNATURE) && ZIPPED);
+  refuseIf(firstBytes.startsWith(OPENING) ? DAMAGED : FOREIGN);
+}
+
 function storableRecord(stored, parse) {
   const record = parse(stored);
   const isStorable =
@@ -107,6 +117,7 @@ export function readBackup(fileText) {
   // A byte-order mark counts as white space here, though not in JSON.
   const text = fileText.trim();
   refuseIf(text === '' && EMPTY);
+  refuseIf(text.startsWith(ZIP_SIGNATURE) && ZIPPED);
   refuseIf(OPENING.startsWith(text) && CUT_OFF);
   refuseIf(!(text.startsWith('{') && text.includes(`"${APP}"`)) && FOREIGN);
 

@@ -2,7 +2,7 @@
  * Restores a backup file: checks all of it, then merges its records.
  */
 
-import { readBackup, requireReadableSize } from '../../game/stored/backupFile';
+import { readBackup, refuseUnread, requireReadableSize } from '../../game/stored/backupFile';
 import Refusal from '../../game/Refusal';
 import { nextTurn } from '../../utils/createPacer';
 import mergeRecords from './mergeRecords';
@@ -20,7 +20,7 @@ async function entriesOf(file, { signal, onProgress }) {
     requireReadableSize(file.size);
     onProgress('Reading the file', 0);
     // A file in a cloud drive can take minutes to arrive.
-    text = await Promise.race([file.read(), whenAborted(signal)]);
+    text = await Promise.race([file.read().catch(refuseUnread), whenAborted(signal)]);
   } finally {
     await file.release();
   }
