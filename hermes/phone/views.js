@@ -10,6 +10,9 @@ export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 const PRIORITY = { default: 0, discrete: 1, continuous: 2, idle: 3 };
 const FOCUS_EVENTS = { focus: 'topFocus', blur: 'topBlur' };
 
+/** By tag, each `{ text, start, end }` that a field was told to take. A test reads it as a prop. */
+const textCommands = new Map();
+
 let roots = [];
 let mounted = new Map();
 let handleEvent;
@@ -29,7 +32,7 @@ export function sendEvent(tag, type, payload = {}) {
 const describe = ({ tag, type, props, children }) => ({
   tag,
   type,
-  props,
+  props: { ...props, textCommands: textCommands.get(tag) },
   children: children.map(describe),
 });
 
@@ -76,7 +79,10 @@ export const fabricUIManager = (onCommit) => ({
   registerEventHandler(handler) {
     handleEvent = handler;
   },
-  dispatchCommand({ tag }, command) {
+  dispatchCommand({ tag }, command, [, text, start, end]) {
+    if (command === 'setTextAndSelection') {
+      textCommands.set(tag, [...(textCommands.get(tag) ?? []), { text, start, end }]);
+    }
     if (FOCUS_EVENTS[command]) after(0, () => sendEvent(tag, FOCUS_EVENTS[command]));
   },
   findShadowNodeByTag_DEPRECATED: (tag) => mounted.get(tag),

@@ -3,7 +3,7 @@
  */
 
 import { useImperativeHandle, useRef, useState } from 'react';
-import { TextInput } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../appearance';
 import { styleShape } from '../propShapes';
@@ -12,6 +12,12 @@ import { space, TOUCH_SIZE } from '../tokens';
 import { FONTS, MAX_FONT_SCALE } from '../typography';
 
 const ROOM_BELOW = 56;
+
+// Android's `selectTextOnFocus` selects again at the field's next layout: when the phone turns, or
+// the text outgrows it. The next key would then replace what was typed.
+const SELECTS_BY_COMMAND = Platform.OS === 'android';
+// Android cuts a selection down to the text.
+const PAST_THE_END = 2 ** 31 - 1;
 
 const useStyles = themedStyles((palette) => ({
   input: {
@@ -68,12 +74,13 @@ export default function TextBox({
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      selectTextOnFocus={!SELECTS_BY_COMMAND}
       // Sideways, Android's own editor would cover the field's label and its error.
       disableFullscreenUI
       maxFontSizeMultiplier={isNumber ? MAX_FONT_SCALE.slot : MAX_FONT_SCALE.roomy}
       placeholderTextColor={palette.muted}
       onFocus={() => {
+        if (SELECTS_BY_COMMAND) input.current.setSelection(0, PAST_THE_END);
         setFocusCount((count) => count + 1);
         onFocus?.();
       }}
