@@ -36,6 +36,18 @@ test('the scene manifest names the one class that makes a window and starts Reac
   expect(sourcesWith(/UIWindow\((?!windowScene:)/)).toEqual([]);
 });
 
+test('the scene keeps an iPad window’s controls off Back', () => {
+  const [delegate] = sourcesWith(/UIWindowSceneDelegate/);
+  expect(delegate).toMatch(
+    /@available\(iOS 26\.0, \*\)\s+func preferredWindowingControlStyle\(\s*for [^{]+{\s+\.minimal\s/,
+  );
+});
+
+test('the CLI finds the simulator of Xcode 27, which has no Simulator.app', () => {
+  const cli = 'node_modules/@react-native-community/cli-platform-apple';
+  expect(read(`${cli}/build/commands/runCommand/runOnSimulator.js`)).toContain("'DeviceHub.app'");
+});
+
 test('the app, and every pod after React Native’s own pass, targets React Native’s minimum', () => {
   const [, minimum] = read('node_modules/react-native/scripts/cocoapods/helpers.rb').match(
     /min_ios_version_supported\s+return '([\d.]+)'/,
