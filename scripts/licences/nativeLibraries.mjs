@@ -6,47 +6,101 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 const META = 'Copyright (c) Meta Platforms, Inc. and affiliates.';
+const FACEBOOK = 'Copyright (c) Facebook, Inc. and its affiliates.';
 
-// Name, licence, copyright, and the pods and Gradle dependencies that it stands for.
+const textAt = (path) => readFileSync(new URL(path, import.meta.url), 'utf8');
+
+export const standardNotice = (name, licence, ...copyrights) => ({
+  name,
+  licence,
+  text: [...copyrights, textAt(`texts/${licence}.txt`)].join('\n\n'),
+});
+
+const ownNotice = (name, licence, file) => ({
+  name,
+  licence,
+  text: textAt(`ownNotices/${file}.txt`),
+});
+
+// Each notice, and the pods and Gradle dependencies that it stands for.
 const LIBRARIES = [
   [
-    'AndroidX and Material Components',
-    'Apache-2.0',
-    'Copyright The Android Open Source Project',
+    standardNotice(
+      'AndroidX and Material Components',
+      'Apache-2.0',
+      'Copyright The Android Open Source Project',
+    ),
     /^androidx\.|^com\.google\.android\.material/,
   ],
-  ['Boost', 'BSL-1.0', '', /^boost$/],
+  [standardNotice('Boost', 'BSL-1.0'), /^boost$/],
+  [ownNotice('double-conversion', 'BSD-3-Clause', 'double-conversion'), /^DoubleConversion$/],
   [
-    'double-conversion',
-    'BSD-3-Clause',
-    'Copyright 2006-2011, the V8 project authors. All rights reserved.',
-    /^DoubleConversion$/,
+    standardNotice('fast_float', 'MIT', 'Copyright (c) 2021 The fast_float authors'),
+    /^fast_float$/,
   ],
-  ['fast_float', 'MIT', 'Copyright (c) 2021 The fast_float authors', /^fast_float$/],
-  ['fbjni, Folly and SoLoader', 'Apache-2.0', META, /^(fbjni|RCT-Folly|soloader)/],
-  ['fmt', 'MIT', 'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors', /^fmt$/],
-  ['Fresco, Hermes, Infer and Yoga', 'MIT', META, /fresco|^hermes|^infer\.|^yoga/i],
-  ['glog', 'BSD-3-Clause', 'Copyright (c) 2008, Google Inc. All rights reserved.', /^glog$/],
-  ['JSR 305 and JSR 330 annotations', 'Apache-2.0', '', /^(jsr305|javax\.inject)$/],
   [
-    'Kotlin and its coroutines',
-    'Apache-2.0',
-    'Copyright JetBrains s.r.o. and Kotlin Programming Language contributors.',
+    standardNotice('fbjni, Folly and SoLoader', 'Apache-2.0', FACEBOOK, META),
+    /^(fbjni|RCT-Folly|soloader)/,
+  ],
+  [
+    standardNotice(
+      'fmt',
+      'MIT',
+      'Copyright (c) 2012 - present, Victor Zverovich and {fmt} contributors',
+    ),
+    /^fmt$/,
+  ],
+  [standardNotice('Fresco, Hermes and Yoga', 'MIT', META), /fresco|^hermes|^yoga/i],
+  [ownNotice('glog', 'BSD-3-Clause', 'glog'), /^glog$/],
+  [standardNotice('Infer annotations', 'MIT', FACEBOOK), /^infer\./],
+  [ownNotice('JSR 305 annotations', 'BSD-3-Clause', 'jsr305'), /^jsr305$/],
+  [
+    standardNotice(
+      'JSR 330 annotations',
+      'Apache-2.0',
+      'Copyright (C) 2009 The JSR-330 Expert Group',
+    ),
+    /^javax\.inject$/,
+  ],
+  [
+    standardNotice(
+      'Kotlin and its coroutines',
+      'Apache-2.0',
+      'Copyright 2000-2020 JetBrains s.r.o. and Kotlin Programming Language contributors.',
+      'kotlinx.coroutines library. Copyright 2016-2021 JetBrains s.r.o and respective authors and developers',
+    ),
     /^org\.jetbrains\.kotlin/,
   ],
-  ['OkHttp and Okio', 'Apache-2.0', 'Copyright Square, Inc.', /^(okhttp3|okio)/],
   [
-    'SocketRocket',
-    'BSD-3-Clause',
-    'Copyright (c) 2016-present, Facebook, Inc. All rights reserved.',
-    /^SocketRocket$/,
+    standardNotice(
+      'OkHttp and Okio',
+      'Apache-2.0',
+      'Copyright 2019 Square, Inc.',
+      'Copyright 2013 Square, Inc.',
+    ),
+    /^(okhttp3|okio)/,
   ],
+  [ownNotice('SocketRocket', 'BSD-3-Clause', 'SocketRocket'), /^SocketRocket$/],
   [
-    'ZIPFoundation',
-    'MIT',
-    'Copyright (c) 2017-2021 Thomas Zoechling (https://www.peakstep.com)',
+    standardNotice(
+      'ZIPFoundation',
+      'MIT',
+      'Copyright (c) 2017-2024 Thomas Zoechling (https://www.peakstep.com)',
+    ),
     /^ZIPFoundation$/,
   ],
+];
+
+// Others' work that comes inside a library, so no build file here names it.
+const CARRIED = [
+  ownNotice('Bolts, in Fresco', 'BSD-3-Clause', 'Bolts'),
+  ownNotice('dtoa, in Hermes', 'dtoa', 'dtoa'),
+  ownNotice('libc++ regex, in Hermes', 'NCSA OR MIT', 'libcxx'),
+  ownNotice('libjpeg-turbo, in Fresco', 'IJG', 'libjpeg-turbo'),
+  ownNotice('llvh, in Hermes', 'Apache-2.0, NCSA', 'llvh'),
+  ownNotice('Bézier code, in react-native-svg', 'CC BY 3.0, BSD', 'PerformanceBezier'),
+  ownNotice('Public Suffix List, in OkHttp', 'MPL-2.0', 'publicSuffixList'),
+  standardNotice('xxhashct, in React Native', 'MIT', 'Copyright (c) 2015 Daniel Kirchner'),
 ];
 
 const PART_OF_REACT_NATIVE = /^(React|react-native|RCT(?!-Folly)|com\.facebook\.react:)/;
@@ -71,16 +125,13 @@ const namedByBuildFiles = (packageFolders) => [
   ]),
 ];
 
-export function standardNotice(name, licence, copyright) {
-  const terms = readFileSync(new URL(`texts/${licence}.txt`, import.meta.url), 'utf8');
-  return { name, licence, text: `${copyright}\n\n${terms}` };
-}
-
 export function nativeNotices(packageFolders) {
   const isCovered = (name) =>
-    PART_OF_REACT_NATIVE.test(name) || LIBRARIES.some(([, , , covers]) => covers.test(name));
+    PART_OF_REACT_NATIVE.test(name) || LIBRARIES.some(([, covers]) => covers.test(name));
   const missing = namedByBuildFiles(packageFolders).filter((name) => !isCovered(name));
   if (missing.length > 0)
     throw new Error(`Add a notice to nativeLibraries.mjs for: ${missing.join(', ')}`);
-  return LIBRARIES.map((library) => standardNotice(...library));
+  return [...LIBRARIES.map(([notice]) => notice), ...CARRIED].sort((one, other) =>
+    one.name.localeCompare(other.name, 'en'),
+  );
 }
