@@ -6,7 +6,7 @@ import { deflateRawSync } from 'node:zlib';
 import { Platform } from 'react-native';
 import { pickTextFile } from '../../../src/services/files';
 import restore from '../../../src/store/backup/restore';
-import { fileOf, pastGames } from '../../support/backups';
+import { backupOf, fileOf, pastGames, phoneWith } from '../../support/backups';
 import memoryFiles from '../../support/memoryFiles';
 
 const BACKUP = fileOf(pastGames(1));
@@ -22,10 +22,13 @@ function pickOn(platform, bytes) {
   return pickTextFile();
 }
 
-async function reasonOn(platform, bytes) {
+async function restoreOn(platform, bytes) {
+  const { app } = await phoneWith();
   const work = { signal: new AbortController().signal, onProgress: () => {} };
-  return (await restore(null, await pickOn(platform, bytes), work)).reason;
+  return restore({ getState: () => app }, await pickOn(platform, bytes), work);
 }
+
+const reasonOn = async (platform, bytes) => (await restoreOn(platform, bytes)).reason;
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -46,4 +49,13 @@ test.each(['android', 'ios'])('on %s a failed read shows no system message', asy
   expect(await reasonOn(platform, BACKUP)).toBe(
     'This file could not be opened. If it is in a cloud drive, download it first.',
   );
+});
+
+test.each([
+  ['android', { outcome: 'done', added: { games: 1 } }],
+  ['web', { outcome: 'done', added: { games: 1 } }],
+  ['ios', { outcome: 'refused', reason: expect.stringMatching(/^This backup is damaged/) }],
+])('on %s, an older tail that begins inside a character', async (platform, report) => {
+  const bytes = `${await backupOf(pastGames(1))}\xAB"}]}`;
+  expect(await restoreOn(platform, bytes)).toMatchObject(report);
 });
