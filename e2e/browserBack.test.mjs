@@ -57,7 +57,7 @@ phoneTest('Back closes a sheet, a dialog, entry and the game, one a press', {}, 
   await me.menu('End Game');
   await backCloses(me);
   await me.press('Enter Bids');
-  await me.byId('pad-3').waitFor();
+  await me.byId('value-0').waitFor();
   await back(me);
   await seesButton(me, 'Enter Bids');
   await back(me);
@@ -115,7 +115,7 @@ phoneTest(
     await rest(me);
     await me.page.goForward();
     await rest(me);
-    assert.equal(await me.byId('pad-3').count(), 0);
+    assert.equal(await me.byId('value-0').count(), 0);
     await backLeaves(me);
   },
 );

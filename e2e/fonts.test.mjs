@@ -35,7 +35,7 @@ async function fontsDrawing(me, words) {
 async function enterBidsAs(me, names) {
   await me.start({ fields: Object.fromEntries(names.map((name, seat) => [`name-${seat}`, name])) });
   await me.press('Enter Bids');
-  await me.byId('pad-3').waitFor();
+  await me.byId('value-0').waitFor();
 }
 
 phoneTest(

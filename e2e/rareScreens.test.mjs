@@ -35,18 +35,17 @@ phoneTest(
   async (me) => {
     await me.press('Enter Bids');
     await me.tap('blind-bid-team-0');
-    await me.tap('pad-10');
+    await me.tap('key-team-0-10');
     await me.tap('nil-team-1');
     await me.tap('nil-1');
-    await me.tap('pad-4');
-    await me.tap('pad-2');
+    await me.tap('key-4-4');
+    await me.tap('key-team-2-2');
     await audit(me, 'team-bids');
-    await me.tap('value-team-2');
-    await me.tap('pad-4');
+    await me.tap('key-team-2-4');
     await me.press('Save bids');
     await audit(me, 'team-live');
     await me.press('Enter Tricks');
-    for (const count of [9, 1, 4, 3]) await me.tap(`pad-${count}`);
+    await me.fillRows({ 'team-0': 9, 1: 1, 4: 4, 'team-2': 3 });
     await me.button('Play 17 tricks').waitFor();
     await audit(me, 'team-tricks');
   },
@@ -77,7 +76,7 @@ phoneTest(
         throw new DOMException('Full', 'QuotaExceededError');
       };
     });
-    await me.tap('pad-3');
+    await me.tap('key-0-3');
     await me.sees('Not saved');
     await audit(me, 'not-saved');
     await me.press('Back');

@@ -44,12 +44,11 @@ phoneTest('a teams game is played to 500, with a reload mid-round', {}, async (m
   }
   await me.bid([4, 3, 4, 2]);
   await me.press('Enter Tricks');
-  await me.retype({ 0: 4, 1: 3 });
+  await me.fillRows({ 0: 4, 1: 3 });
   await me.page.reload();
   await me.press('Enter Tricks');
   await me.seesEach('value', [4, 3, '', '']);
-  await me.tap('pad-4');
-  await me.tap('pad-2');
+  await me.fillRows({ 2: 4, 3: 2 });
   await me.sees('This ends the game: Team A wins');
   await me.press('Finalize');
   await me.sees('Game Over');
@@ -150,7 +149,7 @@ phoneTest(
     assert.match(await me.read('round-2'), /Bag penalty/);
     await me.tap('round-1');
     await me.answer('Correct round');
-    await me.retype({ 0: 5, 1: 2 });
+    await me.fillRows({ 0: 5, 1: 2 });
     await me.seesEach('change', ['0 → 99', '70 → 71']);
     await me.press('Save correction');
     await me.seesEach('total', [99, 71]);
@@ -161,7 +160,7 @@ phoneTest(
 phoneTest('a game-ending slip is undone', holding(newGame({ targetScore: 100 })), async (me) => {
   await me.play(...BIG_HAND);
   await me.press('Correct round');
-  await me.retype({ 0: 5, 1: 2 });
+  await me.fillRows({ 0: 5, 1: 2 });
   await me.press('Save correction');
   await me.sees('Round 2');
   await me.page.reload();

@@ -16,10 +16,10 @@ const playByTeam = (phone, bids, tricks) =>
     phone,
     'Enter Bids',
     'By team',
-    ...bids.flatMap((bid, team) => [`value-team-${team}`, `pad-${bid}`]),
+    ...bids.map((bid, team) => `key-team-${team}-${bid}`),
     'Save bids',
     'Enter Tricks',
-    ...tricks.flatMap((count, team) => [`value-team-${team}`, `pad-${count}`]),
+    ...tricks.map((count, team) => `key-team-${team}-${count}`),
     'Finalize',
   );
 
@@ -76,7 +76,7 @@ phoneTest(
   'format 1 opens in the middle of its round',
   async (phone) => {
     await seesNumbers(phone, 'total', [71, 50]);
-    await tapEach(phone, 'Enter Tricks', 'pad-4', 'pad-5', 'Finalize');
+    await tapEach(phone, 'Enter Tricks', 'key-2-4', 'key-3-5', 'Finalize');
     await seesNumbers(phone, 'total', [141, 0]);
   },
   { stored: JSON.parse(readFileSync('__tests__/fixtures/format-1.json', 'utf8')) },

@@ -40,7 +40,7 @@ describe('in a live game', () => {
   beforeEach(() => launchWith(play(newGame(), PLAIN_HAND)));
 
   test.each([
-    ['Bids · 2', () => press('Enter Bids')],
+    ['Round 2 bids', () => press('Enter Bids')],
     ['This game', () => press('Game menu')],
     ['Edit Names', () => openMenuItem('Edit Names')],
     ['View Rules', () => openMenuItem('View Rules')],

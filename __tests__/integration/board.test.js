@@ -6,7 +6,7 @@ import {
   launchWith,
   playHand,
   press,
-  retype,
+  fillRows,
   tap,
   textOf,
   textsOf,
@@ -16,7 +16,7 @@ test('Change bids goes straight to the bids, and back to the board', async () =>
   await launchWith(withBids(newGame(), [4, 'nil', 2, 5]));
   expect(textsOf(/^contract-/)).toEqual(['Bid 6', 'Bid 5 + Nil']);
   await press('Change bids');
-  await retype({ 0: 5 });
+  await fillRows({ 0: 5 });
   await press('Save bids');
   expect(textOf('score-0')).toContain('Bid 7Ann: 5, Cy: 2');
   expect(isShown('Enter Tricks')).toBe(true);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { newGame, play } from '../support/games';
 import {
+  fillRows,
   isShown,
   launchWith,
   press,
@@ -25,7 +26,7 @@ beforeEach(async () => {
 });
 
 test('switching sums what is there, and switching back clears it after asking', async () => {
-  await tap('pad-4', 'pad-2', 'pad-3');
+  await fillRows([4, 1, 3, 1]);
   await press('By team');
   expect([rowIds(), shownValues()]).toEqual([
     ['team-0', 'team-1'],
@@ -39,13 +40,13 @@ test('switching sums what is there, and switching back clears it after asking', 
 
 test('a nil opens its team for that round only, and the breakdown invents no split', async () => {
   await press('By team');
-  await tap('pad-6', 'nil-team-1');
+  await tap('key-team-0-6', 'nil-team-1');
   expect(rowIds()).toEqual(['team-0', '1', '3']);
-  await tap('pad-5', 'nil-3');
+  await tap('key-1-5', 'nil-3');
   await press('Save bids');
   expect(textsOf(/^contract-/)).toEqual(['Bid 6', 'Bid 5 + Nil']);
   await press('Enter Tricks');
-  await tap('pad-8', 'pad-5', 'pad-0');
+  await tap('key-team-0-8', 'key-1-5', 'key-3-0');
   await press('Finalize');
   expect(shownTotals()).toEqual(['62', '150']);
   await tap('round-1');
@@ -58,11 +59,11 @@ test('a nil opens its team for that round only, and the breakdown invents no spl
 });
 
 test('tricks can be counted by team after bids by player', async () => {
-  await tap('pad-4', 'pad-2', 'pad-3', 'pad-3');
+  await fillRows([4, 2, 3, 3]);
   await press('Save bids', 'Enter Tricks', 'By team');
-  await tap('pad-8');
-  expect(screen.getByHintText('Completes the hand').props.testID).toBe('pad-5');
-  await tap('pad-5');
+  await tap('key-team-0-8');
+  expect(screen.getByHintText('Completes the hand').props.testID).toBe('key-team-1-5');
+  await tap('key-team-1-5');
   await press('Finalize');
   await tap('round-1');
   expect(textOf('breakdown-0')).toContain('Ann bid 4\nCy bid 3\nAnn & Cy took 8');
@@ -70,7 +71,7 @@ test('tricks can be counted by team after bids by player', async () => {
 
 test('a team that bid as one is told why it counts as one', async () => {
   await press('By team');
-  await tap('pad-7', 'pad-5');
+  await tap('key-team-0-7', 'key-team-1-5');
   await press('Save bids', 'Enter Tricks', 'By player');
   expect(textOf('toast')).toBe('A team that bid as one counts its tricks as one');
 });
@@ -92,7 +93,7 @@ test('a correction opens as the round was entered, and leaves the game’s switc
   );
   await tap('round-1');
   await press('Correct round');
-  await tap('pad-7', 'pad-6');
+  await tap('key-team-0-7', 'key-team-1-6');
   await press('Save correction');
   expect(shownTotals()).toEqual(['131', '111']);
   expect(store.getState().game.byTeam.bids).toBe(false);

@@ -6,7 +6,7 @@ import {
   launchWith,
   press,
   relaunch,
-  retype,
+  fillRows,
   shownBags,
   shownTotals,
   tap,
@@ -29,9 +29,9 @@ describe('correcting a round of a live game', () => {
 
   test('shows totals before and after, and replays later rounds on Save correction', async () => {
     expect(textsOf(/^value-/)).toEqual(['6', '1', '5', '1']);
-    await retype({ 0: 5 });
+    await fillRows({ 0: 5 });
     expect(button('Save correction')).toBeDisabled();
-    await retype({ 1: 2 });
+    await fillRows({ 1: 2 });
     expect(textsOf(/^change-/)).toEqual(['0 → 99', '70 → 71']);
     expect(device.writtenKeys()).toEqual([]);
 
@@ -45,7 +45,7 @@ describe('correcting a round of a live game', () => {
 
   test('can change the bids too', async () => {
     await press('Back to bids');
-    await retype({ 0: 6, 2: 5 });
+    await fillRows({ 0: 6, 2: 5 });
     await press('Save bids', 'Save correction');
     expect(shownTotals()).toEqual(['181', '70']);
   });
@@ -60,14 +60,14 @@ describe('correcting a round of a live game', () => {
   test('that changes nothing leaves without asking, and claims no correction', async () => {
     await press('Back');
     await correctRound(1);
-    await retype({ 0: 6 });
+    await fillRows({ 0: 6 });
     await press('Save correction');
     expect(textsOf('toast')).toEqual(['Nothing was changed']);
     expect(device.writtenKeys()).toEqual([]);
   });
 
   test('is discarded by leaving, after asking', async () => {
-    await retype({ 0: 5, 1: 2 });
+    await fillRows({ 0: 5, 1: 2 });
     await press('Back', 'Cancel');
     expect(textOf('value-0')).toBe('5');
     await press('Back', 'Discard');
@@ -86,7 +86,7 @@ test('a correction that ends the game says so first', async () => {
     ]),
   );
   await correctRound(1);
-  await retype({ 1: 1, 2: 6 });
+  await fillRows({ 1: 1, 2: 6 });
   expect(textOf('entry-hint')).toBe('This ends the game: Ann & Cy win');
   await press('Save correction');
   expect(textOf('winner')).toBe('Ann & Cy win');
@@ -103,7 +103,7 @@ describe('a game-ending round', () => {
   });
 
   test('can be undone: the game leaves History and play goes on', async () => {
-    await retype({ 0: 5, 1: 2 });
+    await fillRows({ 0: 5, 1: 2 });
     expect(textOf('entry-hint')).toBe('The game is no longer over: play goes on');
     await press('Save correction');
     expect(shownTotals()).toEqual(['−120', '11']);
@@ -114,7 +114,7 @@ describe('a game-ending round', () => {
   });
 
   test('can be corrected and still end it', async () => {
-    await retype({ 0: 7, 1: 0 });
+    await fillRows({ 0: 7, 1: 0 });
     await press('Save correction');
     expect(shownTotals()).toEqual(['121', '−10']);
     await press('Back to Games', 'History');

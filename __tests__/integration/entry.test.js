@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import keepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { AccessibilityInfo } from 'react-native';
 import haptics from 'react-native-haptic-feedback';
 import { BOTH_SET, newGame, PLAIN_HAND, play, times, withBids } from '../support/games';
 import {
+  burst,
   button,
   enterHand,
   fillRows,
@@ -22,9 +23,6 @@ import {
 
 const values = () => textsOf(/^value-/);
 
-/** Presses that all arrive before the next render. */
-const burst = (...elements) => act(() => elements.forEach((element) => fireEvent.press(element)));
-
 describe('bid entry', () => {
   beforeEach(async () => {
     await launchWith(newGame());
@@ -32,14 +30,14 @@ describe('bid entry', () => {
   });
 
   test('waits for every bid, and names who is missing', async () => {
-    await tap('pad-4', 'entry-2', 'pad-3');
+    await tap('key-0-4', 'key-2-3');
     expect(values()).toEqual(['4', '', '3', '']);
-    expect(textOf('entry-prompt')).toBe('Di bids… 7 of 13 so far');
-    await tap('entry-0');
-    expect(textOf('entry-hint')).toBe('Waiting for Ben & Di');
-    await tap('entry-3');
+    expect(textOf('entry-hint')).toBe('Ben to bid. 7 bid so far.');
+    await tap('key-3-1');
+    expect(textOf('stake-1')).toBe('Ben & Di: 0, 0 bagsDi bid 1');
     expect(button('Save bids')).toBeDisabled();
-    await tap('pad-1', 'pad-2');
+    await tap('key-1-2');
+    expect(textOf('entry-hint')).toBe('10 of 13 tricks bid');
     expect(values()).toEqual(['4', '2', '3', '1']);
     expect(button('Save bids')).toBeEnabled();
   });
@@ -47,7 +45,7 @@ describe('bid entry', () => {
   test('counts every tap, however fast, each with a light haptic', async () => {
     haptics.trigger.mockClear();
     await burst(
-      ...['pad-3', 'pad-3', 'nil-2', 'pad-5', 'plus-0', 'plus-0', 'minus-1'].map((id) =>
+      ...['key-0-3', 'key-1-3', 'nil-2', 'key-3-5', 'plus-0', 'plus-0', 'minus-1'].map((id) =>
         screen.getByTestId(id),
       ),
     );
@@ -58,16 +56,17 @@ describe('bid entry', () => {
   });
 
   test('has nil toggles that exclude each other and give the earlier number back', async () => {
-    await tap('pad-4', 'nil-0', 'blind-0');
+    await tap('key-0-4', 'nil-0', 'blind-0');
     expect(textOf('value-0')).toBe('Blind Nil');
     expect(screen.getByTestId('nil-0')).not.toBeChecked();
     expect(screen.getByTestId('blind-0')).toBeChecked();
-    await tap('blind-0', 'nil-1', 'nil-1');
+    await tap('blind-0', 'nil-1');
+    await tap('nil-1');
     expect(values()).toEqual(['4', '', '', '']);
   });
 
   test('makes a nil normal again with a number, and says that 0 is not Nil', async () => {
-    await tap('nil-0', 'nil-1', 'plus-0', 'entry-1', 'pad-0');
+    await tap('nil-0', 'nil-1', 'plus-0', 'key-1-1', 'minus-1');
     expect(values()).toEqual(['1', '0', '', '']);
     expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
     expect(textOf('entry-1')).toContain('0 is not Nil');
@@ -76,8 +75,14 @@ describe('bid entry', () => {
   test('shows each contract, and allows one past 13 with a word', async () => {
     await fillRows([9, 'nil', 7, 4]);
     expect(textOf('entry-hint')).toBe('Ann & Cy bid more than 13 tricks');
-    expect(textOf('stake-1')).toBe('Ben & Di · 0 · 0 bagsBid 4 + Nil: 140 if made');
+    expect(textOf('stake-1')).toBe('Ben & Di: 0, 0 bagsBid 4 + Nil: 140 if made');
     expect(button('Save bids')).toBeEnabled();
+  });
+
+  test('tells a screen reader whose key it is, and which is chosen', async () => {
+    await press('3 for Cy', 'Nil for Di');
+    expect(values()).toEqual(['', '', '3', 'Nil']);
+    expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('3 for Cy');
   });
 
   test('has steppers that a screen reader can adjust', async () => {
@@ -97,7 +102,7 @@ test.each([
 ])('with %j the toggles are %j', async (rules, toggles) => {
   await launchWith(newGame(rules));
   await press('Enter Bids');
-  await tap('pad-0');
+  await tap('minus-0');
   expect(screen.queryAllByTestId(/^(nil|blind)-0/).map(({ props }) => props.testID)).toEqual(
     toggles,
   );
@@ -120,11 +125,13 @@ describe('trick entry', () => {
     await press('Enter Tricks');
   });
 
-  test('marks each nil as its tricks go in, and previews the score', async () => {
+  test('marks each nil and previews the score, once the hand adds up', async () => {
     expect(textOf('entry-0')).toContain('Bid Nil');
-    await tap('pad-0', 'pad-2', 'pad-5', 'pad-6');
-    expect(textOf('entry-0')).toContain('Nil made');
-    expect(textOf('entry-1')).toContain('Blind Nil failed');
+    await fillRows([0, 2, 5]);
+    expect(screen.queryByText(/Nil made|Nil failed/)).toBeNull();
+    await tap('key-3-6');
+    expect(textOf('side-0')).toContain('Nil made');
+    expect(textOf('side-1')).toContain('Blind Nil failed');
     expect(textsOf('line-points')).toEqual(['+40', '+1', '+100', '+60', '−200', '0']);
     expect(textsOf('delta')).toEqual(['+141', '−140']);
   });
@@ -132,22 +139,22 @@ describe('trick entry', () => {
   test('rings the number that makes 13 on the last count, without entering it', async () => {
     const ringed = () =>
       screen.queryAllByHintText('Completes the hand').map(({ props }) => props.testID);
-    await tap('pad-0', 'pad-2');
+    await fillRows([0, 2]);
     expect(ringed()).toEqual([]);
-    await tap('pad-5');
-    expect(ringed()).toEqual(['pad-6']);
+    await tap('key-2-5');
+    expect(ringed()).toEqual(['key-3-6']);
     expect(textOf('value-3')).toBe('');
   });
 
   test('keeps every tap through a kill and through Back to bids', async () => {
-    await tap('pad-0', 'pad-2');
+    await fillRows([0, 2]);
     await relaunch(device);
     await press('Enter Tricks', 'Back to bids');
     await tap('plus-2');
     await press('Save bids');
     expect(values()).toEqual(['0', '2', '', '']);
     expect(textOf('entry-2')).toContain('Bid 5');
-    expect(textOf('entry-prompt')).toBe('Cy took… 2 of 13 so far');
+    expect(textOf('entry-tally')).toBe('2 counted');
   });
 
   test('announces the result, with its nils', async () => {

@@ -58,7 +58,7 @@ test('a failed write keeps the tap on screen, with a toast', async () => {
   const { device } = await launchWith(live);
   await press('Enter Bids');
   device.failNext(WRITES, 2);
-  await tap('pad-4');
+  await tap('key-1-4');
   expect(textOf('value-1')).toBe('4');
   expect(textOf('toast')).toContain('Could not save');
 });

@@ -86,13 +86,15 @@ describe('in setup', () => {
 });
 
 describe('the deal', () => {
-  test('of three players is adopted in round 1 with one tap, and the hints and stepper follow it', async () => {
+  test('of three players is adopted in round 1 after asking, and the hints and stepper follow it', async () => {
     await launchWith(newGame({}, '3 players'));
     await enterHand([
       [5, 6, 4],
       [6, 6, 5],
     ]);
-    await press('Play 17 tricks', 'Finalize');
+    await press('Play 17 tricks', 'Cancel');
+    expect(button('Finalize')).toBeDisabled();
+    await press('Play 17 tricks', 'Change rules', 'Finalize');
     expect(shownTotals()).toEqual(['51', '60', '41']);
     await enterHand([
       [1, 1, 1],
@@ -113,17 +115,26 @@ describe('the deal', () => {
     expect(screen.queryByTestId('adopt-deal')).toBeNull();
   });
 
+  test('is not offered to a table that has set its own', async () => {
+    await launchWith(newGame({ tricksPerRound: 17 }, '3 players'));
+    await enterHand([
+      [5, 6, 4],
+      [6, 6, 6],
+    ]);
+    expect([textOf('entry-hint'), textsOf('adopt-deal')]).toEqual(['Tricks must total 17', []]);
+  });
+
   test('rises in Progressive once adopted: larger keys are disabled, and only the last round can be deleted', async () => {
     await launchWith(newGame({ roundStyle: 'progressive' }, '2 players'));
     await enterHand([
       [1, 'nil'],
       [1, 0],
     ]);
-    await press('Use a rising deal', 'Finalize');
+    await press('Use a rising deal', 'Change rules', 'Finalize');
     expect(textOf('round-status')).toContain('Deal 2 cards');
     await press('Enter Bids');
-    expect(screen.getByTestId('pad-2')).toBeEnabled();
-    expect(screen.getByTestId('pad-3')).toBeDisabled();
+    expect(screen.getByTestId('key-0-2')).toBeEnabled();
+    expect(screen.getByTestId('key-0-3')).toBeDisabled();
     await press('Back');
     await playHand([
       [1, 1],
@@ -162,15 +173,23 @@ describe('a blind bid', () => {
     await launchWith(behind);
     await press('Enter Bids');
     expect(screen.queryByTestId('blind-bid-team-1')).toBeNull();
-    expect(textOf('entry-team-1')).toContain('Blind only when 100 behind');
+    expect(isShown('Blind only when 100 points behind')).toBe(true);
     await tap('blind-bid-team-0');
-    expect(screen.getByTestId('pad-5')).toBeDisabled();
-    await tap('pad-8', 'pad-4');
+    expect(screen.getByTestId('key-team-0-5')).toBeDisabled();
+    await tap('key-team-0-8', 'key-team-1-4');
     await press('Save bids');
     expect(textOf('contract-0')).toBe('Bid blind 8');
     await press('Enter Tricks');
-    await tap('pad-9', 'pad-4');
+    await tap('key-team-0-9', 'key-team-1-4');
     expect(textOf('side-0')).toBe('Ann & CyMade 8, blind, doubled+1601 overtrick+1');
+  });
+
+  test('is pointed to when the table bids by player', async () => {
+    await launchWith(behind);
+    await press('Enter Bids');
+    expect(isShown(/choose By team/)).toBe(false);
+    await press('By player');
+    expect(isShown('A team bids blind as one: choose By team')).toBe(true);
   });
 
   test('that was scored stands when the past changes, and its round can still be corrected', async () => {
@@ -186,7 +205,7 @@ describe('a blind bid', () => {
     await press('Correct round', 'Back to bids');
     await tap('blind-bid-team-0');
     await tap('blind-bid-team-0');
-    await tap('pad-9');
+    await tap('key-team-0-9');
     await press('Save bids', 'Save correction');
     expect(shownTotals()).toEqual(['180', '40']);
   });

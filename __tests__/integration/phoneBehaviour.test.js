@@ -24,8 +24,8 @@ test('only the edge swipes back', async () => {
 test('the entry prompt and a field’s error are spoken', async () => {
   await launchWith(newGame());
   await press('Enter Bids');
-  await tap('pad-4');
-  expect(spoken()).toContainEqual(expect.stringMatching(/^Ben bids/));
+  await tap('key-0-4');
+  expect(spoken()).toContainEqual(expect.stringMatching(/^Ben to bid/));
   await press('Back', 'Game menu', 'Edit Names');
   await type('name-0', '');
   await settle();

@@ -15,7 +15,7 @@ import {
   playHand,
   press,
   relaunch,
-  retype,
+  fillRows,
   settle,
   shownBags,
   shownTotals,
@@ -189,6 +189,6 @@ test('a correction that ends the game says that the open round is dropped', asyn
   );
   await tap('round-1');
   await press('Correct round');
-  await retype({ 1: 1, 2: 6 });
+  await fillRows({ 1: 1, 2: 6 });
   expect(textOf('entry-hint')).toContain('The bids and tricks of round 2 are dropped');
 });

@@ -54,9 +54,9 @@ test('new partners start no series, and keep the rules and the By team switch', 
   await press('Rematch', 'New partners');
   expect(['Ann & Di', 'Cy & Ben', '100 to go'].every(isShown)).toBe(true);
   await press('Enter Bids');
-  await tap('pad-12', 'pad-1');
+  await tap('key-team-0-12', 'key-team-1-1');
   await press('Save bids', 'Enter Tricks');
-  await tap('pad-12', 'pad-1');
+  await tap('key-team-0-12', 'key-team-1-1');
   await press('Finalize');
   expect([isShown('Game Over'), textsOf('series')]).toEqual([true, []]);
 });

@@ -111,7 +111,7 @@ describe('Update Rules, before the lock', () => {
     await press('Cancel');
     expect(device.writtenKeys()).toEqual([]);
     await press('Save', 'Clear bids', 'Enter Bids');
-    expect(screen.getByText('Bids · 1')).toBeVisible();
+    expect(screen.getByText('Round 1 bids')).toBeVisible();
     expect(textsOf(/^value-/)).toEqual(['', 'Blind Nil', '3', '4']);
   });
 

@@ -1,42 +1,67 @@
 // Ordinary tapping that must never feed the engine a wrong number.
 
 import { screen } from '@testing-library/react-native';
-import { newGame, PLAIN_HAND, play, withBids } from '../support/games';
+import { ScrollView } from 'react-native';
+import { palettes } from '../../src/design-system/palettes';
+import { newGame, PLAIN_HAND, play, withBids, withTricks } from '../support/games';
 import {
+  burst,
+  button,
   fillRows,
   isShown,
   launchWith,
   press,
+  relaunch,
+  settle,
   shownTotals,
   shownValues,
   tap,
+  testIdsOf,
   textOf,
   textsOf,
 } from '../support/phone';
 
-const keys = (...counts) => tap(...counts.map((count) => `pad-${count}`));
+const expectHint = (text, tone) => {
+  expect(textOf('entry-hint')).toBe(text);
+  expect(screen.getByTestId('entry-hint')).toHaveStyle({ color: palettes.light[tone] });
+};
 
 describe('on a fresh round', () => {
+  let store;
+
   beforeEach(async () => {
-    await launchWith(newGame());
+    ({ store } = await launchWith(newGame()));
     await press('Enter Bids');
   });
 
   test('nothing is wrong yet, so nothing warns', () => {
-    expect([shownValues(), textsOf('entry-hint')]).toEqual([['', '', '', ''], []]);
+    expect(shownValues()).toEqual(['', '', '', '']);
+    expectHint('Ann to bid.', 'muted');
   });
 
-  test('a Blind Nil called out of turn leaves the pad where it was', async () => {
-    await tap('blind-2');
-    await keys(4, 3, 5);
-    expect(shownValues()).toEqual(['4', '3', 'Blind Nil', '5']);
+  test('a key that bounces counts once, also on a full screen', async () => {
+    await tap('key-0-4', 'key-0-4', 'key-1-2', 'key-2-3', 'key-3-3');
+    expect(shownValues()).toEqual(['4', '2', '3', '3']);
+    await tap('key-1-5', 'key-1-5');
+    expect(shownValues()).toEqual(['4', '5', '3', '3']);
   });
 
-  test('one more key after the last row changes nothing', async () => {
-    await keys(4, 3, 2, 2, 9);
-    expect(shownValues()).toEqual(['4', '3', '2', '2']);
-    expect(screen.getByTestId('pad-9')).toBeDisabled();
-    expect(textOf('entry-prompt')).toBe('11 of 13 bid. Tap a row to change it.');
+  test('a toggle outlasts a double tap, and after its release a number goes where it is tapped', async () => {
+    await tap('nil-2', 'nil-2');
+    expect(shownValues()).toEqual(['', '', 'Nil', '']);
+    await tap('nil-2', 'nil-2');
+    expect(shownValues()).toEqual(['', '', '', '']);
+    await tap('key-2-3');
+    expect(shownValues()).toEqual(['', '', '3', '']);
+  });
+
+  test('after a team’s Nil…, even twice, a number goes where it is tapped', async () => {
+    await press('By team');
+    await burst(
+      ...['nil-team-1', 'nil-team-1', 'key-team-1-2'].map((id) => screen.getByTestId(id)),
+    );
+    await tap('key-3-4');
+    expect([shownValues(), textsOf('toast')]).toEqual([['', '', '4'], []]);
   });
 
   test('− on a Blind Nil changes nothing', async () => {
@@ -44,52 +69,103 @@ describe('on a fresh round', () => {
     expect(textOf('value-0')).toBe('Blind Nil');
   });
 
-  test('a stepper on an earlier row leaves the pad where it was', async () => {
-    await tap('pad-4', 'pad-3', 'plus-0', 'pad-2');
-    expect(shownValues()).toEqual(['5', '3', '2', '']);
+  test('from an empty row + gives 1 and − gives 0, which is warned of; and nothing scrolls', async () => {
+    await tap('minus-0', 'plus-1', 'plus-3', 'plus-3');
+    expect(shownValues()).toEqual(['0', '1', '', '2']);
+    expectHint('Ann bid 0, not Nil: no bonus', 'warning');
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
 
-  test('a plain 0 is warned of', async () => {
-    await keys(0);
-    expect(textOf('entry-hint')).toBe('Ann bid 0, not Nil: no bonus');
-    expect(screen.getByTestId('entry-hint')).toHaveStyle({ color: '#8A5A00' });
+  test('Clear asks first', async () => {
+    await tap('key-0-4', 'nil-1');
+    await press('Clear', 'Cancel');
+    expect(shownValues()).toEqual(['4', 'Nil', '', '']);
+    await press('Clear', 'Clear');
+    expect(shownValues()).toEqual(['', '', '', '']);
   });
 
-  test('Clear empties the step and starts again at the top', async () => {
-    await tap('pad-4', 'nil-1', 'pad-3');
+  test('By team leaves a team with a bid missing as it is', async () => {
+    await fillRows({ 0: 4, 1: 2, 3: 3 });
+    await press('By team');
+    expect(testIdsOf(/^value-/)).toEqual(['value-0', 'value-2', 'value-team-1']);
+    expect(shownValues()).toEqual(['4', '', '5']);
+    expect(button('Save bids')).toBeDisabled();
+  });
+
+  test('a key just after Save bids does nothing', async () => {
+    await fillRows(PLAIN_HAND[0]);
+    await burst(button('Save bids'), screen.getByTestId('key-0-1'));
+    await settle();
+    expect([textsOf(/^contract-/), textsOf('toast')]).toEqual([['Bid 7', 'Bid 5'], []]);
+    expect(store.getState().game.rounds[0].tricks).toEqual({});
+  });
+});
+
+describe('with the bids saved and the tricks counted', () => {
+  const counted = withTricks(withBids(newGame(), PLAIN_HAND[0]), PLAIN_HAND[1]);
+  let store;
+  let device;
+
+  beforeEach(async () => {
+    ({ store, device } = await launchWith(counted));
+  });
+
+  test('a key that is brushed changes its own row alone', async () => {
+    await press('Enter Tricks');
+    await tap('key-3-1');
+    expect(shownValues()).toEqual(['4', '2', '4', '1']);
+  });
+
+  test('a key just after Finalize does nothing', async () => {
+    await press('Enter Tricks');
+    await burst(button('Finalize'), screen.getByTestId('key-1-5'), screen.getByTestId('plus-2'));
+    await settle();
+    expect(shownTotals()).toEqual(['71', '50']);
+    expect(store.getState().game.rounds[1]).toMatchObject({ bids: [], state: 'bidding' });
+    expect(store.getState().toasts.map(({ tone }) => tone)).toEqual(['news']);
+  });
+
+  test('a trick’s key just after Back to bids is no bid', async () => {
+    await press('Enter Tricks');
+    await burst(button('Back to bids'), screen.getByTestId('key-1-5'));
+    expect([shownValues(), store.getState().game]).toEqual([['4', '2', '3', '3'], counted]);
+  });
+
+  test('clearing the bids clears the tricks too', async () => {
+    await press('Enter Tricks', 'Back to bids', 'Clear');
+    expect(isShown('Clear the bids and tricks?')).toBe(true);
     await press('Clear');
-    await keys(2);
-    expect(shownValues()).toEqual(['2', '', '', '']);
+    await fillRows([1, 2, 3, 4]);
+    await press('Save bids');
+    expect([isShown('Round 1 tricks'), shownValues()]).toEqual([true, ['', '', '', '']]);
+  });
+
+  test('Change bids and Back leaves the round as it was, also after a change is taken back', async () => {
+    await press('Change bids', 'Back');
+    expect([textsOf(/^contract-/), device.writtenKeys()]).toEqual([['Bid 7', 'Bid 5'], []]);
+    await press('Change bids');
+    await tap('key-0-5', 'key-0-4');
+    await press('Back');
+    expect(store.getState().game).toEqual(counted);
+  });
+
+  test('a changed bid is kept through a kill, and waits to be saved', async () => {
+    await press('Change bids');
+    await tap('key-0-5');
+    await relaunch(device);
+    await press('Enter Bids');
+    expect(shownValues()).toEqual(['5', '2', '3', '3']);
   });
 });
 
-test('after Back to bids, keys retype the rows in turn, and Save bids returns to the tricks', async () => {
-  await launchWith(withBids(newGame(), [3, 3, 2, 3]));
+test('bids saved by team ask before they drop half a team’s tricks', async () => {
+  await launchWith(withBids(newGame(), PLAIN_HAND[0]));
   await press('Enter Tricks');
-  await keys(3, 3, 3, 4);
-  await press('Back to bids');
-  await keys(4, 3, 2, 2);
-  expect(shownValues()).toEqual(['4', '3', '2', '2']);
-  await press('Save bids');
-  await keys(4, 3, 4, 2);
-  await press('Finalize');
-  expect(shownTotals()).toEqual(['62', '50']);
-});
-
-test('in a correction, keys retype the rows in turn, and pass over a nil’s bid but not its tricks', async () => {
-  await launchWith(
-    play(newGame(), [
-      [3, 'nil', 2, 3],
-      [3, 3, 3, 4],
-    ]),
-  );
-  await tap('round-1');
-  await press('Correct round');
-  await keys(5, 0, 4, 4);
-  await press('Back to bids');
-  await keys(5, 4, 4);
-  await press('Save bids', 'Save correction');
-  expect(shownTotals()).toEqual(['90', '140']);
+  await fillRows({ 0: 4, 1: 2, 3: 3 });
+  await press('Back to bids', 'By team', 'Save bids');
+  expect(isShown(/^The tricks entered for Ann & Cy do not fit/)).toBe(true);
+  await press('Clear');
+  expect(shownValues()).toEqual(['', '5']);
 });
 
 describe('with validation off', () => {
@@ -100,45 +176,57 @@ describe('with validation off', () => {
   });
 
   test('Finalize names who has no count, and asks before scoring them as 0', async () => {
-    await tap('entry-1');
-    await keys(3, 4, 3);
+    await fillRows({ 1: 3, 2: 4, 3: 3 });
     expect(isShown(/Nil made|of 13/)).toBe(false);
     await press('Finalize');
     expect(isShown('No tricks were entered for Ann.')).toBe(true);
-    await press('Cancel', 'Clear', 'Finalize');
+    await press('Cancel', 'Clear', 'Clear', 'Finalize');
     expect(isShown('No tricks were entered for Ann, Ben, Cy & Di.')).toBe(true);
     await press('Score as 0');
     expect(shownTotals()).toEqual(['60', '−60']);
   });
 
-  test('the pad rings nothing', async () => {
-    await keys(0, 3, 4);
+  test('no key is ringed', async () => {
+    await fillRows([0, 3, 4]);
     expect(screen.queryAllByHintText('Completes the hand')).toEqual([]);
   });
 });
 
-test('a side is not shown as set until all its counts are in', async () => {
+test('tricks counted as they are won show no score, and no warning, until they are all in', async () => {
   await launchWith(withBids(play(newGame(), PLAIN_HAND), [4, 2, 3, 3]));
   await press('Enter Tricks');
-  await keys(1, 4);
-  expect([isShown(/Set/), textsOf('entry-hint'), textOf('stake-1')]).toEqual([
-    false,
-    [],
-    'Ben & Di · 0 bagsOn 50 · Bid 5',
-  ]);
-  await keys(3);
+  expectHint('Tricks must total 13', 'muted');
+  await fillRows([1, 1, 1]);
+  expectHint('Tricks must total 13', 'muted');
+  await fillRows({ 3: 3 });
+  expectHint('Tricks must total 13', 'warning');
+  expect([isShown(/Set/), textOf('stake-1')]).toEqual([false, 'Ben & Di: 50, 0 bagsBid 5']);
+  await fillRows({ 0: 5, 2: 4 });
+  expectHint('All 13 tricks counted', 'muted');
   expect([textOf('side-1'), textOf('stake-1')]).toEqual([
     'Ben & DiSet: 4 of 5−50',
-    'Ben & Di · 0 bags−50 to 0',
+    'Ben & Di: 50, 0 bags−50 makes 0',
   ]);
 });
 
-test('the bids show where making them would take each side', async () => {
-  await launchWith(play(newGame(), { side: 0, points: 467, bags: 8 }, { side: 1, points: 342 }));
+test('too many tricks are warned of while a row is still empty', async () => {
+  await launchWith(withBids(newGame(), PLAIN_HAND[0]));
+  await press('Enter Tricks');
+  await fillRows([6, 6, 2]);
+  expectHint('Tricks must total 13', 'warning');
+});
+
+test.each([
+  [{ points: 449, bags: 9 }, '449, 9 bagsBid 6: 509 if made'],
+  [{ points: 449, bags: 2 }, '449, 2 bagsBid 6: wins if made'],
+])('from %j the bids read "%s"', async (standing, stake) => {
+  await launchWith(play(newGame(), { side: 0, ...standing }, { side: 1, points: 342 }));
   await press('Enter Bids');
-  await fillRows([2, 'nil', 2, 3]);
+  await fillRows([3, 'nil', 3]);
+  expect(isShown(/wins/)).toBe(false);
+  await fillRows({ 3: 3 });
   expect(textsOf(/^stake-/)).toEqual([
-    'Ann & Cy · 467 · 8 bagsBid 4: 507 if made, wins',
-    'Ben & Di · 342 · 0 bagsBid 3 + Nil: 472 if made',
+    `Ann & Cy: ${stake}`,
+    'Ben & Di: 342, 0 bagsBid 3 + Nil: 472 if made',
   ]);
 });

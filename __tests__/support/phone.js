@@ -9,8 +9,7 @@ import createAppStore from '../../src/store/createAppStore';
 import { storedWith } from './games';
 import { dismissEveryModal } from './IosModal';
 import memoryDevice from './memoryDevice';
-
-const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
+import rowTaps from './rowTaps';
 
 jest.useFakeTimers();
 
@@ -88,17 +87,18 @@ export const isShown = (text) => screen.queryAllByText(text).length > 0;
 export const seatsInRowOrder = () =>
   screen.getAllByTestId(/^entry-\d/).map(({ props }) => Number(props.testID.slice(-1)));
 
+export const testIdsOf = (pattern) =>
+  screen.queryAllByTestId(pattern).map(({ props }) => props.testID);
+
+/** `values` is a list by seat, or an object with some of the seats. */
 export const fillRows = (values) =>
   tap(
-    ...seatsInRowOrder().map((seat) =>
-      values[seat] in NIL_TOGGLES ? `${NIL_TOGGLES[values[seat]]}-${seat}` : `pad-${values[seat]}`,
-    ),
+    ...Object.entries(values).flatMap(([seat, value]) => rowTaps(seat, value, testIdsOf(/^key-/))),
   );
 
-export const retype = (valuesBySeat) =>
-  tap(
-    ...Object.entries(valuesBySeat).flatMap(([seat, value]) => [`entry-${seat}`, `pad-${value}`]),
-  );
+/** Presses that all arrive before the next render. */
+export const burst = (...elements) =>
+  act(() => elements.forEach((element) => fireEvent.press(element)));
 
 export async function enterBids(bids) {
   await press('Enter Bids');

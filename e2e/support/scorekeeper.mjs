@@ -4,9 +4,10 @@
 
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import importSource from './source.mjs';
 import touchscreenOf from './touchscreen.mjs';
 
-const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
+const { default: rowTaps } = await importSource('__tests__/support/rowTaps.js');
 
 export default function scorekeeper(page) {
   const byId = (testId) => page.getByTestId(testId).filter({ visible: true });
@@ -68,22 +69,14 @@ export default function scorekeeper(page) {
       await byId('game-menu').waitFor();
     },
 
-    /** Follows the pad from row to row, as it moves by itself. */
+    /** `values` is a list by seat or by team, or an object with some of them. */
     async fillRows(values) {
-      const rows = page.locator('[data-testid^="value-"]');
-      await rows.first().waitFor();
-      const seats = await rows.evaluateAll((all) => all.map((row) => row.dataset.testid.slice(-1)));
-      assert.equal(seats.length, values.length);
-      for (const seat of seats) {
-        const toggle = NIL_TOGGLES[values[seat]];
-        await me.tap(toggle ? `${toggle}-${seat}` : `pad-${values[seat]}`);
-      }
-    },
-
-    async retype(valuesBySeat) {
-      for (const [seat, value] of Object.entries(valuesBySeat)) {
-        await me.tap(`value-${seat}`);
-        await me.tap(`pad-${value}`);
+      const keys = page.locator('[data-testid^="key-"]');
+      await keys.first().waitFor();
+      const keyIds = await keys.evaluateAll((all) => all.map((key) => key.dataset.testid));
+      const prefix = keyIds.every((id) => id.startsWith('key-team')) ? 'team-' : '';
+      for (const [row, value] of Object.entries(values)) {
+        for (const testId of rowTaps(prefix + row, value, keyIds)) await me.tap(testId);
       }
     },
 

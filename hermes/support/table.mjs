@@ -6,11 +6,10 @@ import assert from 'node:assert/strict';
 
 const NIL_TOGGLES = { nil: 'nil', blindNil: 'blind' };
 
-/** `values` is a list by seat, or an object with some of the seats. */
+/** `values` is a list by seat, or an object with some of the seats. Each must have a key. */
 export async function fillRows(phone, values) {
   for (const [seat, value] of Object.entries(values)) {
-    await phone.tap(`value-${seat}`);
-    await phone.tap(NIL_TOGGLES[value] ? `${NIL_TOGGLES[value]}-${seat}` : `pad-${value}`);
+    await phone.tap(NIL_TOGGLES[value] ? `${NIL_TOGGLES[value]}-${seat}` : `key-${seat}-${value}`);
   }
 }
 

@@ -1,5 +1,6 @@
 /**
  * The frame of every screen: title bar, body and dock, clear of system bars and the keyboard.
+ * One that `isFull` wastes no room around its content.
  */
 
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -20,6 +21,7 @@ export default function Screen({
   title,
   isTab = false,
   isList = false,
+  isFull = false,
   action = null,
   dock = null,
   children,
@@ -34,7 +36,7 @@ export default function Screen({
         <TitleBar title={title} hasBack={!isTab} action={action} />
         <NotSavedNotice />
         <View style={styles.body}>
-          {isList ? children : <ScrollBody>{children}</ScrollBody>}
+          {isList ? children : <ScrollBody isFull={isFull}>{children}</ScrollBody>}
           <ToastStack />
         </View>
         {dock}
@@ -47,6 +49,7 @@ Screen.propTypes = {
   title: PropTypes.string.isRequired,
   isTab: PropTypes.bool,
   isList: PropTypes.bool,
+  isFull: PropTypes.bool,
   action: PropTypes.node,
   dock: PropTypes.node,
   children: PropTypes.node.isRequired,

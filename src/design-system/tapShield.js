@@ -4,8 +4,7 @@
  */
 
 import { create } from 'zustand';
-
-const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from '../utils/doubleTap';
 
 export const useShieldedSpot = create(() => null);
 

@@ -15,3 +15,4 @@ export const pageColumn = {
 export const centred = { alignItems: 'center', justifyContent: 'center' };
 export const inRow = { flexDirection: 'row', alignItems: 'center' };
 export const wrapping = { ...inRow, flexWrap: 'wrap' };
+export const pressedLook = { opacity: 0.6 };

@@ -1,30 +1,27 @@
-import { useState } from 'react';
-import { judge } from '../game/round/rescore';
 import { updateRules, withRules } from '../game/moves/ruleChange';
+import { judge } from '../game/round/rescore';
 import { ruleChangeWarning } from '../game/text/ruleText';
 import attempt from '../store/attempt';
 import { useStoreApi } from '../store/StoreContext';
+import useQuestion from './useQuestion';
 
 /**
  * `request(changes, onChanged)` updates the live game's rules. If that would clear a number or
- * end the game, it first gives a `question` for a ConfirmDialog.
+ * end the game, it first gives a `question` for a ConfirmDialog; and otherwise `plainQuestion`.
  */
-export default function useRuleChange() {
+export default function useRuleChange(plainQuestion) {
   const store = useStoreApi();
-  const [question, setQuestion] = useState(null);
+  const { ask, question } = useQuestion();
 
   const request = (changes, onChanged) => {
     const { game, play, showError } = store.getState();
     const changed = attempt(() => judge(withRules(game, changes)), showError);
     if (!changed) return;
-    const onConfirm = () => {
+    ask(ruleChangeWarning(game, changed) || plainQuestion, () => {
       const updated = play(updateRules, changes);
       if (updated) onChanged?.(updated);
-    };
-    const warning = ruleChangeWarning(game, changed);
-    if (warning) setQuestion({ ...warning, onConfirm });
-    else onConfirm();
+    });
   };
 
-  return { request, question: question && { ...question, onClosed: () => setQuestion(null) } };
+  return { request, question };
 }

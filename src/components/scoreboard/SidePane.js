@@ -5,16 +5,13 @@
 
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import AppText from '../../design-system/components/AppText';
+import OneLine from '../../design-system/components/OneLine';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
 
 const styles = StyleSheet.create({
   lines: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
   pane: { width: '50%', paddingRight: space.xs },
-  head: { flexDirection: 'row' },
-  name: { flexShrink: 1 },
-  facts: { flexShrink: 0 },
 });
 
 export const paneLines = styles.lines;
@@ -22,12 +19,7 @@ export const paneLines = styles.lines;
 export default function SidePane({ index, name, facts, children }) {
   return (
     <View testID={`stake-${index}`} accessible style={styles.pane}>
-      <View style={styles.head}>
-        <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        <AppText preset="caption" style={styles.facts}>{`\u00A0· ${facts}`}</AppText>
-      </View>
+      <OneLine lead={name} rest={`: ${facts}`} preset="smallLabel" tone={sideTone(index)} />
       {children}
     </View>
   );

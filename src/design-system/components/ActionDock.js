@@ -1,5 +1,5 @@
 /**
- * The bar of buttons at the foot of a screen, with room above them for the number pad.
+ * The bar of buttons at the foot of a screen, with room above them for a few lines.
  */
 
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import PushButton from './PushButton';
 
 const useStyles = themedStyles((palette) => ({
   dock: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
-  column: { ...pageColumn, gap: space.xs, paddingVertical: space.sm },
+  column: { ...pageColumn, gap: 2, paddingVertical: space.xs + 2 },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));

@@ -21,7 +21,7 @@ const LABEL_TONES = {
 
 const useStyles = themedStyles((palette) => {
   const boxed = {
-    minHeight: 50,
+    minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: RADIUS,

@@ -11,10 +11,11 @@ import { pageColumn, space } from '../tokens';
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
+  full: { ...pageColumn, paddingHorizontal: space.sm, paddingVertical: space.xs },
   column: { ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md },
 });
 
-export default function ScrollBody({ children }) {
+export default function ScrollBody({ isFull = false, children }) {
   const scroller = useRef(null);
   const column = useRef(null);
   const viewport = useRef({ top: 0, height: 0, wanted: null });
@@ -52,11 +53,11 @@ export default function ScrollBody({ children }) {
         scrollToWanted();
       }}
     >
-      <View ref={column} collapsable={false} style={styles.column}>
+      <View ref={column} collapsable={false} style={isFull ? styles.full : styles.column}>
         <RevealContext.Provider value={reveal}>{children}</RevealContext.Provider>
       </View>
     </ScrollView>
   );
 }
 
-ScrollBody.propTypes = { children: PropTypes.node.isRequired };
+ScrollBody.propTypes = { isFull: PropTypes.bool, children: PropTypes.node.isRequired };

@@ -1,17 +1,17 @@
 /**
  * The base of every control: big enough for a thumb, dimmed while pressed, and safe from a double
- * tap. One that `isRepeatable`, such as a key, counts every tap however fast.
+ * tap. One that `isRepeatable`, such as a stepper's, counts every tap however fast.
  */
 
 import { Pressable, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { styleShape } from '../propShapes';
 import { shieldSpotOf } from '../tapShield';
-import { TOUCH_SIZE } from '../tokens';
+import { pressedLook, TOUCH_SIZE } from '../tokens';
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  pressed: { opacity: 0.6 },
+  pressed: pressedLook,
 });
 
 export default function Tappable({

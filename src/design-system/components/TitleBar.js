@@ -14,7 +14,7 @@ import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
-  row: { ...pageColumn, ...inRow, minHeight: 54, paddingHorizontal: space.xs },
+  row: { ...pageColumn, ...inRow, minHeight: 50, paddingHorizontal: space.xs },
   title: { flex: 1, paddingHorizontal: space.xs },
   titleAlone: { paddingHorizontal: space.md },
 }));

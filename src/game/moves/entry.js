@@ -15,8 +15,9 @@ import {
   NO_SUCH_ROW,
   tricksProblem,
 } from '../round/roundChecks';
-import { bidOf, bidsItself, rowIdsOf, stepOf, tricksInRound } from '../round/roundShape';
-import { LEAST_BLIND_BID, MAX_ROUNDS } from '../rules';
+import { bidOf, bidsItself, rowIdsOf, stepOf } from '../round/roundShape';
+import { rangeOfRow } from '../round/rowKeys';
+import { MAX_ROUNDS } from '../rules';
 import { playerById } from '../seating';
 import { arrangeRows, partTeam } from '../round/teamRows';
 
@@ -43,13 +44,6 @@ function withBids(game, round, bids) {
   const order = [...game.players, ...game.teams].map(({ id }) => id);
   const inOrder = [...bids].sort((a, b) => order.indexOf(rowIdOf(a)) - order.indexOf(rowIdOf(b)));
   return replaceRound(game, { ...round, bids: inOrder });
-}
-
-/** The least and the most that a key or a stepper can give this row. */
-export function rangeOfRow(game, rowId) {
-  const round = openRoundOf(game);
-  const isBlind = stepOf(round) === 'bids' && bidOf(round, rowId)?.kind === 'blind';
-  return { least: isBlind ? LEAST_BLIND_BID : 0, most: tricksInRound(game, round) };
 }
 
 /** `bid` is `{ kind, amount }`, or undefined to take the row's bid back. */
@@ -84,15 +78,15 @@ export function stepNumber(game, rowId, by) {
   const bid = stepOf(round) === 'bids' ? bidOf(round, rowId) : undefined;
   if (bid && isNil(bid) && by < 0) return game;
   const count = stepOf(round) === 'bids' ? (bid?.amount ?? 0) : takenBy(rowId, round.tricks);
-  const { least, most } = rangeOfRow(game, rowId);
+  const { least, most } = rangeOfRow(game, round, rowId);
   return setNumber(game, rowId, Math.min(most, Math.max(least, count + by)));
 }
 
-/** Empties the open step, as after a misdeal. */
+/** Empties the open step, as after a misdeal. The tricks go with the bids that they were played for. */
 export function clearStep(game) {
   const round = roundAt(game);
   const step = stepOf(round);
-  const emptied = { ...round, [step]: step === 'bids' ? [] : {} };
+  const emptied = { ...round, bids: step === 'bids' ? [] : round.bids, tricks: {} };
   return replaceRound(game, arrangeRows(game, emptied, step));
 }
 

@@ -15,7 +15,7 @@ import {
 } from './roundShape';
 import { allowsBid, LEAST_BLIND_BID } from '../rules';
 import { sidesOf } from '../seating';
-import { BID_LABELS, inlineName, listNames } from '../words';
+import { BID_LABELS, inlineName, listSides } from '../words';
 import { rangeMessage } from '../valueSchemas';
 
 export const NO_SUCH_ROW = 'That player or team has no row in this round';
@@ -78,23 +78,7 @@ export function blindProblem(game, round, rowId, kind) {
     (bid) => bid?.kind === kind,
   );
   const isTooClose = ['blind', 'blindNil'].includes(kind) && behind < blindDeficit && !stands;
-  return isTooClose ? `Blind only when ${blindDeficit} behind` : undefined;
-}
-
-/** Which special bids a row is offered, and why any is `withheld` for now. */
-export function offerFor(game, round, rowId) {
-  const { rules } = game;
-  const allowed = {
-    blindNil: rules.allowBlindNil,
-    blind: !bidProblem(game, round, { playerId: rowId, kind: 'blind', amount: LEAST_BLIND_BID }),
-  };
-  const problemOf = (kind) => allowed[kind] && blindProblem(game, round, rowId, kind);
-  return {
-    nil: rules.allowNil,
-    blindNil: allowed.blindNil && !problemOf('blindNil'),
-    blind: allowed.blind && !problemOf('blind'),
-    withheld: firstOf(Object.keys(allowed), problemOf) ?? '',
-  };
+  return isTooClose ? `Blind only when ${blindDeficit} points behind` : undefined;
 }
 
 /** Names the first side whose bids are all in and fall short of the minimum. */
@@ -113,7 +97,7 @@ export function bidsProblem(game, round) {
   const missing = emptyRowsOf(game, round, 'bids');
   return (
     minimumProblem(game, round) ??
-    (missing.length > 0 ? `Waiting for ${listNames(missing)}` : undefined)
+    (missing.length > 0 ? `Waiting for ${listSides(missing)}` : undefined)
   );
 }
 

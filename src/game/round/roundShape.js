@@ -45,10 +45,10 @@ export function rowsOf(game, round, step = stepOf(round)) {
   }));
   if (round.joined[step].length === 0) return players;
   return players.slice(0, sides.length).flatMap(({ sideIndex }) => {
-    const { id, name } = sides[sideIndex];
-    const teamRow = { id, name, sideIndex, isTeam: true };
+    const side = sides[sideIndex];
+    const teamRow = { ...side, sideIndex, isTeam: true };
     const partners = players.filter((row) => row.sideIndex === sideIndex);
-    return round.joined[step].includes(id) ? teamRow : partners;
+    return round.joined[step].includes(side.id) ? teamRow : partners;
   });
 }
 

@@ -4,6 +4,7 @@
  */
 
 import { bidsOfSide, contractOf, isNil, takenBySide } from '../../scoring';
+import { sidesOf } from '../seating';
 import { isEntered, tricksInRound } from './roundShape';
 
 const STEPS = {
@@ -40,22 +41,29 @@ function joinTeam(round, step, team) {
   };
 }
 
+/** Half a team's number must not stand as the whole, and a row holds no more than the deal. */
+function canBeSummed(game, round, step, team) {
+  const [first, second] = team.playerIds.map((id) => isEntered(round, id, step));
+  return first === second && STEPS[step].sumOf(team, round) <= tricksInRound(game, round);
+}
+
 /** Arranges the step's rows as the game's switch asks, as far as each team's numbers allow. */
 export function arrangeRows(game, round, step) {
   return game.teams.reduce((arranged, team) => {
     const hasNil = bidsOfSide(team, round.bids).some(isNil);
-    const fitsOneRow = STEPS[step].sumOf(team, round) <= tricksInRound(game, round);
-    if (game.byTeam[step] && !hasNil && fitsOneRow) return joinTeam(arranged, step, team);
+    const isSummed = canBeSummed(game, round, step, team);
+    if (game.byTeam[step] && !hasNil && isSummed) return joinTeam(arranged, step, team);
     if (step === 'bids' || !round.joined.bids.includes(team.id))
       return partTeam(arranged, step, team);
-    // A team that bid as one counts as one, even if its players' counts are too many to keep.
-    const tricks = fitsOneRow ? arranged.tricks : STEPS.tricks.without(team, arranged);
+    // A team that bid as one counts as one, even if its players' counts cannot be kept.
+    const tricks = isSummed ? arranged.tricks : STEPS.tricks.without(team, arranged);
     return joinTeam({ ...arranged, tricks }, step, team);
   }, round);
 }
 
-/** Whether going back to By player would drop a team's number. */
-export function partingClears(round, step) {
-  const canPart = step === 'bids' || round.joined.bids.length === 0;
-  return canPart && round.joined[step].some((teamId) => isEntered(round, teamId, step));
+/** The sides that hold a number of this step `before` its rows are arranged, and none `after`. */
+export function sidesEmptied(game, step, before, after) {
+  const holdsAny = (round, { id, playerIds }) =>
+    [id, ...playerIds].some((rowId) => isEntered(round, rowId, step));
+  return sidesOf(game).filter((side) => holdsAny(before, side) && !holdsAny(after, side));
 }

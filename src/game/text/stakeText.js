@@ -1,31 +1,35 @@
 /**
- * What the open round holds for one side: its `facts`, and a line of `text`. That opens with its
- * `delta` once its tricks are in.
+ * What the open round holds for one side: `lead`, which may be cut short, and then `rest`.
  */
 
-import { previewRound, stakeOf } from '../round/roundPreview';
+import { bidsOfSide } from '../../scoring';
 import { isSideEntered, stepOf } from '../round/roundShape';
+import { totalIfMade, winsIfMade } from '../round/stakes';
+import { playerById } from '../seating';
+import { bidText, countOf, deltaText, inlineName, totalText } from '../words';
 import { contractText } from './roundText';
-import { countOf, joinParts, totalText } from '../words';
+
+export const standingText = ({ totals, bags }, { id }) =>
+  `${totalText(totals[id])}, ${countOf(bags[id], 'bag')}`;
 
 function bidStake(game, round, side) {
-  const facts = joinParts([totalText(game.totals[side.id]), countOf(game.bags[side.id], 'bag')]);
-  const stake = stakeOf(game, side);
-  if (!stake) return { facts, text: 'No bid yet', isPending: true };
-  const text = `${contractText(side, round)}: ${totalText(stake.total)} if made${stake.wins ? ', wins' : ''}`;
-  return { facts, text, wins: stake.wins };
-}
-
-function trickStake(game, round, side) {
-  const total = game.totals[side.id];
-  if (!isSideEntered(side, round, 'tricks')) {
-    const text = joinParts([`On ${totalText(total)}`, contractText(side, round)]);
-    return { facts: countOf(game.bags[side.id], 'bag'), text, isPending: true };
+  const [bid] = bidsOfSide(side, round.bids);
+  if (!bid) return { lead: 'No bid yet' };
+  if (!isSideEntered(side, round, 'bids')) {
+    return { lead: inlineName(playerById(game, bid.playerId).name), rest: ` bid ${bidText(bid)}` };
   }
-  const { delta, bagsAfter } = previewRound(game)[side.id];
-  return { facts: countOf(bagsAfter, 'bag'), delta, text: ` to ${totalText(total + delta)}` };
+  const prize = winsIfMade(game, side) ? 'wins' : totalText(totalIfMade(game, side));
+  return { lead: contractText(side, round), rest: `: ${prize} if made` };
 }
 
-export default function stakeText(game, round, side) {
-  return (stepOf(round) === 'bids' ? bidStake : trickStake)(game, round, side);
+/** There are `results` once the hand adds up. */
+export function stakeText({ game, round, results }, side) {
+  if (stepOf(round) === 'bids') return bidStake(game, round, side);
+  if (!results) return { lead: contractText(side, round) || 'No bid this round' };
+  const { delta } = results[side.id];
+  return {
+    delta,
+    lead: deltaText(delta),
+    rest: ` makes ${totalText(game.totals[side.id] + delta)}`,
+  };
 }

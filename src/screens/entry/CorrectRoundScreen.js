@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 import DiscardDialog from '../../components/DiscardDialog';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
-import { isReadyToScore } from '../../game/round/roundPreview';
 import { judge } from '../../game/round/rescore';
 import { consequenceText } from '../../game/text/gameText';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
@@ -17,6 +16,9 @@ import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
 import EntryDock from './EntryDock';
 import EntryLayout from './EntryLayout';
+import EntryStatus from './EntryStatus';
+
+const CONSEQUENCE_LINES = 2;
 
 const titleOf = (round) => `Correct round ${round.index}`;
 
@@ -25,15 +27,15 @@ export default function CorrectRoundScreen() {
   const { roundId } = useRoute().params;
   const store = useStoreApi();
   const [{ game, play, showNews }] = useState(store.getState);
-  const [entry] = useState(() => createRoundEntryStore(store, roundId));
+  const [entry] = useState(() => createRoundEntryStore(store, { correctedRoundId: roundId }));
   const draft = useStore(entry);
   const guard = useDiscardGuard(changesRound(game, draft.round));
-  const after = isReadyToScore(draft.game) ? judge(withCorrection(game, draft.round)) : undefined;
+  const after = draft.results && judge(withCorrection(game, draft.round));
 
   const save = () => {
     const { round } = entry.getState();
     const isChanged = changesRound(game, round);
-    const corrected = isChanged ? play(correctRound, round) : game;
+    const corrected = entry.actions.finish(() => (isChanged ? play(correctRound, round) : game));
     if (!corrected) return;
     guard.release();
     leaveAfterMove(navigation, game, corrected);
@@ -42,13 +44,15 @@ export default function CorrectRoundScreen() {
 
   const dock = (
     <EntryDock
-      endingOf={() => (after ? consequenceText(game, after) : '')}
       finishLabel="Save correction"
-      onSaveBids={entry.actions.saveBids}
-      onReopenBids={entry.actions.reopenBids}
+      onSaveBids={entry.actions.saveBidsAndCount}
       onFinish={save}
     >
       <TotalsChange before={game} after={after} />
+      <EntryStatus
+        endingOf={() => after && consequenceText(game, after)}
+        lines={CONSEQUENCE_LINES}
+      />
     </EntryDock>
   );
   return (

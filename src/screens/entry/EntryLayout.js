@@ -1,6 +1,6 @@
 /**
  * Bids or tricks, live or correcting. Each part follows the `entry` by itself, so this frame does
- * not render for a tap.
+ * not render for a tap. Whatever comes and goes lies last, so that no control moves.
  */
 
 import PropTypes from 'prop-types';
@@ -9,20 +9,26 @@ import { storeShape } from '../../components/recordShapes';
 import Screen from '../../components/Screen';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { stepOf } from '../../game/round/roundShape';
+import { LOCK_NOTICE } from '../../game/text/ruleText';
+import DealOffer from './DealOffer';
 import EntryRows from './EntryRows';
+import EntryTools from './EntryTools';
 import SideScores from './SideScores';
 import TeamSwitch from './TeamSwitch';
 import { EntryContext } from './useEntry';
 
-export default function EntryLayout({ entry, titleOf, dock, children = null }) {
+export default function EntryLayout({ entry, titleOf, dock, locksRules = false, children = null }) {
   const title = useStore(entry, ({ round }) => titleOf(round));
   const isCounting = useStore(entry, ({ round }) => stepOf(round) === 'tricks');
   const hasTeams = useStore(entry, ({ game }) => game.mode === 'teams');
+  const isLastChance = isCounting && locksRules;
   return (
     <EntryContext.Provider value={entry}>
       <CappedTextScale>
-        <Screen title={title} action={hasTeams && <TeamSwitch />} dock={dock}>
+        <Screen title={title} action={hasTeams && <TeamSwitch />} dock={dock} isFull>
           <EntryRows />
+          <EntryTools note={isLastChance ? LOCK_NOTICE : ''} />
+          {isLastChance && <DealOffer />}
           {isCounting && <SideScores />}
           {children}
         </Screen>
@@ -35,5 +41,6 @@ EntryLayout.propTypes = {
   entry: storeShape.isRequired,
   titleOf: PropTypes.func.isRequired,
   dock: PropTypes.node.isRequired,
+  locksRules: PropTypes.bool,
   children: PropTypes.node,
 };

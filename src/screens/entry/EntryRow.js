@@ -1,108 +1,98 @@
 /**
- * One player's or team's bid or tricks. `children` stand beneath the name.
+ * One player's or team's bid or tricks: a name and a stepper, over the row's own keys.
  */
 
-import { useRef } from 'react';
-import { Pressable, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import { panelLook } from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
-import { useReveal } from '../../design-system/reveal';
 import { inRow, space, wrapping } from '../../design-system/tokens';
-import { tricksInRound } from '../../game/round/roundShape';
+import useTextScale from '../../design-system/useTextScale';
+import { bidOf, tricksInRound } from '../../game/round/roundShape';
+import { rowTagOf } from '../../game/text/entryText';
+import { BID_LABELS } from '../../game/words';
+import { isNil } from '../../scoring';
+import RowKeys, { KEY_GAP } from './RowKeys';
 import Stepper from './Stepper';
-import useEntry, { useEntryActions } from './useEntry';
+import useEntry, { useEntryApi } from './useEntry';
+
+// Room for the tag to go under a long name, so that a warning never changes the row's height.
+const NAME_AND_TAG_HEIGHT = 40;
 
 const useStyles = themedStyles((palette) => ({
-  row: { ...panelLook(palette), ...inRow, paddingVertical: space.xs + 2 },
-  // The thicker border takes its room from the padding, so that nothing shifts.
-  highlighted: {
-    borderWidth: 3,
-    borderColor: palette.primary,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.md - 2,
-  },
-  about: { flex: 1, minWidth: 0, gap: 2 },
-  nameLine: { ...wrapping, columnGap: space.sm },
-  words: { flexShrink: 1 },
-  named: { ...inRow, gap: space.sm, maxWidth: '100%' },
+  row: { ...panelLook(palette), gap: KEY_GAP, padding: KEY_GAP, paddingTop: 1 },
+  head: { ...inRow, flexGrow: 1, gap: space.sm, paddingLeft: space.sm },
+  about: { ...wrapping, flex: 1, alignContent: 'center', columnGap: space.sm },
+  words: { maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
 }));
 
-export default function EntryRow({
-  rowId,
-  slug,
-  name,
-  sideIndex,
-  noun,
-  count = undefined,
-  word = undefined,
-  tag = '',
-  warning = '',
-  children = null,
-}) {
+function valueOf(round, step, rowId) {
+  if (step === 'tricks') return { count: round.tricks[rowId] };
+  const { kind, amount } = bidOf(round, rowId) ?? {};
+  return isNil({ kind }) ? { kind, word: BID_LABELS[kind] } : { kind, count: amount };
+}
+
+export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam }) {
   const styles = useStyles();
-  const palette = usePalette();
-  const actions = useEntryActions();
-  const isHighlighted = useEntry(({ highlightedId }) => highlightedId === rowId);
-  const most = useEntry(({ game, round }) => tricksInRound(game, round));
-  const row = useRef(null);
-  useReveal(row, isHighlighted, { contentKey: warning });
-  const select = () => actions.highlight(rowId);
+  const backgroundColor = usePalette()[sideTone(sideIndex)];
+  const minHeight = NAME_AND_TAG_HEIGHT * useTextScale();
+  const entry = useEntryApi();
+  const [actions] = useState(() => entry.actions.forRow(step, rowId));
+  const { count, kind, word, tag, isWarning, most } = useEntry(({ game, round }) => ({
+    ...valueOf(round, step, rowId),
+    ...rowTagOf(game, round, rowId),
+    most: tricksInRound(game, round),
+  }));
   return (
-    <Pressable
-      ref={row}
-      testID={`entry-${slug}`}
-      accessible={false}
-      tabIndex={-1}
-      onPress={select}
-      style={[styles.row, isHighlighted && styles.highlighted]}
-    >
-      <View style={styles.about}>
-        <View style={styles.nameLine}>
-          <View style={styles.named}>
-            <View style={[styles.dot, { backgroundColor: palette[sideTone(sideIndex)] }]} />
-            <AppText preset="strong" numberOfLines={1} style={styles.words}>
-              {name}
-            </AppText>
-          </View>
+    <View testID={`entry-${slug}`} style={styles.row}>
+      <View style={styles.head}>
+        <View style={[styles.dot, { backgroundColor }]} />
+        <View style={[styles.about, { minHeight }]}>
+          <AppText preset="strong" numberOfLines={1} style={styles.words}>
+            {name}
+          </AppText>
           {tag !== '' && (
-            <AppText preset="caption" tone="muted" style={styles.words}>
+            <AppText
+              preset={isWarning ? 'label' : 'detail'}
+              tone={isWarning ? 'warning' : 'muted'}
+              numberOfLines={1}
+              style={styles.words}
+            >
               {tag}
             </AppText>
           )}
-          {warning !== '' && (
-            <AppText preset="smallLabel" tone="warning" style={styles.words}>
-              {warning}
-            </AppText>
-          )}
         </View>
-        {children}
+        <Stepper
+          slug={slug}
+          label={`${step === 'bids' ? 'Bid' : 'Tricks'} of ${name}`}
+          count={count}
+          word={word}
+          most={most}
+          onStep={actions.stepNumber}
+        />
       </View>
-      <Stepper
+      <RowKeys
+        rowId={rowId}
         slug={slug}
-        label={`${noun} of ${name}`}
+        name={name}
+        isTeam={isTeam}
         count={count}
-        word={word}
-        most={most}
-        onStep={(by) => actions.step(rowId, by)}
-        onSelect={select}
+        kind={kind}
+        actions={actions}
       />
-    </Pressable>
+    </View>
   );
 }
 
 EntryRow.propTypes = {
+  step: PropTypes.string.isRequired,
   rowId: PropTypes.string.isRequired,
   slug: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
   sideIndex: PropTypes.number.isRequired,
-  noun: PropTypes.string.isRequired,
-  count: PropTypes.number,
-  word: PropTypes.string,
-  tag: PropTypes.string,
-  warning: PropTypes.string,
-  children: PropTypes.node,
+  isTeam: PropTypes.bool.isRequired,
 };

@@ -1,67 +1,61 @@
 /**
- * Entry for the live round. The round's own state decides between bids and tricks.
+ * Entry for the live round. It opens on the round's own step, or with `opensOnBids` on its bids.
  */
 
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { paneLines } from '../../components/scoreboard/SidePane';
-import { previewRound, outcomeAfter } from '../../game/round/roundPreview';
+import { outcomeAfter } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import { endingText } from '../../game/text/gameText';
-import { capitalised } from '../../game/words';
+import { areRulesLocked } from '../../scoring';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
-import DealOffer from './DealOffer';
 import EntryDock from './EntryDock';
 import EntryLayout from './EntryLayout';
-import LockNotice from './LockNotice';
+import EntryStatus from './EntryStatus';
 import SideStake from './SideStake';
 
-const titleOf = (round) => `${capitalised(stepOf(round))} · ${round.index}`;
+const titleOf = (round) => `Round ${round.index} ${stepOf(round)}`;
 
-function endingOf(game) {
-  return endingText(game, { ...game, ...outcomeAfter(game, previewRound(game)) });
-}
+const endingOf = ({ game, results }) =>
+  endingText(game, { ...game, ...outcomeAfter(game, results) });
 
 export default function EntryScreen() {
   const navigation = useNavigation();
+  const { params } = useRoute();
   const store = useStoreApi();
-  const [entry] = useState(() => createRoundEntryStore(store));
-  const cameFromTricks = useRef(false);
+  const [entry] = useState(() => createRoundEntryStore(store, params));
+  const [{ game, round }] = useState(entry.getState);
+  const { finish, saveBidsAndCount, saveBidsAndFinish } = entry.actions;
 
-  const saveBids = () => entry.actions.saveBids() && !cameFromTricks.current && navigation.goBack();
-  const reopenBids = () => {
-    cameFromTricks.current = true;
-    entry.actions.reopenBids();
-  };
+  // Save bids returns to where the visit came from: the board, or the tricks.
+  const saveBids =
+    stepOf(round) === 'bids' ? () => saveBidsAndFinish() && navigation.goBack() : saveBidsAndCount;
   const finalize = () => {
-    const { game, finalizeRound } = store.getState();
-    const scored = finalizeRound();
+    const scored = finish(store.getState().finalizeRound);
     if (scored) leaveAfterMove(navigation, game, scored);
   };
 
   const dock = (
-    <EntryDock
-      endingOf={endingOf}
-      finishLabel="Finalize"
-      onSaveBids={saveBids}
-      onReopenBids={reopenBids}
-      onFinish={finalize}
-    >
-      <DealOffer />
+    <EntryDock finishLabel="Finalize" onSaveBids={saveBids} onFinish={finalize}>
       <View style={paneLines}>
-        {sidesOf(entry.getState().game).map(({ id }, index) => (
-          <SideStake key={id} index={index} />
+        {sidesOf(game).map((side, index) => (
+          <SideStake key={side.id} side={side} index={index} />
         ))}
       </View>
+      <EntryStatus endingOf={endingOf} />
     </EntryDock>
   );
   return (
-    <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>
-      <LockNotice />
-    </EntryLayout>
+    <EntryLayout
+      entry={entry}
+      titleOf={titleOf}
+      dock={dock}
+      locksRules={!areRulesLocked(game.rounds)}
+    />
   );
 }

@@ -1,5 +1,5 @@
 /**
- * The itemised score of each side whose counts are all in.
+ * Each side's itemised score, once the hand adds up.
  */
 
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,6 @@ import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
-import { previewRound } from '../../game/round/roundPreview';
-import { isSideEntered } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import useEntry from './useEntry';
 
@@ -19,21 +17,19 @@ const styles = StyleSheet.create({
 });
 
 export default function SideScores() {
-  const { game, round } = useEntry();
-  const results = previewRound(game);
+  const scored = useEntry((view) => view.results && view);
+  if (!scored) return null;
+  const { game, results } = scored;
   return (
     <View style={styles.scores}>
-      {sidesOf(game).map(
-        (side, index) =>
-          isSideEntered(side, round, 'tricks') && (
-            <Panel key={side.id} testID={`side-${index}`} style={styles.score}>
-              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>
-                {side.name}
-              </AppText>
-              <ResultLines players={game.players} result={results[side.id]} preset="caption" />
-            </Panel>
-          ),
-      )}
+      {sidesOf(game).map((side, index) => (
+        <Panel key={side.id} testID={`side-${index}`} style={styles.score}>
+          <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>
+            {side.name}
+          </AppText>
+          <ResultLines players={game.players} result={results[side.id]} preset="caption" />
+        </Panel>
+      ))}
     </View>
   );
 }

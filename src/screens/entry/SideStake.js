@@ -1,35 +1,30 @@
 /**
- * What is at stake for one side, above the pad.
+ * Where one side stands, and what the round holds for it.
  */
 
 import PropTypes from 'prop-types';
+import { sideShape } from '../../components/recordShapes';
 import SidePane from '../../components/scoreboard/SidePane';
-import AppText from '../../design-system/components/AppText';
+import OneLine from '../../design-system/components/OneLine';
 import { pointsTone } from '../../design-system/palettes';
-import { stepOf } from '../../game/round/roundShape';
-import { sidesOf } from '../../game/seating';
-import stakeText from '../../game/text/stakeText';
-import { deltaText } from '../../game/words';
+import { stakeText, standingText } from '../../game/text/stakeText';
 import useEntry from './useEntry';
 
-export default function SideStake({ index }) {
-  const { name, step, facts, text, delta, isPending, wins } = useEntry(({ game, round }) => {
-    const side = sidesOf(game)[index];
-    return { name: side.name, step: stepOf(round), ...stakeText(game, round, side) };
-  });
-  const bidPreset = wins ? 'smallLabel' : 'caption';
+export default function SideStake({ side, index }) {
+  const { standing, lead, rest, delta } = useEntry((view) => ({
+    standing: standingText(view.game, side),
+    ...stakeText(view, side),
+  }));
+  const scored = delta !== undefined && {
+    testID: 'delta',
+    preset: 'smallLabel',
+    tone: pointsTone(delta),
+  };
   return (
-    <SidePane index={index} name={name} facts={facts}>
-      <AppText preset={step === 'bids' ? bidPreset : 'detail'} tone={isPending ? 'muted' : 'text'}>
-        {delta !== undefined && (
-          <AppText testID="delta" preset="tinyFigure" tone={pointsTone(delta)}>
-            {deltaText(delta)}
-          </AppText>
-        )}
-        {text}
-      </AppText>
+    <SidePane index={index} name={side.name} facts={standing}>
+      <OneLine lead={lead} rest={rest} {...scored} />
     </SidePane>
   );
 }
 
-SideStake.propTypes = { index: PropTypes.number.isRequired };
+SideStake.propTypes = { side: sideShape.isRequired, index: PropTypes.number.isRequired };

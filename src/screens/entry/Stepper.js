@@ -7,8 +7,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../../design-system/appearance';
 import AppText from '../../design-system/components/AppText';
 import IconButton from '../../design-system/components/IconButton';
-import Tappable from '../../design-system/components/Tappable';
-import { centred, inRow, RADIUS, space } from '../../design-system/tokens';
+import { centred, inRow, space, TOUCH_SIZE } from '../../design-system/tokens';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
 
 const STEPS = { increment: 1, decrement: -1 };
@@ -16,12 +15,12 @@ const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 
 const useStyles = themedStyles((palette) => ({
   stepper: inRow,
-  key: { width: 46, height: 48, borderRadius: RADIUS, backgroundColor: palette.key },
-  value: { ...centred, width: 52, height: 48 },
-  figure: { textAlign: 'center' },
+  key: { borderRadius: TOUCH_SIZE / 2, borderWidth: 1, borderColor: palette.line },
+  value: { ...centred, width: 50, height: TOUCH_SIZE },
+  word: { textAlign: 'center', lineHeight: 18 },
   slot: {
-    width: 30,
-    height: 34,
+    width: 26,
+    height: 30,
     borderRadius: space.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',
@@ -36,9 +35,9 @@ export default function Stepper({
   word = undefined,
   most,
   onStep,
-  onSelect,
 }) {
   const styles = useStyles();
+  const value = word ?? count;
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -49,32 +48,31 @@ export default function Stepper({
         onPress={() => onStep(-1)}
         style={styles.key}
       />
-      <Tappable
+      <View
         testID={`value-${slug}`}
+        accessible
         accessibilityRole="adjustable"
         accessibilityLabel={label}
         aria-valuemin={0}
         aria-valuemax={most}
         aria-valuenow={count ?? 0}
-        aria-valuetext={word ?? `${count ?? 'Not entered'}`}
+        aria-valuetext={`${value ?? 'Not entered'}`}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
-        isRepeatable
-        onPress={onSelect}
         style={styles.value}
       >
-        {count === undefined ? (
+        {value === undefined ? (
           <View style={styles.slot} />
         ) : (
           <AppText
             preset={word ? 'smallFigure' : 'bigFigure'}
             maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
-            style={styles.figure}
+            style={word && styles.word}
           >
-            {word ?? count}
+            {value}
           </AppText>
         )}
-      </Tappable>
+      </View>
       <IconButton
         icon="add"
         label={`Increase ${label}`}
@@ -94,5 +92,4 @@ Stepper.propTypes = {
   word: PropTypes.string,
   most: PropTypes.number.isRequired,
   onStep: PropTypes.func.isRequired,
-  onSelect: PropTypes.func.isRequired,
 };

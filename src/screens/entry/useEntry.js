@@ -8,11 +8,12 @@ export const EntryContext = createContext(null);
 const whole = (state) => state;
 
 /**
- * Follows the part of `{ game, round, highlightedId }` that `pick` gives, so that a tap renders
+ * Follows the part of `{ game, round, results }` that `pick` gives, so that a tap renders
  * only what it changes.
  */
 export default function useEntry(pick = whole) {
   return useStore(useContext(EntryContext), useShallow(pick));
 }
 
-export const useEntryActions = () => useContext(EntryContext).actions;
+/** For a tap, which goes by `getState()` and `actions`. */
+export const useEntryApi = () => useContext(EntryContext);

@@ -13,7 +13,7 @@ import MenuSheet from '../../design-system/components/MenuSheet';
 import PushButton from '../../design-system/components/PushButton';
 import Tappable from '../../design-system/components/Tappable';
 import { inRow, space } from '../../design-system/tokens';
-import { chooseDealer, reopenBids } from '../../game/moves/entry';
+import { chooseDealer } from '../../game/moves/entry';
 import { dealerOf } from '../../game/round/roundShape';
 import { dealerText, dealText } from '../../game/text/roundText';
 import { useAppState } from '../../store/StoreContext';
@@ -30,7 +30,7 @@ export default function RoundStatus({ game, round }) {
   const play = useAppState((state) => state.play);
   const [isChoosing, setIsChoosing] = useState(false);
   const changeBids = () =>
-    navigation.isFocused() && play(reopenBids) && navigation.navigate('Entry');
+    navigation.isFocused() && navigation.navigate('Entry', { opensOnBids: true });
 
   return (
     <View testID="round-status" style={styles.line}>

@@ -1,126 +1,104 @@
 /**
- * Entry for one round: the live one, or a draft of a finalized one that is never saved.
- * It is a store of `{ game, round, highlightedId }`, with `actions` that read the latest state and
- * not a render's, because taps can outrun renders.
+ * One visit to an entry screen, for one round: the live one, or a draft of a finalized one.
+ * It is a store of `{ game, round, results }`, with `results` once the hand can be scored.
+ * Its `actions` go by the latest state and not a render's, because taps can outrun renders.
  */
 
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
+import { isActive, openRoundOf, replaceRound } from '../../game/gameState';
 import { draftCorrection } from '../../game/moves/correction';
-import {
-  clearStep,
-  enterByTeam,
-  openTeam,
-  reopenBids,
-  saveBids,
-  setBid,
-  setNumber,
-  stepNumber,
-} from '../../game/moves/entry';
-import { highlightAfter, openingHighlight } from '../../game/round/highlight';
-import { openRoundOf } from '../../game/gameState';
-import { bidOf, rowsOf, stepOf } from '../../game/round/roundShape';
-import { LEAST_BLIND_BID } from '../../game/rules';
-import { isNil } from '../../scoring';
+import { reopenBids, saveBids } from '../../game/moves/entry';
+import { isReadyToScore, previewRound } from '../../game/round/roundPreview';
+import { rowIdsOf, stepOf } from '../../game/round/roundShape';
 import { tick } from '../../services/haptics';
 import attempt from '../attempt';
+import rowActions from './rowActions';
 
 function createDraft(appStore, roundId) {
   const { game, showError } = appStore.getState();
   return createStore((set, get) => ({
     game: draftCorrection(game, roundId),
-    play: (move, ...args) =>
+    play: (move) =>
       attempt(() => {
-        set({ game: move(get().game, ...args) });
+        set({ game: move(get().game) });
         return get().game;
       }, showError),
   }));
 }
 
-/** A `mark` is where the last tap left the highlight. It lapses when the rows or step change. */
-const layoutOf = (game) => {
-  const round = openRoundOf(game);
-  return [round.id, stepOf(round), ...rowsOf(game, round).map(({ id }) => id)].join();
-};
-
-const highlightOf = (game, mark) =>
-  mark?.layout === layoutOf(game) ? mark.rowId : openingHighlight(game);
-
-export default function createRoundEntryStore(appStore, correctedRoundId) {
+export default function createRoundEntryStore(appStore, { correctedRoundId, opensOnBids } = {}) {
   const source = correctedRoundId ? createDraft(appStore, correctedRoundId) : appStore;
-  const marks = createStore(() => ({ mark: null }));
-  const plainBids = {};
+  const opened = openRoundOf(source.getState().game);
+  // Saved bids that are only being looked at again stay saved, as `savedRound`.
+  const visit = createStore(() => ({ savedRound: opensOnBids ? opened : null, isOver: false }));
 
-  const { play } = source.getState();
-  const latest = () => source.getState().game;
-  const highlighted = () => highlightOf(latest(), marks.getState().mark);
-  const highlight = (rowId) => marks.setState({ mark: { layout: layoutOf(latest()), rowId } });
-
-  /** Makes a move on one row. If it `completes` the highlighted row, the highlight moves on. */
-  function change(rowId, { completes }, move, value) {
-    const before = latest();
-    if (!openRoundOf(before)) return;
-    const from = highlighted();
-    tick();
-    const game = play(move, rowId, value);
-    if (game) highlight(completes && from === rowId ? highlightAfter(before, game, rowId) : from);
-  }
-
-  function afresh(move, ...args) {
-    const game = play(move, ...args);
-    if (game) marks.setState({ mark: null });
-    return game;
-  }
-
-  const actions = {
-    highlight,
-    step: (rowId, by) => change(rowId, { completes: false }, stepNumber, by),
-
-    pressKey(count) {
-      const rowId = openRoundOf(latest()) && highlighted();
-      if (rowId) change(rowId, { completes: true }, setNumber, count);
-    },
-
-    /** Turning a nil or a blind bid off gives back the plain bid that it replaced. */
-    toggle(rowId, kind) {
-      const bid = bidOf(openRoundOf(latest()), rowId);
-      if (bid?.kind === kind) {
-        change(rowId, { completes: false }, setBid, plainBids[rowId]);
-        return;
-      }
-      if (!bid || bid.kind === 'normal') plainBids[rowId] = bid;
-      const amount = isNil({ kind }) ? 0 : Math.max(LEAST_BLIND_BID, bid?.amount ?? 0);
-      change(rowId, { completes: isNil({ kind }) }, setBid, { kind, amount });
-      // A blind bid still wants its number.
-      if (!isNil({ kind })) highlight(rowId);
-    },
-
-    openTeam(teamId) {
-      const from = highlighted();
-      if (afresh(openTeam, teamId) && from && from !== teamId) highlight(from);
-    },
-
-    clear() {
-      Object.keys(plainBids).forEach((rowId) => delete plainBids[rowId]);
-      afresh(clearStep);
-    },
-
-    enterByTeam: (isByTeam) => afresh(enterByTeam, isByTeam),
-    saveBids: () => afresh(saveBids),
-    reopenBids: () => afresh(reopenBids),
+  const isOpen = () => {
+    const { game } = source.getState();
+    return !visit.getState().isOver && isActive(game) && openRoundOf(game)?.id === opened.id;
   };
 
-  // What the screen shows. It keeps the last open round, so that it is whole while it leaves.
+  // Once the visit is over it keeps its last view, so that the screen is whole while it leaves.
   let view = {};
   function getState() {
-    const { mark } = marks.getState();
-    const isCurrent = view.game === latest() && view.mark === mark;
-    if (isCurrent || !openRoundOf(latest())) return view;
-    view = { game: latest(), round: openRoundOf(latest()), mark, highlightedId: highlighted() };
+    const { game: stored } = source.getState();
+    const { savedRound } = visit.getState();
+    if ((view.stored === stored && view.savedRound === savedRound) || !isOpen()) return view;
+    const game =
+      savedRound && stepOf(openRoundOf(stored)) === 'tricks' ? reopenBids(stored) : stored;
+    const results = isReadyToScore(game) ? previewRound(game) : undefined;
+    view = { stored, savedRound, game, round: openRoundOf(game), results };
     return view;
   }
 
+  function play(move) {
+    if (!isOpen()) return undefined;
+    const { game, savedRound } = getState();
+    return source.getState().play(() => {
+      const next = move(game);
+      const isAsSaved = isEqual(openRoundOf(next), { ...savedRound, state: 'bidding' });
+      return isAsSaved ? replaceRound(next, savedRound) : next;
+    });
+  }
+
+  /** Ends the visit with `lastAction`, unless that is refused. No tap counts afterwards. */
+  function finish(lastAction) {
+    if (!isOpen()) return undefined;
+    getState();
+    visit.setState({ isOver: true });
+    const game = lastAction();
+    if (!game) visit.setState({ isOver: false });
+    return game;
+  }
+
+  const storeBids = () =>
+    source
+      .getState()
+      .play((game) => (stepOf(openRoundOf(game)) === 'bids' ? saveBids(game) : game));
+
+  const actions = {
+    play,
+    finish,
+
+    /** A key belongs to the step and the row that it was drawn for. */
+    forRow: (step, rowId) =>
+      rowActions(rowId, (move) => {
+        const { game, round } = getState();
+        if (stepOf(round) === step && rowIdsOf(game, round, step).includes(rowId) && play(move))
+          tick();
+      }),
+
+    backToBids() {
+      const { round } = getState();
+      if (stepOf(round) === 'tricks') visit.setState({ savedRound: round });
+    },
+
+    saveBidsAndCount: () => isOpen() && storeBids() && visit.setState({ savedRound: null }),
+    saveBidsAndFinish: () => finish(storeBids),
+  };
+
   function subscribe(listener) {
-    const stops = [source, marks].map((store) => store.subscribe(listener));
+    const stops = [source, visit].map((store) => store.subscribe(listener));
     return () => stops.forEach((stop) => stop());
   }
 

@@ -1,0 +1,54 @@
+/**
+ * What a side's bid is worth. "Made" means its contract and its nils together.
+ */
+
+import { bidsOfSide, contractOf, isNil, rowIdOf } from '../../scoring';
+import { openRoundOf } from '../gameState';
+import { sidesOf } from '../seating';
+import { bidsProblem } from './roundChecks';
+import { outcomeAfter, previewRound } from './roundPreview';
+import { tricksInRound } from './roundShape';
+import { setsOf } from './scoreSheet';
+
+/** The side's total if it takes just what it bid. */
+export function totalIfMade(game, side) {
+  const { bids } = openRoundOf(game);
+  const tricks = { [side.id]: contractOf(bidsOfSide(side, bids)) };
+  return game.totals[side.id] + previewRound(game, { bids, tricks })[side.id].delta;
+}
+
+/** One bid for each count that bears on a side's score: each nil, and the contract. */
+function takersOf(side, round) {
+  const bids = bidsOfSide(side, round.bids);
+  return [...bids.filter(isNil), ...bids.filter((bid) => !isNil(bid)).slice(0, 1)];
+}
+
+/** Every way to share `count` tricks among these rows, the first row's best first. */
+function* waysToFall([rowId, ...others], count) {
+  if (others.length === 0) {
+    yield { [rowId]: count };
+    return;
+  }
+  for (let taken = count; taken >= 0; taken -= 1) {
+    for (const rest of waysToFall(others, count - taken)) yield { ...rest, [rowId]: taken };
+  }
+}
+
+/** Whether all bids are in, and making its own wins the game however the other tricks fall. */
+export function winsIfMade(game, side) {
+  const round = openRoundOf(game);
+  const isOverbid = contractOf(bidsOfSide(side, round.bids)) > tricksInRound(game, round);
+  // Without validation, nothing says how many tricks there are to fall.
+  if (!game.rules.validateTricks || isOverbid || bidsProblem(game, round)) return false;
+  const takers = [
+    ...takersOf(side, round).filter((bid) => !isNil(bid)),
+    ...sidesOf(game).flatMap((other) => (other.id === side.id ? [] : takersOf(other, round))),
+  ];
+  const sets = setsOf(game);
+  for (const tricks of waysToFall(takers.map(rowIdOf), tricksInRound(game, round))) {
+    const results = previewRound(game, { bids: round.bids, tricks });
+    const isMade = results[side.id].lines.every(({ made = true }) => made);
+    if (isMade && `${outcomeAfter(game, results, sets).winnerSideIds}` !== side.id) return false;
+  }
+  return true;
+}
