@@ -7,9 +7,10 @@ import { useWatch } from 'react-hook-form';
 import AppText from '../../design-system/components/AppText';
 import Segments from '../../design-system/components/Segments';
 import { space, wrapping } from '../../design-system/tokens';
-import { reseatForTeams } from '../../game/forms/formValues';
+import { readSetup, reseatForTeams } from '../../game/forms/formValues';
+import { choosesDeal } from '../../game/forms/tableDeal';
 import { THREE_SIDED_DEALS } from '../../game/round/roundPreview';
-import { hasRisingDeal, USUAL_TRICKS } from '../../game/rules';
+import { USUAL_TRICKS } from '../../game/rules';
 import { SIDE_COUNTS } from '../../game/seating';
 import { MODE_LABELS } from '../../game/words';
 import { formShape } from '../recordShapes';
@@ -28,7 +29,7 @@ export default function TableShapeFields({ form }) {
     compute: (typed) => ({
       mode: typed.mode,
       sideCount: typed.sideCounts[typed.mode],
-      deal: hasRisingDeal(typed.rules) ? null : typed.rules.tricksPerRound,
+      deal: choosesDeal(readSetup(typed)) ? typed.rules.tricksPerRound : null,
     }),
   });
   const sideNoun = mode === 'teams' ? 'teams' : 'players';
@@ -58,7 +59,7 @@ export default function TableShapeFields({ form }) {
           style={styles.grow}
         />
       </View>
-      {sideCount === 3 && deal !== null && (
+      {deal !== null && (
         <View style={styles.line}>
           <AppText>Tricks per round</AppText>
           <Segments

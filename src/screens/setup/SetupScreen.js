@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import EndGameDialog from '../../components/EndGameDialog';
+import DealNotice from '../../components/forms/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/SetupFields';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
@@ -40,7 +41,13 @@ export default function SetupScreen() {
   };
 
   return (
-    <FormScreen title="New Game" form={form} saveLabel="Start" onSave={askToStart}>
+    <FormScreen
+      title="New Game"
+      form={form}
+      saveLabel="Start"
+      onSave={askToStart}
+      preview={<DealNotice form={form} />}
+    >
       <TemplateActions form={form} initialName={template?.name ?? ''} />
       <SetupFields form={form} />
       {pending && (

@@ -3,6 +3,7 @@
  */
 
 import { useRoute } from '@react-navigation/native';
+import DealNotice from '../../components/forms/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import LabelledField from '../../components/forms/LabelledField';
 import SetupFields from '../../components/forms/SetupFields';
@@ -25,6 +26,7 @@ export default function TemplateEditorScreen() {
     <FormScreen
       title={template ? 'Edit Template' : 'New Template'}
       form={form}
+      preview={<DealNotice form={form} />}
       onSave={(setup, leave) => saveTemplate(setup, template) && leave()}
     >
       <Panel>
