@@ -27,6 +27,8 @@ export default function SetupScreen() {
     schema: setupSchema,
     textPaths: setupPaths,
   });
+  // A rematch comes as a template too, but not as a stored one.
+  const [loaded, setLoaded] = useState(template?.id ? template : undefined);
   const [pending, setPending] = useState(null);
 
   const askToStart = (setup, leave) => {
@@ -48,7 +50,7 @@ export default function SetupScreen() {
       onSave={askToStart}
       preview={<DealNotice form={form} />}
     >
-      <TemplateActions form={form} initialName={template?.name ?? ''} />
+      <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
       <SetupFields form={form} />
       {pending && (
         <EndGameDialog

@@ -1,5 +1,6 @@
 /**
- * Setup's Load template and Save as template, with what each must ask first.
+ * Setup's Load template and Save as template, with what each must ask first. `loaded` is the
+ * template that the form was last filled from or saved as.
  */
 
 import { useState } from 'react';
@@ -8,12 +9,11 @@ import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
 import DiscardDialog from '../../components/DiscardDialog';
 import FieldDialog from '../../components/forms/FieldDialog';
-import { formShape } from '../../components/recordShapes';
-import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import { formShape, templateShape } from '../../components/recordShapes';
+import ReplaceTemplateDialog from '../../components/ReplaceTemplateDialog';
 import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
 import { readSetup, setupForm } from '../../game/forms/formValues';
-import { inlineName } from '../../game/words';
 import { templateNameSchema } from '../../game/valueSchemas';
 import { useStoreApi } from '../../store/StoreContext';
 import LoadTemplateSheet from './LoadTemplateSheet';
@@ -22,10 +22,10 @@ const styles = StyleSheet.create({
   line: { ...wrapping, justifyContent: 'space-between', marginVertical: -space.sm },
 });
 
-export default function TemplateActions({ form, initialName }) {
+export default function TemplateActions({ form, loaded = undefined, onLoaded }) {
   const store = useStoreApi();
   const { isDirty } = useFormState({ control: form.control });
-  const [name, setName] = useState(initialName);
+  const [name, setName] = useState(loaded?.name ?? '');
   const [overlay, setOverlay] = useState(null);
   const onClosed = () => setOverlay(null);
   const open = (kind, template) => {
@@ -36,18 +36,21 @@ export default function TemplateActions({ form, initialName }) {
   const load = (template) => {
     form.reset(setupForm(template));
     setName(template.name);
+    onLoaded(template);
   };
 
   const save = (newName, replaces) => {
     const { saveTemplate, showNews } = store.getState();
-    if (!saveTemplate({ ...readSetup(form.getValues()), name: newName }, replaces)) return;
+    const saved = saveTemplate({ ...readSetup(form.getValues()), name: newName }, replaces);
+    if (!saved) return;
     form.reset(form.getValues());
+    onLoaded(saved);
     showNews('Template saved');
   };
 
   const askToSave = async (newName) => {
     setName(newName);
-    const namesake = await store.getState().findTemplateNamed(newName);
+    const namesake = await store.getState().findTemplateNamed(newName, loaded);
     if (namesake) open('replace', namesake);
     else save(newName);
   };
@@ -81,10 +84,8 @@ export default function TemplateActions({ form, initialName }) {
         />
       )}
       {overlay?.kind === 'replace' && (
-        <ConfirmDialog
-          title={`Replace “${inlineName(overlay.template.name)}”?`}
-          message="A template has that name already. To keep both, cancel and save under another name."
-          confirmLabel="Replace"
+        <ReplaceTemplateDialog
+          template={overlay.template}
           onConfirm={() => save(name, overlay.template)}
           onClosed={onClosed}
         />
@@ -95,5 +96,6 @@ export default function TemplateActions({ form, initialName }) {
 
 TemplateActions.propTypes = {
   form: formShape.isRequired,
-  initialName: PropTypes.string.isRequired,
+  loaded: templateShape,
+  onLoaded: PropTypes.func.isRequired,
 };

@@ -21,9 +21,12 @@ export default function templatesSlice(get) {
         return template;
       }, get().showError),
 
-    async findTemplateNamed(name) {
+    /** Several may share a name, as after a restore, so the one that a form `loaded` comes first. */
+    async findTemplateNamed(name, loaded) {
+      const hasName = (template) => nameKeyOf(template.name) === nameKeyOf(name);
+      if (loaded && hasName(loaded)) return loaded;
       for await (const page of templates().scan()) {
-        const found = page.find((template) => nameKeyOf(template.name) === nameKeyOf(name));
+        const found = page.find(hasName);
         if (found) return found;
       }
       return undefined;
