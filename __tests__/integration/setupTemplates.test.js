@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { setupOf, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
-import { launch, press, settle, tap, textOf, type, valueOf } from '../support/phone';
+import { launch, press, settle, tap, textOf, textsOf, type, valueOf, wait } from '../support/phone';
 
 const templateTo = (targetScore, name) => toTemplate({ ...setupOf({ targetScore }), name });
 const TEMPLATES = [templateTo(200, 'Friday'), templateTo(300, 'Friday'), templateTo(400, 'Club')];
@@ -73,5 +73,29 @@ describe('the editor', () => {
     await type('template-name', 'Home');
     await tap('save', 'save');
     expect(stored().sort()).toEqual(['Club 400', 'Friday 200', 'Friday 300', 'Home 500']);
+  });
+});
+
+describe('the form names the template', () => {
+  test('that it was saved as, after the toast has gone', async () => {
+    await press('New Game');
+    expect(textsOf('loaded-template')).toEqual([]);
+    await type('name-0', 'Zed');
+    await press('Save as template');
+    await type('template-name', 'Home');
+    await press('Save');
+    await wait(20000);
+    expect(screen.queryByText('Template saved')).toBeNull();
+    expect(textOf('loaded-template')).toBe('Template “Home”');
+  });
+
+  test('that it was filled from, and says when it differs', async () => {
+    await pressOnCard(2, 'Start game');
+    expect(textOf('loaded-template')).toBe('Template “Club”');
+    await load(0);
+    await type('name-0', 'Zed');
+    expect(textOf('loaded-template')).toBe('Template “Friday”, with changes');
+    await type('name-0', 'Ann');
+    expect(textOf('loaded-template')).toBe('Template “Friday”');
   });
 });

@@ -15,3 +15,6 @@ export const replaceTemplateQuestion = ({ name }) => ({
   message: 'A template has that name already. To keep both, cancel and save under another name.',
   confirmLabel: 'Replace',
 });
+
+export const templateLineText = ({ name }, isChanged) =>
+  `Template “${inlineName(name)}”${isChanged ? ', with changes' : ''}`;

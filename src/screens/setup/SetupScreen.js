@@ -16,6 +16,7 @@ import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 import { stackFor } from '../gameRoutes';
 import TemplateActions from './TemplateActions';
+import TemplateLine from './TemplateLine';
 
 export default function SetupScreen() {
   const navigation = useNavigation();
@@ -51,6 +52,7 @@ export default function SetupScreen() {
       preview={<DealNotice form={form} />}
     >
       <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
+      {loaded && <TemplateLine form={form} template={loaded} />}
       <SetupFields form={form} />
       {pending && (
         <EndGameDialog
