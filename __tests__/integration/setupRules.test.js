@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { endGame } from '../../src/game/moves/lifecycle';
+import { DEFAULT_RULES } from '../../src/game/rules';
 import { newGame } from '../support/games';
-import { flip, isShown, launch, launchWith, press, type, valueOf } from '../support/phone';
+import { flip, isShown, launch, launchWith, press, textOf, type, valueOf } from '../support/phone';
 
 test.each([
   ['setup', ['Back', 'New Game']],
@@ -72,4 +74,60 @@ test('two players are shown that they kept a deal for three', async () => {
   await press('13');
   expect(valueOf('rule-tricksPerRound')).toBe('13');
   expect(screen.queryByLabelText('Usual deals')).toBeNull();
+});
+
+describe('the last game’s rules', () => {
+  const last = endGame(
+    newGame({
+      targetScore: 300,
+      nilValue: 50,
+      allowBlindNil: false,
+      minimumBid: 4,
+      losingScore: -200,
+    }),
+  );
+
+  test('are not taken unasked', async () => {
+    const { store } = await launchWith(last);
+    await press('New Game');
+    expect(textOf('last-rules')).toContain(
+      'Target score: 300 · Nil value: 50 · Blind Nil allowed: Off · 2 more rules',
+    );
+    await press('Start');
+    expect(store.getState().game.rules).toEqual(DEFAULT_RULES);
+  });
+
+  test('are all taken by one button, which leaves the names alone', async () => {
+    const { store } = await launchWith(last);
+    await press('New Game');
+    await type('name-0', 'Zed');
+    await type('rule-bagLimit', '1');
+    await press('Use last game’s rules');
+    expect(['name-0', 'target-score', 'rule-allowBlindNil', 'rule-bagLimit'].map(valueOf)).toEqual([
+      'Zed',
+      '300',
+      false,
+      '10',
+    ]);
+    expect([isShown('2 in use'), isShown(/Enter a whole number/)]).toEqual([true, false]);
+    await press('Start');
+    expect(store.getState().game).toMatchObject({ status: 'active', rules: last.rules });
+  });
+
+  test('are offered again once one of them is changed', async () => {
+    await launchWith(last);
+    await press('New Game', 'Use last game’s rules');
+    expect(screen.getByText('Using last game’s rules')).toBeVisible();
+    await press('Progressive', 'Use last game’s rules');
+    expect(valueOf('target-score')).toBe('300');
+  });
+
+  test.each([
+    ['before the first game', []],
+    ['after a game on the defaults', [endGame(newGame()), last]],
+  ])('are not offered %s', async (_, games) => {
+    await launchWith(...games);
+    await press('New Game');
+    expect(screen.queryByTestId('last-rules')).toBeNull();
+  });
 });

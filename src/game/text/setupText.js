@@ -2,8 +2,12 @@
  * What the setup form says about the table that it holds.
  */
 
-import { USUAL_TRICKS } from '../rules';
-import { inlineName } from '../words';
+import differingRules from '../forms/differingRules';
+import { DEFAULT_RULES, USUAL_TRICKS } from '../rules';
+import { countOf, inlineName, joinParts } from '../words';
+import { ruleValueText } from './ruleText';
+
+const MOST_RULES_NAMED = 3;
 
 export const USUAL_DEAL_OFFER = `Use ${USUAL_TRICKS} tricks`;
 
@@ -18,3 +22,17 @@ export const replaceTemplateQuestion = ({ name }) => ({
 
 export const templateLineText = ({ name }, isChanged) =>
   `Template “${inlineName(name)}”${isChanged ? ', with changes' : ''}`;
+
+export const lastRulesLabel = (isTaken) => `${isTaken ? 'Using' : 'Use'} last game’s rules`;
+
+/** How these rules differ from the defaults, or '' if they do not. */
+export function unusualRulesText(rules) {
+  const parts = differingRules(rules, DEFAULT_RULES).map(
+    (rule) => `${rule.label}: ${ruleValueText(rule, rules[rule.key])}`,
+  );
+  const unnamed = parts.length - MOST_RULES_NAMED;
+  return joinParts([
+    ...parts.slice(0, MOST_RULES_NAMED),
+    unnamed > 0 && countOf(unnamed, 'more rule'),
+  ]);
+}

@@ -15,6 +15,7 @@ import { setupSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
 import { stackFor } from '../gameRoutes';
+import LastRulesOffer from './LastRulesOffer';
 import TemplateActions from './TemplateActions';
 import TemplateLine from './TemplateLine';
 
@@ -53,6 +54,7 @@ export default function SetupScreen() {
     >
       <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
       {loaded && <TemplateLine form={form} template={loaded} />}
+      {!template && !loaded && <LastRulesOffer form={form} />}
       <SetupFields form={form} />
       {pending && (
         <EndGameDialog
