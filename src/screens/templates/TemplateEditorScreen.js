@@ -5,10 +5,10 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import DealNotice from '../../components/forms/DealNotice';
+import DealNotice from '../../components/forms/setup/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import LabelledField from '../../components/forms/LabelledField';
-import SetupFields from '../../components/forms/SetupFields';
+import SetupFields from '../../components/forms/setup/SetupFields';
 import ReplaceTemplateDialog from '../../components/ReplaceTemplateDialog';
 import Panel from '../../design-system/components/Panel';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';

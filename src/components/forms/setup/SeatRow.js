@@ -7,9 +7,9 @@ import { useState } from 'react';
 import { Animated, Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
-import Glyph from '../../design-system/components/Glyph';
-import { centred, space, TOUCH_SIZE } from '../../design-system/tokens';
+import { themedStyles } from '../../../design-system/appearance';
+import Glyph from '../../../design-system/components/Glyph';
+import { centred, space, TOUCH_SIZE } from '../../../design-system/tokens';
 
 const STEPS = { moveUp: -1, moveDown: 1 };
 const STEP_ACTIONS = [

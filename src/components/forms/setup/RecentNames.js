@@ -6,11 +6,11 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { useWatch } from 'react-hook-form';
-import Chip from '../../design-system/components/Chip';
-import { space } from '../../design-system/tokens';
-import recentNames from '../../game/stats/recentNames';
-import { useAppState } from '../../store/StoreContext';
-import { formShape } from '../recordShapes';
+import Chip from '../../../design-system/components/Chip';
+import { space } from '../../../design-system/tokens';
+import recentNames from '../../../game/stats/recentNames';
+import { useAppState } from '../../../store/StoreContext';
+import { formShape } from '../../recordShapes';
 
 const RECENT_GAMES = 12;
 

@@ -4,11 +4,11 @@
 
 import { useState } from 'react';
 import PropTypes from 'prop-types';
-import { announce } from '../../design-system/useAnnouncement';
-import { moveSeat } from '../../game/forms/formValues';
-import { tick } from '../../services/haptics';
-import { formShape } from '../recordShapes';
-import PlayerNameField from './PlayerNameField';
+import { announce } from '../../../design-system/useAnnouncement';
+import { moveSeat } from '../../../game/forms/formValues';
+import { tick } from '../../../services/haptics';
+import { formShape } from '../../recordShapes';
+import PlayerNameField from '../PlayerNameField';
 import RecentNames from './RecentNames';
 import SeatRow from './SeatRow';
 

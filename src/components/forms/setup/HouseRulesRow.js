@@ -6,10 +6,10 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
-import LinkRow from '../../design-system/components/LinkRow';
-import { readRules } from '../../game/forms/formValues';
-import { houseRulesInUse } from '../../game/rules';
-import { formShape } from '../recordShapes';
+import LinkRow from '../../../design-system/components/LinkRow';
+import { readRules } from '../../../game/forms/formValues';
+import { houseRulesInUse } from '../../../game/rules';
+import { formShape } from '../../recordShapes';
 
 export default function HouseRulesRow({ form }) {
   const navigation = useNavigation();

@@ -4,14 +4,14 @@
  */
 
 import { useWatch } from 'react-hook-form';
-import PushButton from '../../design-system/components/PushButton';
-import SplitRow from '../../design-system/components/SplitRow';
-import useAnnouncement from '../../design-system/useAnnouncement';
-import { readSetup } from '../../game/forms/formValues';
-import { dealShortfall } from '../../game/forms/tableDeal';
-import { USUAL_TRICKS } from '../../game/rules';
-import { shortfallText, USUAL_DEAL_OFFER } from '../../game/text/setupText';
-import { formShape } from '../recordShapes';
+import PushButton from '../../../design-system/components/PushButton';
+import SplitRow from '../../../design-system/components/SplitRow';
+import useAnnouncement from '../../../design-system/useAnnouncement';
+import { readSetup } from '../../../game/forms/formValues';
+import { dealShortfall } from '../../../game/forms/tableDeal';
+import { USUAL_TRICKS } from '../../../game/rules';
+import { shortfallText, USUAL_DEAL_OFFER } from '../../../game/text/setupText';
+import { formShape } from '../../recordShapes';
 
 export default function DealNotice({ form }) {
   const shortfall = useWatch({

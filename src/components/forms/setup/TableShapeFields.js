@@ -4,16 +4,16 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useWatch } from 'react-hook-form';
-import AppText from '../../design-system/components/AppText';
-import Segments from '../../design-system/components/Segments';
-import { space, wrapping } from '../../design-system/tokens';
-import { readSetup, reseatForTeams } from '../../game/forms/formValues';
-import { choosesDeal } from '../../game/forms/tableDeal';
-import { THREE_SIDED_DEALS } from '../../game/round/roundPreview';
-import { USUAL_TRICKS } from '../../game/rules';
-import { SIDE_COUNTS } from '../../game/seating';
-import { MODE_LABELS } from '../../game/words';
-import { formShape } from '../recordShapes';
+import AppText from '../../../design-system/components/AppText';
+import Segments from '../../../design-system/components/Segments';
+import { space, wrapping } from '../../../design-system/tokens';
+import { readSetup, reseatForTeams } from '../../../game/forms/formValues';
+import { choosesDeal } from '../../../game/forms/tableDeal';
+import { THREE_SIDED_DEALS } from '../../../game/round/roundPreview';
+import { USUAL_TRICKS } from '../../../game/rules';
+import { SIDE_COUNTS } from '../../../game/seating';
+import { MODE_LABELS } from '../../../game/words';
+import { formShape } from '../../recordShapes';
 
 const MODES = Object.entries(MODE_LABELS);
 const DEALS = [USUAL_TRICKS, ...THREE_SIDED_DEALS].map((count) => [`${count}`, `${count}`]);

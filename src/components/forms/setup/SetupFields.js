@@ -3,15 +3,15 @@
  */
 
 import { useWatch } from 'react-hook-form';
-import AppText from '../../design-system/components/AppText';
-import Section from '../../design-system/components/Section';
-import { seatCount } from '../../game/seating';
-import { formShape } from '../recordShapes';
+import AppText from '../../../design-system/components/AppText';
+import Section from '../../../design-system/components/Section';
+import { seatCount } from '../../../game/seating';
+import { formShape } from '../../recordShapes';
 import HouseRulesRow from './HouseRulesRow';
-import RulesFields from './RulesFields';
+import RulesFields from '../RulesFields';
 import SeatList from './SeatList';
 import TableShapeFields from './TableShapeFields';
-import TeamNameFields from './TeamNameFields';
+import TeamNameFields from '../TeamNameFields';
 
 const isOnTheForm = (rule) => !rule.isHouse;
 
