@@ -1,42 +1,43 @@
 /**
- * The players' name fields in seat order. Dragging a row moves its name to another seat.
+ * The players' name fields in seat order. Dragging a row moves its name to another seat. No row
+ * changes height during a drag, which would move the dragged one from under the finger.
  */
 
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
+import { space, TOUCH_SIZE } from '../../../design-system/tokens';
 import { announce } from '../../../design-system/useAnnouncement';
 import { moveSeat } from '../../../game/forms/formValues';
 import { tick } from '../../../services/haptics';
 import { formShape } from '../../recordShapes';
 import PlayerNameField from '../PlayerNameField';
 import RecentNames from './RecentNames';
+import { seatUnder, shiftOf } from './seatDrag';
 import SeatRow from './SeatRow';
 
-/** How far a row steps aside while another is dragged past it. */
-function shiftOf(seat, drag) {
-  if (!drag) return 0;
-  if (seat > drag.from && seat <= drag.to) return -drag.pitch;
-  return seat < drag.from && seat >= drag.to ? drag.pitch : 0;
-}
+const ROW_GAP = space.sm;
+
+const styles = StyleSheet.create({ list: { gap: ROW_GAP, zIndex: 1 } });
 
 export default function SeatList({ form, seatCount, teamCount }) {
   const seats = [...Array(seatCount).keys()];
-  const [middles, setMiddles] = useState({});
+  const [heights, setHeights] = useState({});
   const [drag, setDrag] = useState(null);
   // The seat last typed in, since a tap on a recent name may take the focus from its field.
   const [namingSeat, setNamingSeat] = useState(null);
+  const heightOf = (seat) => heights[seat] ?? TOUCH_SIZE;
+  const pitches = seats.map((seat) => heightOf(seat) + ROW_GAP);
 
-  const seatUnder = (from, offset) => {
-    const distanceTo = (seat) => Math.abs(middles[seat] - middles[from] - offset);
-    return seats.reduce((best, seat) => (distanceTo(seat) < distanceTo(best) ? seat : best), from);
+  const measure = (seat, height) => {
+    if (height !== heightOf(seat)) setHeights((others) => ({ ...others, [seat]: height }));
   };
 
   const hover = (from, offset) => {
-    const to = seatUnder(from, offset);
+    const to = seatUnder(pitches, from, offset);
     if (drag?.to === to) return;
     tick();
-    setNamingSeat(null);
-    setDrag({ from, to, pitch: middles[1] - middles[0] });
+    setDrag({ from, to });
   };
 
   const move = (from, to) => {
@@ -44,6 +45,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
     const names = form.getValues('playerNames');
     announce(`${names[from]} is now in seat ${to + 1}`);
     form.change('playerNames', moveSeat(names, from, to));
+    if (namingSeat !== null) setNamingSeat(moveSeat(seats, from, to).indexOf(namingSeat));
   };
 
   const seatName = (seat, name) => {
@@ -52,42 +54,46 @@ export default function SeatList({ form, seatCount, teamCount }) {
     else setNamingSeat(null);
   };
 
-  return seats.map((seat) => (
-    <SeatRow
-      key={seat}
-      seat={seat}
-      isLifted={drag?.from === seat}
-      shift={shiftOf(seat, drag)}
-      onMeasured={(middle) => setMiddles((others) => ({ ...others, [seat]: middle }))}
-      onDrag={(offset) => hover(seat, offset)}
-      onDrop={(offset) => {
-        setDrag(null);
-        move(seat, seatUnder(seat, offset));
-      }}
-      onStep={(step) => move(seat, seat + step)}
-    >
-      {(handle) => (
-        <>
-          <PlayerNameField
-            form={form}
-            seat={seat}
-            teamCount={teamCount}
-            onFocus={() => setNamingSeat(seat)}
-          >
-            {handle}
-          </PlayerNameField>
-          {namingSeat === seat && (
-            <RecentNames
-              form={form}
-              seat={seat}
-              seatCount={seatCount}
-              onPick={(name) => seatName(seat, name)}
-            />
+  return (
+    <View style={styles.list}>
+      {seats.map((seat) => (
+        <SeatRow
+          key={seat}
+          seat={seat}
+          isLifted={drag?.from === seat}
+          shift={drag ? shiftOf(pitches, seat, drag) : 0}
+          onMeasured={(height) => measure(seat, height)}
+          onDrag={(offset) => hover(seat, offset)}
+          onDrop={(offset) => {
+            setDrag(null);
+            move(seat, seatUnder(pitches, seat, offset));
+          }}
+          onStep={(step) => move(seat, seat + step)}
+        >
+          {(handle) => (
+            <>
+              <PlayerNameField
+                form={form}
+                seat={seat}
+                teamCount={teamCount}
+                onFocus={() => setNamingSeat(seat)}
+              >
+                {handle}
+              </PlayerNameField>
+              {namingSeat === seat && (
+                <RecentNames
+                  form={form}
+                  seat={seat}
+                  seatCount={seatCount}
+                  onPick={(name) => seatName(seat, name)}
+                />
+              )}
+            </>
           )}
-        </>
-      )}
-    </SeatRow>
-  ));
+        </SeatRow>
+      ))}
+    </View>
+  );
 }
 
 SeatList.propTypes = {

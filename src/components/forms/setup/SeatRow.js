@@ -41,12 +41,13 @@ export default function SeatRow({
     .withTestId(`drag-${seat}`)
     .runOnJS(true)
     .minDistance(2)
-    .onStart(() => Keyboard.dismiss())
     .onUpdate(({ translationY }) => {
       offset.setValue(translationY);
       onDrag(translationY);
     })
     .onEnd(({ translationY }, wasReleased) => {
+      // Not sooner: the page may scroll when the keyboard gives back its room.
+      Keyboard.dismiss();
       offset.setValue(0);
       onDrop(wasReleased ? translationY : 0);
     });
@@ -70,7 +71,8 @@ export default function SeatRow({
 
   return (
     <Animated.View
-      onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.y + TOUCH_SIZE / 2)}
+      testID={`seat-row-${seat}`}
+      onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.height)}
       style={[
         styles.row,
         isLifted && styles.lifted,

@@ -1,0 +1,33 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createGame, endGame } from '../../src/game/moves/lifecycle';
+import { setupOf } from '../support/games';
+import { launchWith, press, settle, textOf } from '../support/phone';
+
+const gameOf = (...playerNames) => endGame(createGame({ ...setupOf(), playerNames }));
+const LAST_GAME = gameOf('Ann', 'Ben', 'Cy', 'Di');
+
+const seatNames = () => screen.getAllByTestId(/^name-/).map(({ props }) => props.value);
+
+async function focus(seat) {
+  fireEvent(screen.getByTestId(`name-${seat}`), 'focus');
+  await settle();
+}
+
+async function drag(seat, translationY) {
+  act(() => fireGestureHandler(getByGestureTestId(`drag-${seat}`), [{ translationY }]));
+  await settle();
+}
+
+test('a drag allows for the row that recent names have made taller, and leaves them with it', async () => {
+  await launchWith(LAST_GAME);
+  await press('New Game');
+  await focus(1);
+  fireEvent(screen.getByTestId('seat-row-1'), 'layout', {
+    nativeEvent: { layout: { height: 92 } },
+  });
+  await settle();
+  await drag(2, -100);
+  expect(seatNames()).toEqual(['Player 1', 'Player 3', 'Player 2', 'Player 4']);
+  expect(textOf('seat-row-2')).toContain('AnnBenCyDi');
+});

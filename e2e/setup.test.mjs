@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import importSource from './support/source.mjs';
+import touchscreenOf from './support/touchscreen.mjs';
+
+const { endGame } = await importSource('src/game/moves/lifecycle.js');
+
+const AFTER_A_GAME = holding(endGame(games.newGame()));
+
+const seatNumbers = (me) =>
+  me.page
+    .getByTestId(/^name-/)
+    .evaluateAll((fields) => fields.map(({ value }) => value.slice(-1)).join(''));
+
+async function middleOfHandle(me, seat) {
+  const { x, y, width, height } = await me.byId(`seat-handle-${seat}`).boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+// A drag starts only once the finger has moved, and the row trails it by that much.
+const DRAG_SLOP = 12;
+const DRAG_STEPS = 30;
+
+for (const [where, namingSeat, from, to, order] of [
+  ['above it', 0, 2, 3, '1243'],
+  ['on its way', 1, 3, 1, '1423'],
+  ['in it', 0, 0, 1, '2134'],
+]) {
+  phoneTest(
+    `a dragged row stays under the finger, with recent names ${where}`,
+    AFTER_A_GAME,
+    async (me) => {
+      await me.press('New Game');
+      const pitch = (await middleOfHandle(me, 1)).y - (await middleOfHandle(me, 0)).y;
+      await me.tap(`name-${namingSeat}`);
+      await me.byId('recent-names').waitFor();
+      const { x, y } = await middleOfHandle(me, from);
+      const distance = from === namingSeat ? pitch : (await middleOfHandle(me, to)).y - y;
+
+      const touch = await touchscreenOf(me.page);
+      await touch('touchStart', { x, y });
+      for (let step = 1; step <= DRAG_STEPS; step += 1) {
+        const finger = { x, y: y + (distance * step) / DRAG_STEPS };
+        await touch('touchMove', finger);
+        await me.page.evaluate(
+          () =>
+            new Promise((drawn) => {
+              requestAnimationFrame(() => setTimeout(drawn));
+            }),
+        );
+        const gap = Math.abs((await middleOfHandle(me, from)).y - finger.y);
+        assert.ok(gap <= DRAG_SLOP, `the row is ${gap} from the finger at step ${step}`);
+      }
+      await touch('touchEnd');
+      await me.page.waitForTimeout(100);
+      assert.equal(await seatNumbers(me), order);
+      assert.equal((await middleOfHandle(me, to)).y, y + distance);
+    },
+  );
+}
