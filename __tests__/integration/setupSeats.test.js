@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGame, endGame } from '../../src/game/moves/lifecycle';
 import { setupOf } from '../support/games';
-import { launchWith, press, settle, textOf } from '../support/phone';
+import { launch, launchWith, press, settle, textOf, textsOf, type } from '../support/phone';
 
 const gameOf = (...playerNames) => endGame(createGame({ ...setupOf(), playerNames }));
 const LAST_GAME = gameOf('Ann', 'Ben', 'Cy', 'Di');
@@ -30,4 +30,19 @@ test('a drag allows for the row that recent names have made taller, and leaves t
   await drag(2, -100);
   expect(seatNames()).toEqual(['Player 1', 'Player 3', 'Player 2', 'Player 4']);
   expect(textOf('seat-row-2')).toContain('AnnBenCyDi');
+});
+
+test('a line says who plays with whom, and follows typing, a drag and the table', async () => {
+  await launch();
+  await press('New Game');
+  for (const [seat, name] of ['Ann', ' Ben ', 'Cy', 'Di'].entries())
+    await type(`name-${seat}`, name);
+  expect(textOf('partners')).toBe('Ann plays with Cy, and Ben with Di.');
+  await drag(1, 52);
+  expect(textOf('partners')).toBe('Ann plays with Ben, and Cy with Di.');
+  await press('3 teams');
+  await type('name-5', '');
+  expect(textOf('partners')).toBe('Ann plays with Ben, Cy with Di, and Player 3 with Seat 6.');
+  await press('Individual');
+  expect(textsOf('partners')).toEqual([]);
 });

@@ -4,10 +4,22 @@
 
 import differingRules from '../forms/differingRules';
 import { DEFAULT_RULES, USUAL_TRICKS } from '../rules';
+import { seatedOnSide } from '../seating';
 import { countOf, inlineName, joinParts } from '../words';
 import { ruleValueText } from './ruleText';
 
 const MOST_RULES_NAMED = 3;
+
+export const seatingHint = (teamCount) =>
+  `Drag a handle to change seats. ${teamCount > 0 ? 'Partners sit opposite. ' : ''}The last seat deals first.`;
+
+export function partnersText(playerNames, teamCount) {
+  const names = playerNames.map((name, seat) => inlineName(name.trim()) || `Seat ${seat + 1}`);
+  const pairs = Array.from({ length: teamCount }, (_, team) =>
+    seatedOnSide(names, team, teamCount).join(team === 0 ? ' plays with ' : ' with '),
+  );
+  return `${pairs.slice(0, -1).join(', ')}, and ${pairs.at(-1)}.`;
+}
 
 export const USUAL_DEAL_OFFER = `Use ${USUAL_TRICKS} tricks`;
 

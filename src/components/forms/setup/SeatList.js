@@ -14,6 +14,7 @@ import { formShape } from '../../recordShapes';
 import PlayerNameField from '../PlayerNameField';
 import RecentNames from './RecentNames';
 import { seatUnder, shiftOf } from './seatDrag';
+import SeatNotes from './SeatNotes';
 import SeatRow from './SeatRow';
 
 const ROW_GAP = space.sm;
@@ -92,6 +93,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
           )}
         </SeatRow>
       ))}
+      <SeatNotes form={form} seatCount={seatCount} teamCount={teamCount} drag={drag} />
     </View>
   );
 }

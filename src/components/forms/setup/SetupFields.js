@@ -3,7 +3,6 @@
  */
 
 import { useWatch } from 'react-hook-form';
-import AppText from '../../../design-system/components/AppText';
 import Section from '../../../design-system/components/Section';
 import { seatCount } from '../../../game/seating';
 import { formShape } from '../../recordShapes';
@@ -26,9 +25,6 @@ export default function SetupFields({ form }) {
       <TableShapeFields form={form} />
       <Section>
         <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
-        <AppText preset="caption" tone="muted">
-          {`Drag a handle to change seats. ${teamCount > 0 ? 'Partners sit opposite. ' : ''}The last seat deals first.`}
-        </AppText>
         <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
       <RulesFields form={form} isOffered={isOnTheForm}>
