@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGame, endGame } from '../../src/game/moves/lifecycle';
-import { setupOf } from '../support/games';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
+import { setupOf, storedWith, times } from '../support/games';
+import memoryDevice from '../support/memoryDevice';
 import { launch, launchWith, press, settle, textOf, textsOf, type } from '../support/phone';
 
 const gameOf = (...playerNames) => endGame(createGame({ ...setupOf(), playerNames }));
@@ -45,4 +47,37 @@ test('a line says who plays with whom, and follows typing, a drag and the table'
   expect(textOf('partners')).toBe('Ann plays with Ben, Cy with Di, and Player 3 with Seat 6.');
   await press('Individual');
   expect(textsOf('partners')).toEqual([]);
+});
+
+describe('with years of games', () => {
+  const stored = storedWith(
+    [
+      ...times(40).map((_, age) => gameOf('Ann', 'Ben', 'Cy', `Guest ${age}`)),
+      gameOf('Zoe', 'ANN', 'Mary Zane', 'Liz'),
+    ],
+    [toTemplate({ ...setupOf(), name: 'Club', playerNames: ['Zed', 'ZOE', 'Cy', 'Player 4'] })],
+  );
+
+  test('typing narrows the names of every game and template', async () => {
+    await launch(memoryDevice(stored));
+    await press('New Game');
+    await focus(0);
+    expect(textOf('recent-names')).toMatch(/^AnnBenCyGuest 0.*Guest 6/);
+    await type('name-0', 'z');
+    expect(textOf('recent-names')).toBe('ZoeMary ZaneZed');
+    await press('Zed');
+    expect(seatNames()[0]).toBe('Zed');
+  });
+
+  test('setup opens without reading any, and works while they are slow to come', async () => {
+    const { device } = await launch(memoryDevice(stored));
+    const readAtLaunch = device.readKeys();
+    await press('New Game');
+    expect(device.readKeys()).toEqual(readAtLaunch);
+
+    device.beforeCall = () => new Promise(() => {});
+    await focus(0);
+    await press('Ben');
+    expect(seatNames()[0]).toBe('Ben');
+  });
 });

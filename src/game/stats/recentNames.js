@@ -1,19 +1,25 @@
+/**
+ * The names that setup offers for a seat.
+ */
+
 import { isDefaultName, nameKeyOf } from '../seating';
 
-const MOST_OFFERED = 8;
+/** Of a game or a template. */
+export const playerNamesIn = (record) =>
+  record.playerNames ?? record.players.map(({ name }) => name);
 
-/**
- * Names from these games, newest first, for one seat: none that is seated already, and once
- * something has been typed there, only those that begin with it.
- */
-export default function recentNames(games, seatedNames, seat) {
+/** Each person once, as first spelt, with the `key` that typing is matched against. */
+export function distinctNames(names) {
+  const seen = new Set();
+  return names
+    .filter((name) => !isDefaultName(name))
+    .map((name) => ({ name, key: nameKeyOf(name) }))
+    .filter(({ key }) => !seen.has(key) && seen.add(key));
+}
+
+/** None that is seated already and, once something is typed, those with a word that begins so. */
+export function namesForSeat(known, seatedNames, seat) {
   const typed = isDefaultName(seatedNames[seat]) ? '' : nameKeyOf(seatedNames[seat]);
   const taken = new Set(seatedNames.map(nameKeyOf));
-  return games
-    .flatMap(({ players }) => players.map(({ name }) => name))
-    .filter((name) => {
-      const key = nameKeyOf(name);
-      return !isDefaultName(name) && key.startsWith(typed) && !taken.has(key) && taken.add(key);
-    })
-    .slice(0, MOST_OFFERED);
+  return known.filter(({ key }) => ` ${key}`.includes(` ${typed}`) && !taken.has(key));
 }

@@ -9,6 +9,7 @@ import PropTypes from 'prop-types';
 import { space, TOUCH_SIZE } from '../../../design-system/tokens';
 import { announce } from '../../../design-system/useAnnouncement';
 import { moveSeat } from '../../../game/forms/formValues';
+import useKnownNames from '../../../hooks/useKnownNames';
 import { tick } from '../../../services/haptics';
 import { formShape } from '../../recordShapes';
 import PlayerNameField from '../PlayerNameField';
@@ -27,6 +28,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
   const [drag, setDrag] = useState(null);
   // The seat last typed in, since a tap on a recent name may take the focus from its field.
   const [namingSeat, setNamingSeat] = useState(null);
+  const known = useKnownNames(namingSeat !== null);
   const heightOf = (seat) => heights[seat] ?? TOUCH_SIZE;
   const pitches = seats.map((seat) => heightOf(seat) + ROW_GAP);
 
@@ -84,6 +86,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
               {namingSeat === seat && (
                 <RecentNames
                   form={form}
+                  known={known}
                   seat={seat}
                   seatCount={seatCount}
                   onPick={(name) => seatName(seat, name)}
