@@ -81,3 +81,29 @@ describe('with years of games', () => {
     expect(seatNames()[0]).toBe('Ben');
   });
 });
+
+test('seats that share a name get a note, which does not block Start', async () => {
+  const { store } = await launch();
+  await press('New Game');
+  for (const name of ['', 'Player 1']) {
+    await type('name-0', name);
+    await type('name-3', name);
+    expect(textsOf('shared-names')).toEqual([]);
+  }
+  await type('name-0', 'Sam');
+  await type('name-3', 'Sam B');
+  expect(textsOf('shared-names')).toEqual([]);
+  await type('name-3', ' SAM');
+  expect(textOf('shared-names')).toBe(
+    '2 seats are named Sam. Players, in History, will count them as one person.',
+  );
+  await press('Individual', '3 players');
+  expect(textsOf('shared-names')).toEqual([]);
+  await press('4 players', 'Start');
+  expect(store.getState().game.players.map(({ name }) => name)).toEqual([
+    'Sam',
+    'Player 2',
+    'Player 3',
+    'SAM',
+  ]);
+});

@@ -21,6 +21,9 @@ export function partnersText(playerNames, teamCount) {
   return `${pairs.slice(0, -1).join(', ')}, and ${pairs.at(-1)}.`;
 }
 
+export const sharedNameText = ({ name, count }) =>
+  `${count} seats are named ${inlineName(name)}. Players, in History, will count them as one person.`;
+
 export const USUAL_DEAL_OFFER = `Use ${USUAL_TRICKS} tricks`;
 
 export const shortfallText = ({ tricks, players, cardsNeeded }) =>

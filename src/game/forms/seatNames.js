@@ -1,0 +1,18 @@
+/**
+ * Questions about the names in a form's seats.
+ */
+
+import { isDefaultName, nameKeyOf } from '../seating';
+
+const isEmpty = (name) => name.trim() === '';
+
+/** Each name that several seats hold, with their `count`. Players leaves out the default names. */
+export function sharedNames(seatedNames) {
+  const names = seatedNames
+    .map((name) => name.trim())
+    .filter((name) => !isEmpty(name) && !isDefaultName(name));
+  const keys = names.map(nameKeyOf);
+  return keys
+    .map((key, index) => ({ name: names[index], count: keys.filter((one) => one === key).length }))
+    .filter(({ count }, index) => count > 1 && keys.indexOf(keys[index]) === index);
+}
