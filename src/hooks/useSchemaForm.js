@@ -39,6 +39,20 @@ export default function useSchemaForm({ initial, read = asTyped, schema, textPat
         methods.trigger(path.split('.')[0]);
       },
 
+      /** Sets one text field as typing would, so that no other field gains an error. */
+      fill: (path, text) =>
+        methods.setValue(path, text, { shouldDirty: true, shouldValidate: true }),
+
+      /** Reorders a list of fields. An error moves with its text, and no new one appears. */
+      rearrange(path, arrange) {
+        const texts = methods.getValues(path);
+        const paths = texts.map((_, index) => `${path}.${index}`);
+        const hasError = arrange(paths.map((one) => methods.getFieldState(one).invalid));
+        methods.setValue(path, arrange(texts), { shouldDirty: true });
+        methods.clearErrors(paths);
+        methods.trigger(paths.filter((_, index) => hasError[index]));
+      },
+
       /** Checking takes a moment, in which a second tap may already have left the screen. */
       submit: (onValid) =>
         methods.handleSubmit(

@@ -44,7 +44,13 @@ export default function PlayerNameField({
         >
           {letter || seat + 1}
         </AppText>
-        <BoundTextBox testID={`name-${seat}`} onFocus={onFocus} style={styles.box} {...field} />
+        <BoundTextBox
+          testID={`name-${seat}`}
+          placeholder="Who sits here?"
+          onFocus={onFocus}
+          style={styles.box}
+          {...field}
+        />
         {children}
       </View>
       <ErrorLine {...field} />

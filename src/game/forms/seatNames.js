@@ -16,3 +16,13 @@ export function sharedNames(seatedNames) {
     .map((key, index) => ({ name: names[index], count: keys.filter((one) => one === key).length }))
     .filter(({ count }, index) => count > 1 && keys.indexOf(keys[index]) === index);
 }
+
+export const firstEmptySeat = (names) =>
+  [...names.keys()].find((seat) => isEmpty(names[seat])) ?? null;
+
+/** The next seat round the table that nobody has: an empty one, or one with a default name. */
+export function nextSeatToName(names, seat, { keepsDefaults }) {
+  const isFree = (name) => isEmpty(name) || (!keepsDefaults && isDefaultName(name));
+  const others = names.slice(1).map((_, step) => (seat + 1 + step) % names.length);
+  return others.find((other) => isFree(names[other])) ?? null;
+}

@@ -13,6 +13,9 @@ const MOST_RULES_NAMED = 3;
 export const seatingHint = (teamCount) =>
   `Drag a handle to change seats. ${teamCount > 0 ? 'Partners sit opposite. ' : ''}The last seat deals first.`;
 
+export const seatMovedText = (name, seat) =>
+  name.trim() ? `${name} is now in seat ${seat + 1}` : `Seat ${seat + 1} is now empty`;
+
 export function partnersText(playerNames, teamCount) {
   const names = playerNames.map((name, seat) => inlineName(name.trim()) || `Seat ${seat + 1}`);
   const pairs = Array.from({ length: teamCount }, (_, team) =>

@@ -9,6 +9,7 @@ import PropTypes from 'prop-types';
 import { space, TOUCH_SIZE } from '../../../design-system/tokens';
 import { announce } from '../../../design-system/useAnnouncement';
 import { moveSeat } from '../../../game/forms/formValues';
+import { seatMovedText } from '../../../game/text/setupText';
 import useKnownNames from '../../../hooks/useKnownNames';
 import { tick } from '../../../services/haptics';
 import { formShape } from '../../recordShapes';
@@ -17,6 +18,7 @@ import RecentNames from './RecentNames';
 import { seatUnder, shiftOf } from './seatDrag';
 import SeatNotes from './SeatNotes';
 import SeatRow from './SeatRow';
+import useSeatNaming from './useSeatNaming';
 
 const ROW_GAP = space.sm;
 
@@ -26,9 +28,8 @@ export default function SeatList({ form, seatCount, teamCount }) {
   const seats = [...Array(seatCount).keys()];
   const [heights, setHeights] = useState({});
   const [drag, setDrag] = useState(null);
-  // The seat last typed in, since a tap on a recent name may take the focus from its field.
-  const [namingSeat, setNamingSeat] = useState(null);
-  const known = useKnownNames(namingSeat !== null);
+  const naming = useSeatNaming(form, seatCount);
+  const known = useKnownNames(naming.seat !== null);
   const heightOf = (seat) => heights[seat] ?? TOUCH_SIZE;
   const pitches = seats.map((seat) => heightOf(seat) + ROW_GAP);
 
@@ -45,16 +46,9 @@ export default function SeatList({ form, seatCount, teamCount }) {
 
   const move = (from, to) => {
     if (to === from || !seats.includes(to)) return;
-    const names = form.getValues('playerNames');
-    announce(`${names[from]} is now in seat ${to + 1}`);
-    form.change('playerNames', moveSeat(names, from, to));
-    if (namingSeat !== null) setNamingSeat(moveSeat(seats, from, to).indexOf(namingSeat));
-  };
-
-  const seatName = (seat, name) => {
-    form.change(`playerNames.${seat}`, name);
-    if (seat + 1 < seatCount) form.setFocus(`playerNames.${seat + 1}`);
-    else setNamingSeat(null);
+    announce(seatMovedText(form.getValues(`playerNames.${from}`), to));
+    form.rearrange('playerNames', (names) => moveSeat(names, from, to));
+    naming.follow(moveSeat(seats, from, to));
   };
 
   return (
@@ -63,6 +57,7 @@ export default function SeatList({ form, seatCount, teamCount }) {
         <SeatRow
           key={seat}
           seat={seat}
+          staysInSight={naming.seat === seat && !naming.isTyping}
           isLifted={drag?.from === seat}
           shift={drag ? shiftOf(pitches, seat, drag) : 0}
           onMeasured={(height) => measure(seat, height)}
@@ -79,17 +74,17 @@ export default function SeatList({ form, seatCount, teamCount }) {
                 form={form}
                 seat={seat}
                 teamCount={teamCount}
-                onFocus={() => setNamingSeat(seat)}
+                onFocus={() => naming.typeIn(seat)}
               >
                 {handle}
               </PlayerNameField>
-              {namingSeat === seat && (
+              {naming.seat === seat && (
                 <RecentNames
                   form={form}
                   known={known}
                   seat={seat}
                   seatCount={seatCount}
-                  onPick={(name) => seatName(seat, name)}
+                  onPick={naming.pick}
                 />
               )}
             </>

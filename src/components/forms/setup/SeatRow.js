@@ -3,12 +3,13 @@
  * `children` is a function of the handle.
  */
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Animated, Keyboard, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../../design-system/appearance';
 import Glyph from '../../../design-system/components/Glyph';
+import { useReveal } from '../../../design-system/reveal';
 import { centred, space, TOUCH_SIZE } from '../../../design-system/tokens';
 
 const STEPS = { moveUp: -1, moveDown: 1 };
@@ -25,6 +26,7 @@ const useStyles = themedStyles((palette) => ({
 
 export default function SeatRow({
   seat,
+  staysInSight,
   isLifted,
   shift,
   onMeasured,
@@ -34,6 +36,8 @@ export default function SeatRow({
   children,
 }) {
   const styles = useStyles();
+  const row = useRef(null);
+  useReveal(row, staysInSight);
   const [offset] = useState(() => new Animated.Value(0));
 
   // It starts after 2 points, before the scroll view's own threshold lets that take the touch.
@@ -71,6 +75,7 @@ export default function SeatRow({
 
   return (
     <Animated.View
+      ref={row}
       testID={`seat-row-${seat}`}
       onLayout={({ nativeEvent: { layout } }) => onMeasured(layout.height)}
       style={[
@@ -86,6 +91,7 @@ export default function SeatRow({
 
 SeatRow.propTypes = {
   seat: PropTypes.number.isRequired,
+  staysInSight: PropTypes.bool.isRequired,
   isLifted: PropTypes.bool.isRequired,
   shift: PropTypes.number.isRequired,
   onMeasured: PropTypes.func.isRequired,

@@ -35,10 +35,10 @@ export default function TableShapeFields({ form }) {
   const sideNoun = mode === 'teams' ? 'teams' : 'players';
 
   const changeCount = (count) => {
-    const names = form.getValues('playerNames');
     const before = form.getValues(`sideCounts.${mode}`);
     form.change(`sideCounts.${mode}`, count);
-    if (mode === 'teams') form.change('playerNames', reseatForTeams(names, before, count));
+    if (mode === 'teams')
+      form.rearrange('playerNames', (names) => reseatForTeams(names, before, count));
   };
 
   return (
