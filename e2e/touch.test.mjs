@@ -55,18 +55,21 @@ phoneTest(
 
 const fullTable = play(newGame({ targetScore: 1000 }), ...times(8, PLAIN_HAND));
 
-phoneTest('a toast lies above the dock, and lets taps through', holding(fullTable), async (me) => {
-  await me.play(...PLAIN_HAND);
-  const toast = await me.byId('toast').boundingBox();
-  const total = await me.byId('total-0').boundingBox();
-  assert.ok(
-    toast.y > total.y + total.height && toast.y + toast.height < (await topOf(me, 'enter-bids')),
-  );
-  const { x, y } = await me.byId('adjust-score').boundingBox();
-  assert.ok(y + 20 > toast.y);
-  await me.page.touchscreen.tap(x + 20, y + 20);
-  await me.byId('adjust-points').waitFor();
-});
+phoneTest(
+  'a toast lies between the page and the dock, and a tap on it presses nothing',
+  holding(fullTable),
+  async (me) => {
+    await me.play(...PLAIN_HAND);
+    const toast = await me.byId('toast').boundingBox();
+    const total = await me.byId('total-0').boundingBox();
+    assert.ok(
+      toast.y > total.y + total.height && toast.y + toast.height < (await topOf(me, 'enter-bids')),
+    );
+    await me.page.touchscreen.tap(toast.x + 20, toast.y + 10);
+    await me.press('Enter Bids');
+    await me.sees('Round 10 bids');
+  },
+);
 
 phoneTest(
   'a handle drags a seat, and the rest of the row scrolls',

@@ -1,5 +1,6 @@
 /**
- * The toasts, just above the dock or tab bar of the screen that is up. Taps pass through them.
+ * The toasts, just above the dock or tab bar of the screen that is up. They take their room from the
+ * page, so they cover nothing.
  */
 
 import { View } from 'react-native';
@@ -12,13 +13,7 @@ import { inRow, pageColumn, RADIUS, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
 
 const useStyles = themedStyles((palette) => ({
-  stack: {
-    ...pageColumn,
-    position: 'absolute',
-    bottom: space.xs,
-    gap: space.xs,
-    pointerEvents: 'none',
-  },
+  stack: { ...pageColumn, gap: space.xs, paddingVertical: space.xs },
   banner: {
     ...inRow,
     minHeight: 44,
