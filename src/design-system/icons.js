@@ -8,7 +8,6 @@ export default [
   'book-outline',
   'bookmarks',
   'bookmarks-outline',
-  'checkmark',
   'chevron-back',
   'chevron-forward',
   'close',
