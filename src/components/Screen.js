@@ -1,6 +1,6 @@
 /**
  * The frame of every screen: title bar, body and dock, clear of system bars and the keyboard.
- * One that `isFull` wastes no room around its content.
+ * One that `isFull` takes the whole width, and not a centred column.
  */
 
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -9,6 +9,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../design-system/appearance';
 import ScrollBody from '../design-system/components/ScrollBody';
 import TitleBar from '../design-system/components/TitleBar';
+import { FullPageContext } from '../design-system/room';
 import NotSavedNotice from './NotSavedNotice';
 import ToastStack from './ToastStack';
 
@@ -33,13 +34,15 @@ export default function Screen({
     <View style={[dock ? styles.frame : styles.body, insets]}>
       {/* Padding on Android too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
-        <TitleBar title={title} hasBack={!isTab} action={action} />
-        <NotSavedNotice />
-        <View style={styles.body}>
-          {isList ? children : <ScrollBody isFull={isFull}>{children}</ScrollBody>}
-          <ToastStack />
-        </View>
-        {dock}
+        <FullPageContext.Provider value={isFull}>
+          <TitleBar title={title} hasBack={!isTab} action={action} />
+          <NotSavedNotice />
+          <View style={styles.body}>
+            {isList ? children : <ScrollBody>{children}</ScrollBody>}
+            <ToastStack />
+          </View>
+          {dock}
+        </FullPageContext.Provider>
       </KeyboardAvoidingView>
     </View>
   );

@@ -1,18 +1,23 @@
 /**
- * The bar of buttons at the foot of a screen, with room above them for a few lines.
+ * The bar of buttons at the foot of a screen, with a few lines above them, or sideways beside.
  */
 
 import { View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
-import { pageColumn, space } from '../tokens';
+import { usePageStyle, useRoom } from '../room';
+import { inRow, space } from '../tokens';
 import CappedTextScale from './CappedTextScale';
 import PushButton from './PushButton';
 
 const useStyles = themedStyles((palette) => ({
   dock: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
-  column: { ...pageColumn, gap: 2, paddingVertical: space.xs + 2 },
+  column: { gap: 2, paddingVertical: space.xs + 2 },
+  line: { ...inRow, gap: space.lg },
+  words: { paddingHorizontal: space.xs, gap: 2 },
+  wordsBeside: { flex: 3 },
+  buttonsBeside: { flex: 2, minWidth: 280 },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));
@@ -20,11 +25,17 @@ const useStyles = themedStyles((palette) => ({
 export default function ActionDock({ actions, children = null }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const page = usePageStyle();
+  const { isSideways } = useRoom();
   return (
     <View style={styles.dock}>
-      <View style={styles.column}>
-        {children && <CappedTextScale cap="slot">{children}</CappedTextScale>}
-        <View style={styles.buttons}>
+      <View style={[page, styles.column, isSideways && styles.line]}>
+        {children && (
+          <View style={[styles.words, isSideways && styles.wordsBeside]}>
+            <CappedTextScale cap="slot">{children}</CappedTextScale>
+          </View>
+        )}
+        <View style={[styles.buttons, isSideways && styles.buttonsBeside]}>
           {actions.map(({ label, kind, disabled, onPress }) => (
             <PushButton
               key={label}

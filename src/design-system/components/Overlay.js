@@ -58,10 +58,11 @@ export default function Overlay({
   children,
 }) {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   // The library misses a turned tablet or a resized window, and would shade only a part of it.
   const { width, height } = useSafeAreaFrame();
   const [closing, setClosing] = useState(null);
+  const clearOfNotches = { paddingTop: top, marginLeft: left, marginRight: right };
   const isSheet = kind === 'sheet';
   const paddingBottom = space.lg + (isSheet ? bottom : 0);
 
@@ -111,7 +112,10 @@ export default function Overlay({
       {...{ [GONE_EVENT]: finish }}
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[`${kind}Stage`]]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, styles[`${kind}Stage`], clearOfNotches]}
+      >
         <View style={[styles.box, styles[kind], { paddingBottom }]}>
           <View style={styles.heading}>
             <AppText preset="title" accessibilityRole="header" style={styles.title}>

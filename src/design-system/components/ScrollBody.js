@@ -7,15 +7,16 @@ import { useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { RevealContext } from '../reveal';
-import { pageColumn, space } from '../tokens';
+import { usePageStyle } from '../room';
+import { space } from '../tokens';
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  full: { ...pageColumn, paddingHorizontal: space.sm, paddingVertical: space.xs },
-  column: { ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md },
+  column: { flexGrow: 1, gap: space.sm, paddingVertical: space.sm },
 });
 
-export default function ScrollBody({ isFull = false, children }) {
+export default function ScrollBody({ children }) {
+  const page = usePageStyle();
   const scroller = useRef(null);
   const column = useRef(null);
   const viewport = useRef({ top: 0, height: 0, wanted: null });
@@ -53,11 +54,11 @@ export default function ScrollBody({ isFull = false, children }) {
         scrollToWanted();
       }}
     >
-      <View ref={column} collapsable={false} style={isFull ? styles.full : styles.column}>
+      <View ref={column} collapsable={false} style={[page, styles.column]}>
         <RevealContext.Provider value={reveal}>{children}</RevealContext.Provider>
       </View>
     </ScrollView>
   );
 }
 
-ScrollBody.propTypes = { isFull: PropTypes.bool, children: PropTypes.node.isRequired };
+ScrollBody.propTypes = { children: PropTypes.node.isRequired };

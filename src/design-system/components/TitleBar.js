@@ -7,26 +7,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
-import { inRow, pageColumn, space } from '../tokens';
+import { usePageStyle } from '../room';
+import { inRow, space } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import CappedTextScale from './CappedTextScale';
 
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
-  row: { ...pageColumn, ...inRow, minHeight: 50, paddingHorizontal: space.xs },
+  row: { ...inRow, minHeight: 50, paddingHorizontal: space.xs },
   title: { flex: 1, paddingHorizontal: space.xs },
   titleAlone: { paddingHorizontal: space.md },
 }));
 
 export default function TitleBar({ title, hasBack, action = null }) {
   const styles = useStyles();
+  const page = usePageStyle();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const goBack = () => navigation.isFocused() && navigation.goBack();
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
-      <View style={styles.row}>
+      <View style={[page, styles.row]}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
         <CappedTextScale cap={action ? 'slot' : 'tight'}>
           <AppText

@@ -3,6 +3,7 @@
  * not render for a tap. Whatever comes and goes lies last, so that no control moves.
  */
 
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { useStore } from 'zustand';
 import { storeShape } from '../../components/recordShapes';
@@ -26,8 +27,10 @@ export default function EntryLayout({ entry, titleOf, dock, locksRules = false, 
     <EntryContext.Provider value={entry}>
       <CappedTextScale>
         <Screen title={title} action={hasTeams && <TeamSwitch />} dock={dock} isFull>
-          <EntryRows />
-          <EntryTools note={isLastChance ? LOCK_NOTICE : ''} />
+          <View>
+            <EntryRows />
+            <EntryTools note={isLastChance ? LOCK_NOTICE : ''} />
+          </View>
           {isLastChance && <DealOffer />}
           {isCounting && <SideScores />}
           {children}

@@ -15,7 +15,8 @@ import { bidOf, tricksInRound } from '../../game/round/roundShape';
 import { rowTagOf } from '../../game/text/entryText';
 import { BID_LABELS } from '../../game/words';
 import { isNil } from '../../scoring';
-import RowKeys, { KEY_GAP } from './RowKeys';
+import RowKeys from './RowKeys';
+import { KEY_GAP, KEYS_WIDTH } from './rowLayout';
 import Stepper from './Stepper';
 import useEntry, { useEntryApi } from './useEntry';
 
@@ -24,7 +25,11 @@ const NAME_AND_TAG_HEIGHT = 40;
 
 const useStyles = themedStyles((palette) => ({
   row: { ...panelLook(palette), gap: KEY_GAP, padding: KEY_GAP, paddingTop: 1 },
-  head: { ...inRow, flexGrow: 1, gap: space.sm, paddingLeft: space.sm },
+  flat: { flexDirection: 'row', gap: space.sm, paddingTop: KEY_GAP },
+  keysBeside: { width: KEYS_WIDTH },
+  keys: { gap: KEY_GAP },
+  tallHead: { paddingVertical: space.sm },
+  head: { ...inRow, flexGrow: 1, flexShrink: 1, gap: space.sm, paddingLeft: space.sm },
   about: { ...wrapping, flex: 1, alignContent: 'center', columnGap: space.sm },
   words: { maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
@@ -36,7 +41,7 @@ function valueOf(round, step, rowId) {
   return isNil({ kind }) ? { kind, word: BID_LABELS[kind] } : { kind, count: amount };
 }
 
-export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam }) {
+export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam, isFlat, isTall }) {
   const styles = useStyles();
   const backgroundColor = usePalette()[sideTone(sideIndex)];
   const minHeight = NAME_AND_TAG_HEIGHT * useTextScale();
@@ -48,8 +53,8 @@ export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam })
     most: tricksInRound(game, round),
   }));
   return (
-    <View testID={`entry-${slug}`} style={styles.row}>
-      <View style={styles.head}>
+    <View testID={`entry-${slug}`} style={[styles.row, isFlat && styles.flat]}>
+      <View style={[styles.head, isTall && styles.tallHead]}>
         <View style={[styles.dot, { backgroundColor }]} />
         <View style={[styles.about, { minHeight }]}>
           <AppText preset="strong" numberOfLines={1} style={styles.words}>
@@ -75,15 +80,18 @@ export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam })
           onStep={actions.stepNumber}
         />
       </View>
-      <RowKeys
-        rowId={rowId}
-        slug={slug}
-        name={name}
-        isTeam={isTeam}
-        count={count}
-        kind={kind}
-        actions={actions}
-      />
+      <View style={[styles.keys, isFlat && styles.keysBeside]}>
+        <RowKeys
+          rowId={rowId}
+          slug={slug}
+          name={name}
+          isTeam={isTeam}
+          count={count}
+          kind={kind}
+          isTall={isTall}
+          actions={actions}
+        />
+      </View>
     </View>
   );
 }
@@ -95,4 +103,6 @@ EntryRow.propTypes = {
   name: PropTypes.string.isRequired,
   sideIndex: PropTypes.number.isRequired,
   isTeam: PropTypes.bool.isRequired,
+  isFlat: PropTypes.bool.isRequired,
+  isTall: PropTypes.bool.isRequired,
 };

@@ -15,10 +15,8 @@ import {
 import { BID_LABELS } from '../../game/words';
 import { isNil } from '../../scoring';
 import RowKey from './RowKey';
+import { KEY_GAP } from './rowLayout';
 import useEntry, { useEntryApi } from './useEntry';
-
-// Seven keys of 44 points fit a 360-point screen only with this gap.
-export const KEY_GAP = 3;
 
 const TOGGLES = {
   nil: { face: BID_LABELS.nil, id: 'nil' },
@@ -26,13 +24,17 @@ const TOGGLES = {
   blind: { face: 'Blind', id: 'blind-bid' },
 };
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', flexGrow: 1, gap: KEY_GAP } });
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: KEY_GAP },
+  tall: { minHeight: 72 },
+});
 
 export default function RowKeys({
   rowId,
   slug,
   name,
   isTeam,
+  isTall,
   count = undefined,
   kind = undefined,
   actions,
@@ -80,11 +82,12 @@ export default function RowKeys({
       onPress={actions.setNumber}
     />
   ));
+  const line = [styles.line, isTall && styles.tall];
   const keys = [...toggleKeys, ...numberKeys];
   return (
     <>
-      <View style={styles.line}>{keys.slice(0, KEYS_A_LINE)}</View>
-      {keys.length > KEYS_A_LINE && <View style={styles.line}>{keys.slice(KEYS_A_LINE)}</View>}
+      <View style={line}>{keys.slice(0, KEYS_A_LINE)}</View>
+      {keys.length > KEYS_A_LINE && <View style={line}>{keys.slice(KEYS_A_LINE)}</View>}
     </>
   );
 }
@@ -94,6 +97,7 @@ RowKeys.propTypes = {
   slug: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
   isTeam: PropTypes.bool.isRequired,
+  isTall: PropTypes.bool.isRequired,
   count: PropTypes.number,
   kind: PropTypes.string,
   actions: PropTypes.objectOf(PropTypes.func).isRequired,
