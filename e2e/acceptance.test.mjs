@@ -64,7 +64,8 @@ phoneTest(
     await me.seesEach('total', [-29, 160]);
     await me.seesEach('bags', ['3 bags', '0 bags']);
     await me.play([1, 3, 1, 2], [4, 3, 4, 2]);
-    await me.seesEach('bags', ['9 bags · 1 from −100', '0 bags']);
+    await me.seesEach('bags', ['9 bags', '0 bags']);
+    await me.sees('1 more bag costs 100 points');
     await me.play([2, 4, 2, 3], [3, 4, 3, 3]);
     await me.page.reload();
     await me.seesEach('total', [-61, 280]);
@@ -135,7 +136,7 @@ phoneTest('10. Update Rules lock', holding(newGame()), async (me) => {
   await me.byId('target-score').fill('300');
   await me.press('Save');
   await me.play(...PLAIN_HAND);
-  await me.sees('229 to go');
+  await me.sees('229 points to go');
   await me.menu('Update Rules');
   await me.sees('Rules are locked after the first round');
   assert.equal(await me.page.locator('input, [role=switch]').count(), 0);

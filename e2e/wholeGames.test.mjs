@@ -113,7 +113,7 @@ phoneTest('a table with team bids and four house rules plays to Game Over', {}, 
   await me.count([10, 3]);
   await me.press('Finalize');
   await me.seesEach('total', [280, 10]);
-  await me.sees('One set from out');
+  await me.sees('Out if set again');
 
   await me.play([6, 7], [7, 6]);
   await me.sees('After 3 rounds · Team B is out: set 2 times');

@@ -69,7 +69,8 @@ test('4. Failed blind nil', async () => {
 
 test('5. Bag penalty', async () => {
   await launchWith(play(newGame(), NINE_BAGS));
-  expect(textOf('bags-0')).toBe('9 bags · 1 from −100');
+  expect(textOf('bags-0')).toBe('9 bags');
+  expect(textOf('score-0')).toContain('1 more bag costs 100 points');
   await playHand([
     [2, 4, 2, 3],
     [3, 4, 3, 3],
@@ -136,7 +137,7 @@ test('10. Update Rules lock', async () => {
   await type('target-score', '300');
   await press('Save');
   await playHand(PLAIN_HAND);
-  expect(screen.getByText('229 to go')).toBeVisible();
+  expect(screen.getByText('229 points to go')).toBeVisible();
   await openMenuItem('Update Rules');
   expect(screen.getByText('Rules are locked after the first round')).toBeVisible();
   expect(screen.getByTestId('icon-lock-closed')).toBeVisible();

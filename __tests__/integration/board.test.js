@@ -18,7 +18,7 @@ test('Change bids goes straight to the bids, and back to the board', async () =>
   await press('Change bids');
   await fillRows({ 0: 5 });
   await press('Save bids');
-  expect(textOf('score-0')).toContain('Bid 7Ann: 5, Cy: 2');
+  expect(textOf('score-0')).toContain('Bid 7Ann 5, Cy 2');
   expect(isShown('Enter Tricks')).toBe(true);
 });
 
@@ -43,11 +43,9 @@ test('only tied leaders read "Tie at the top"', async () => {
       [5, 5, 3],
     ]),
   );
-  expect(textsOf(/^score-/).map((text) => /Tie at the top|\d+ behind/.exec(text)[0])).toEqual([
-    'Tie at the top',
-    'Tie at the top',
-    '30 behind',
-  ]);
+  expect(
+    textsOf(/^score-/).map((text) => /Tie at the top|\d+ points behind/.exec(text)[0]),
+  ).toEqual(['Tie at the top', 'Tie at the top', '30 points behind']);
 });
 
 test('a result marks its winner though two sides share a name, and warns of no bags', async () => {
@@ -57,14 +55,14 @@ test('a result marks its winner though two sides share a name, and warns of no b
   });
   await launchWith(play(twins, { side: 1, bags: 9 }));
   await playHand(BIG_HAND);
-  const marked = () => screen.getAllByTestId(/^winner-\d/).map(({ props }) => props.testID);
-  expect([marked(), textOf('bags-1')]).toEqual([['winner-0'], '9 bags']);
+  const marked = () => screen.getAllByTestId(/^won-\d/).map(({ props }) => props.testID);
+  expect([marked(), textOf('bags-1')]).toEqual([['won-0'], '9 bags']);
   await press('Back to Games');
-  expect(marked()).toEqual(['winner-0']);
+  expect(marked()).toEqual(['won-0']);
   await press('History');
-  expect(marked()).toEqual(['winner-0']);
+  expect(marked()).toEqual(['won-0']);
   await tap('history-0');
-  expect(marked()).toEqual(['winner-0']);
+  expect(marked()).toEqual(['won-0']);
 });
 
 test('the table chooses its dealer: the bidding order follows, and the deal moves on from there', async () => {

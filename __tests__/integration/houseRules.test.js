@@ -222,15 +222,15 @@ test('a first hand that bids itself goes straight to the tricks', async () => {
 });
 
 test.each([
-  [{ setLimit: 2 }, 'One set from out', 'Ann & Cy are out: set 2 times'],
-  [{ losingScore: -160 }, '80 points from out', 'Ann & Cy are out: down to −160'],
+  [{ setLimit: 2 }, 'Out if set again', 'Ann & Cy are out: set 2 times'],
+  [{ losingScore: -160 }, 'Out at −160 points', 'Ann & Cy are out: down to −160'],
 ])('with %j a side is warned, and Game Over says why', async (rules, warning, reason) => {
   const hand = [
     [4, 3, 4, 3],
     [3, 3, 3, 4],
   ];
   await launchWith(newGame(rules));
-  expect(isShown(/from out/)).toBe(false);
+  expect(isShown(/^Out /)).toBe(false);
   await playHand(hand);
   expect(textsOf(/^score-/).map((text) => text.includes(warning))).toEqual([true, false]);
   await playHand(hand);

@@ -52,7 +52,7 @@ test('new partners start no series, and keep the rules and the By team switch', 
     ]),
   );
   await press('Rematch', 'New partners');
-  expect(['Ann & Di', 'Cy & Ben', '100 to go'].every(isShown)).toBe(true);
+  expect(['Ann & Di', 'Cy & Ben', '100 points to go'].every(isShown)).toBe(true);
   await press('Enter Bids');
   await tap('key-team-0-12', 'key-team-1-1');
   await press('Save bids', 'Enter Tricks');

@@ -1,10 +1,10 @@
 /**
- * Checks the screen that is up: its layout at three sizes and with the largest text, and axe-core
- * in light and dark. Set SHOTS_DIR to keep a screenshot of each view.
+ * Checks the screen that is up: its layout on phones and tablets, upright and sideways and with the
+ * largest text, and axe-core in light and dark. Set SHOTS_DIR to keep a screenshot of each view.
  */
 
 import axe from 'axe-core';
-import { PHONE, SMALL_PHONE } from './browser.mjs';
+import { PHONE, SIDEWAYS_PHONE, SIDEWAYS_TABLET, SMALL_PHONE } from './browser.mjs';
 import layoutProblems from './layoutProblems.mjs';
 import scaleText from './scaleText.mjs';
 
@@ -14,8 +14,11 @@ const LARGEST_TEXT = 3;
 const VIEWS = [
   { name: 'small', viewport: SMALL_PHONE },
   { name: 'large-text', viewport: SMALL_PHONE, textScale: LARGEST_TEXT },
-  { name: 'tablet', viewport: { width: 820, height: 1180 } },
-  { name: 'phone', viewport: PHONE },
+  { name: 'tablet', viewport: { width: 820, height: 1180 }, isAxed: true },
+  { name: 'tablet-sideways', viewport: SIDEWAYS_TABLET },
+  { name: 'small-sideways', viewport: { width: 640, height: 360 } },
+  { name: 'sideways', viewport: SIDEWAYS_PHONE, isAxed: true },
+  { name: 'phone', isAxed: true, viewport: PHONE },
 ];
 
 async function showIn(page, colorScheme) {
@@ -46,19 +49,16 @@ export default async function auditScreen(page, screen) {
   const report = (where, found) =>
     problems.push(...found.map((problem) => `${screen}, ${where}: ${problem}`));
   await page.waitForTimeout(200);
-  for (const { name, viewport, textScale = 1 } of VIEWS) {
+  for (const { name, viewport, textScale = 1, isAxed } of VIEWS) {
     await page.setViewportSize(viewport);
     await page.evaluate(scaleText, textScale);
     await page.waitForTimeout(60);
     report(name, await page.evaluate(layoutProblems));
     await keepScreenshots(page, `${screen}-${name}`);
+    if (isAxed) report(name, await axeProblems(page));
   }
-  for (const colorScheme of SCHEMES) {
-    await showIn(page, colorScheme);
-    report(
-      colorScheme,
-      await axeProblems(page, colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
-    );
-  }
+  await showIn(page, 'dark');
+  report('dark', await axeProblems(page, { runOnly: ['color-contrast'] }));
+  await showIn(page, 'light');
   return problems;
 }

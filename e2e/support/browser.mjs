@@ -10,6 +10,8 @@ import { preview } from 'vite';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
+export const SIDEWAYS_PHONE = { width: 844, height: 390 };
+export const SIDEWAYS_TABLET = { width: 1180, height: 820 };
 
 export const BUILT_SITE =
   process.env.SITE_DIR ?? fileURLToPath(new URL('../../dist/web', import.meta.url));

@@ -33,3 +33,7 @@ export const ruleShape = shape({ key: string, label: string });
 export const formShape = shape({ submit: func, change: func });
 
 export const storeShape = shape({ getState: func });
+
+export const sideCardShape = shape({ name: string, total: string, bags: string });
+
+export const boardLayoutShape = shape({ shape: string, headLines: number });

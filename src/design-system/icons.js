@@ -8,6 +8,7 @@ export default [
   'book-outline',
   'bookmarks',
   'bookmarks-outline',
+  'checkmark',
   'chevron-back',
   'chevron-forward',
   'close',

@@ -1,6 +1,6 @@
 /**
- * The finalized rounds and the adjustments, oldest first. While the game is live its rows scroll
- * under a fixed head; afterwards they are part of the page.
+ * The finalized rounds and the adjustments. While the game is live the newest is first, so that it
+ * stands just under the totals; a past game reads from its start.
  */
 
 import { useState } from 'react';
@@ -15,7 +15,6 @@ import { isActive } from '../../game/gameState';
 import { sidesOf } from '../../game/seating';
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { gameShape } from '../recordShapes';
-import NewestInView from './NewestInView';
 import RoundRow from './RoundRow';
 import useTableStyles from './tableStyles';
 
@@ -34,22 +33,19 @@ export default function RoundTable({ game, onOpen }) {
 
   const testIdOf = ({ round, adjustment }) =>
     round ? `round-${round.index}` : `adjustment-${game.adjustments.indexOf(adjustment) + 1}`;
-  const rows = (
-    <>
-      {sheet.length === 0 && (
-        <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>
-          No rounds scored
-        </AppText>
-      )}
-      {sheet.length > shownCount && (
-        <PushButton
-          label="Show earlier rounds"
-          kind="link"
-          onPress={showEarlier}
-          style={styles.row}
-        />
-      )}
-      {sheet.slice(-shownCount).map((entry) => (
+  const rows = [
+    sheet.length > shownCount && (
+      <PushButton
+        key="earlier"
+        label="Show earlier rounds"
+        kind="link"
+        onPress={showEarlier}
+        style={styles.row}
+      />
+    ),
+    ...sheet
+      .slice(-shownCount)
+      .map((entry) => (
         <RoundRow
           key={(entry.round ?? entry.adjustment).id}
           sides={sides}
@@ -57,9 +53,8 @@ export default function RoundTable({ game, onOpen }) {
           testID={testIdOf(entry)}
           onOpen={onOpen}
         />
-      ))}
-    </>
-  );
+      )),
+  ];
 
   return (
     <View style={styles.frame}>
@@ -76,13 +71,12 @@ export default function RoundTable({ game, onOpen }) {
             </View>
           ))}
         </View>
-        {isActive(game) ? (
-          <NewestInView rowCount={sheet.length} isFollowing={earlierCount === 0}>
-            {rows}
-          </NewestInView>
-        ) : (
-          rows
+        {sheet.length === 0 && (
+          <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>
+            No rounds scored
+          </AppText>
         )}
+        {isActive(game) ? rows.reverse() : rows}
       </CappedTextScale>
     </View>
   );

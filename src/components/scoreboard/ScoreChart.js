@@ -2,12 +2,12 @@
  * Each side's running total, round by round, with the target. With nothing scored there is none.
  */
 
-import { useWindowDimensions } from 'react-native';
 import { G, Line, Svg } from 'react-native-svg';
 import { usePalette } from '../../design-system/appearance';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
-import { PAGE_WIDTH, space } from '../../design-system/tokens';
+import { FULL_PAGE_MARGIN, useRoom } from '../../design-system/room';
+import { space } from '../../design-system/tokens';
 import { hasTarget } from '../../game/rules';
 import chartLinesOf from '../../game/stats/chartLines';
 import { chartText } from '../../game/text/chartText';
@@ -20,7 +20,7 @@ import ScoreChartLine from './ScoreChartLine';
 
 export default function ScoreChart({ game }) {
   const palette = usePalette();
-  const width = Math.min(useWindowDimensions().width, PAGE_WIDTH) - 2 * (space.lg + space.md + 1);
+  const width = useRoom().width - 2 * (FULL_PAGE_MARGIN + space.md + 1);
   const lines = chartLinesOf(game);
   if (lines[0].points.length === 1) return null;
 

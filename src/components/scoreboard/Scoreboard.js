@@ -1,46 +1,29 @@
 /**
- * Every side's total and bags, as large as the screen allows.
+ * Every side's total, bags and contract, as large as the screen allows.
  */
 
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
-import { PAGE_WIDTH, space } from '../../design-system/tokens';
-import { sidesOf } from '../../game/seating';
-import { totalText } from '../../game/words';
+import { useRoom } from '../../design-system/room';
+import { space } from '../../design-system/tokens';
+import sideCardsOf from '../../game/text/boardText';
 import { gameShape } from '../recordShapes';
-import SideScore from './SideScore';
-
-// The width of one of Inter Bold's tabular figures, in ems, rounded up.
-const FIGURE_WIDTH = 0.68;
+import boardLayout, { CARD_GAP } from './boardLayout';
+import SideCard from './SideCard';
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', gap: space.sm },
-  rows: { gap: space.xs },
+  across: { flexDirection: 'row', gap: CARD_GAP },
+  down: { gap: space.xs },
 });
 
 export default function Scoreboard({ game }) {
-  const { width, height } = useWindowDimensions();
-  const sides = sidesOf(game);
-  const isRow = sides.length > 2;
-
-  const halfPage = (Math.min(width, PAGE_WIDTH) - 2 * space.lg - space.sm) / 2 - 2 * (space.md + 1);
-  const longest = Math.max(3, ...sides.map(({ id }) => totalText(game.totals[id]).length));
-  const totalSize = Math.floor(
-    Math.min((halfPage * (isRow ? 0.8 : 1)) / (longest * FIGURE_WIDTH), height / (isRow ? 18 : 11)),
-  );
-
+  const cards = sideCardsOf(game);
+  const layout = boardLayout(useRoom(), cards);
   return (
-    <View style={isRow ? styles.rows : styles.cards}>
+    <View style={layout.shape === 'row' ? styles.down : styles.across}>
       <CappedTextScale>
-        {sides.map((side, index) => (
-          <SideScore
-            key={side.id}
-            game={game}
-            side={side}
-            index={index}
-            isRow={isRow}
-            totalSize={totalSize}
-          />
+        {cards.map((card, index) => (
+          <SideCard key={card.id} card={card} index={index} layout={layout} />
         ))}
       </CappedTextScale>
     </View>

@@ -21,7 +21,7 @@ export default function SideName({ name, index, isWinner }) {
         {inlineName(name)}
       </AppText>
       {isWinner && (
-        <AppText testID={`winner-${index}`} preset="detail">
+        <AppText testID={`won-${index}`} preset="detail">
           &nbsp;· Winner
         </AppText>
       )}

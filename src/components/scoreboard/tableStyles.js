@@ -4,9 +4,8 @@ import { space } from '../../design-system/tokens';
 
 /** The round table's frame and columns. A rule between the sides keeps their figures apart. */
 export default themedStyles((palette) => ({
-  frame: { ...panelLook(palette), flexShrink: 1, gap: 0, padding: 0, overflow: 'hidden' },
-  // Its rule lies on the first row's, and stays when that row scrolls away.
-  head: { flexDirection: 'row', marginBottom: -1, borderBottomWidth: 1, borderColor: palette.line },
+  frame: { ...panelLook(palette), gap: 0, padding: 0, overflow: 'hidden' },
+  head: { flexDirection: 'row' },
   row: { borderTopWidth: 1, borderColor: palette.line },
   columns: { flexDirection: 'row', flexGrow: 1 },
   index: { width: 30, marginTop: space.sm, alignSelf: 'flex-start', textAlign: 'center' },

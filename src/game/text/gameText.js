@@ -4,13 +4,12 @@
 
 import { findEnding, leadersAmong, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { setsOf } from '../round/scoreSheet';
-import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
+import { finalizedRoundsOf, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
 import { playerById, sideById, sidesOf } from '../seating';
 import {
   countOf,
-  deltaText,
   inlineName,
   joinParts,
   listNames,
@@ -18,9 +17,6 @@ import {
   sideDoes,
   totalText,
 } from '../words';
-
-const BAG_WARNING_DISTANCE = 2;
-const LOSING_WARNING_DISTANCE = 100;
 
 export function roundTitle(game) {
   const index = openRoundOf(game)?.index ?? game.rounds.length;
@@ -32,40 +28,6 @@ const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id
 /** A team's players, unless its name says them already. */
 export const partnersText = (game, side) =>
   game.mode === 'teams' && !side.isNamedByPlayers ? listNames(playersOf(game, side)) : '';
-
-/** A side at the target in a live game is tied for the lead, or behind sides that are. */
-export function targetProgress({ rules: { targetScore }, totals }, sideId) {
-  const total = totals[sideId];
-  const behind = Math.max(...Object.values(totals)) - total;
-  const pastTarget = behind > 0 ? `${behind} behind the lead` : 'Tie at the top: play on';
-  return {
-    text: total < targetScore ? `${targetScore - total} to go` : pastTarget,
-    fraction: Math.min(1, Math.max(0, total / targetScore)),
-  };
-}
-
-export function bagStatus(game, sideId) {
-  const {
-    rules,
-    bags: { [sideId]: bags },
-  } = game;
-  const toPenalty = rules.bagLimit - bags;
-  const isNear = isActive(game) && rules.bagPenaltyOn && toPenalty <= BAG_WARNING_DISTANCE;
-  const warning = isNear && `${toPenalty} from ${deltaText(-rules.bagPenaltyPoints)}`;
-  return { isNear, text: joinParts([countOf(bags, 'bag'), warning]) };
-}
-
-/** Warns a side that is close to being out. */
-export function dangerText(game, sideId) {
-  const { losingScore, setLimit } = game.rules;
-  const margin = game.totals[sideId] - losingScore;
-  return isActive(game)
-    ? joinParts([
-        losingScore && margin <= LOSING_WARNING_DISTANCE && `${countOf(margin, 'point')} from out`,
-        setLimit - setsOf(game)[sideId] === 1 && 'One set from out',
-      ])
-    : '';
-}
 
 export function outcomeText(game) {
   if (game.status === 'ended') return 'Ended early';

@@ -2,7 +2,7 @@
  * The open round in words: its bids and its dealer.
  */
 
-import { bidsOfSide, contractOf, isNil } from '../../scoring';
+import { bidsOfSide, contractOf, isNil, rowIdOf } from '../../scoring';
 import { dealerOf, hasEntries, rowsOf, stepOf, tricksInRound } from '../round/roundShape';
 import { hasRisingDeal } from '../rules';
 import { playerById } from '../seating';
@@ -17,13 +17,16 @@ export function contractText(side, round) {
 }
 
 /** Each partner's own bid. A side that is one row has none. */
-export const partnerBidsText = (game, side, round) =>
-  game.mode === 'teams'
-    ? bidsOfSide(side, round.bids)
-        .filter((bid) => bid.playerId)
-        .map((bid) => `${inlineName(playerById(game, bid.playerId).name)}: ${bidText(bid)}`)
-        .join(', ')
-    : '';
+export function partnerBidsText(game, side, round) {
+  const bids = bidsOfSide(side, round.bids).filter((bid) => rowIdOf(bid) !== side.id);
+  return bids
+    .map((bid) => {
+      const { name } = playerById(game, bid.playerId);
+      // "Player 1 4" would not read.
+      return `${inlineName(name)}${/\d$/.test(name) ? ' bid' : ''} ${bidText(bid)}`;
+    })
+    .join(', ');
+}
 
 /** Without validation a table may deal any number, so no count is "of" anything. */
 const outOfDeal = (game, round, count) =>

@@ -19,7 +19,7 @@ export default function PastGameScreen() {
   const { game } = useRoute().params;
   const [opened, setOpened] = useState(null);
   return (
-    <Screen title="Past Game" action={<ShareButton game={game} />}>
+    <Screen title="Past Game" action={<ShareButton game={game} />} isFull>
       <Panel>
         <PastGameHeading game={game} />
         <AppText preset="caption" tone="muted">

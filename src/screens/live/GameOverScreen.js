@@ -11,7 +11,8 @@ import ShareButton from '../../components/ShareButton';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
-import { wrapping } from '../../design-system/tokens';
+import { useRoom } from '../../design-system/room';
+import { space, wrapping } from '../../design-system/tokens';
 import { finalizedRoundsOf } from '../../game/gameState';
 import { endReasonText, outcomeText } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
@@ -21,11 +22,13 @@ import SeriesScore from './SeriesScore';
 
 const styles = StyleSheet.create({
   words: { textAlign: 'center' },
+  headline: { ...wrapping, justifyContent: 'center', alignItems: 'baseline', columnGap: space.lg },
   links: { ...wrapping, justifyContent: 'space-between' },
 });
 
 export default function GameOverScreen() {
   const navigation = useNavigation();
+  const { isSideways } = useRoom();
   const game = useShownGame();
   const { resume, rematch, sheet } = useLastGameActions(game);
   const lastRound = finalizedRoundsOf(game).at(-1);
@@ -39,8 +42,9 @@ export default function GameOverScreen() {
       title="Game Over"
       action={<ShareButton game={game} />}
       dock={<ActionDock actions={actions} />}
+      isFull
     >
-      <View>
+      <View style={isSideways && styles.headline}>
         <AppText testID="winner" preset="headline" accessibilityRole="header" style={styles.words}>
           {outcomeText(game)}
         </AppText>

@@ -3,7 +3,7 @@
  */
 
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import EndGameDialog from '../../components/EndGameDialog';
@@ -13,7 +13,6 @@ import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
 import IconButton from '../../design-system/components/IconButton';
 import PushButton from '../../design-system/components/PushButton';
-import { space } from '../../design-system/tokens';
 import { GAME_FULL } from '../../game/moves/entry';
 import { endGame } from '../../game/moves/lifecycle';
 import { openRoundOf } from '../../game/gameState';
@@ -25,10 +24,7 @@ import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import RoundStatus from './RoundStatus';
 
-const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 150, marginBottom: -space.sm },
-  adjust: { alignSelf: 'flex-start' },
-});
+const styles = StyleSheet.create({ adjust: { alignSelf: 'flex-start' } });
 
 export default function LiveGameScreen() {
   // This screen stays mounted beneath the others of a game, so they stay awake too.
@@ -66,26 +62,25 @@ export default function LiveGameScreen() {
           onPress={() => setOverlay('menu')}
         />
       }
-      dock={<ActionDock actions={[mainAction]} />}
+      dock={
+        <ActionDock actions={[mainAction]}>
+          {round ? (
+            <RoundStatus game={game} round={round} />
+          ) : (
+            <AppText preset="label">{GAME_FULL}</AppText>
+          )}
+        </ActionDock>
+      }
+      isFull
     >
       <Scoreboard game={game} />
-      {round ? (
-        <RoundStatus game={game} round={round} />
-      ) : (
-        <AppText preset="label">{GAME_FULL}</AppText>
-      )}
-      <View style={styles.room}>
-        {/* Out of the flow, so that the rows scroll within the room and never stretch it. */}
-        <View style={StyleSheet.absoluteFill}>
-          <EditableRounds game={game} />
-          <PushButton
-            label="Adjust score"
-            kind="link"
-            onPress={() => navigation.navigate('AdjustScore')}
-            style={styles.adjust}
-          />
-        </View>
-      </View>
+      <EditableRounds game={game} />
+      <PushButton
+        label="Adjust score"
+        kind="link"
+        onPress={() => navigation.navigate('AdjustScore')}
+        style={styles.adjust}
+      />
       {overlay === 'menu' && <GameMenu onEndGame={askToEnd} onClosed={closeOverlay} />}
       {overlay === 'end' && (
         <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />

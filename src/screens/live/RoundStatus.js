@@ -19,8 +19,8 @@ import { dealerText, dealText } from '../../game/text/roundText';
 import { useAppState } from '../../store/StoreContext';
 
 const styles = StyleSheet.create({
-  line: { ...inRow, gap: space.xs, marginVertical: -space.xs },
-  dealer: { ...inRow, flexShrink: 1, paddingLeft: space.xs },
+  line: { ...inRow, gap: space.sm },
+  dealer: { ...inRow, flexShrink: 1 },
   name: { flexShrink: 1 },
   deal: { flex: 1, minWidth: 64 },
 });

@@ -1,0 +1,122 @@
+/**
+ * The scoreboard as the table reads it: sideways, and on a tablet.
+ */
+
+import assert from 'node:assert/strict';
+import { PHONE, SIDEWAYS_PHONE, SIDEWAYS_TABLET, SMALL_PHONE } from './support/browser.mjs';
+import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import importSource from './support/source.mjs';
+
+const { PLAIN_HAND, SHAPES, newGame, play, setupOf, withBids } = games;
+const { createGame } = await importSource('src/game/moves/lifecycle.js');
+
+const measure = (me, prefix) =>
+  me
+    .byId(new RegExp(`^${prefix}-\\d`))
+    .evaluateAll((all) =>
+      all.map((one) => ({
+        ...one.getBoundingClientRect().toJSON(),
+        size: parseFloat(getComputedStyle(one).fontSize),
+      })),
+    );
+
+async function assertShownAtLeast(me, sizes, dockButton) {
+  const dock = await me.button(dockButton).boundingBox();
+  for (const [prefix, least] of Object.entries(sizes)) {
+    const shown = await measure(me, prefix);
+    assert.equal(shown.length, 2);
+    shown.forEach(({ size, bottom }) =>
+      assert.ok(size >= least && bottom <= dock.y, `${prefix}: ${size} px, down to ${bottom}`),
+    );
+  }
+}
+
+for (const [viewport, { contract, ...sizes }] of [
+  [SIDEWAYS_PHONE, { total: 150, contract: 32, bags: 22 }],
+  [SIDEWAYS_TABLET, { total: 260, contract: 48, bags: 32 }],
+]) {
+  phoneTest(
+    `a game is played and read at ${viewport.width}×${viewport.height}`,
+    { viewport },
+    async (me) => {
+      await me.start({ fields: { 'target-score': '140' } });
+      await me.play(...PLAIN_HAND);
+      await me.bid(PLAIN_HAND[0]);
+      await assertShownAtLeast(me, { contract, ...sizes }, 'Enter Tricks');
+      await me.count(PLAIN_HAND[1]);
+      const [first, second, third] = await measure(me, 'entry');
+      assert.ok(
+        first.top === second.top && first.right <= second.left && third.left === first.left,
+      );
+      await me.press('Finalize');
+      await me.seesEach('total', [142, 100]);
+      await assertShownAtLeast(me, sizes, 'Rematch');
+    },
+  );
+}
+
+for (const shape of ['2 teams', '3 teams', '4 players']) {
+  const playerNames = SHAPES[shape].playerNames.map((name, seat) =>
+    seat ? name : 'Maximiliana Wolfgang',
+  );
+  const low = play(
+    createGame({ ...setupOf({}, shape), playerNames }),
+    { side: 1, points: -700, bags: 9 },
+    { side: 1, points: -700 },
+  );
+  const game = withBids(
+    low,
+    playerNames.map((_, seat) => (seat ? 13 : 'blindNil')),
+  );
+
+  phoneTest(
+    `the totals of ${shape} share a size and a baseline, and −1400 fills its card`,
+    holding(game),
+    async (me) => {
+      for (const viewport of [
+        SIDEWAYS_PHONE,
+        SIDEWAYS_TABLET,
+        ...(shape === '2 teams' ? [SMALL_PHONE] : []),
+      ]) {
+        await me.page.setViewportSize(viewport);
+        await me.page.reload();
+        const filled = await me.byId('total-1').evaluate(async (total) => {
+          await document.fonts.ready;
+          const figures = new Range();
+          figures.selectNodeContents(total);
+          return figures.getBoundingClientRect().width / total.clientWidth;
+        });
+        const totals = await measure(me, 'total');
+        assert.equal(new Set(totals.map(({ size, bottom }) => `${size} ${bottom}`)).size, 1);
+        assert.ok(filled > 0.9 && filled <= 1, `${filled}`);
+      }
+    },
+  );
+}
+
+phoneTest(
+  'sideways, everything stays clear of the notch, and turning loses nothing',
+  holding(play(newGame(), PLAIN_HAND)),
+  async (me) => {
+    const NOTCH = 47;
+    await me.tap('round-1');
+    await me.answer('Correct round');
+    await me.fillRows({ 0: 5 });
+    await me.page.setViewportSize(SIDEWAYS_PHONE);
+    const session = await me.page.context().newCDPSession(me.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: { left: NOTCH, right: NOTCH, bottom: 21 },
+    });
+    await me.page.waitForFunction(
+      (notch) =>
+        [...document.querySelectorAll('button')]
+          .filter((one) => one.checkVisibility())
+          .map((one) => one.getBoundingClientRect())
+          .every(({ left, right }) => left >= notch && right <= window.innerWidth - notch),
+      NOTCH,
+    );
+    await me.fillRows({ 1: 1 });
+    await me.page.setViewportSize(PHONE);
+    await me.seesEach('value', [5, 1, 4, 3]);
+  },
+);
