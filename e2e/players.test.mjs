@@ -21,7 +21,7 @@ const LONG_NAMES = [
 const TABLE = ['Ann', 'Ben', 'Cy', 'Di'];
 const WON = gameOf(TABLE, [A_WINS]);
 const MESSAGE =
-  'Spades: Ann & Cy win\nAnn & Cy: 120\nBen & Di: 10\nAfter 1 round · Reached 100\n\nRound 1: 120 / 10';
+  'Spades: Ann & Cy win\nAnn & Cy: 120\nBen & Di: 10\nAfter 1 round · Reached 100 points\n\nAfter round 1: Ann & Cy 120, Ben & Di 10';
 
 async function openPlayers(me) {
   await me.openTab('History');

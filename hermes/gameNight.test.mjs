@@ -7,7 +7,7 @@ import phoneTest from './support/phoneTest.mjs';
 import { playRound } from './support/table.mjs';
 
 const MESSAGE =
-  'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nZOE\u0308 & Al: 43\nAfter 1 round · Reached 100\n\nRound 1: 142 / 43';
+  'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nZOE\u0308 & Al: 43\nAfter 1 round · Reached 100 points\n\nAfter round 1: Team A 142, ZOE\u0308 & Al 43';
 
 async function seesRecords(phone) {
   await phone.tap('tab-history');

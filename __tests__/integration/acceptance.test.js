@@ -171,7 +171,7 @@ test('12. Resume after kill', async () => {
   const { store } = await relaunch(device);
   expect(store.getState().game.rounds[1].state).toBe('bidsEntered');
   expect(screen.getByText('Round 2')).toBeVisible();
-  expect(textOf('score-0')).toContain('Bid 7Player 1: 4, Player 3: 3');
+  expect(textOf('score-0')).toContain('Bid 7Player 1 bid 4, Player 3 bid 3');
   expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2: Nil, Player 4: 5');
   expect(button('Enter Tricks')).toBeEnabled();
   await press('Back');

@@ -25,13 +25,13 @@ describe('the score chart', () => {
     expect(chartWords()).toBe(words);
   });
 
-  test('numbers four sides that share an initial, dashes each its own way, and has no target in Progressive', async () => {
+  test('names four sides, dashes each its own way, and has no target in Progressive', async () => {
     const setup = {
       ...setupOf({ roundStyle: 'progressive' }, '4 players'),
       playerNames: ['Ann', 'al', 'Cy', 'Di'],
     };
     await openLast(endGame(play(createGame(setup), PLAIN_HAND)));
-    expect(textsOf(/^chart-key/)).toEqual(['1 · Ann', '2 · al', '3 · Cy', '4 · Di']);
+    expect(textsOf(/^chart-key/)).toEqual(['Ann', 'al', 'Cy', 'Di']);
     const dashes = screen
       .getAllByTestId(/^chart-line/)
       .map(({ props }) => `${props.strokeDasharray}`);
@@ -67,7 +67,7 @@ describe('Share', () => {
       [
         {
           message:
-            'Spades: Ben & Di win\nBen & Di: 121\nAnn & Cy: −30\nAfter 1 round · Reached 100\n\nRound 1: 121 / −30',
+            'Spades: Ben & Di win\nBen & Di: 121\nAnn & Cy: −30\nAfter 1 round · Reached 100 points\n\nAfter round 1: Ben & Di 121, Ann & Cy −30',
         },
       ],
     ]);
@@ -88,7 +88,8 @@ describe('Share', () => {
     sheet.mockRejectedValue(new Error('No activity'));
     await press('Share');
     expect(sheet).toHaveBeenCalledWith({
-      message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nRound 1: 70 / 60',
+      message:
+        'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nAfter round 1: Ben 70, Ann 60',
     });
     expect(isShown('Could not share the result')).toBe(true);
   });

@@ -204,7 +204,7 @@ test('tricks counted as they are won show no score, and no warning, until they a
   await fillRows({ 0: 5, 2: 4 });
   expectHint('All 13 tricks counted', 'muted');
   expect([textOf('side-1'), textOf('stake-1')]).toEqual([
-    'Ben & DiSet: 4 of 5−50',
+    'Ben & DiSet: took 4 of 5−50',
     'Ben & Di: 50, 0 bags−50 makes 0',
   ]);
 });

@@ -26,6 +26,10 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\u202A-\u202E\u2066-\u2069\uFB1D-\uFD
  */
 export const inlineName = (name) => (RIGHT_TO_LEFT.test(name) ? `\u200E\u2068${name}\u2069` : name);
 
+/** "Ann 4". A name that ends in a digit needs the `verb`: "Player 1 bid 4". */
+export const nameWith = (name, verb, number) =>
+  joinParts([inlineName(name), /\d$/.test(name) && verb, number], ' ');
+
 export function listNames(named) {
   const names = named.map(({ name }) => inlineName(name));
   return joinParts([names.slice(0, -1).join(', '), names.at(-1)], ' & ');

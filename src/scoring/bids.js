@@ -6,6 +6,8 @@ import { sumOf } from './sums';
 
 export const isNil = ({ kind }) => kind === 'nil' || kind === 'blindNil';
 
+export const isBlind = ({ kind }) => kind === 'blind';
+
 export const isNilMade = (tricksTaken) => tricksTaken === 0;
 
 export const rowIdOf = (bid) => bid.teamId ?? bid.playerId;

@@ -3,7 +3,7 @@
  * A house rule that is left out of `rules` is off.
  */
 
-import { bidsOfSide, contractOf, isNil, isNilMade, takenBy, takenBySide } from './bids';
+import { bidsOfSide, contractOf, isBlind, isNil, isNilMade, takenBy, takenBySide } from './bids';
 import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, TEN_BID } from './constants';
 import { bySide, sumOf } from './sums';
 
@@ -13,7 +13,7 @@ const overtrickPoints = (count, { overtricksScore = true }) =>
 /** The rule that doubles this contract, if any. The two never stack. */
 function doublingOf(bids, made, rules) {
   const doubles = (when) => when === 'both' || (when === 'made' && made);
-  if (bids.some(({ kind }) => kind === 'blind') && doubles(rules.blindBid)) return 'blindBid';
+  if (bids.some(isBlind) && doubles(rules.blindBid)) return 'blindBid';
   return contractOf(bids) >= TEN_BID && doubles(rules.tenBid) ? 'tenBid' : undefined;
 }
 
@@ -29,6 +29,7 @@ function contractLines(bids, taken, rules) {
       contract,
       taken,
       made,
+      isBlind: bids.some(isBlind),
       doubledBy,
       points: made ? worth : -worth,
       bags: 0,

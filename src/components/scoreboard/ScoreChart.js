@@ -5,7 +5,6 @@
 import { G, Line, Svg } from 'react-native-svg';
 import { usePalette } from '../../design-system/appearance';
 import Panel from '../../design-system/components/Panel';
-import { sideTone } from '../../design-system/palettes';
 import { FULL_PAGE_MARGIN, useRoom } from '../../design-system/room';
 import { space } from '../../design-system/tokens';
 import { hasTarget } from '../../game/rules';
@@ -25,7 +24,7 @@ export default function ScoreChart({ game }) {
   if (lines[0].points.length === 1) return null;
 
   const target = hasTarget(game.rules) ? game.rules.targetScore : null;
-  const { left, right, levels, paths, tagHeights, rounds, roundsHeight } = chartLayout({
+  const { left, right, levels, paths, rounds, roundsHeight } = chartLayout({
     lines,
     target,
     width,
@@ -50,17 +49,14 @@ export default function ScoreChart({ game }) {
         {rounds.map(({ round, x }) => (
           <ScoreChartLabel key={round} text={`${round}`} x={x} y={roundsHeight} anchor="middle" />
         ))}
-        {lines.map(({ id, tag }, index) => (
-          <G key={id}>
-            <ScoreChartLine testID={`chart-line-${index}`} sideIndex={index} path={paths[index]} />
-            <ScoreChartLabel
-              text={tag}
-              x={paths[index].at(-1).x + LABEL_GAP}
-              y={tagHeights[index]}
-              anchor="start"
-              tone={sideTone(index)}
-            />
-          </G>
+        <ScoreChartLabel text="Round" x={0} y={roundsHeight} anchor="start" />
+        {lines.map(({ id }, index) => (
+          <ScoreChartLine
+            key={id}
+            testID={`chart-line-${index}`}
+            sideIndex={index}
+            path={paths[index]}
+          />
         ))}
       </Svg>
       <ScoreChartKey lines={lines} />

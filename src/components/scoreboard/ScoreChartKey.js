@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
-import { inlineName, joinParts } from '../../game/words';
+import { inlineName } from '../../game/words';
 import ScoreChartLine from './ScoreChartLine';
 
 const SAMPLE = { width: 31, height: 4 };
@@ -34,7 +34,7 @@ export default function ScoreChartKey({ lines }) {
             tone={sideTone(index)}
             style={styles.name}
           >
-            {joinParts([line.isNumbered && line.tag, inlineName(line.name)])}
+            {inlineName(line.name)}
           </AppText>
         </View>
       ))}
@@ -43,5 +43,5 @@ export default function ScoreChartKey({ lines }) {
 }
 
 ScoreChartKey.propTypes = {
-  lines: PropTypes.arrayOf(PropTypes.shape({ tag: PropTypes.string })).isRequired,
+  lines: PropTypes.arrayOf(PropTypes.shape({ name: PropTypes.string })).isRequired,
 };

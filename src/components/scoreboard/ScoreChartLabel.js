@@ -1,22 +1,21 @@
 /**
- * A number or tag on the score chart, with its middle at the height `y`.
+ * A number or word on the score chart, with its middle at the height `y`.
  */
 
 import { Text } from 'react-native-svg';
 import PropTypes from 'prop-types';
 import { usePalette } from '../../design-system/appearance';
-import { toneShape } from '../../design-system/propShapes';
 import { FONTS } from '../../design-system/typography';
 import { LABEL_SIZE } from './chartLayout';
 
-export default function ScoreChartLabel({ text, x, y, anchor, tone = 'muted' }) {
+export default function ScoreChartLabel({ text, x, y, anchor }) {
   return (
     <Text
       x={x}
       y={y + LABEL_SIZE / 3}
       textAnchor={anchor}
-      fill={usePalette()[tone]}
-      fontFamily={tone === 'muted' ? FONTS.regular : FONTS.bold}
+      fill={usePalette().muted}
+      fontFamily={FONTS.regular}
       fontSize={LABEL_SIZE}
     >
       {text}
@@ -29,5 +28,4 @@ ScoreChartLabel.propTypes = {
   x: PropTypes.number.isRequired,
   y: PropTypes.number.isRequired,
   anchor: PropTypes.oneOf(['start', 'middle', 'end']).isRequired,
-  tone: toneShape,
 };

@@ -10,24 +10,11 @@ export const LABEL_GAP = 6;
 
 const LABEL_HEIGHT = 16;
 const DIGIT_WIDTH = 8;
-const TAG_WIDTH = 24;
+const ROUND_WORD_WIDTH = 38;
 const TOP = LABEL_HEIGHT / 2;
 const BOTTOM = CHART_HEIGHT - LABEL_HEIGHT * 1.5;
 const MOST_ROUND_LABELS = 7;
 const ROUND_STEPS = [1, 2, 5, 10, 20, 50, 100];
-
-/** Moves labels apart until none overlaps, keeping their order and staying beside the plot. */
-function spreadOut(wanted) {
-  const downwards = [...wanted.keys()].sort((a, b) => wanted[a] - wanted[b]);
-  const placed = [];
-  let above = -Infinity;
-  downwards.forEach((index, position) => {
-    const lowest = BOTTOM - (downwards.length - 1 - position) * LABEL_HEIGHT;
-    above = Math.min(lowest, Math.max(wanted[index], above + LABEL_HEIGHT));
-    placed[index] = above;
-  });
-  return placed;
-}
 
 function labelledRounds(roundCount) {
   const step = ROUND_STEPS.find((one) => roundCount / one <= MOST_ROUND_LABELS);
@@ -39,8 +26,9 @@ export default function chartLayout({ lines, target, width }) {
   const least = Math.min(...totals);
   const most = Math.max(...totals, target ?? 0);
   const roundCount = lines[0].points.at(-1).round;
-  const left = Math.max(totalText(least).length, totalText(most).length) * DIGIT_WIDTH + LABEL_GAP;
-  const right = width - TAG_WIDTH;
+  const levelWidths = [least, most].map((total) => totalText(total).length * DIGIT_WIDTH);
+  const left = Math.max(ROUND_WORD_WIDTH, ...levelWidths) + LABEL_GAP;
+  const right = width - 1.5 * DIGIT_WIDTH;
   const xOf = (round) => left + ((right - left) * round) / (roundCount || 1);
   const yOf = (total) => BOTTOM - ((BOTTOM - TOP) * (total - least)) / (most - least || 1);
 
@@ -59,7 +47,6 @@ export default function chartLayout({ lines, target, width }) {
     right,
     levels,
     paths,
-    tagHeights: spreadOut(paths.map((path) => path.at(-1).y)),
     rounds: labelledRounds(roundCount).map((round) => ({ round, x: xOf(round) })),
     roundsHeight: CHART_HEIGHT - LABEL_HEIGHT / 2,
   };

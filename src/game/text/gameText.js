@@ -8,15 +8,7 @@ import { finalizedRoundsOf, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { hasTarget } from '../rules';
 import { playerById, sideById, sidesOf } from '../seating';
-import {
-  countOf,
-  inlineName,
-  joinParts,
-  listNames,
-  listSides,
-  sideDoes,
-  totalText,
-} from '../words';
+import { countOf, nameWith, joinParts, listNames, listSides, sideDoes, totalText } from '../words';
 
 export function roundTitle(game) {
   const index = openRoundOf(game)?.index ?? game.rounds.length;
@@ -51,7 +43,7 @@ export function endReasonText(game) {
     return `${sideDoes(sideById(game, sideId), 'is', 'are')} out: ${how}`;
   };
   const reasons = {
-    target: `Reached ${rules.targetScore}`,
+    target: `Reached ${rules.targetScore} points`,
     lastRound: 'Highest total',
     out: joinParts(outs.map(outText)),
   };
@@ -71,10 +63,8 @@ export function seriesText(game, wins) {
   return `${sideDoes(sideById(game, leaders[0]), 'leads', 'lead')} ${score}`;
 }
 
-export const totalsText = (game) =>
-  sidesOf(game)
-    .map(({ id, name }) => `${inlineName(name)} ${totalText(game.totals[id])}`)
-    .join(', ');
+export const totalsText = (game, sides = sidesOf(game)) =>
+  sides.map(({ id, name }) => nameWith(name, 'has', totalText(game.totals[id]))).join(', ');
 
 /** What a player should know before a move that turns `game` into `next`. */
 export function endingText(game, next) {

@@ -33,7 +33,7 @@ export function lineText(players, line) {
     case 'contract':
       return joinParts(
         [
-          line.made ? `Made ${line.contract}` : `Set: ${line.taken} of ${line.contract}`,
+          line.made ? `Made ${line.contract}` : `Set: took ${line.taken} of ${line.contract}`,
           DOUBLED_BY[line.doubledBy],
         ],
         ', ',
@@ -61,8 +61,8 @@ export function bagsAddedText({ bagsAdded }) {
 export const penaltyText = ({ penalty }) =>
   penalty > 0 ? `Bag penalty ${deltaText(-penalty)}` : '';
 
-function contractSummary({ made, contract, taken }) {
-  return `${made ? '' : 'set: '}bid\u00A0${contract}, took\u00A0${taken}`;
+function contractSummary({ made, isBlind, contract, taken }) {
+  return `${made ? '' : 'set: '}bid\u00A0${isBlind ? 'blind ' : ''}${contract}, took\u00A0${taken}`;
 }
 
 /** A side's round or adjustment in a few words, for the round table. */

@@ -2,16 +2,16 @@
  * The open round in words: its bids and its dealer.
  */
 
-import { bidsOfSide, contractOf, isNil, rowIdOf } from '../../scoring';
+import { bidsOfSide, contractOf, isBlind, isNil, rowIdOf } from '../../scoring';
 import { dealerOf, hasEntries, rowsOf, stepOf, tricksInRound } from '../round/roundShape';
 import { hasRisingDeal } from '../rules';
 import { playerById } from '../seating';
-import { bidText, countOf, inlineName, joinParts } from '../words';
+import { bidText, countOf, inlineName, joinParts, nameWith } from '../words';
 
 /** "Bid 5 + Nil", or '' before the side has bid. */
 export function contractText(side, round) {
   const bids = bidsOfSide(side, round.bids);
-  const blind = bids.find(({ kind }) => kind === 'blind');
+  const blind = bids.find(isBlind);
   const contract = !bids.every(isNil) && `Bid ${bidText(blind ?? { amount: contractOf(bids) })}`;
   return joinParts([contract, ...bids.filter(isNil).map(bidText)], ' + ');
 }
@@ -20,11 +20,7 @@ export function contractText(side, round) {
 export function partnerBidsText(game, side, round) {
   const bids = bidsOfSide(side, round.bids).filter((bid) => rowIdOf(bid) !== side.id);
   return bids
-    .map((bid) => {
-      const { name } = playerById(game, bid.playerId);
-      // "Player 1 4" would not read.
-      return `${inlineName(name)}${/\d$/.test(name) ? ' bid' : ''} ${bidText(bid)}`;
-    })
+    .map((bid) => nameWith(playerById(game, bid.playerId).name, 'bid', bidText(bid)))
     .join(', ');
 }
 

@@ -4,7 +4,7 @@
 
 import { sheetOf } from '../round/scoreSheet';
 import { sidesOf } from '../seating';
-import { endReasonText, outcomeText, partnersText } from './gameText';
+import { endReasonText, outcomeText, partnersText, totalsText } from './gameText';
 import { inlineName, joinParts, totalText } from '../words';
 
 const MOST_LINES = 20;
@@ -25,7 +25,7 @@ export function resultMessage(game) {
     .slice(-MOST_LINES)
     .map(
       ({ round, totals }) =>
-        `${round ? `Round ${round.index}` : 'Adjustment'}: ${highestFirst.map(({ id }) => totalText(totals[id])).join(' / ')}`,
+        `${round ? `After round ${round.index}` : 'After an adjustment'}: ${totalsText({ ...game, totals }, highestFirst)}`,
     );
   return joinParts([result.join('\n'), rounds.join('\n')], '\n\n');
 }
