@@ -54,7 +54,9 @@ describe('in setup', () => {
     });
     await openMenuItem('View Rules');
     expect(
-      ['Help partner', 'Ten for 200', 'A side at −250 or lower is out', 'Minimum bid'].map(isShown),
+      ['Help partner', 'Ten for 200', /^A side at −250 points or lower is out/, 'Minimum bid'].map(
+        isShown,
+      ),
     ).toEqual([true, true, true, false]);
   });
 
@@ -189,7 +191,7 @@ describe('a blind bid', () => {
     await press('Enter Bids');
     expect(isShown(/choose By team/)).toBe(false);
     await press('By player');
-    expect(isShown('A team bids blind as one: choose By team')).toBe(true);
+    expect(isShown(/^A team bids blind as one: choose By team/)).toBe(true);
   });
 
   test('that was scored stands when the past changes, and its round can still be corrected', async () => {
@@ -199,6 +201,7 @@ describe('a blind bid', () => {
         [9, 4],
       ]),
     );
+    expect(textOf('round-1')).toContain('Bid blind 8, took 9');
     await tap('adjustment-1');
     await press('Delete', 'Delete');
     await tap('round-1');
@@ -237,5 +240,17 @@ test.each([
   expect([textOf('winner'), textOf('end-reason')]).toEqual([
     'Ben & Di win',
     `After 2 rounds · ${reason}`,
+  ]);
+});
+
+test('View Rules, also on Game Over, states each rule and then its example', async () => {
+  await launchWith(play(newGame({ tenBid: 'both' }), { side: 0, points: 500 }));
+  await tap('last-game');
+  await press('View Rules');
+  expect(
+    screen.getAllByText(/^A contract of 10|^Bid 10/).map(({ props }) => props.children),
+  ).toEqual([
+    'A contract of 10 or more counts double, made or set. Overtricks score as usual.',
+    'Bid 10, take 10: +200. Take 9: −200',
   ]);
 });

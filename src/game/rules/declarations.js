@@ -10,7 +10,9 @@
  * testID               of its control, where that is not `rule-<key>`
  * isUpdatable          Update Rules offers it
  * applies(rules)       false hides it, and keeps its value
- * explain(rules)       a line under its control: its meaning, or a worked example
+ * explain(rules)       the rule in words, under its control and in View Rules
+ * example(rules)       a worked hand, which follows those words
+ * isAlwaysViewed       View Rules lists it even at its default
  * view(rules)          its rows in View Rules; by default one, once it differs from the default
  * summary(rules)       its words in a one-line summary; likewise
  * conflict(rules)      `{ [key of the field to blame]: message }`, if it cannot work with the rest

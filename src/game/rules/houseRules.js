@@ -2,9 +2,10 @@
  * The rules behind setup's House rules row. `declarations.js` says what each field means.
  */
 
-import { itemiseRound, TEN_BID } from '../../scoring';
-import { countOf, deltaText, totalText } from '../words';
+import { POINTS_PER_BID_TRICK, TEN_BID } from '../../scoring';
+import { countOf, totalText } from '../words';
 import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './ruleQueries';
+import worked from './worked';
 
 const DOUBLING = [
   ['off', 'Off'],
@@ -12,20 +13,13 @@ const DOUBLING = [
   ['both', 'Double either way'],
 ];
 
+const DOUBLES = {
+  made: 'counts double if made, and single if set',
+  both: 'counts double, made or set',
+};
+
 const offOrUpTo = (most) =>
   Array.from({ length: most + 1 }, (_, count) => [count, count ? `${count}` : 'Off']);
-
-/** What the engine gives a side whose players each bid and took `[kind, amount, taken]`. */
-function worked(rules, ...hands) {
-  const { side } = itemiseRound({
-    sides: [{ id: 'side', playerIds: [...hands.keys()] }],
-    bids: hands.flatMap(([kind, amount], playerId) => (kind ? [{ playerId, kind, amount }] : [])),
-    tricks: hands.map(([, , taken]) => taken),
-    rules: { ...rules, bagPenaltyOn: false },
-    bags: {},
-  });
-  return `${deltaText(side.delta)}${side.bagsAdded > 0 ? ` and ${countOf(side.bagsAdded, 'bag')}` : ''}`;
-}
 
 const madeAndSet = (rules, kind, amount) =>
   `${amount}, take ${amount}: ${worked(rules, [kind, amount, amount])}. Take ${amount - 1}: ${worked(rules, [kind, amount, amount - 1])}`;
@@ -40,8 +34,10 @@ const needsTricks = (key, name, least) => (rules) =>
     ? { tricksPerRound: `${name} needs at least ${least} tricks per round` }
     : undefined;
 
+const AFTER_AN_OUT = 'The game then ends, and the highest total among the others wins.';
+
 const FAILED_NIL_TRICKS = {
-  bags: ['Bags', 'They earn no points and never count toward a partner’s contract.'],
+  bags: ['Bags', 'They are bags. They earn no points and never count toward a partner’s contract.'],
   points: [
     'Bags and points',
     'They are bags that score as overtricks do, even if the partner is set.',
@@ -57,11 +53,9 @@ export default [
     initial: 'bags',
     options: Object.entries(FAILED_NIL_TRICKS).map(([value, [label]]) => [value, label]),
     applies: (rules) => allowedNilKinds(rules).length > 0,
-    explain: failedNilExample,
-    view({ failedNilTricks }) {
-      const [value, detail] = FAILED_NIL_TRICKS[failedNilTricks];
-      return [{ label: 'A failed nil’s tricks', value, detail }];
-    },
+    explain: ({ failedNilTricks }) => FAILED_NIL_TRICKS[failedNilTricks][1],
+    example: failedNilExample,
+    isAlwaysViewed: true,
   },
   {
     key: 'overtricksScore',
@@ -71,7 +65,9 @@ export default [
       [true, '1 each'],
       [false, 'Nothing'],
     ],
-    explain: (rules) => `Bid 6, take 8: ${worked(rules, ['normal', 6, 8])}`,
+    explain: ({ overtricksScore }) =>
+      `Each overtrick is a bag, and earns ${overtricksScore ? '1' : 'no'} point.`,
+    example: (rules) => `Bid 6, take 8: ${worked(rules, ['normal', 6, 8])}`,
   },
   {
     key: 'minimumBid',
@@ -80,15 +76,17 @@ export default [
     options: offOrUpTo(6),
     explain: ({ minimumBid }) =>
       minimumBid
-        ? `Each side bids at least ${minimumBid}, unless it bids only nils`
-        : 'Any bid is allowed',
+        ? `Each side bids at least ${minimumBid}, unless it bids only nils. A nil’s partner must reach it alone.`
+        : 'Any bid is allowed.',
   },
   {
     key: 'tenBid',
     label: 'Ten for 200',
     initial: 'off',
     options: DOUBLING,
-    explain: (rules) => `Bid ${madeAndSet(rules, 'normal', TEN_BID)}`,
+    explain: ({ tenBid }) =>
+      `A contract of ${TEN_BID} or more ${tenBid === 'off' ? 'scores as any other' : `${DOUBLES[tenBid]}. Overtricks score as usual`}.`,
+    example: (rules) => `Bid ${madeAndSet(rules, 'normal', TEN_BID)}`,
     conflict: needsTricks('tenBid', 'Ten for 200', TEN_BID),
   },
   {
@@ -98,8 +96,10 @@ export default [
     options: DOUBLING,
     explain: (rules) =>
       rules.blindBid === 'off'
-        ? `No side bids ${LEAST_BLIND_BID} or more unseen`
-        : `Blind ${madeAndSet(rules, 'blind', LEAST_BLIND_BID)}`,
+        ? `No side bids ${LEAST_BLIND_BID} or more unseen.`
+        : `A side may bid ${LEAST_BLIND_BID} or more before it sees its cards. That contract ${DOUBLES[rules.blindBid]}.`,
+    example: (rules) =>
+      rules.blindBid !== 'off' && `Blind ${madeAndSet(rules, 'blind', LEAST_BLIND_BID)}`,
     conflict: needsTricks('blindBid', 'A blind bid', LEAST_BLIND_BID),
   },
   {
@@ -112,8 +112,8 @@ export default [
     applies: (rules) => rules.allowBlindNil || rules.blindBid !== 'off',
     explain: ({ blindDeficit }) =>
       blindDeficit
-        ? `A side may go blind from ${blindDeficit} behind the leader`
-        : 'Anyone may go blind',
+        ? `A side may bid Blind Nil or blind only when it is ${countOf(blindDeficit, 'point')} or more behind the leader.`
+        : 'Any side may bid blind, whatever the score.',
   },
   {
     key: 'firstHandBidsItself',
@@ -125,8 +125,9 @@ export default [
     ],
     explain: (rules) =>
       rules.firstHandBidsItself
-        ? `Round 1 has no bids. Take 8: ${worked(rules, [null, 0, 8])}, and no bags`
-        : 'Round 1 is bid as usual',
+        ? `Round 1 has no bids. Each trick is ${POINTS_PER_BID_TRICK} points, and none is a bag.`
+        : 'Round 1 is bid as usual.',
+    example: (rules) => rules.firstHandBidsItself && `Take 8: ${worked(rules, [null, 0, 8])}`,
   },
   {
     key: 'losingScore',
@@ -137,8 +138,8 @@ export default [
     isLoss: true,
     explain: ({ losingScore }) =>
       losingScore
-        ? `A side at ${totalText(losingScore)} or lower is out`
-        : 'No score is too low to play on',
+        ? `A side at ${totalText(losingScore)} points or lower is out. ${AFTER_AN_OUT}`
+        : 'No score is too low to play on.',
   },
   {
     key: 'setLimit',
@@ -147,7 +148,7 @@ export default [
     options: offOrUpTo(5),
     explain: ({ setLimit }) =>
       setLimit
-        ? `A side that is set ${countOf(setLimit, 'time')} is out`
-        : 'Any number of sets plays on',
+        ? `A side that is set ${countOf(setLimit, 'time')} is out. ${AFTER_AN_OUT}`
+        : 'A side plays on however often it is set.',
   },
 ].map((rule) => ({ ...rule, isHouse: true }));

@@ -5,6 +5,7 @@
 import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { countOf, deltaText, onOrOff } from '../words';
 import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './ruleQueries';
+import worked from './worked';
 
 const POINT_VALUES = [1, 1000];
 
@@ -12,7 +13,7 @@ const PROGRESSIVE_ENDING = `The game ends after round ${PROGRESSIVE_ROUNDS}. The
 
 const ROUND_STYLES = { fixed: 'Fixed Target', progressive: 'Progressive' };
 
-const nilRules = (name, allowKey, valueKey, initial) => [
+const nilRules = (name, meaning, allowKey, valueKey, initial) => [
   {
     key: allowKey,
     label: `${name} allowed`,
@@ -22,7 +23,8 @@ const nilRules = (name, allowKey, valueKey, initial) => [
       {
         label: name,
         value: isAllowed ? 'Allowed' : 'Not allowed',
-        detail: isAllowed ? `${deltaText(worth)} if made, ${deltaText(-worth)} if failed` : '',
+        detail: isAllowed ? meaning : '',
+        example: isAllowed ? `${deltaText(worth)} if made, ${deltaText(-worth)} if failed` : '',
       },
     ],
     summary: (rules) => (rules[allowKey] ? `${name} ${rules[valueKey]}` : `No ${name}`),
@@ -67,7 +69,8 @@ export default [
       {
         label: 'Contract',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
-        detail: `Won if made, lost if set. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
+        detail: `A side wins that for each trick it bid if it takes at least as many, and loses it if not. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
+        example: `Bid 4, take 5: ${worked(rules, ['normal', 4, 5])}. Take 3: ${worked(rules, ['normal', 4, 3])}`,
       },
     ],
     summary: (rules) => (hasTarget(rules) ? `To ${rules.targetScore}` : ROUND_STYLES.progressive),
@@ -90,8 +93,20 @@ export default [
     applies: (rules) => !hasTarget(rules),
     explain: () => 'Deal 1 card in round 1, 2 in round 2, and so on.',
   },
-  ...nilRules('Nil', 'allowNil', 'nilValue', 100),
-  ...nilRules('Blind Nil', 'allowBlindNil', 'blindNilValue', 200),
+  ...nilRules(
+    'Nil',
+    'A bid to take no tricks, scored apart from a partner’s contract.',
+    'allowNil',
+    'nilValue',
+    100,
+  ),
+  ...nilRules(
+    'Blind Nil',
+    'A Nil bid before seeing the cards.',
+    'allowBlindNil',
+    'blindNilValue',
+    200,
+  ),
   {
     key: 'bagPenaltyOn',
     label: 'Bag penalty',

@@ -17,10 +17,15 @@ export function ruleValueText({ options, range, suggestion, initial }, value) {
   return suggestion && value === initial ? 'Off' : totalText(value);
 }
 
+export const ruleWithExample = (rule, rules) =>
+  joinParts([rule.explain?.(rules), rule.example?.(rules)], '\n');
+
 function plainView(rule, rules) {
-  if (rule.beside || !isInUse(rule, rules)) return [];
+  if (rule.beside || !(rule.isAlwaysViewed || isInUse(rule, rules))) return [];
   const value = ruleValueText(rule, rules[rule.key]);
-  return [{ label: rule.label, value, detail: rule.explain?.(rules) }];
+  return [
+    { label: rule.label, value, detail: rule.explain?.(rules), example: rule.example?.(rules) },
+  ];
 }
 
 export const describeRules = (rules) =>

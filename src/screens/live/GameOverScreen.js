@@ -64,6 +64,11 @@ export default function GameOverScreen() {
             onPress={() => navigation.navigate('CorrectRound', { roundId: lastRound.id })}
           />
         )}
+        <PushButton
+          label="View Rules"
+          kind="link"
+          onPress={() => navigation.navigate('ViewRules', { rules: game.rules })}
+        />
         {isEnded && <PushButton label="Rematch" kind="link" onPress={rematch} />}
       </View>
       {sheet}

@@ -81,7 +81,7 @@ export default function LiveGameScreen() {
         onPress={() => navigation.navigate('AdjustScore')}
         style={styles.adjust}
       />
-      {overlay === 'menu' && <GameMenu onEndGame={askToEnd} onClosed={closeOverlay} />}
+      {overlay === 'menu' && <GameMenu game={game} onEndGame={askToEnd} onClosed={closeOverlay} />}
       {overlay === 'end' && (
         <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />
       )}

@@ -10,6 +10,7 @@ import AppText from '../../design-system/components/AppText';
 import MenuSheet from '../../design-system/components/MenuSheet';
 import PushButton from '../../design-system/components/PushButton';
 import { readRuleNumber } from '../../game/forms/formValues';
+import { ruleWithExample } from '../../game/text/ruleText';
 import { totalText } from '../../game/words';
 import { wholeNumber } from '../../game/valueSchemas';
 
@@ -19,7 +20,7 @@ const SWITCH_OPTIONS = [
 ];
 
 export default function HouseRuleChooser({ rule, rules, onChoose, onClosed }) {
-  const explain = (value) => rule.explain?.({ ...rules, [rule.key]: value });
+  const explain = (value) => ruleWithExample(rule, { ...rules, [rule.key]: value });
   if (!rule.range) {
     const items = (rule.options ?? SWITCH_OPTIONS).map(([value, label]) => ({
       label,

@@ -12,7 +12,7 @@ import LinkRow from '../../design-system/components/LinkRow';
 import Panel from '../../design-system/components/Panel';
 import { space } from '../../design-system/tokens';
 import { applies, RULES } from '../../game/rules';
-import { ruleValueText } from '../../game/text/ruleText';
+import { ruleValueText, ruleWithExample } from '../../game/text/ruleText';
 import HouseRuleChooser from './HouseRuleChooser';
 
 const useStyles = themedStyles((palette) => ({
@@ -41,7 +41,7 @@ export default function HouseRulesScreen() {
             <LinkRow
               testID={`rule-${rule.key}`}
               label={rule.label}
-              detail={rule.explain?.(rules)}
+              detail={ruleWithExample(rule, rules)}
               value={ruleValueText(rule, rules[rule.key])}
               onPress={() => setOpened(rule)}
             />
