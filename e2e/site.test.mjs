@@ -3,37 +3,24 @@
  */
 
 import assert from 'node:assert/strict';
-import { cp, mkdir, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, mkdtemp, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { chromium } from 'playwright-core';
-import { BUILT_SITE, launchOptions, PHONE, serve, startBrowser } from './support/browser.mjs';
+import { launchOptions, PHONE, serve } from './support/browser.mjs';
+import {
+  isSamePage,
+  makeHost,
+  markPage,
+  openTab,
+  phoneOnHost,
+  scratch,
+  storedOffline,
+} from './support/host.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import scorekeeper from './support/scorekeeper.mjs';
 
 const { PLAIN_HAND, newGame } = games;
-
-const scratch = await mkdtemp(join(tmpdir(), 'spades-site-'));
-after(() => rm(scratch, { recursive: true }));
-
-/** A host with the site in its folder `spades`, and another page beside it. */
-async function makeHost() {
-  const root = await mkdtemp(join(scratch, 'host-'));
-  await cp(BUILT_SITE, join(root, 'spades'), { recursive: true });
-  await writeFile(join(root, 'other.html'), '<!doctype html><title>Other</title>');
-  return root;
-}
-
-async function phoneOnHost(t, options, launch) {
-  const root = await makeHost();
-  const browser = await startBrowser(root, launch);
-  t.after(() => browser.stop());
-  const page = await browser.newPhone(options);
-  const url = `${browser.url}spades/`;
-  await page.goto(url);
-  return { browser, page, url, folder: join(root, 'spades'), me: scorekeeper(page) };
-}
 
 /** A browser with a profile on disk, which private windows lack. */
 async function phoneWithProfile(t, preferences = {}) {
@@ -49,20 +36,6 @@ async function phoneWithProfile(t, preferences = {}) {
   t.after(() => context.close().then(server.close));
   return { page: await context.newPage(), url: `${server.url}spades/` };
 }
-
-async function openTab(page, url) {
-  const tab = await page.context().newPage();
-  await tab.goto(url);
-  return tab;
-}
-
-const storedOffline = (page) =>
-  page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
-const markPage = (page) =>
-  page.evaluate(() => {
-    window.isMarked = true;
-  });
-const isSamePage = (page) => page.evaluate(() => window.isMarked === true);
 
 test('the site can be installed from a sub-folder', async (t) => {
   const { page, url } = await phoneWithProfile(t);
