@@ -2,6 +2,9 @@
  * The manifest, and a service worker that stores every file of the site.
  */
 
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const icon = (size, purpose) => ({
@@ -10,6 +13,22 @@ const icon = (size, purpose) => ({
   type: 'image/png',
   purpose,
 });
+
+const integrityOf = (path) =>
+  `sha256-${createHash('sha256').update(readFileSync(path)).digest('base64')}`;
+
+/** The worker then fails to install unless the host has every file exactly as it was built. */
+function requireWholeVersion({ workbox }) {
+  const withIntegrity = (entry) => ({
+    ...entry,
+    integrity: integrityOf(join(workbox.globDirectory, entry.url)),
+  });
+  Object.assign(workbox, {
+    manifestTransforms: [(entries) => ({ manifest: entries.map(withIntegrity) })],
+    // The plugin would list the manifest a second time.
+    additionalManifestEntries: [],
+  });
+}
 
 export default VitePWA({
   // A new worker waits until every window of the old one has closed, and nothing hurries it.
@@ -24,9 +43,9 @@ export default VitePWA({
     background_color: '#1D1D41',
     icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
   },
+  integration: { beforeBuildServiceWorker: requireWholeVersion },
   workbox: {
     globPatterns: ['**/*'],
-    globIgnores: ['manifest.webmanifest'],
     // So that a first visit, too, can lose its connection before it has opened every screen.
     clientsClaim: true,
     // The app is one page. Others in its folder are not ours to answer for.
