@@ -68,7 +68,7 @@ phoneTest(
 
     const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
     assert.equal(undated(await backUp(me)), undated(SAMPLE));
-    await me.sees('Backup saved');
+    await me.sees('Check your downloads');
     await check('backup-report');
     assert.deepEqual(problems, []);
   },
@@ -77,14 +77,69 @@ phoneTest(
 phoneTest('the file chooser opens while the tap still counts as the user’s', {}, async (me) => {
   await me.openTab('History');
   await me.page.evaluate(() => {
-    document.addEventListener('click', ({ target }) => {
-      if (target.type === 'file') window.wasActivated = navigator.userActivation.isActive;
-    });
+    const { showPicker } = HTMLInputElement.prototype;
+    HTMLInputElement.prototype.showPicker = function watched() {
+      window.wasActivated = navigator.userActivation.isActive;
+      showPicker.call(this);
+    };
   });
   await restore(me, '');
   await me.sees(/is empty/);
   assert.equal(await me.page.evaluate(() => window.wasActivated), true);
 });
+
+/**
+ * Backs up in a browser with a share sheet, which Chromium on Linux lacks. This one is as strict as
+ * any: it opens only during a tap, and takes only text. It first fails with each of `errorNames`.
+ */
+async function backUpWithShareSheet(me, ...errorNames) {
+  await me.page.evaluate((names) => {
+    navigator.canShare = () => true;
+    navigator.share = async ({ files: [file] }) => {
+      const isText = file.type === 'text/plain' && file.name.endsWith('.txt');
+      const name = isText && window.event?.type === 'click' ? names.shift() : 'NotAllowedError';
+      if (name) throw new DOMException('Not shared', name);
+      window.sharedText = await file.text();
+    };
+  }, errorNames);
+  await me.press('Back');
+  await me.openTab('History');
+  await choose(me, 'Back up');
+  await me.sees('Backup ready');
+}
+
+phoneTest(
+  'a backup goes to the share sheet, and what was shared restores',
+  holding(games.newGame()),
+  async (me) => {
+    await backUpWithShareSheet(me, 'AbortError');
+    await me.press('Share');
+    assert.deepEqual(await auditScreen(me.page, 'backup-ready'), []);
+    await me.sees('Backup ready');
+    await me.press('Share');
+    await dismiss(me, 'Backup shared');
+
+    const file = await me.page.evaluate(() => window.sharedText);
+    await me.page.evaluate(() => localStorage.clear());
+    await me.page.reload();
+    await me.openTab('History');
+    await restore(me, file);
+    await me.sees('Added: 1 game');
+  },
+);
+
+phoneTest(
+  'a backup that the share sheet refuses can be downloaded',
+  holding(games.newGame()),
+  async (me) => {
+    await backUpWithShareSheet(me, 'NotAllowedError');
+    await me.press('Share');
+    await me.sees('Could not share');
+    const [download] = await Promise.all([me.page.waitForEvent('download'), me.press('Download')]);
+    assert.equal(JSON.parse(await readFile(await download.path(), 'utf8')).games.length, 1);
+    await dismiss(me, 'Check your downloads');
+  },
+);
 
 phoneTest('the browser’s Back cancels a restore', {}, async (me) => {
   await me.openTab('History');

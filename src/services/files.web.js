@@ -1,5 +1,5 @@
 /**
- * The browser's twin of files.js: a download, and a file chooser.
+ * The browser's twin of files.js: a download or the share sheet, and a file chooser.
  */
 
 /* eslint-env browser */
@@ -7,15 +7,36 @@
 // The browser reads the blob after the click, and never says when it has finished.
 const DOWNLOAD_MS = 60000;
 
-/** Always resolves true: a page is not told whether a download was kept. */
+function download(file) {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: file.name }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  return 'downloading';
+}
+
+const share = (files) =>
+  navigator.share({ files }).then(
+    () => 'shared',
+    ({ name }) => (name === 'AbortError' ? 'ready' : 'notShared'),
+  );
+
+/**
+ * A page is never told whether a file was kept, so this resolves to an `outcome` and not to true.
+ * With no share sheet that is 'downloading'. A share sheet opens only straight after a tap, so
+ * there it is 'ready', with a `handOver` whose `share()` and `download()` give the next outcome.
+ */
 export async function saveTextFile(fileName, pieces) {
   const parts = [];
   // One blob of all the text at once would hold up the screen.
   for await (const piece of pieces) parts.push(new Blob([piece]));
-  const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
-  return true;
+  const file = new File(parts, fileName, { type: 'application/json' });
+  // Chromium refuses to share JSON, whatever `canShare` says.
+  const files = [new File(parts, fileName.replace(/json$/, 'txt'), { type: 'text/plain' })];
+  if (!navigator.canShare?.({ files })) return { outcome: download(file) };
+  return {
+    outcome: 'ready',
+    handOver: { share: () => share(files), download: () => download(file) },
+  };
 }
 
 export async function pickTextFile() {
@@ -25,9 +46,9 @@ export async function pickTextFile() {
   await new Promise((resolve) => {
     input.addEventListener('change', resolve);
     input.addEventListener('cancel', resolve);
-    input.click();
-  });
-  input.remove();
+    // WebKit ignores `click()` once the tap's own event is over.
+    input.showPicker();
+  }).finally(() => input.remove());
   const [file] = input.files;
   if (!file) return null;
   return { name: file.name, size: file.size, read: () => file.text(), release: async () => {} };

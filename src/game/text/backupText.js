@@ -1,5 +1,5 @@
 /**
- * What a backup and a restore report: a `title` and its `lines`, or null for nothing.
+ * What a backup and a restore report: a `title` and its `lines`.
  */
 
 import { countOf, joinParts } from '../words';
@@ -13,12 +13,33 @@ const recordsText = ({ games, templates }) =>
 const lineIfAny = (label, counts) =>
   recordsText(counts) ? [`${label}: ${recordsText(counts)}`] : [];
 
+const BACKUP_ENDINGS = {
+  done: { title: 'Backup saved', advice: [] },
+  ready: {
+    title: 'Backup ready',
+    advice: ['It is not saved yet. Share it to your files or another device, or download it.'],
+  },
+  notShared: {
+    title: 'Could not share',
+    advice: ['The backup is not saved yet. Try again, or download it.'],
+  },
+  shared: { title: 'Backup shared', advice: ['Check that it arrived where you sent it.'] },
+  downloading: {
+    title: 'Check your downloads',
+    advice: ['The browser was asked to download the backup. Make sure that it arrived.'],
+  },
+};
+
 export function backupReport({ outcome, reason, saved, leftOut }) {
   if (outcome === 'refused') return { title: 'Could not back up', lines: [reason] };
-  if (outcome === 'cancelled') return null;
+  const { title, advice } = BACKUP_ENDINGS[outcome];
   return {
-    title: 'Backup saved',
-    lines: [...lineIfAny('In the file', saved), ...lineIfAny('Unreadable, so left out', leftOut)],
+    title,
+    lines: [
+      ...lineIfAny('In the file', saved),
+      ...lineIfAny('Unreadable, so left out', leftOut),
+      ...advice,
+    ],
   };
 }
 

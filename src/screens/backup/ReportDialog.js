@@ -1,5 +1,5 @@
 /**
- * How a backup or a restore ended.
+ * How a backup or a restore ended. `children` are actions that follow from it.
  */
 
 import { ScrollView, StyleSheet } from 'react-native';
@@ -11,7 +11,13 @@ import { space } from '../../design-system/tokens';
 
 const styles = StyleSheet.create({ body: { gap: space.sm, paddingBottom: space.sm } });
 
-export default function ReportDialog({ title, lines, onClosed }) {
+export default function ReportDialog({
+  title,
+  lines,
+  closeLabel = 'Done',
+  onClosed,
+  children = null,
+}) {
   return (
     <Overlay kind="dialog" title={title} onClosed={onClosed}>
       {(close) => (
@@ -21,7 +27,8 @@ export default function ReportDialog({ title, lines, onClosed }) {
               <AppText key={line}>{line}</AppText>
             ))}
           </ScrollView>
-          <PushButton label="Done" onPress={close} />
+          {children}
+          <PushButton label={closeLabel} kind={children ? 'outline' : 'primary'} onPress={close} />
         </>
       )}
     </Overlay>
@@ -31,5 +38,7 @@ export default function ReportDialog({ title, lines, onClosed }) {
 ReportDialog.propTypes = {
   title: PropTypes.string.isRequired,
   lines: PropTypes.arrayOf(PropTypes.string).isRequired,
+  closeLabel: PropTypes.string,
   onClosed: PropTypes.func.isRequired,
+  children: PropTypes.node,
 };

@@ -6,11 +6,12 @@ import { useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import IconButton from '../../design-system/components/IconButton';
 import MenuSheet from '../../design-system/components/MenuSheet';
-import { backupReport, restoreReport } from '../../game/text/backupText';
+import { restoreReport } from '../../game/text/backupText';
 import { pickTextFile } from '../../services/files';
 import backUp from '../../store/backup/backUp';
 import restore, { refusedFor } from '../../store/backup/restore';
 import { useStoreApi } from '../../store/StoreContext';
+import BackupDialog from '../backup/BackupDialog';
 import ProgressDialog from '../backup/ProgressDialog';
 import ReportDialog from '../backup/ReportDialog';
 
@@ -19,18 +20,27 @@ export default function HistoryMenu() {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const [job, setJob] = useState(null);
+  const [backup, setBackup] = useState(null);
   const [report, setReport] = useState(null);
 
   const finishJob = (result) => {
     setJob(null);
-    setReport(result);
+    job.show(result);
   };
 
   const startBackup = () =>
-    setJob({ title: 'Backing up', run: (work) => backUp(store, work).then(backupReport) });
+    setJob({
+      title: 'Backing up',
+      run: (work) => backUp(store, work),
+      show: (result) => result.outcome !== 'cancelled' && setBackup(result),
+    });
 
   const startRestore = (file) =>
-    setJob({ title: 'Restoring', run: (work) => restore(store, file, work).then(restoreReport) });
+    setJob({
+      title: 'Restoring',
+      run: (work) => restore(store, file, work),
+      show: (result) => setReport(restoreReport(result)),
+    });
 
   const chooseBackup = () =>
     pickTextFile().then(
@@ -58,7 +68,8 @@ export default function HistoryMenu() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <MenuSheet title="Your games" items={items} onClosed={() => setIsOpen(false)} />}
-      {job && <ProgressDialog {...job} onResult={finishJob} />}
+      {job && <ProgressDialog title={job.title} run={job.run} onResult={finishJob} />}
+      {backup && <BackupDialog backup={backup} onClosed={() => setBackup(null)} />}
       {report && <ReportDialog {...report} onClosed={() => setReport(null)} />}
     </>
   );

@@ -14,6 +14,7 @@ const totalOf = ({ games, templates }) => games + templates;
 /**
  * Resolves to an `outcome`: 'done' with the counts `saved` and `leftOut`, 'cancelled', or 'refused'
  * with a `reason`. It never rejects. The system's dialog opens once `clearScreen()` has resolved.
+ * A browser cannot know 'done', and gives the outcome of its `saveTextFile` with the counts.
  */
 export default async function backUp(store, { signal, onProgress, clearScreen }) {
   const { storage } = store.getState();
@@ -41,9 +42,10 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
 
   try {
     const fileName = `spades-score-${moment().format('YYYY-MM-DD')}.json`;
-    if (!(await saveTextFile(fileName, pieces()))) return { outcome: 'cancelled' };
+    const delivery = await saveTextFile(fileName, pieces());
+    if (!delivery) return { outcome: 'cancelled' };
     const leftOut = Object.fromEntries(LISTS.map((list) => [list, stored[list] - saved[list]]));
-    return { outcome: 'done', saved, leftOut };
+    return { ...(delivery === true ? { outcome: 'done' } : delivery), saved, leftOut };
   } catch (error) {
     if (error instanceof Refusal)
       return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };
