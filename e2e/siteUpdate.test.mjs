@@ -1,5 +1,5 @@
 /**
- * Visits to a host while one build of the site is being replaced by another.
+ * Visits to a host that cannot be reached, or on which one build is being replaced by another.
  */
 
 import assert from 'node:assert/strict';
@@ -7,7 +7,16 @@ import { execFileSync } from 'node:child_process';
 import { cp, readdir, rename, rm, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { openTab, phoneOnHost, scratch, storedOffline } from './support/host.mjs';
+import auditScreen from './support/auditScreen.mjs';
+import {
+  isSamePage,
+  markPage,
+  openTab,
+  phoneOnHost,
+  scratch,
+  storedOffline,
+} from './support/host.mjs';
+import makeUnsavedBid from './support/makeUnsavedBid.mjs';
 import { games, holding } from './support/phoneTest.mjs';
 import scorekeeper from './support/scorekeeper.mjs';
 
@@ -50,10 +59,13 @@ async function considerWorker() {
   if (navigator.serviceWorker.controller) await ended(await registration.update());
 }
 
+const versionIn = async (tab) =>
+  (await tab.locator('script[type=module]').getAttribute('src')).split('/')[1];
+
 /** Opens the site and closes it again. `phone` is a tab that rests on the host's other page. */
-async function visit({ url }, phone) {
+async function visit({ url }, phone, meanwhile = (tab) => tab.evaluate(considerWorker)) {
   const tab = await openTab(phone, url);
-  await tab.evaluate(considerWorker);
+  await meanwhile(tab);
   await tab.close();
   const registration = await phone.evaluateHandle(
     (scope) => navigator.serviceWorker.getRegistration(scope),
@@ -72,8 +84,7 @@ async function assertInstalled({ url, folder }, phone, version) {
   await me.seesEach('total', [71, 50]);
   await me.press('Enter Bids');
   await me.byId('plus-0').waitFor();
-  const script = await me.page.locator('script[type=module]').getAttribute('src');
-  assert.equal(script.split('/')[1], version);
+  assert.equal(await versionIn(me.page), version);
   await me.page.close();
   await rename(`${folder}-away`, folder);
 }
@@ -123,4 +134,91 @@ test('a version is not installed while one of its files is half written', async 
   await makeWhole(host);
   await visit(host, phone);
   await assertInstalled(host, phone, NEXT);
+});
+
+test('an update waits for the next launch', async (t) => {
+  const { host, phone } = await installOldVersion(t);
+  await makeWhole(host);
+  await visit(host, phone, async (tab) => {
+    await markPage(tab);
+    await tab.evaluate(considerWorker);
+    await scorekeeper(tab).play(...games.PLAIN_HAND);
+    assert.ok(await isSamePage(tab));
+    await tab.reload();
+    assert.equal(await versionIn(tab), OLD);
+  });
+  const relaunched = await openTab(phone, host.url);
+  assert.equal(await versionIn(relaunched), NEXT);
+  await scorekeeper(relaunched).seesEach('total', [142, 100]);
+});
+
+/** A first visit, with `mishap` run just as it asks for Setup's script. */
+async function interruptedFirstVisit(t, options, mishap) {
+  const host = await phoneOnHost(t);
+  // Its worker has stored nothing yet.
+  const page = await host.browser.newPhone({ ...options, serviceWorkers: 'block' });
+  const held = new Promise((resolve) => {
+    page.route('**/SetupScreen-*.js', resolve, { times: 1 });
+  });
+  await page.goto(host.url);
+  const request = await held;
+  await mishap({ ...host, page, request });
+  return scorekeeper(page);
+}
+
+async function loseConnection({ page, request }) {
+  await page.context().setOffline(true);
+  await request.abort('internetdisconnected');
+}
+
+async function replaceSite(host) {
+  await makeWhole(host);
+  await host.request.continue();
+}
+
+const reloadBy = (me, label) => Promise.all([me.page.waitForEvent('load'), me.press(label)]);
+
+test('a screen lost with the connection says so, and opens once the site can be reached', async (t) => {
+  const me = await interruptedFirstVisit(t, {}, loseConnection);
+  await me.press('New Game');
+  await me.sees('Part of the app did not load');
+  assert.deepEqual(await auditScreen(me.page, 'not-loaded'), []);
+  await markPage(me.page);
+  await me.press('Try again');
+  await me.sees(/The site cannot be reached/);
+  assert.ok(await isSamePage(me.page));
+
+  await me.page.context().setOffline(false);
+  await reloadBy(me, 'Try again');
+  await me.start();
+  await me.seesEach('total', [0, 0]);
+});
+
+test('a screen lost to an update opens from the new version', async (t) => {
+  const me = await interruptedFirstVisit(t, {}, replaceSite);
+  await me.press('New Game');
+  await me.sees(/the site may have been updated/);
+  await reloadBy(me, 'Try again');
+  await me.start();
+  await me.seesEach('total', [0, 0]);
+});
+
+test('a lost screen leaves the game playable, and an unsaved change is not dropped unasked', async (t) => {
+  const me = await interruptedFirstVisit(t, AFTER_ONE_ROUND, loseConnection);
+  const freeStorage = await makeUnsavedBid(me);
+  await me.press('Back');
+  await me.press('Back');
+  await me.press('New Game');
+  await me.press('Back to Games');
+  await me.sees('Not saved');
+  await me.press('New Game');
+  await me.button('Discard and try again').waitFor();
+  assert.equal(await me.button('Try again').count(), 0);
+  assert.deepEqual(await auditScreen(me.page, 'not-loaded-unsaved'), []);
+
+  await me.page.context().setOffline(false);
+  await freeStorage();
+  await reloadBy(me, 'Try again');
+  await me.press('Enter Bids');
+  await me.seesEach('value', [1]);
 });

@@ -78,6 +78,8 @@ export default defineConfig(({ mode }) => ({
     outDir: here('../dist/web'),
     emptyOutDir: true,
     chunkSizeWarningLimit: 1500,
+    // WebKit never asks again for a script whose preload failed, even after a reload.
+    modulePreload: false,
     rolldownOptions: {
       moduleTypes,
       // Of the gesture library a launch needs only the root view.

@@ -7,10 +7,16 @@ import createPacer from '../utils/createPacer';
 
 const loaders = [];
 
+export class NotLoaded extends Error {}
+
 /** `importModule` gives a promise of a module whose default export is the component. */
 export default function deferred(importModule, { isFirst = false } = {}) {
+  const importOrSayWhy = () =>
+    importModule().catch((cause) => {
+      throw new NotLoaded(cause.message, { cause });
+    });
   // `lazy` alone would draw nothing for a moment even if the module had arrived.
-  const loaded = { Component: lazy(importModule) };
+  const loaded = { Component: lazy(importOrSayWhy) };
   const load = async () => {
     loaded.Component = (await importModule()).default;
   };
@@ -27,7 +33,7 @@ export default function deferred(importModule, { isFirst = false } = {}) {
   };
 }
 
-/** A module that fails to arrive is left to `lazy`, which reports that when it is opened. */
+/** A module that fails to arrive is left to `lazy`, which throws `NotLoaded` when it is opened. */
 export async function loadDeferred() {
   const pause = createPacer();
   while (loaders.length > 0) {

@@ -4,10 +4,17 @@
 
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { NotLoaded } from '../design-system/deferred';
 import CrashScreen from '../screens/launch/CrashScreen';
+import NotLoadedScreen from '../screens/launch/NotLoadedScreen';
 import StorageProblemScreen from '../screens/launch/StorageProblemScreen';
 import { useAppState } from '../store/StoreContext';
 import AppStack from './AppStack';
+
+function renderFailure({ error, resetErrorBoundary }) {
+  const Failure = error instanceof NotLoaded ? NotLoadedScreen : CrashScreen;
+  return <Failure resetErrorBoundary={resetErrorBoundary} />;
+}
 
 export default function LaunchGate() {
   const launch = useAppState((state) => state.launch);
@@ -17,7 +24,7 @@ export default function LaunchGate() {
   if (launch === 'loading') return null;
   if (launch !== 'ready') return <StorageProblemScreen problem={launch} load={load} />;
   return (
-    <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setHasCrashed(true)}>
+    <ErrorBoundary fallbackRender={renderFailure} onError={() => setHasCrashed(true)}>
       <AppStack resumesGame={!hasCrashed} />
     </ErrorBoundary>
   );
