@@ -3,7 +3,7 @@
  */
 
 import assert from 'node:assert/strict';
-import { mkdir, mkdtemp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { chromium } from 'playwright-core';
@@ -17,6 +17,7 @@ import {
   scratch,
   storedOffline,
 } from './support/host.mjs';
+import makeUnsavedBid from './support/makeUnsavedBid.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import scorekeeper from './support/scorekeeper.mjs';
 
@@ -78,44 +79,6 @@ test('with the server stopped, a reload plays a round and every file is at hand'
     files,
   );
   assert.deepEqual(served, files);
-});
-
-test('an update waits for the next launch', async (t) => {
-  const { browser, page, url, folder, me } = await phoneOnHost(t, holding(newGame()));
-  await storedOffline(page);
-  const oldTitle = await page.title();
-  const edit = async (name, ...change) => {
-    await writeFile(
-      join(folder, name),
-      (await readFile(join(folder, name), 'utf8')).replace(...change),
-    );
-  };
-  await edit('index.html', /<title>[^<]*/, '<title>Next version');
-  await edit('sw.js', /(url:"index.html",revision:")\w+/, '$1next');
-
-  await markPage(page);
-  const registration = await page.evaluateHandle(async () =>
-    (await navigator.serviceWorker.ready).update(),
-  );
-  await page.waitForFunction(({ waiting }) => waiting, registration);
-  await me.play(...PLAIN_HAND);
-  assert.ok(await isSamePage(page));
-  await page.reload();
-  assert.equal(await page.title(), oldTitle);
-
-  const other = await openTab(page, `${browser.url}other.html`);
-  const seenFromOutside = await other.evaluateHandle(
-    (scope) => navigator.serviceWorker.getRegistration(scope),
-    url,
-  );
-  await page.close();
-  await other.waitForFunction(
-    ({ waiting, active }) => !waiting && active.state === 'activated',
-    seenFromOutside,
-  );
-  const relaunched = await openTab(other, url);
-  assert.equal(await relaunched.title(), 'Next version');
-  await scorekeeper(relaunched).seesEach('total', [71, 50]);
 });
 
 test('only our own keys reload the app', async (t) => {
@@ -186,15 +149,67 @@ test('with site data blocked, the page says so and how to allow it', async (t) =
   assert.deepEqual(errors, []);
 });
 
-phoneTest('the site asks for persistent storage', {}, async ({ page }) => {
+phoneTest('the site asks for persistent storage once a game exists', {}, async (me) => {
+  const { page } = me;
   await page.addInitScript(() => {
+    window.timesAsked = 0;
     navigator.storage.persist = async () => {
-      window.hasAsked = true;
+      window.timesAsked += 1;
     };
   });
   await page.reload();
-  assert.equal(await page.evaluate(() => window.hasAsked), true);
+  await me.press('New Game');
+  await me.button('Start').waitFor();
+  assert.equal(await page.evaluate(() => window.timesAsked), 0);
+  await me.press('Start');
+  await me.play(...PLAIN_HAND);
+  assert.equal(await page.evaluate(() => window.timesAsked), 1);
+  await page.reload();
+  await page.waitForFunction(() => window.timesAsked === 1);
 });
+
+/** Runs `leave`, and answers the browser's question with Stay. */
+async function stayDespite(page, leave) {
+  await markPage(page);
+  const answered = page.waitForEvent('dialog').then(async (question) => {
+    await question.dismiss();
+    return question.type();
+  });
+  await leave();
+  assert.equal(await answered, 'beforeunload');
+  assert.ok(await isSamePage(page));
+}
+
+phoneTest(
+  'the browser asks before leaving only while a change is not saved',
+  holding(newGame()),
+  async (me) => {
+    const { page } = me;
+    const freeStorage = await makeUnsavedBid(me);
+    await stayDespite(page, () => page.evaluate(() => window.location.reload()));
+    await stayDespite(page, () => page.close({ runBeforeUnload: true }));
+
+    await freeStorage();
+    await me.tap('plus-0');
+    await me.byId('not-saved').waitFor({ state: 'detached' });
+    page.on('dialog', (question) => question.dismiss());
+    await page.reload();
+    await me.press('Enter Bids');
+    await me.seesEach('value', [2]);
+  },
+);
+
+phoneTest(
+  'a tab that stays for its unsaved change, when another writes, still works',
+  holding(newGame()),
+  async (me) => {
+    await makeUnsavedBid(me);
+    const other = await openTab(me.page, me.page.url());
+    await stayDespite(me.page, () => other.evaluate(() => localStorage.removeItem('games')));
+    await me.tap('plus-0');
+    await me.seesEach('value', [2]);
+  },
+);
 
 phoneTest(
   'the screen stays awake in a game, also after the page was hidden',

@@ -23,9 +23,8 @@ AppRegistry.runApplication(name, {
 
 if (!isBlocked) {
   followOtherTabs();
-  // A page served over plain http has neither of these.
-  navigator.storage?.persist();
   if (import.meta.env.PROD) {
+    // A page on plain http has no worker.
     window.addEventListener('load', () => navigator.serviceWorker?.register('./sw.js'));
   }
 }

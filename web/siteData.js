@@ -2,6 +2,7 @@
  * localStorage, which holds the games and is shared with every other page of the origin.
  */
 
+import { asksBeforeLeaving } from '../src/services/browserPage';
 import { isOurKey, VERSION_KEY } from '../src/services/storage/keys';
 
 export function isSiteDataBlocked() {
@@ -24,10 +25,11 @@ const ourData = () =>
 const reload = () => window.location.reload();
 
 function startAfresh() {
-  // Until the new page arrives, a tap would save the outdated game.
-  document.body.inert = true;
+  // Until the new page arrives, a tap would save the outdated game. But a user who is asked
+  // may choose to stay.
+  document.body.inert = !asksBeforeLeaving();
   // A hidden tab waits, or it would reload at every tap in the other.
-  if (document.hidden) document.addEventListener('visibilitychange', reload);
+  if (document.hidden) document.addEventListener('visibilitychange', reload, { once: true });
   else reload();
 }
 

@@ -8,6 +8,7 @@ import { NotLoaded } from '../design-system/deferred';
 import CrashScreen from '../screens/launch/CrashScreen';
 import NotLoadedScreen from '../screens/launch/NotLoadedScreen';
 import StorageProblemScreen from '../screens/launch/StorageProblemScreen';
+import useSiteDataGuards from '../screens/launch/useSiteDataGuards';
 import { useAppState } from '../store/StoreContext';
 import AppStack from './AppStack';
 
@@ -20,6 +21,7 @@ export default function LaunchGate() {
   const launch = useAppState((state) => state.launch);
   const load = useAppState((state) => state.load);
   const [hasCrashed, setHasCrashed] = useState(false);
+  useSiteDataGuards();
 
   if (launch === 'loading') return null;
   if (launch !== 'ready') return <StorageProblemScreen problem={launch} load={load} />;
