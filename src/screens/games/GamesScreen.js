@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import { isActive } from '../../game/gameState';
 import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
+import InstallAdvice from './InstallAdvice';
 import LastGameCard from './LastGameCard';
 
 export default function GamesScreen() {
@@ -17,6 +18,7 @@ export default function GamesScreen() {
   const openSetup = () => navigation.navigate('Setup');
   return (
     <Screen title="Games" isTab>
+      <InstallAdvice />
       {isActive(game) ? (
         <>
           <ActiveGameCard game={game} onResume={() => navigation.navigate('LiveGame')} />
