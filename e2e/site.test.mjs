@@ -211,6 +211,36 @@ phoneTest(
   },
 );
 
+phoneTest('the site turns with the phone, and a form stays above the keyboard', {}, async (me) => {
+  const { page } = me;
+  const { manifest } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  assert.equal(manifest.orientation, 'DEFAULT');
+  assert.match(
+    await page.locator('meta[name=viewport]').getAttribute('content'),
+    /interactive-widget=resizes-content/,
+  );
+
+  await me.press('New Game');
+  await me.byId('target-score').fill('300');
+  async function keepsInSight(viewport, ...testIds) {
+    await page.setViewportSize(viewport);
+    for (const testId of testIds)
+      await page.waitForFunction(
+        (control) => {
+          const { x, width, bottom } = control.getBoundingClientRect();
+          return control.contains(document.elementFromPoint(x + width / 2, bottom - 1));
+        },
+        await me.byId(testId).elementHandle(),
+      );
+  }
+  const sideways = { width: PHONE.height, height: PHONE.width };
+  await keepsInSight(sideways, 'target-score', 'start');
+  // No keyboard opens here. With that setting, one shortens the page like this.
+  await keepsInSight({ ...sideways, height: 130 }, 'target-score');
+  await keepsInSight({ ...PHONE, height: 340 }, 'target-score', 'start');
+  assert.equal(await me.byId('target-score').inputValue(), '300');
+});
+
 phoneTest(
   'the screen stays awake in a game, also after the page was hidden',
   { permissions: ['screen-wake-lock'] },

@@ -17,6 +17,11 @@ body,
   user-select: none;
 }
 
+/* Sideways, a keyboard leaves so little height that the dock must go under it, not the field. */
+#root {
+  min-height: 240px;
+}
+
 /* As on a phone, a covered screen keeps its layout. Saving bids takes about a quarter less. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
