@@ -75,9 +75,17 @@ module.exports = {
       'game/ imports no React.',
     ),
     { files: ['__tests__/**'], env: { jest: true } },
-    { files: ['web/**', 'e2e/**', 'bench/**', 'scripts/**'], env: { browser: true } },
+    { files: ['web/**', 'e2e/**', 'webkit/**', 'bench/**', 'scripts/**'], env: { browser: true } },
     {
-      files: ['*.config.js', '__tests__/**', 'web/**', 'e2e/**', 'bench/**', 'scripts/**'],
+      files: [
+        '*.config.js',
+        '__tests__/**',
+        'web/**',
+        'e2e/**',
+        'webkit/**',
+        'bench/**',
+        'scripts/**',
+      ],
       rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: true }] },
     },
     {
