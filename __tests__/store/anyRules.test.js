@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { parseStoredGame } from '../../src/game/stored/storedGame';
 import { anyRules, anyShape, SEEDED, sideCountOf } from '../support/arbitraries';
-import { bagsOf, setupOf, toBid, totalsOf } from '../support/games';
+import { bagsOf, setupOf, sideIdAt, toBid, totalsOf } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import paperSheet, { paperWinners } from '../support/paperSheet';
 import { launchStore } from '../support/stores';
@@ -15,6 +15,7 @@ const anyTurn = fc.record({
   wishes: perSeat(anyWish),
   shares: perSeat(fc.nat(5)),
   deletes: fc.nat(7),
+  blamed: fc.nat(7),
 });
 
 /** Deals `dealt` tricks out by these shares; the last row takes the rest. */
@@ -74,7 +75,7 @@ test('under any rules, the lock holds, and every game can take a next round or i
             );
       }
 
-      for (const { wishes, shares, deletes } of script) {
+      for (const { wishes, shares, deletes, blamed } of script) {
         const dealt =
           rules.roundStyle === 'progressive' && rules.risingDeal
             ? hands.length + 1
@@ -83,8 +84,11 @@ test('under any rules, the lock holds, and every game can take a next round or i
         const tricks = dealOut(dealt, shares.slice(0, rows.length));
         expect(app.setTricks(rows[0].id, dealt + 1)).toBeUndefined();
         rows.forEach(({ id }, row) => app.setTricks(id, tricks[row]));
+        const isRenege = blamed < sideCount && rules.renege !== 'off' && bids.length > 0;
+        if (blamed < sideCount)
+          expect(Boolean(app.markRenege(sideIdAt(app.game, blamed)))).toBe(isRenege);
         expect(app.finalizeRound()).toBeDefined();
-        hands.push([bids, tricks]);
+        hands.push([bids, tricks, isRenege ? blamed : undefined]);
         expect(app.updateRules({ validateTricks: !rules.validateTricks })).toBeUndefined();
 
         if (deletes === 0) {

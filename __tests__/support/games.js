@@ -6,6 +6,7 @@
 import {
   enterByTeam,
   finalizeRound,
+  markRenege,
   saveBids,
   setBid,
   setTricks,
@@ -63,12 +64,16 @@ export const toAdjustment = (game, { side, points = 0, bags = 0, note = '' }) =>
   note,
 });
 
-/** Each line is a hand, `[bids, tricks]`, or an adjustment. */
+export const sideIdAt = (game, side) => sidesOf(game)[side]?.id ?? null;
+
+/** Each line is a hand, `[bids, tricks, the side that reneged if any]`, or an adjustment. */
 export const play = (game, ...lines) =>
   lines.reduce(
     (next, line) =>
       Array.isArray(line)
-        ? finalizeRound(withTricks(withBids(next, line[0]), line[1]))
+        ? finalizeRound(
+            markRenege(withTricks(withBids(next, line[0]), line[1]), sideIdAt(next, line[2])),
+          )
         : adjustScore(next, toAdjustment(next, line)),
     game,
   );
@@ -84,12 +89,13 @@ export const winnersOf = (game) =>
     .map(({ name }) => name);
 
 /** A bare round with these bids and tricks, as a correction hands it in. */
-export function roundAs(game, index, [bids, tricks]) {
+export function roundAs(game, index, [bids, tricks, reneger]) {
   const joinedFor = (values) =>
     values.length > 0 && isByTeam(game, values) ? game.teams.map(({ id }) => id) : [];
   const bidder = isByTeam(game, bids) ? 'teamId' : 'playerId';
   return {
     id: game.rounds[index - 1].id,
+    renegedSideId: sideIdAt(game, reneger),
     joined: { bids: joinedFor(bids), tricks: joinedFor(tricks) },
     bids: bids.map((bid, row) => ({ [bidder]: rowsFor(game, bids)[row].id, ...toBid(bid) })),
     tricks: Object.fromEntries(rowsFor(game, tricks).map(({ id }, row) => [id, tricks[row]])),

@@ -7,6 +7,7 @@ export function keepSheet({ sideCount, rules, hands }) {
   const bags = Array(sideCount).fill(0);
   const sets = Array(sideCount).fill(0);
   const bagsTaken = Array(sideCount).fill(0);
+  const misses = Array(sideCount).fill(0);
   const repeat = (count, action) => Array.from({ length: Math.max(0, count) }).forEach(action);
 
   function addBag(side) {
@@ -23,19 +24,31 @@ export function keepSheet({ sideCount, rules, hands }) {
     addBag(side);
   }
 
-  function scoreSide(side, bids, tricks) {
-    let won = tricks.reduce((sum, count) => sum + count, 0);
+  const isNil = (bid) => bid === 'nil' || bid === 'blindNil';
+
+  /** The tricks that a side stacks toward its contract. */
+  const pileOf = (bids, tricks) =>
+    tricks.reduce(
+      (sum, count, row) => sum + (isNil(bids[row]) && rules.failedNilTricks !== 'help' ? 0 : count),
+      0,
+    );
+
+  /** `handedOver` is what the side that reneged has to give up. */
+  function scoreSide(side, [bids, tricks], reneger, handedOver) {
+    let won = pileOf(bids, tricks);
     if (bids.length === 0) {
       totals[side] += 10 * won;
       return;
     }
+    const isForfeit = side === reneger && rules.renege === 'set';
     let owed = 0;
     let isBlind = false;
     bids.forEach((bid, row) => {
-      if (bid === 'nil' || bid === 'blindNil') {
-        totals[side] += rules[`${bid}Value`] * (tricks[row] > 0 ? -1 : 1);
+      if (isNil(bid)) {
+        const fails = tricks[row] > 0 || isForfeit;
+        totals[side] += rules[`${bid}Value`] * (fails ? -1 : 1);
+        misses[side] += Number(fails);
         repeat(tricks[row], () => {
-          if (rules.failedNilTricks !== 'help') won -= 1;
           if (rules.failedNilTricks === 'bags') addBag(side);
           if (rules.failedNilTricks === 'points') addOvertrick(side);
         });
@@ -44,14 +57,29 @@ export function keepSheet({ sideCount, rules, hands }) {
         owed += isBlind ? Number(bid.slice('blind '.length)) : bid;
       }
     });
-    const doublings = [isBlind ? rules.blindBid : 'off', owed >= 10 ? rules.tenBid : 'off'];
-    if (won >= owed) {
-      totals[side] += owed * (doublings.some((when) => when !== 'off') ? 20 : 10);
+    repeat(handedOver, () => {
+      if (side === reneger) won -= 1;
+      else if (sideCount === 2 && won < owed) won += 1;
+    });
+    const isMade = won >= owed && !isForfeit;
+    const counts = (when) => (isMade ? when !== 'off' : when === 'both');
+    let worth = owed * (isBlind && counts(rules.blindBid) ? 20 : 10);
+    if (owed >= 10 && counts(rules.tenBid)) worth = rules.tenBidPoints || owed * 20;
+    if (isMade) {
+      totals[side] += worth;
+      repeat(won - owed, () => addOvertrick(side));
     } else {
-      totals[side] -= owed * (doublings.includes('both') ? 20 : 10);
+      totals[side] -= worth;
       sets[side] += 1;
+      misses[side] += 1;
     }
-    repeat(won - owed, () => addOvertrick(side));
+  }
+
+  function scoreHand([bids, tricks, reneger]) {
+    const ofSide = (side) =>
+      [bids, tricks].map((values) => values.filter((_, row) => row % sideCount === side));
+    const handedOver = rules.renege === 'tricks' ? Math.min(3, pileOf(...ofSide(reneger))) : 0;
+    totals.forEach((_, side) => scoreSide(side, ofSide(side), reneger, handedOver));
   }
 
   function adjust({ side, points = 0, bags: change = 0 }) {
@@ -62,13 +90,8 @@ export function keepSheet({ sideCount, rules, hands }) {
     });
   }
 
-  for (const line of hands) {
-    const ofSide = (side) =>
-      line.map((values) => values.filter((_, row) => row % sideCount === side));
-    if (Array.isArray(line)) totals.forEach((_, side) => scoreSide(side, ...ofSide(side)));
-    else adjust(line);
-  }
-  return { totals, bags, sets, bagsTaken };
+  hands.forEach((line) => (Array.isArray(line) ? scoreHand(line) : adjust(line)));
+  return { totals, bags, sets, bagsTaken, misses };
 }
 
 export default function paperSheet(table) {
@@ -89,7 +112,8 @@ export function paperWinners(table) {
   const running = out.length === sides.length ? sides : sides.filter((side) => !out.includes(side));
   const top = running.filter((side) => running.every((other) => totals[other] <= totals[side]));
   if (out.length > 0) return top;
-  if (rules.roundStyle === 'progressive')
-    return hands.filter(Array.isArray).length === 13 ? top : [];
-  return top.length === 1 && totals[top[0]] >= rules.targetScore ? top : [];
+  const played = hands.filter(Array.isArray).length;
+  if (rules.roundStyle === 'progressive') return played === 13 ? top : [];
+  const isTimeUp = rules.roundLimit > 0 && played >= rules.roundLimit;
+  return top.length === 1 && (isTimeUp || totals[top[0]] >= rules.targetScore) ? top : [];
 }

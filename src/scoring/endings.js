@@ -18,12 +18,15 @@ export function leadersAmong(sideIds, totals) {
 function reasonToEnd({ totals, roundsPlayed, rules }, leaders) {
   if (rules.roundStyle === 'progressive')
     return roundsPlayed >= PROGRESSIVE_ROUNDS ? 'lastRound' : undefined;
-  return leaders.length === 1 && totals[leaders[0]] >= rules.targetScore ? 'target' : undefined;
+  if (leaders.length > 1) return undefined;
+  if (totals[leaders[0]] >= rules.targetScore) return 'target';
+  return rules.roundLimit && roundsPlayed >= rules.roundLimit ? 'roundLimit' : undefined;
 }
 
 /**
- * The `winnerSideIds`, and the `reason` that the game is over: 'target', 'lastRound' or 'out'.
- * `outs` has `{ sideId, rule }` for each side that is out. While play goes on there are none.
+ * The `winnerSideIds`, and the `reason` that the game is over: 'target', 'roundLimit',
+ * 'lastRound' or 'out'. `outs` has `{ sideId, rule }` for each side that is out. While play goes
+ * on there are none of these.
  */
 export function findEnding(standing) {
   const sideIds = Object.keys(standing.totals);

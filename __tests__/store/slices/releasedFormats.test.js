@@ -12,6 +12,8 @@ import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
 const recordsOf = (name, stored = format1) =>
   JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
 
+const contentOf = ({ format, ...content }) => content;
+
 describe('storage of format 1', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format1));
@@ -95,8 +97,10 @@ describe('storage of format 2', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format2));
     const games = [app.game, ...(await readAll(app, 'history'))];
-    expect(games).toMatchObject(recordsOf('games', format2));
-    expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates', format2));
+    expect(games).toMatchObject(recordsOf('games', format2).map(contentOf));
+    expect(await readAll(app, 'templates')).toMatchObject(
+      recordsOf('templates', format2).map(contentOf),
+    );
     expect(toastsOf(app)).toEqual([]);
     expect(
       games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),

@@ -6,7 +6,8 @@ import { newId } from '../idsAndClock';
 import { settle } from '../round/rescore';
 import { finalizedRoundsOf, NO_GAME, requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
-import { sidesOf } from '../seating';
+import { NO_SUCH_SIDE } from '../round/roundChecks';
+import { sideById } from '../seating';
 import { adjustmentSchema, MAX_ADJUSTMENTS } from '../stored/adjustmentSchema';
 
 function requireAdjustment(game, adjustmentId) {
@@ -22,9 +23,7 @@ export function withAdjustment(game, values, id) {
   const fields = parseOrRefuse(adjustmentSchema, values);
   if (id) requireAdjustment(game, id);
   else requireActive(game);
-  refuseIf(
-    !sidesOf(game).some((side) => side.id === fields.sideId) && 'That side is not in this game',
-  );
+  refuseIf(!sideById(game, fields.sideId) && NO_SUCH_SIDE);
   if (id) {
     const adjustments = game.adjustments.map((one) =>
       one.id === id ? { ...one, ...fields } : one,

@@ -36,16 +36,19 @@ export function draftCorrection(game, roundId) {
   return { ...draft, totals, bags };
 }
 
-export function changesRound(game, { id, bids, tricks }) {
+export function changesRound(game, { id, bids, tricks, renegedSideId }) {
   const stored = finalizedRound(game, id);
-  return !isEqual([bids, tricks], [stored.bids, stored.tricks]);
+  return !isEqual(
+    [bids, tricks, renegedSideId],
+    [stored.bids, stored.tricks, stored.renegedSideId],
+  );
 }
 
 /** The game, not yet rescored, with this round's numbers in place of those it had. */
-export function withCorrection(game, { id, bids, tricks, joined }) {
+export function withCorrection(game, { id, bids, tricks, joined, renegedSideId }) {
   const draft = draftCorrection(game, id);
   const stored = openRoundOf(draft);
-  const round = { ...stored, bids, tricks, joined };
+  const round = { ...stored, bids, tricks, joined, renegedSideId };
   refuseIf(
     entriesProblem(draft, round) ?? bidsProblem(draft, round) ?? countingProblem(draft, round),
   );
@@ -66,7 +69,14 @@ function movedUp(game, round) {
   if (hasRisingDeal(game.rules)) return { ...round, ...blankRound(game, index) };
   if (!bidsItself(game, { index })) return { ...round, index };
   const state = isFinalized(round) ? round.state : 'bidsEntered';
-  return { ...round, index, state, bids: [], joined: { ...round.joined, bids: [] } };
+  return {
+    ...round,
+    index,
+    state,
+    bids: [],
+    renegedSideId: null,
+    joined: { ...round.joined, bids: [] },
+  };
 }
 
 /** The game, not yet rescored, without this round. The next takes its place, and its dealer. */

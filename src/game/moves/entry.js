@@ -13,6 +13,7 @@ import {
   countingProblem,
   countProblem,
   NO_SUCH_ROW,
+  renegeProblem,
   tricksProblem,
 } from '../round/roundChecks';
 import { bidOf, bidsItself, rowIdsOf, stepOf } from '../round/roundShape';
@@ -63,6 +64,13 @@ export function setTricks(game, rowId, count) {
   return replaceRound(game, { ...round, tricks: { ...round.tricks, [rowId]: count } });
 }
 
+/** Marks the side that reneged, or with null takes the mark back. */
+export function markRenege(game, renegedSideId) {
+  const round = { ...roundAt(game, 'bidsEntered'), renegedSideId };
+  refuseIf(renegeProblem(game, round));
+  return replaceRound(game, round);
+}
+
 /** Gives a row a number in the open step. A nil becomes a plain bid; a blind bid stays. */
 export function setNumber(game, rowId, count) {
   const round = roundAt(game);
@@ -86,7 +94,12 @@ export function stepNumber(game, rowId, by) {
 export function clearStep(game) {
   const round = roundAt(game);
   const step = stepOf(round);
-  const emptied = { ...round, bids: step === 'bids' ? [] : round.bids, tricks: {} };
+  const emptied = {
+    ...round,
+    bids: step === 'bids' ? [] : round.bids,
+    tricks: {},
+    renegedSideId: null,
+  };
   return replaceRound(game, arrangeRows(game, emptied, step));
 }
 

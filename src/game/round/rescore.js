@@ -48,6 +48,7 @@ export function blankRound(game, index) {
     joined: { bids: teamsIf(game.byTeam.bids && !hasNoBids), tricks: teamsIf(game.byTeam.tricks) },
     bids: [],
     tricks: {},
+    renegedSideId: null,
     sideDeltas: {},
   };
 }

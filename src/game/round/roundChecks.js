@@ -5,6 +5,7 @@
 
 import { bidsOfSide, contractOf, isNil, rowIdOf, sumOf } from '../../scoring';
 import {
+  allowsRenege,
   bidOf,
   bidsItself,
   emptyRowsOf,
@@ -14,11 +15,12 @@ import {
   tricksInRound,
 } from './roundShape';
 import { allowsBid, LEAST_BLIND_BID } from '../rules';
-import { sidesOf } from '../seating';
+import { sideById, sidesOf } from '../seating';
 import { BID_LABELS, inlineName, listSides } from '../words';
 import { rangeMessage } from '../valueSchemas';
 
 export const NO_SUCH_ROW = 'That player or team has no row in this round';
+export const NO_SUCH_SIDE = 'That side is not in this game';
 
 const firstOf = (items, problemOf) => items.map(problemOf).find(Boolean);
 
@@ -39,6 +41,12 @@ export function bidProblem(game, round, bid) {
   return countProblem(game, round, bid.amount);
 }
 
+export function renegeProblem(game, round) {
+  if (round.renegedSideId === null) return undefined;
+  if (!allowsRenege(game, round)) return 'This round cannot have a renege';
+  return sideById(game, round.renegedSideId) ? undefined : NO_SUCH_SIDE;
+}
+
 /** Whether what has been entered so far fits the round's rows and the game's rules. */
 export function entriesProblem(game, round) {
   const fitRows = (ids, step) => {
@@ -54,6 +62,7 @@ export function entriesProblem(game, round) {
     !(bidsItself(game, round) && bidRowIds.length > 0);
   if (!fits) return NO_SUCH_ROW;
   return (
+    renegeProblem(game, round) ??
     firstOf(round.bids, (bid) => bidProblem(game, round, bid)) ??
     firstOf(Object.values(round.tricks), (count) => countProblem(game, round, count))
   );

@@ -12,6 +12,9 @@ export const tricksInRound = ({ rules }, { index }) =>
 
 export const bidsItself = ({ rules }, { index }) => rules.firstHandBidsItself && index === 1;
 
+export const allowsRenege = (game, round) =>
+  game.rules.renege !== 'off' && !bidsItself(game, round);
+
 export const stepOf = (round) => (round.state === 'bidding' ? 'bids' : 'tricks');
 
 /** The deal moves one seat a round, from the last seat or from the dealer last named. */

@@ -7,7 +7,7 @@ import { openRoundOf } from '../gameState';
 import { sidesOf } from '../seating';
 import { bidsProblem } from './roundChecks';
 import { outcomeAfter, previewRound } from './roundPreview';
-import { tricksInRound } from './roundShape';
+import { allowsRenege, tricksInRound } from './roundShape';
 import { setsOf } from './scoreSheet';
 
 /** The side's total if it takes just what it bid. */
@@ -45,10 +45,14 @@ export function winsIfMade(game, side) {
     ...sidesOf(game).flatMap((other) => (other.id === side.id ? [] : takersOf(other, round))),
   ];
   const sets = setsOf(game);
-  for (const tricks of waysToFall(takers.map(rowIdOf), tricksInRound(game, round))) {
-    const results = previewRound(game, { bids: round.bids, tricks });
+  const reneges = [null, ...(allowsRenege(game, round) ? sidesOf(game).map(({ id }) => id) : [])];
+  const isMadeInVain = (tricks, renegedSideId) => {
+    const results = previewRound(game, { bids: round.bids, tricks, renegedSideId });
     const isMade = results[side.id].lines.every(({ made = true }) => made);
-    if (isMade && `${outcomeAfter(game, results, sets).winnerSideIds}` !== side.id) return false;
+    return isMade && `${outcomeAfter(game, results, sets).winnerSideIds}` !== side.id;
+  };
+  for (const tricks of waysToFall(takers.map(rowIdOf), tricksInRound(game, round))) {
+    if (reneges.some((sideId) => isMadeInVain(tricks, sideId))) return false;
   }
   return true;
 }

@@ -5,6 +5,7 @@
  * options              `[value, label]` pairs, for a choice
  * range                `[least, most]`, for a number. With neither, the rule is a switch
  * suggestion           for a number whose default means off: what to offer when it is turned on
+ * unit                 what such a number counts, if not points
  * isLoss               a number that people type with or without a minus
  * beside               the rule whose line this number shares
  * testID               of its control, where that is not `rule-<key>`

@@ -2,9 +2,9 @@
  * The rules behind setup's House rules row. `declarations.js` says what each field means.
  */
 
-import { POINTS_PER_BID_TRICK, TEN_BID } from '../../scoring';
+import { POINTS_PER_BID_TRICK, RENEGE_TRICKS, TEN_BID } from '../../scoring';
 import { countOf, totalText } from '../words';
-import { allowedNilKinds, hasRisingDeal, LEAST_BLIND_BID } from './ruleQueries';
+import { allowedNilKinds, hasRisingDeal, hasTarget, LEAST_BLIND_BID } from './ruleQueries';
 import worked from './worked';
 
 const DOUBLING = [
@@ -13,10 +13,7 @@ const DOUBLING = [
   ['both', 'Double either way'],
 ];
 
-const DOUBLES = {
-  made: 'counts double if made, and single if set',
-  both: 'counts double, made or set',
-};
+const WHEN = { made: ' if made, and as usual if set', both: ', made or set' };
 
 const offOrUpTo = (most) =>
   Array.from({ length: most + 1 }, (_, count) => [count, count ? `${count}` : 'Off']);
@@ -46,12 +43,35 @@ const FAILED_NIL_TRICKS = {
   ignored: ['Ignored', 'They are neither bags nor points.'],
 };
 
+const RENEGES = {
+  off: ['Off', 'The app has no penalty for failing to follow suit.'],
+  tricks: [
+    `Lose ${RENEGE_TRICKS} tricks`,
+    `A side that fails to follow suit loses up to ${RENEGE_TRICKS} of its contract’s tricks. With two sides, the other may count them toward its own contract, never as overtricks. Nils are scored as played.`,
+  ],
+  set: [
+    'Set',
+    'A side that fails to follow suit is set and its nils fail, whatever it took. It has no overtricks.',
+  ],
+};
+
+const optionsOf = (choices) => Object.entries(choices).map(([value, [label]]) => [value, label]);
+
+function tenBidRule({ tenBid, tenBidPoints }) {
+  const worth = tenBidPoints ? `${tenBidPoints} points` : 'double';
+  const rule =
+    tenBid === 'off'
+      ? 'scores as any other'
+      : `counts ${worth}${WHEN[tenBid]}. Overtricks score as usual`;
+  return `A contract of ${TEN_BID} or more ${rule}.`;
+}
+
 export default [
   {
     key: 'failedNilTricks',
     label: 'A failed nil’s tricks',
     initial: 'bags',
-    options: Object.entries(FAILED_NIL_TRICKS).map(([value, [label]]) => [value, label]),
+    options: optionsOf(FAILED_NIL_TRICKS),
     applies: (rules) => allowedNilKinds(rules).length > 0,
     explain: ({ failedNilTricks }) => FAILED_NIL_TRICKS[failedNilTricks][1],
     example: failedNilExample,
@@ -84,10 +104,20 @@ export default [
     label: 'Ten for 200',
     initial: 'off',
     options: DOUBLING,
-    explain: ({ tenBid }) =>
-      `A contract of ${TEN_BID} or more ${tenBid === 'off' ? 'scores as any other' : `${DOUBLES[tenBid]}. Overtricks score as usual`}.`,
+    explain: tenBidRule,
     example: (rules) => `Bid ${madeAndSet(rules, 'normal', TEN_BID)}`,
     conflict: needsTricks('tenBid', 'Ten for 200', TEN_BID),
+  },
+  {
+    key: 'tenBidPoints',
+    label: 'Flat points for ten',
+    initial: 0,
+    range: [100, 1000],
+    suggestion: 200,
+    applies: ({ tenBid }) => tenBid !== 'off',
+    explain: ({ tenBidPoints }) =>
+      `A contract of ${TEN_BID} or more ${tenBidPoints ? `is worth ${tenBidPoints} points in place of double` : 'is doubled, with no flat amount'}.`,
+    example: (rules) => `Bid ${madeAndSet(rules, 'normal', TEN_BID + 1)}`,
   },
   {
     key: 'blindBid',
@@ -97,7 +127,7 @@ export default [
     explain: (rules) =>
       rules.blindBid === 'off'
         ? `No side bids ${LEAST_BLIND_BID} or more unseen.`
-        : `A side may bid ${LEAST_BLIND_BID} or more before it sees its cards. That contract ${DOUBLES[rules.blindBid]}.`,
+        : `A side may bid ${LEAST_BLIND_BID} or more before it sees its cards. That contract counts double${WHEN[rules.blindBid]}.`,
     example: (rules) =>
       rules.blindBid !== 'off' && `Blind ${madeAndSet(rules, 'blind', LEAST_BLIND_BID)}`,
     conflict: needsTricks('blindBid', 'A blind bid', LEAST_BLIND_BID),
@@ -150,5 +180,28 @@ export default [
       setLimit
         ? `A side that is set ${countOf(setLimit, 'time')} is out. ${AFTER_AN_OUT}`
         : 'A side plays on however often it is set.',
+  },
+  {
+    key: 'roundLimit',
+    label: 'Round limit',
+    initial: 0,
+    range: [1, 30],
+    unit: 'Rounds',
+    suggestion: 7,
+    applies: hasTarget,
+    explain: ({ roundLimit }) =>
+      roundLimit
+        ? `After round ${roundLimit} the highest total wins, even short of the target. After a tie at the top, play goes on.`
+        : 'A game runs to its target, however many rounds that takes.',
+  },
+  {
+    key: 'renege',
+    label: 'Renege',
+    initial: 'off',
+    options: optionsOf(RENEGES),
+    explain: ({ renege }) => RENEGES[renege][1],
+    example: (rules) =>
+      rules.renege !== 'off' &&
+      `Bid 4, take 8 and renege: ${worked({ ...rules, hasReneged: true }, ['normal', 4, 8])}`,
   },
 ].map((rule) => ({ ...rule, isHouse: true }));

@@ -36,6 +36,7 @@ const roundSchema = z.object({
     }),
   ),
   tricks: z.record(idSchema, count),
+  renegedSideId: z.nullable(idSchema),
   sideDeltas,
 });
 

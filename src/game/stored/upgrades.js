@@ -19,6 +19,8 @@ const RULES_OF_FORMAT_2 = {
   setLimit: 0,
 };
 
+const RULES_OF_FORMAT_3 = { tenBidPoints: 0, roundLimit: 0, renege: 'off' };
+
 export default [
   {
     game: (game) => ({
@@ -33,5 +35,12 @@ export default [
       })),
     }),
     template: (template) => withRules(template, RULES_OF_FORMAT_2),
+  },
+  {
+    game: (game) => ({
+      ...withRules(game, RULES_OF_FORMAT_3),
+      rounds: game.rounds.map((round) => ({ ...round, renegedSideId: null })),
+    }),
+    template: (template) => withRules(template, RULES_OF_FORMAT_3),
   },
 ];

@@ -13,11 +13,12 @@ import { contractText, partnerBidsText } from './roundText';
 const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;
 
-/** A side at the target in a live game is tied for the lead, or behind sides that are. */
-function toGoText({ rules, totals }, sideId) {
+/** Play goes on past the target or the round limit only while the lead is tied. */
+function toGoText({ rules, totals, rounds }, sideId) {
   if (!hasTarget(rules)) return '';
   const toGo = rules.targetScore - totals[sideId];
-  if (toGo > 0) return `${countOf(toGo, 'point')} to go`;
+  const isPastLimit = rules.roundLimit > 0 && rounds.length > rules.roundLimit;
+  if (toGo > 0 && !isPastLimit) return `${countOf(toGo, 'point')} to go`;
   const behind = Math.max(...Object.values(totals)) - totals[sideId];
   return behind > 0 ? `${countOf(behind, 'point')} behind the lead` : 'Tie at the top: play on';
 }

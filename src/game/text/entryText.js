@@ -17,7 +17,7 @@ import {
 import { specialBidsOf } from '../round/rowKeys';
 import { sidesEmptied } from '../round/teamRows';
 import { allowedNilKinds } from '../rules';
-import { playerById, sidesOf } from '../seating';
+import { playerById, sideById, sidesOf } from '../seating';
 import { bidText, countOf, inlineName, joinParts, listSides } from '../words';
 import { contractText } from './roundText';
 
@@ -101,6 +101,9 @@ export function blindNoteOf(game, round) {
     '\n',
   );
 }
+
+export const renegeNoteOf = (game, { renegedSideId }) =>
+  renegedSideId && `${inlineName(sideById(game, renegedSideId).name)} reneged`;
 
 export function clearQuestion(round) {
   const step = stepOf(round);

@@ -12,7 +12,8 @@ import { countOf, nameWith, joinParts, listNames, listSides, sideDoes, totalText
 
 export function roundTitle(game) {
   const index = openRoundOf(game)?.index ?? game.rounds.length;
-  return hasTarget(game.rules) ? `Round ${index}` : `Round ${index} of ${PROGRESSIVE_ROUNDS}`;
+  const last = hasTarget(game.rules) ? game.rules.roundLimit : PROGRESSIVE_ROUNDS;
+  return index <= last ? `Round ${index} of ${last}` : `Round ${index}`;
 }
 
 const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
@@ -44,6 +45,7 @@ export function endReasonText(game) {
   };
   const reasons = {
     target: `Reached ${rules.targetScore} points`,
+    roundLimit: 'Highest total at the round limit',
     lastRound: 'Highest total',
     out: joinParts(outs.map(outText)),
   };

@@ -15,7 +15,7 @@ import {
   joinParts,
 } from '../words';
 
-const DOUBLED_BY = { blindBid: 'blind, doubled', tenBid: 'ten for 200' };
+const RAISED_BY = { blindBid: 'blind, doubled', tenBid: 'doubled', tenBidPoints: 'flat points' };
 
 const NIL_TRICK_USES = {
   bags: 'to bags',
@@ -24,18 +24,21 @@ const NIL_TRICK_USES = {
   ignored: 'ignored',
 };
 
-export const nilOutcome = ({ kind, made }) => `${BID_LABELS[kind]} ${made ? 'made' : 'failed'}`;
+const nilOutcome = ({ kind, made }) => `${BID_LABELS[kind]} ${made ? 'made' : 'failed'}`;
 
 const linesOfType = (result, type) => result.lines.filter((line) => line.type === type);
+
+// A side that reneged can be set though it took enough.
+const setText = ({ taken, contract }) =>
+  taken < contract ? `Set: took ${taken} of ${contract}` : `Set: bid ${contract}`;
+
+const gainText = ({ gained }) => `${countOf(gained, 'trick')} from the renege`;
 
 export function lineText(players, line) {
   switch (line.type) {
     case 'contract':
       return joinParts(
-        [
-          line.made ? `Made ${line.contract}` : `Set: took ${line.taken} of ${line.contract}`,
-          DOUBLED_BY[line.doubledBy],
-        ],
+        [line.made ? `Made ${line.contract}` : setText(line), RAISED_BY[line.raisedBy]],
         ', ',
       );
     case 'overtricks':
@@ -44,6 +47,13 @@ export function lineText(players, line) {
       return `${inlineName(playerById({ players }, line.playerId).name)}: ${nilOutcome(line)}`;
     case 'nilTricks':
       return `${countOf(line.taken, 'nil trick')} ${NIL_TRICK_USES[line.use]}`;
+    case 'renege':
+      return joinParts(
+        ['Reneged', line.lost > 0 && `${countOf(line.lost, 'trick')} taken away`],
+        ': ',
+      );
+    case 'renegeGain':
+      return gainText(line);
     case 'firstHand':
       return `First hand: ${countOf(line.taken, 'trick')}`;
     case 'adjustment':
@@ -65,13 +75,19 @@ function contractSummary({ made, isBlind, contract, taken }) {
   return `${made ? '' : 'set: '}bid\u00A0${isBlind ? 'blind ' : ''}${contract}, took\u00A0${taken}`;
 }
 
+const upsetsOf = (result) => [
+  ...linesOfType(result, 'renege').map(() => 'Reneged'),
+  ...linesOfType(result, 'nil').map(nilOutcome),
+];
+
 /** A side's round or adjustment in a few words, for the round table. */
 export const resultSummary = (result) =>
   capitalised(
     joinParts(
       [
-        ...linesOfType(result, 'nil').map(nilOutcome),
+        ...upsetsOf(result),
         ...linesOfType(result, 'contract').map(contractSummary),
+        ...linesOfType(result, 'renegeGain').map(gainText),
         ...linesOfType(result, 'firstHand').map(({ taken }) => `took\u00A0${taken}`),
         ...linesOfType(result, 'adjustment').map(({ bags }) => bags !== 0 && bagsAddedText(result)),
       ],
@@ -85,10 +101,7 @@ export const adjustmentTitle = ({ note }) => joinParts(['Adjustment', inlineName
 export function roundToastText(game, results) {
   const parts = sidesOf(game).map(({ id, name }) => {
     const result = results[id];
-    const causes = joinParts(
-      [...linesOfType(result, 'nil').map(nilOutcome), penaltyText(result)],
-      ', ',
-    );
+    const causes = joinParts([...upsetsOf(result), penaltyText(result)], ', ');
     return `${inlineName(name)} ${deltaText(result.delta)}${causes && ` (${causes})`}`;
   });
   return parts.length > 2 ? joinParts(parts) : parts.join('\n');

@@ -1,5 +1,5 @@
 /**
- * The line under the rows: Clear, and a word about the step.
+ * The line under the rows: Clear, Renege, and a word about the step.
  */
 
 import { StyleSheet, View } from 'react-native';
@@ -9,8 +9,10 @@ import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import PushButton from '../../design-system/components/PushButton';
 import { inRow, space } from '../../design-system/tokens';
 import { clearStep } from '../../game/moves/entry';
-import { blindNoteOf, clearQuestion } from '../../game/text/entryText';
+import { allowsRenege, stepOf } from '../../game/round/roundShape';
+import { blindNoteOf, clearQuestion, renegeNoteOf } from '../../game/text/entryText';
 import useQuestion from '../../hooks/useQuestion';
+import RenegeButton from './RenegeButton';
 import useEntry, { useEntryApi } from './useEntry';
 
 const styles = StyleSheet.create({
@@ -21,11 +23,17 @@ const styles = StyleSheet.create({
 export default function EntryTools({ note = '' }) {
   const { getState, actions } = useEntryApi();
   const { ask, question } = useQuestion();
-  const words = useEntry(({ game, round }) => note || blindNoteOf(game, round));
+  const words = useEntry(
+    ({ game, round }) => renegeNoteOf(game, round) || note || blindNoteOf(game, round),
+  );
+  const hasRenege = useEntry(
+    ({ game, round }) => stepOf(round) === 'tricks' && allowsRenege(game, round),
+  );
   const askToClear = () => ask(clearQuestion(getState().round), () => actions.play(clearStep));
   return (
     <View style={styles.line}>
       <PushButton label="Clear" kind="link" onPress={askToClear} />
+      {hasRenege && <RenegeButton />}
       {words !== '' && (
         <AppText preset="caption" tone="muted" style={styles.note}>
           {words}

@@ -36,7 +36,7 @@ export default function HouseRuleChooser({ rule, rules, onChoose, onClosed }) {
   return (
     <FieldDialog
       title={rule.label}
-      label={`Points, from ${least} to ${most}`}
+      label={`${rule.unit ?? 'Points'}, from ${least} to ${most}`}
       testID="house-rule-number"
       isNumber
       initial={totalText(isOn ? rules[rule.key] : rule.suggestion)}
