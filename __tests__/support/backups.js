@@ -13,13 +13,13 @@ import memoryDevice from './memoryDevice';
 import memoryFiles from './memoryFiles';
 import { launchStore } from './stores';
 
-export const onDay = (day, record) => ({
-  ...record,
-  createdAt: new Date(Date.UTC(2025, 0, day)).toISOString(),
-});
+export function onDay(day, record) {
+  const time = new Date(Date.UTC(2025, 0, day)).toISOString();
+  return { ...record, createdAt: time, ...(record.endedAt && { endedAt: time }) };
+}
 
 export const activeGame = (day) => onDay(day, play(newGame(), PLAIN_HAND));
-export const pastGame = (day) => endGame(activeGame(day));
+export const pastGame = (day) => onDay(day, endGame(activeGame(day)));
 export const pastGames = (count) =>
   Array.from({ length: count }, (_, index) => pastGame(count - index));
 export const template = (day, name = `Table ${day}`) =>

@@ -10,11 +10,11 @@ export const B_WINS = [
   [1, 6, 0, 6],
 ];
 
-/** A game to 100 for two teams with these names in seat order, begun at `createdAt`. */
-export const gameOf = (playerNames, hands, createdAt = new Date().toISOString()) => ({
-  ...play(createGame({ ...setupOf({ targetScore: 100 }), playerNames }), ...hands),
-  createdAt,
-});
+/** A game to 100 for two teams with these names in seat order, played at `time`. */
+export function gameOf(playerNames, hands, time = new Date().toISOString()) {
+  const game = play(createGame({ ...setupOf({ targetScore: 100 }), playerNames }), ...hands);
+  return { ...game, createdAt: time, endedAt: game.endedAt && time };
+}
 
 /** `count` copies of a game, each with an id of its own. */
 export const copiesOf = (game, count) =>

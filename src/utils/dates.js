@@ -4,6 +4,7 @@ import moment from 'moment';
 export function playedText({ createdAt, endedAt }) {
   const start = moment(createdAt);
   const end = moment(endedAt);
+  if (!end.isAfter(start, 'minute')) return start.format('lll');
   return `${start.format('lll')} – ${end.format(end.isSame(start, 'day') ? 'LT' : 'lll')}`;
 }
 

@@ -1,17 +1,14 @@
 import { FORMAT } from '../../../src/game/stored/formats';
 import { endGame } from '../../../src/game/moves/lifecycle';
+import { onDay } from '../../support/backups';
 import { newGame, storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import { launchStore, readAll, settled } from '../../support/stores';
 
-const onDay = (game, day) => ({
-  ...game,
-  createdAt: new Date(Date.UTC(2026, 0, day)).toISOString(),
-});
-const pastOn = (day) => onDay(endGame(newGame()), day);
+const pastOn = (day) => onDay(day, endGame(newGame()));
 const idsOf = (records) => records.map(({ id }) => id);
 
-const active = onDay(newGame(), 300);
+const active = onDay(300, newGame());
 const past = Array.from({ length: 30 }, (_, age) => pastOn(200 - 2 * age));
 
 test('a new install writes its schemaVersion', async () => {
@@ -26,12 +23,13 @@ test.each([
   [161, 20],
   [1, 30],
 ])(
-  'a game of day %i is saved in date order, and the live game stays live',
+  'a game of day %i is adopted in date order, and the live game stays live',
   async (day, position) => {
     const device = memoryDevice(storedWith([active, ...past]));
     const app = await launchStore(device);
     const older = pastOn(day);
-    app.storage.games.save(older);
+    await app.storage.games.adopt(older);
+    await app.storage.games.tidy();
     expect(app.game).toEqual(active);
     await settled();
 
@@ -40,6 +38,22 @@ test.each([
       expect(idsOf(await readAll(opened, 'history'))).toEqual(idsOf(expected));
       expect(opened.game).toEqual(active);
     }
+  },
+);
+
+test.each([
+  ['set back', [2, 200, 198, 196], 197, 3],
+  ['set back, at the top', [2, 200], 100, 2],
+  ['set forward', [200, 198, 196, 9000, 194], 199, 1],
+])(
+  'a game dated by a clock that was %s keeps its place, and misleads no other',
+  async (_, days, day, place) => {
+    const games = days.map(pastOn);
+    const app = await launchStore(memoryDevice(storedWith(games)));
+    const other = { ...pastOn(day), createdAt: pastOn(1).createdAt };
+    await app.storage.games.adopt(other);
+    await app.storage.games.tidy();
+    expect(await readAll(app, 'history')).toEqual(games.toSpliced(place, 0, other));
   },
 );
 

@@ -27,8 +27,8 @@ const anyLibrary = fc.record({
 });
 
 function pastGameOf({ shape, rules, hands }, day) {
-  const game = onDay(day, play(newGame(rules, shape), ...hands));
-  return game.status === 'active' ? endGame(game) : game;
+  const game = play(newGame(rules, shape), ...hands);
+  return onDay(day, game.status === 'active' ? endGame(game) : game);
 }
 
 const newestFirst = (records) =>
@@ -54,7 +54,7 @@ test('any library restores onto an empty or overlapping one, and a second restor
             ...tables.map(([table, place], index) => [pastGameOf(table, index + 1), place]),
           ],
           isPhoneEmpty,
-          (game) => ({ ...game, endedAt: '2026-01-01T00:00:00.000Z' }),
+          (game) => ({ ...game, players: game.players.map((one) => ({ ...one, name: 'Edited' })) }),
         );
         const templates = shareOut(
           names.map(([name, place], index) => [template(index, name), place]),

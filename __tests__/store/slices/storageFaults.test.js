@@ -1,6 +1,7 @@
 import { FORMAT } from '../../../src/game/stored/formats';
 import { endGame } from '../../../src/game/moves/lifecycle';
 import { toTemplate } from '../../../src/game/stored/storedTemplate';
+import { onDay } from '../../support/backups';
 import {
   BIG_HAND,
   newGame,
@@ -19,10 +20,7 @@ jest.useFakeTimers();
 
 const UNREADABLE_GAME = 'A saved game could not be read';
 
-const playedOn = (game, day) => ({
-  ...game,
-  createdAt: new Date(Date.UTC(2026, 0, day)).toISOString(),
-});
+const playedOn = (game, day) => onDay(day, game);
 const pastGames = (count) =>
   Array.from({ length: count }, (_, age) =>
     playedOn(endGame(play(newGame(), PLAIN_HAND)), 200 - age),

@@ -7,7 +7,7 @@ import { settle } from '../round/rescore';
 import { requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setupSchemas';
-import { newId, timestamp } from '../idsAndClock';
+import { endTimeOf, newId, timestamp } from '../idsAndClock';
 import { seatedOnSide } from '../seating';
 
 /** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
@@ -61,7 +61,7 @@ export function renameAll(game, names) {
 
 export function endGame(game) {
   requireActive(game);
-  return { ...game, status: 'ended', endedAt: timestamp() };
+  return { ...game, status: 'ended', endedAt: endTimeOf(game) };
 }
 
 export function resumeGame(game) {

@@ -4,7 +4,7 @@
 
 import { findEnding, sideDeltasOf } from '../../scoring';
 import { isActive, openRoundOf } from '../gameState';
-import { newId, timestamp } from '../idsAndClock';
+import { endTimeOf, newId } from '../idsAndClock';
 import { MAX_ROUNDS } from '../rules';
 import { sidesOf } from '../seating';
 import { bidsItself } from './roundShape';
@@ -56,7 +56,7 @@ export function blankRound(game, index) {
 /** Judges the game, then dates its end or has a round open. */
 export function settle(unscored) {
   const game = judge(unscored);
-  if (!isActive(game)) return { ...game, endedAt: game.endedAt ?? timestamp() };
+  if (!isActive(game)) return { ...game, endedAt: game.endedAt ?? endTimeOf(game) };
   const { rounds } = game;
   if (openRoundOf(game) || rounds.length === MAX_ROUNDS) return { ...game, endedAt: null };
   const next = { id: newId(), dealerSeat: null, ...blankRound(game, rounds.length + 1) };

@@ -11,7 +11,8 @@ import createRecordOrder from './recordOrder';
 export const PAGE_SIZE = 12;
 
 /**
- * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list.
+ * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list,
+ * and one from elsewhere is placed by its `dateOf`.
  * `onChange` is called whenever `contents()` may have changed, and `beforeRewrite` before a stored
  * record that is not pinned is replaced or removed.
  */
@@ -20,12 +21,13 @@ export default function createCollection({
   device,
   queue,
   parse,
+  dateOf,
   isPinned = () => false,
   onChange,
   beforeRewrite = () => {},
 }) {
   const prefix = `${name}/`;
-  const order = createRecordOrder(isPinned);
+  const order = createRecordOrder({ isPinned, dateOf });
   const loaded = new Map();
   const damaged = new Set();
   const unreadable = new Set();
@@ -34,7 +36,6 @@ export default function createCollection({
 
   const isSkipped = (id) => damaged.has(id) || unreadable.has(id);
   const isUnread = (id) => !loaded.has(id) && !isSkipped(id);
-  const frontId = () => order.listed().find((id) => !isSkipped(id));
 
   async function read(ids) {
     const wanted = ids.filter(isUnread);
@@ -63,18 +64,15 @@ export default function createCollection({
   }
 
   async function learnDates(ids) {
-    const pages = scan(ids.filter((id) => id && !order.isRanked(id)));
+    const pages = scan(ids.filter((id) => !order.isRanked(id)));
     while (!(await pages.next()).done);
   }
 
-  /** A kill between a record and its list leaves only the newest loose, which costs one read. */
   async function placeLoose() {
+    if (order.loose().length === 0) return;
     await learnDates(order.loose());
-    if (!order.loose().some(order.isRanked)) return;
-    await learnDates([frontId()]);
-    if (order.placeAhead(frontId())) return;
-    await learnDates(order.listed());
-    order.sort();
+    if (order.needsListedDates()) await learnDates(order.listed());
+    order.placeLoose();
   }
 
   function writeList() {
@@ -154,15 +152,12 @@ export default function createCollection({
       present.add(id);
       loaded.set(id, record);
       order.rank(record);
-      queue.write(prefix + id, record);
-      if (isPinned(record) && order.listed()[0] !== id) {
+      // The list goes first: a launch looks for a pinned record only at its front.
+      if (isNew || (isPinned(record) && order.listed()[0] !== id)) {
         order.moveToFront(id);
         writeList();
-      } else if (isNew) {
-        order.add(id);
-        if (order.placeAhead(frontId())) writeList();
-        else tidy();
       }
+      queue.write(prefix + id, record);
       onChange();
     },
 
@@ -176,7 +171,7 @@ export default function createCollection({
       if (damaged.delete(record.id)) order.remove(record.id);
       present.add(record.id);
       order.rank(record);
-      order.add(record.id);
+      order.addLoose(record.id);
       return true;
     },
 

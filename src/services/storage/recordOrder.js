@@ -1,28 +1,40 @@
-// A pinned record outranks the rest even if the clock was set back before it was made.
-const PINNED_HEAD_START = 1e15;
-
 /**
- * The order of a collection's ids: a pinned record first, then the newest. An id is loose until
- * its date has given it a place. Loose ids come last, and are left out of the stored list.
+ * The order of a collection's ids: a pinned record first, then the latest. A listed id keeps its
+ * place whatever its date, since the clock may have been wrong. Any other is loose until its date
+ * has given it a place. Loose ids come last, and are left out of the stored list.
  */
-export default function createRecordOrder(isPinned) {
+
+const PINNED = Number.MAX_VALUE;
+
+/** Where `rank` is out of order with the fewest of `ranks`, so that one wrong date moves nothing. */
+function placeOf(rank, ranks) {
+  let balance = 0;
+  let best = { balance, place: 0 };
+  ranks.forEach((other, at) => {
+    // One that could not be read has no rank.
+    if (other !== undefined) balance += other >= rank ? 1 : -1;
+    if (balance >= best.balance) best = { balance, place: at + 1 };
+  });
+  return best.place;
+}
+
+export default function createRecordOrder({ isPinned, dateOf }) {
   const ranks = new Map();
   const loose = new Set();
   let listed = [];
 
-  const byRank = (a, b) => ranks.get(b) - ranks.get(a);
-
-  function takeRankedLoose() {
-    const ids = [...loose].filter((id) => ranks.has(id)).reverse();
-    ids.forEach((id) => loose.delete(id));
-    return ids.sort(byRank);
+  function remove(id) {
+    listed = listed.filter((other) => other !== id);
+    loose.delete(id);
   }
 
   return {
+    remove,
     listed: () => listed,
     loose: () => [...loose],
     all: () => (loose.size > 0 ? [...listed, ...loose] : listed),
     isRanked: (id) => ranks.has(id),
+    needsListedDates: () => [...loose].some((id) => ranks.get(id) < PINNED),
 
     /** Takes the stored list's order for the ids that are `present`. The rest are loose. */
     open(present, storedList) {
@@ -31,46 +43,30 @@ export default function createRecordOrder(isPinned) {
     },
 
     rank(record) {
-      const headStart = isPinned(record) ? PINNED_HEAD_START : 0;
-      ranks.set(record.id, Date.parse(record.createdAt) + headStart);
+      ranks.set(record.id, isPinned(record) ? PINNED : Date.parse(dateOf(record)));
     },
 
-    add(id) {
+    addLoose(id) {
       loose.add(id);
     },
 
-    remove(id) {
-      listed = listed.filter((other) => other !== id);
-      loose.delete(id);
-    },
-
     moveToFront(id) {
-      this.remove(id);
+      remove(id);
       listed = [id, ...listed];
     },
 
-    /**
-     * Puts the ranked loose ids just ahead of `frontId`, unless one may be older than it. Only a
-     * pinned one passes the unread ids before that, since one of those may be pinned itself.
-     */
-    placeAhead(frontId) {
-      const mayBeOlder = (id) => ranks.has(id) && !(ranks.get(id) >= ranks.get(frontId));
-      if (frontId && [...loose].some(mayBeOlder)) return false;
-      const placed = takeRankedLoose();
-      const front = frontId ? listed.indexOf(frontId) : listed.length;
-      const at = ranks.get(placed[0]) >= PINNED_HEAD_START ? 0 : front;
-      listed = [...listed.slice(0, at), ...placed, ...listed.slice(at)];
-      return true;
-    },
-
-    /** Sorts all ranked ids. One that could not be read has no rank, and keeps its position. */
-    sort() {
-      const slots = [...listed, ...takeRankedLoose()];
-      const sorted = slots
+    /** Gives each loose id that has a rank its place among the listed. */
+    placeLoose() {
+      const listedRanks = listed.map((id) => ranks.get(id));
+      const ahead = [...listed, null].map(() => []);
+      const latestFirst = [...loose]
         .filter((id) => ranks.has(id))
-        .sort(byRank)
-        .reverse();
-      listed = slots.map((id) => (ranks.has(id) ? sorted.pop() : id));
+        .sort((a, b) => ranks.get(b) - ranks.get(a));
+      latestFirst.forEach((id) => {
+        loose.delete(id);
+        ahead[ranks.get(id) === PINNED ? 0 : placeOf(ranks.get(id), listedRanks)].push(id);
+      });
+      listed = ahead.flatMap((ids, place) => ids.concat(listed[place] ?? []));
     },
   };
 }

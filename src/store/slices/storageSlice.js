@@ -57,10 +57,11 @@ export default function storageSlice(set, get, device) {
       kinds: {
         games: {
           parse: parseStoredGame,
+          dateOf: (game) => game.endedAt,
           isPinned: isActive,
           beforeRewrite: get().storedTally.discard,
         },
-        templates: { parse: parseStoredTemplate },
+        templates: { parse: parseStoredTemplate, dateOf: (template) => template.createdAt },
       },
       skipUnreadable,
       onChange: publish,
