@@ -6,7 +6,7 @@ import { openRoundOf } from '../gameState';
 import { isEntered, rowsOf } from '../round/roundShape';
 import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
 import { goesByPlayers, seatedOnSide } from '../seating';
-import { consequenceText } from './gameText';
+import { consequenceText } from './consequenceText';
 import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from '../words';
 
 export const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';

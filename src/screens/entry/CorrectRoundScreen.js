@@ -9,7 +9,7 @@ import DiscardDialog from '../../components/DiscardDialog';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
 import { judge } from '../../game/round/rescore';
-import { consequenceText } from '../../game/text/gameText';
+import { consequenceText } from '../../game/text/consequenceText';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';

@@ -9,7 +9,7 @@ import { paneLines } from '../../components/scoreboard/SidePane';
 import { outcomeAfter } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
-import { endingText } from '../../game/text/gameText';
+import { endingText } from '../../game/text/consequenceText';
 import { areRulesLocked } from '../../scoring';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';

@@ -19,7 +19,7 @@ import { adjustmentSchema } from '../../game/stored/adjustmentSchema';
 import { adjustmentForm, readAdjustment } from '../../game/forms/formValues';
 import { judge } from '../../game/round/rescore';
 import { sidesOf } from '../../game/seating';
-import { consequenceText } from '../../game/text/gameText';
+import { consequenceText } from '../../game/text/consequenceText';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import attempt from '../../store/attempt';
 import { useStoreApi } from '../../store/StoreContext';

@@ -6,7 +6,7 @@ import PropTypes from 'prop-types';
 import { gameShape } from '../../components/recordShapes';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
-import { consequenceText } from '../../game/text/gameText';
+import { consequenceText } from '../../game/text/consequenceText';
 import { joinParts } from '../../game/words';
 
 export default function DeletionDialog({ game, after, message, ...dialogProps }) {

@@ -14,7 +14,7 @@ import { space, wrapping } from '../../design-system/tokens';
 import { deleteAdjustment, withoutAdjustment } from '../../game/moves/adjustments';
 import { deleteRound, deletionProblem, withoutRound } from '../../game/moves/correction';
 import { judge } from '../../game/round/rescore';
-import { roundDeletionText } from '../../game/text/gameText';
+import { roundDeletionText } from '../../game/text/consequenceText';
 import { useAppState } from '../../store/StoreContext';
 import { followStatus } from '../gameRoutes';
 import DeletionDialog from './DeletionDialog';
