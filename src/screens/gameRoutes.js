@@ -6,9 +6,10 @@ const stackOf = (...names) => ({
 });
 
 export const TABS_ALONE = stackOf();
+export const GAME_OVER = stackOf('GameOver');
 
 /** The whole stack for a game in this state, so that Back never reaches an outdated screen. */
-export const stackFor = (game) => stackOf(isActive(game) ? 'LiveGame' : 'GameOver');
+export const stackFor = (game) => (isActive(game) ? stackOf('LiveGame') : GAME_OVER);
 
 /** Shows the right screen if a move from the game `before` to `after` ended or reopened it. */
 export function followStatus(navigation, before, after) {

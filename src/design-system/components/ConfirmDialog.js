@@ -1,5 +1,6 @@
 /**
- * Asks before something that cannot be undone.
+ * Asks before something that cannot be undone. An `alternative` is a third button, which is
+ * heard of before `onClosed`.
  */
 
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { space } from '../tokens';
 import AppText from './AppText';
 import DialogButtons from './DialogButtons';
 import Overlay from './Overlay';
+import PushButton from './PushButton';
 
 const styles = StyleSheet.create({ body: { gap: space.sm } });
 
@@ -17,6 +19,7 @@ export default function ConfirmDialog({
   confirmLabel,
   onConfirm,
   onClosed,
+  alternative = undefined,
   children = null,
 }) {
   return (
@@ -27,6 +30,16 @@ export default function ConfirmDialog({
             <AppText tone="muted">{message}</AppText>
             {children}
           </ScrollView>
+          {alternative && (
+            <PushButton
+              label={alternative.label}
+              kind="outline"
+              onPress={() => {
+                alternative.onChosen();
+                close();
+              }}
+            />
+          )}
           <DialogButtons
             label={confirmLabel}
             kind="danger"
@@ -45,5 +58,6 @@ ConfirmDialog.propTypes = {
   confirmLabel: PropTypes.string.isRequired,
   onConfirm: PropTypes.func.isRequired,
   onClosed: PropTypes.func.isRequired,
+  alternative: PropTypes.shape({ label: PropTypes.string, onChosen: PropTypes.func }),
   children: PropTypes.node,
 };

@@ -1,14 +1,14 @@
 /**
- * Moves on a game as a whole: start it, rename its players, end it early, resume it.
+ * Moves on a game as a whole: start it, rename its players, stop it, resume it.
  */
 
 import { FORMAT } from '../stored/formats';
 import { settle } from '../round/rescore';
-import { requireActive } from '../gameState';
+import { hasScores, requireActive, wasStopped } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setupSchemas';
 import { endTimeOf, newId, timestamp } from '../idsAndClock';
-import { seatedOnSide } from '../seating';
+import { seatedOnSide, sidesOf } from '../seating';
 
 /** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
 export function createGame(setup, { byTeam, dealerSeat = null, series = null } = {}) {
@@ -37,6 +37,7 @@ export function createGame(setup, { byTeam, dealerSeat = null, series = null } =
     series,
     rounds: [],
     adjustments: [],
+    isWinnerNamed: false,
     createdAt: timestamp(),
   });
   return { ...game, rounds: [{ ...game.rounds[0], dealerSeat }] };
@@ -64,7 +65,21 @@ export function endGame(game) {
   return { ...game, status: 'ended', endedAt: endTimeOf(game) };
 }
 
-export function resumeGame(game) {
-  refuseIf(game?.status !== 'ended' && 'Only a game that was ended early can be resumed');
-  return settle({ ...game, status: 'active', endedAt: null });
+/** Finish now: the table names the winners. */
+export function finishGame(game, chosenIds) {
+  const ended = endGame(game);
+  const winnerSideIds = sidesOf(game)
+    .map(({ id }) => id)
+    .filter((id) => chosenIds.includes(id));
+  refuseIf(!hasScores(game) && 'Nothing has been scored yet');
+  refuseIf(winnerSideIds.length === 0 && 'Choose who won');
+  return { ...ended, status: 'finished', winnerSideIds, isWinnerNamed: true };
 }
+
+/** The game, not yet rescored, as if the table had not stopped it. */
+export function withoutStop(game) {
+  refuseIf(!wasStopped(game) && 'Only a game that the table stopped can be resumed');
+  return { ...game, status: 'active', winnerSideIds: [], isWinnerNamed: false };
+}
+
+export const resumeGame = (game) => settle(withoutStop(game));

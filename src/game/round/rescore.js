@@ -3,7 +3,7 @@
  */
 
 import { findEnding, sideDeltasOf } from '../../scoring';
-import { isActive, openRoundOf } from '../gameState';
+import { isActive, openRoundOf, wasStopped } from '../gameState';
 import { endTimeOf, newId } from '../idsAndClock';
 import { MAX_ROUNDS } from '../rules';
 import { sidesOf } from '../seating';
@@ -12,7 +12,7 @@ import { replayGame } from './scoreSheet';
 
 /**
  * The game rescored, with the status and winners that its latest totals give it. A game that was
- * ended early stays so. It takes no id and reads no clock, so a screen may use it as a preview.
+ * stopped keeps its own. It takes no id and reads no clock, so a screen may use it as a preview.
  */
 export function judge(game) {
   const sides = sidesOf(game);
@@ -22,20 +22,22 @@ export function judge(game) {
       .filter((entry) => entry[kind])
       .map((entry) => ({ ...entry[kind], sideDeltas: sideDeltasOf(sides, entry.results) }));
   const played = scored('round');
-  const isEnded = game.status === 'ended';
-  const winnerSideIds = isEnded
-    ? []
-    : findEnding({ ...standing, roundsPlayed: played.length, rules: game.rules }).winnerSideIds;
-  const isWon = winnerSideIds.length > 0;
-  return {
+  const rescored = {
     ...game,
-    rounds: isWon ? played : [...played, ...game.rounds.slice(played.length)],
+    rounds: [...played, ...game.rounds.slice(played.length)],
     adjustments: scored('adjustment'),
     totals: standing.totals,
     bags: standing.bags,
-    winnerSideIds,
-    status: (isEnded && 'ended') || (isWon ? 'finished' : 'active'),
   };
+  if (wasStopped(game)) return rescored;
+  const { winnerSideIds } = findEnding({
+    ...standing,
+    roundsPlayed: played.length,
+    rules: game.rules,
+  });
+  return winnerSideIds.length > 0
+    ? { ...rescored, winnerSideIds, status: 'finished', rounds: played }
+    : { ...rescored, winnerSideIds, status: 'active' };
 }
 
 /** A round with nothing entered, in the rows that the table last chose. */

@@ -7,7 +7,7 @@ import { isFinalized } from '../../scoring';
 import { adjustmentFields, MAX_ADJUSTMENTS } from './adjustmentSchema';
 import { FORMAT, upgrade } from './formats';
 import { settle } from '../round/rescore';
-import { finalizedRoundsOf, isActive } from '../gameState';
+import { finalizedRoundsOf, isActive, wasStopped } from '../gameState';
 import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
 import { bidsItself, rowIdsOf } from '../round/roundShape';
 import { MAX_ROUNDS, rulesSchema } from '../rules';
@@ -59,6 +59,7 @@ const gameSchema = z.object({
   totals: z.record(idSchema, z.int()),
   bags: z.record(idSchema, count),
   winnerSideIds: ids,
+  isWinnerNamed: z.boolean(),
   createdAt: timestampSchema,
   endedAt: z.nullable(timestampSchema),
 });
@@ -89,7 +90,7 @@ function isRoundSound(game, round, position) {
   const areTricksIn =
     areAllOf(Object.keys(round.tricks), rowIdsOf(game, round, 'tricks')) &&
     !tricksProblem(game, round);
-  const mayBeOpen = game.status !== 'finished' && position === game.rounds.length - 1;
+  const mayBeOpen = (isActive(game) || wasStopped(game)) && position === game.rounds.length - 1;
   return (
     round.index === position + 1 &&
     (round.dealerSeat ?? 0) < game.players.length &&
@@ -118,6 +119,7 @@ function isSound(game) {
     game.adjustments.every((one) => sideIds.includes(one.sideId) && one.afterRound <= played) &&
     areAmong(game.winnerSideIds, sideIds) &&
     game.winnerSideIds.length > 0 === (game.status === 'finished') &&
+    (!game.isWinnerNamed || game.status === 'finished') &&
     (game.endedAt === null) === isActive(game) &&
     (isActive(game) || isResultSound(game, sideIds))
   );

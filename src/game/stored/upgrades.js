@@ -39,6 +39,7 @@ export default [
   {
     game: (game) => ({
       ...withRules(game, RULES_OF_FORMAT_3),
+      isWinnerNamed: false,
       rounds: game.rounds.map((round) => ({ ...round, renegedSideId: null })),
     }),
     template: (template) => withRules(template, RULES_OF_FORMAT_3),

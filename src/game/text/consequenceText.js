@@ -2,18 +2,31 @@
  * What a move would do to the game, said before it is made.
  */
 
+import { leadersAmong } from '../../scoring';
 import { finalizedRoundsOf, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
-import { joinParts } from '../words';
+import { sideById } from '../seating';
+import { joinParts, sideDoes } from '../words';
 import { outcomeText } from './gameText';
+
+const leadersOf = ({ totals }) => leadersAmong(Object.keys(totals), totals);
+
+function endingLead(game, next) {
+  if (game.status !== 'finished') return 'This ends the game';
+  if (`${game.winnerSideIds}` !== `${next.winnerSideIds}`) return 'This changes the result';
+  const [before, after] = [game, next].map(leadersOf);
+  if (!next.isWinnerNamed || `${before}` === `${after}`) return 'The game is still over';
+  const change =
+    after.length > 1
+      ? 'The lead is now tied'
+      : sideDoes(sideById(next, after[0]), 'now leads', 'now lead');
+  return `${change}. The table’s result stands`;
+}
 
 /** What a player should know before a move that turns `game` into `next`. */
 export function endingText(game, next) {
-  if (next.status !== 'finished') {
-    return game.status === 'finished' ? 'The game is no longer over: play goes on' : '';
-  }
-  const lead = game.status === 'finished' ? 'The game is still over' : 'This ends the game';
-  return `${lead}: ${outcomeText(next)}`;
+  if (next.status === 'finished') return `${endingLead(game, next)}: ${outcomeText(next)}`;
+  return game.status === 'finished' ? 'The game is no longer over: play goes on' : '';
 }
 
 /** As `endingText`, for a change to the past, which may also cost the open round its numbers. */

@@ -50,7 +50,8 @@ export function endReasonText(game) {
   };
   return joinParts([
     `After ${countOf(roundsPlayed, 'round')}`,
-    game.status === 'finished' && reasons[reason],
+    game.status === 'finished' &&
+      (game.isWinnerNamed ? 'The table named the winner' : reasons[reason]),
   ]);
 }
 

@@ -14,6 +14,7 @@ import SplitRow from '../../design-system/components/SplitRow';
 import Tappable from '../../design-system/components/Tappable';
 import deferred from '../../design-system/deferred';
 import { space, wrapping } from '../../design-system/tokens';
+import { wasStopped } from '../../game/gameState';
 import { outcomeText } from '../../game/text/gameText';
 import useLastGameActions from '../useLastGameActions';
 
@@ -50,7 +51,7 @@ export default function LastGameCard({ game }) {
         )}
       </Tappable>
       <View style={styles.actions}>
-        {isEnded && (
+        {wasStopped(game) && (
           <PushButton label="Resume" kind="outline" onPress={resume} style={styles.grow} />
         )}
         <PushButton label="Rematch" kind="outline" onPress={rematch} style={styles.grow} />

@@ -69,6 +69,7 @@ export default function GameOverScreen() {
           kind="link"
           onPress={() => navigation.navigate('ViewRules', { rules: game.rules })}
         />
+        {game.isWinnerNamed && <PushButton label="Resume" kind="link" onPress={resume} />}
         {isEnded && <PushButton label="Rematch" kind="link" onPress={rematch} />}
       </View>
       {sheet}

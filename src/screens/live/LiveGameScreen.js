@@ -19,7 +19,7 @@ import { openRoundOf } from '../../game/gameState';
 import { roundTitle } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
 import { useAppState } from '../../store/StoreContext';
-import { TABS_ALONE } from '../gameRoutes';
+import { GAME_OVER, TABS_ALONE } from '../gameRoutes';
 import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import RoundStatus from './RoundStatus';
@@ -83,7 +83,12 @@ export default function LiveGameScreen() {
       />
       {overlay === 'menu' && <GameMenu game={game} onEndGame={askToEnd} onClosed={closeOverlay} />}
       {overlay === 'end' && (
-        <EndGameDialog title="End this game?" onConfirm={end} onClosed={closeOverlay} />
+        <EndGameDialog
+          title="End this game?"
+          onConfirm={end}
+          onFinished={() => navigation.reset(GAME_OVER)}
+          onClosed={closeOverlay}
+        />
       )}
     </Screen>
   );
