@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import { finishGame, resumeGame } from '../../src/game/moves/lifecycle';
 import { anyHand, anyShape, SEEDED } from '../support/arbitraries';
-import { roundAs, setupOf, toAdjustment } from '../support/games';
+import { activeGame, byId, pastGames } from '../support/backups';
+import { roundAs, setupOf, storedWith, toAdjustment } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
-import { launchStore, readAll, settled, stepsOfHand } from '../support/stores';
+import { killPointsOf, launchStore, readAll, stepsOfHand } from '../support/stores';
 
 /** All that a user can see. When a game ended is left out: a launch may be what ends it. */
 async function visibleState(app) {
@@ -39,6 +41,8 @@ function eveningOfPlay(shape, [first, second, fix]) {
     (app) => app.deleteAdjustment(app.game.adjustments[0].id),
     (app) => app.endGame(),
     (app) => app.resumeGame(),
+    (app) => app.finishGame(Object.keys(app.game.totals).slice(1)),
+    (app) => app.resumeGame(),
     (app) => app.startGame(setup, { endCurrent: true }),
     ...stepsOfHand(winning),
     correct(allSet),
@@ -53,19 +57,6 @@ function eveningOfPlay(shape, [first, second, fix]) {
     (app) => app.deleteTemplate(app.templates.items[0].id),
     (app) => app.deleteGame(app.history.items[0].id),
   ];
-}
-
-/** Runs `action`, and gives what was on the device before each of its storage calls, and after. */
-async function killPointsOf(device, action) {
-  const points = [];
-  Object.assign(device, {
-    beforeCall: () => {
-      points.push(device.snapshot());
-    },
-  });
-  const result = await action();
-  await settled();
-  return { result, points: [...points, device.snapshot()] };
 }
 
 const distinct = (snapshots) => [
@@ -107,4 +98,27 @@ test('killed at any storage call, the app reopens just before or just after that
     }),
     { ...SEEDED, numRuns: 6 },
   );
+});
+
+test('killed at any call while an older game is resumed, every game is whole and at most one is live', async () => {
+  const [live, older] = [activeGame(30), activeGame(0)];
+  const stopped = finishGame(older, [older.teams[1].id]);
+  const others = pastGames(20);
+  const device = memoryDevice(storedWith([live, ...others, stopped]));
+  const app = await launchStore(device);
+  await readAll(app, 'history');
+  const {
+    points,
+    result: [ended],
+  } = await killPointsOf(device, () => [app.endGame(), app.playOn(stopped.id, resumeGame)]);
+  const stages = [
+    [live, stopped],
+    [ended, stopped],
+    [ended, older],
+  ].map((two) => byId([...two, ...others]));
+  for (const point of points) {
+    const reopened = await launchStore(memoryDevice(point));
+    expect(stages).toContainEqual(byId([reopened.game, ...(await readAll(reopened, 'history'))]));
+  }
+  expect((await launchStore(device)).game).toEqual(older);
 });

@@ -2,7 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { adjustScore, deleteAdjustment } from '../../src/game/moves/adjustments';
 import { correctRound, deleteRound } from '../../src/game/moves/correction';
 import * as entryMoves from '../../src/game/moves/entry';
-import { endGame, resumeGame } from '../../src/game/moves/lifecycle';
+import { endGame, finishGame, resumeGame } from '../../src/game/moves/lifecycle';
 import { updateRules } from '../../src/game/moves/ruleChange';
 import createAppStore from '../../src/store/createAppStore';
 import { toBid } from './games';
@@ -14,6 +14,7 @@ const MOVES = {
   correctRound,
   deleteRound,
   endGame,
+  finishGame,
   resumeGame,
   updateRules,
 };
@@ -50,3 +51,16 @@ export const stepsOfHand = ([bids, tricks]) => [
 ];
 
 export const playInStore = (app, hand) => stepsOfHand(hand).forEach((step) => step(app));
+
+/** Runs `action`, and gives what was on the device before each of its storage calls, and after. */
+export async function killPointsOf(device, action) {
+  const points = [];
+  Object.assign(device, {
+    beforeCall: () => {
+      points.push(device.snapshot());
+    },
+  });
+  const result = await action();
+  await settled();
+  return { result, points: [...points, device.snapshot()] };
+}

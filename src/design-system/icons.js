@@ -21,6 +21,7 @@ export default [
   'lock-closed',
   'options-outline',
   'people',
+  'play-outline',
   'radio-button-off',
   'radio-button-on',
   'remove',

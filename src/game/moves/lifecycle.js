@@ -49,7 +49,6 @@ export const namesOf = ({ teams, players }) => ({
 });
 
 export function renameAll(game, names) {
-  requireActive(game);
   const { teamNames, playerNames } = parseOrRefuse(namesSchema, names);
   const fits = teamNames.length === game.teams.length && playerNames.length === game.players.length;
   refuseIf(!fits && 'Every team and player needs one name');

@@ -2,6 +2,7 @@
  * The last game played. The card opens its Game Over.
  */
 
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { gameShape } from '../../components/recordShapes';
@@ -16,7 +17,9 @@ import deferred from '../../design-system/deferred';
 import { space, wrapping } from '../../design-system/tokens';
 import { wasStopped } from '../../game/gameState';
 import { outcomeText } from '../../game/text/gameText';
-import useLastGameActions from '../useLastGameActions';
+import RematchSheet from '../nextGame/RematchSheet';
+import ResumeDialog from '../nextGame/ResumeDialog';
+import useResume from '../nextGame/useResume';
 
 // It brings the date library, which a launch does not wait for.
 const RecentTime = deferred(() => import('./RecentTime'));
@@ -29,7 +32,9 @@ const styles = StyleSheet.create({
 
 export default function LastGameCard({ game }) {
   const navigation = useNavigation();
-  const { resume, rematch, sheet } = useLastGameActions(game);
+  const { resume, question } = useResume(game);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const rematch = () => setIsChoosing(true);
   const isEnded = game.status === 'ended';
   return (
     <Panel>
@@ -56,7 +61,8 @@ export default function LastGameCard({ game }) {
         )}
         <PushButton label="Rematch" kind="outline" onPress={rematch} style={styles.grow} />
       </View>
-      {sheet}
+      {isChoosing && <RematchSheet game={game} onClosed={() => setIsChoosing(false)} />}
+      {question && <ResumeDialog {...question} />}
     </Panel>
   );
 }

@@ -53,7 +53,7 @@ export default function HistoryRow({ game, testID, onDelete }) {
         accessibilityHint="Shows its rounds"
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={() => onDelete(game)}
-        onPress={() => !isSwiped && navigation.navigate('PastGame', { game })}
+        onPress={() => !isSwiped && navigation.navigate('PastGame', { gameId: game.id })}
       >
         <PastGameHeading game={game} />
         <TotalsList game={game} />

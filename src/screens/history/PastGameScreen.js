@@ -1,5 +1,5 @@
 /**
- * A game from History, read-only.
+ * A game from History. Its round table is read-only.
  */
 
 import { useState } from 'react';
@@ -12,14 +12,30 @@ import Screen from '../../components/Screen';
 import ShareButton from '../../components/ShareButton';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
+import { isActive } from '../../game/gameState';
 import { endReasonText } from '../../game/text/gameText';
+import { gameById } from '../../store/slices/gameSlice';
+import { useAppState } from '../../store/StoreContext';
 import PastGameHeading from './PastGameHeading';
+import PastGameMenu from './PastGameMenu';
 
 export default function PastGameScreen() {
-  const { game } = useRoute().params;
+  const { gameId } = useRoute().params;
+  const game = useAppState((state) => gameById(state, gameId));
   const [opened, setOpened] = useState(null);
+  // It has been resumed, and this screen is leaving.
+  if (isActive(game)) return null;
   return (
-    <Screen title="Past Game" action={<ShareButton game={game} />} isFull>
+    <Screen
+      title="Past Game"
+      action={
+        <>
+          <ShareButton game={game} />
+          <PastGameMenu game={game} />
+        </>
+      }
+      isFull
+    >
       <Panel>
         <PastGameHeading game={game} />
         <AppText preset="caption" tone="muted">

@@ -1,8 +1,8 @@
 /**
- * Renames the teams and players of the live game.
+ * Renames the teams and players of the game in the route.
  */
 
-import { useState } from 'react';
+import { useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import FormScreen from '../../components/forms/FormScreen';
 import PlayerNameField from '../../components/forms/PlayerNameField';
@@ -12,10 +12,11 @@ import { namePaths } from '../../game/forms/formValues';
 import { namesOf, renameAll } from '../../game/moves/lifecycle';
 import { namesSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import { useStoreApi } from '../../store/StoreContext';
+import { useAppState } from '../../store/StoreContext';
 
 export default function EditNamesScreen() {
-  const [{ game, play }] = useState(useStoreApi().getState);
+  const { game } = useRoute().params;
+  const playOn = useAppState((state) => state.playOn);
   const form = useSchemaForm({ initial: namesOf(game), schema: namesSchema, textPaths: namePaths });
   const isValid = useWatch({
     control: form.control,
@@ -26,7 +27,7 @@ export default function EditNamesScreen() {
     <FormScreen
       title="Edit Names"
       form={form}
-      onSave={(names, leave) => play(renameAll, names) && leave()}
+      onSave={(names, leave) => playOn(game.id, renameAll, names) && leave()}
       disabled={!isValid}
     >
       <Section title="Players">

@@ -14,7 +14,7 @@ export default function GameMenu({ game, onEndGame, onClosed }) {
     () =>
       navigation.navigate(...route);
   const items = [
-    { label: 'Edit Names', icon: 'create-outline', onPress: opens('EditNames') },
+    { label: 'Edit Names', icon: 'create-outline', onPress: opens('EditNames', { game }) },
     {
       label: 'View Rules',
       icon: 'book-outline',

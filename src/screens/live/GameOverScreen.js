@@ -2,6 +2,7 @@
  * The last game's result. Any of its lines can still be put right, and the next game starts here.
  */
 
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
@@ -16,7 +17,9 @@ import { space, wrapping } from '../../design-system/tokens';
 import { finalizedRoundsOf } from '../../game/gameState';
 import { endReasonText, outcomeText } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
-import useLastGameActions from '../useLastGameActions';
+import RematchSheet from '../nextGame/RematchSheet';
+import ResumeDialog from '../nextGame/ResumeDialog';
+import useResume from '../nextGame/useResume';
 import EditableRounds from './EditableRounds';
 import SeriesScore from './SeriesScore';
 
@@ -30,7 +33,9 @@ export default function GameOverScreen() {
   const navigation = useNavigation();
   const { isSideways } = useRoom();
   const game = useShownGame();
-  const { resume, rematch, sheet } = useLastGameActions(game);
+  const { resume, question } = useResume(game);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const rematch = () => setIsChoosing(true);
   const lastRound = finalizedRoundsOf(game).at(-1);
   const isEnded = game.status === 'ended';
   const actions = [
@@ -72,7 +77,8 @@ export default function GameOverScreen() {
         {game.isWinnerNamed && <PushButton label="Resume" kind="link" onPress={resume} />}
         {isEnded && <PushButton label="Rematch" kind="link" onPress={rematch} />}
       </View>
-      {sheet}
+      {isChoosing && <RematchSheet game={game} onClosed={() => setIsChoosing(false)} />}
+      {question && <ResumeDialog {...question} />}
     </Screen>
   );
 }

@@ -11,17 +11,25 @@ import { refuseIf } from '../../game/Refusal';
 import { roundToastText } from '../../game/text/resultText';
 import attempt from '../attempt';
 
+export const gameById = ({ game, history }, id) =>
+  [game, ...history.items].find((one) => one?.id === id);
+
 export default function gameSlice(get) {
   /** `move` is a function of the game layer: the game and `args` in, a game out. */
-  const play = (move, ...args) =>
+  const playFrom = (before, move, args) =>
     attempt(() => {
-      const game = move(get().game, ...args);
-      if (game !== get().game) get().storage.games.save(game);
+      const game = move(before, ...args);
+      if (game !== before) get().storage.games.save(game);
       return game;
     }, get().showError);
 
+  const play = (move, ...args) => playFrom(get().game, move, args);
+
   return {
     play,
+
+    /** As `play`, on any game that is shown. */
+    playOn: (gameId, move, ...args) => playFrom(gameById(get(), gameId), move, args),
 
     finalizeRound() {
       const before = get().game;

@@ -1,0 +1,84 @@
+import { endGame } from '../../src/game/moves/lifecycle';
+import { BIG_HAND, newGame, PLAIN_HAND, play, withBids } from '../support/games';
+import {
+  fillRows,
+  isShown,
+  launchWith,
+  playHand,
+  press,
+  relaunch,
+  shownTotals,
+  tap,
+  textOf,
+  textsOf,
+  type,
+} from '../support/phone';
+
+const won = () => play(newGame({ targetScore: 100 }), BIG_HAND);
+const stopped = (rules) => endGame(withBids(play(newGame(rules), PLAIN_HAND), [1, 2, 3, 4]));
+
+async function openPastMenu(row) {
+  await press('History');
+  await tap(`history-${row}`);
+  await tap('past-menu');
+}
+
+test('a game that the rules ended shows its own rules, and its names can be put right', async () => {
+  const { device } = await launchWith(stopped(), won());
+  await openPastMenu(1);
+  expect(textsOf(/^menu-/)).toEqual(['View Rules', 'Edit Names'].map(expect.stringContaining));
+  await press('View Rules');
+  expect(isShown('100 points')).toBe(true);
+  await press('Back', 'Past game menu', 'Edit Names');
+  await type('name-0', 'Anne');
+  await press('Save');
+  expect([isShown('Anne & Cy win'), shownTotals()]).toEqual([true, ['120', '10']]);
+  await relaunch(device);
+  await press('History');
+  expect(textsOf(/^history-\d/).map((text) => text.includes('Anne'))).toEqual([false, true]);
+});
+
+test('an older game is resumed once the one in progress is ended, and returns at the top', async () => {
+  const { device } = await launchWith(newGame(), won(), stopped());
+  await press('Back');
+  await openPastMenu(1);
+  await press('Resume', 'Cancel');
+  expect(device.writtenKeys()).toEqual([]);
+  await press('Past game menu', 'Resume', 'End Game');
+  await relaunch(device);
+  expect([shownTotals(), textsOf(/^contract-/)]).toEqual([
+    ['71', '50'],
+    ['Bid 4', 'Bid 6'],
+  ]);
+  await press('Game menu', 'End Game', 'End Game', 'History');
+  expect(textsOf(/^history-\d/).map((text) => /\d+$/.exec(text)[0])).toEqual(['50', '0', '10']);
+});
+
+test('Resume asks if the game, as corrected, is already won', async () => {
+  await launchWith(stopped({ targetScore: 100 }));
+  await tap('last-game');
+  await press('Correct round', 'Back to bids');
+  await fillRows(BIG_HAND[0]);
+  await press('Save bids');
+  await fillRows(BIG_HAND[1]);
+  await press('Save correction', 'Resume');
+  expect(
+    isShown('This ends the game: Ann & Cy win. The bids and tricks of round 2 are dropped.'),
+  ).toBe(true);
+  await press('Cancel');
+  expect(textOf('winner')).toBe('Ended early');
+  await press('Resume', 'Resume');
+  expect(textOf('winner')).toBe('Ann & Cy win');
+});
+
+test('with the clock set back, a game does not end before it starts, and is the last game', async () => {
+  jest.setSystemTime(new Date(2026, 2, 14, 20));
+  const { device } = await launchWith(newGame({ targetScore: 100 }), stopped());
+  jest.setSystemTime(new Date(2026, 2, 14, 19));
+  await playHand(BIG_HAND);
+  const { store } = await relaunch(device);
+  expect(store.getState().game.endedAt).toBe(store.getState().game.createdAt);
+  expect(textOf('last-game')).toContain('Winner120');
+  await press('History');
+  expect(textOf('history-0')).toMatch(/8:00 PMAnn & Cy · Winner120/);
+});
