@@ -82,3 +82,19 @@ test('with the clock set back, a game does not end before it starts, and is the 
   await press('History');
   expect(textOf('history-0')).toMatch(/8:00 PMAnn & Cy · Winner120/);
 });
+
+test.each([
+  ['Ann & Cy', '-30', 'The game is no longer over: play goes on', ['90', '10'], 'Round 2'],
+  ['Ben & Di', '200', 'This changes the result: Ben & Di win', ['120', '210'], 'Ben & Di win'],
+])(
+  'on Game Over, adjusting %s by %s says what it does, and does it',
+  async (side, points, said, totals, shown) => {
+    await launchWith(won());
+    await tap('last-game');
+    await press('Adjust score', side);
+    await type('adjust-points', points);
+    expect(textOf('consequence')).toBe(said);
+    await press('Save');
+    expect([shownTotals(), isShown(shown)]).toEqual([totals, true]);
+  },
+);

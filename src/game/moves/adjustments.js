@@ -4,7 +4,7 @@
 
 import { newId } from '../idsAndClock';
 import { settle } from '../round/rescore';
-import { finalizedRoundsOf, NO_GAME, requireActive } from '../gameState';
+import { finalizedRoundsOf, NO_GAME } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { NO_SUCH_SIDE } from '../round/roundChecks';
 import { sideById } from '../seating';
@@ -22,7 +22,6 @@ function requireAdjustment(game, adjustmentId) {
 export function withAdjustment(game, values, id) {
   const fields = parseOrRefuse(adjustmentSchema, values);
   if (id) requireAdjustment(game, id);
-  else requireActive(game);
   refuseIf(!sideById(game, fields.sideId) && NO_SUCH_SIDE);
   if (id) {
     const adjustments = game.adjustments.map((one) =>

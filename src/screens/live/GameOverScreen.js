@@ -70,6 +70,11 @@ export default function GameOverScreen() {
           />
         )}
         <PushButton
+          label="Adjust score"
+          kind="link"
+          onPress={() => navigation.navigate('AdjustScore')}
+        />
+        <PushButton
           label="View Rules"
           kind="link"
           onPress={() => navigation.navigate('ViewRules', { rules: game.rules })}
