@@ -1,5 +1,5 @@
 import { endGame } from '../../src/game/moves/lifecycle';
-import { BIG_HAND, newGame, PLAIN_HAND, play, withBids } from '../support/games';
+import { BIG_HAND, BOTH_SET, newGame, PLAIN_HAND, play, withBids } from '../support/games';
 import {
   fillRows,
   isShown,
@@ -98,3 +98,15 @@ test.each([
     expect([shownTotals(), isShown(shown)]).toEqual([totals, true]);
   },
 );
+
+test('a correction says that a side had reached the target back then, and play goes on', async () => {
+  await launchWith(play(newGame({ targetScore: 100 }), [BIG_HAND[0], [6, 2, 5, 0]], BOTH_SET));
+  await tap('round-1');
+  await press('Correct round');
+  await fillRows(BIG_HAND[1]);
+  expect(textOf('entry-hint')).toBe(
+    'Ann & Cy reached the target in round 1, but only the latest totals decide. End Game offers Finish now',
+  );
+  await press('Save correction');
+  expect([shownTotals(), isShown('Round 3')]).toEqual([['−20', '−130'], true]);
+});

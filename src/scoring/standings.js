@@ -31,7 +31,7 @@ export function standingAfter(before, sides, results) {
 
 /**
  * `sheet` has an entry for each finalized `round` and each `adjustment`: its itemised `results`,
- * and the `totals` after it. `sets` counts the contracts that each side has missed.
+ * and the standing after it. `sets` counts the contracts that each side has missed.
  */
 export function replayRounds({ sides, rounds, adjustments = [], rules }) {
   const zero = bySide(sides, () => 0);
@@ -42,7 +42,7 @@ export function replayRounds({ sides, rounds, adjustments = [], rules }) {
       ? itemiseRound({ ...line.round, ...table })
       : itemiseAdjustment({ ...line, ...table });
     standing = standingAfter(standing, sides, results);
-    return { ...line, results, totals: standing.totals };
+    return { ...line, results, ...standing };
   });
   return { sheet, ...standing };
 }

@@ -2,7 +2,7 @@
  * A game's rounds and adjustments, replayed line by line.
  */
 
-import { bySide, replayRounds } from '../../scoring';
+import { bySide, findEnding, replayRounds } from '../../scoring';
 import { isActive } from '../gameState';
 import { sidesOf } from '../seating';
 
@@ -28,4 +28,16 @@ export function sheetOf(game) {
     totals = bySide(sides, ({ id }) => totals[id] + results[id].delta);
     return { ...entry, results, totals };
   });
+}
+
+/** The first `round` that would have ended the game, had play not gone on, with that ending. */
+export function passedEndingOf(game) {
+  return replayGame(game)
+    .sheet.filter(({ round }) => round)
+    .slice(0, -1)
+    .map(({ round, totals, sets }) => ({
+      round,
+      ...findEnding({ totals, sets, roundsPlayed: round.index, rules: game.rules }),
+    }))
+    .find(({ reason }) => reason);
 }

@@ -3,10 +3,11 @@
  */
 
 import { leadersAmong } from '../../scoring';
-import { finalizedRoundsOf, openRoundOf } from '../gameState';
+import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
+import { passedEndingOf } from '../round/scoreSheet';
 import { sideById } from '../seating';
-import { joinParts, sideDoes } from '../words';
+import { inlineName, joinParts, sideDoes } from '../words';
 import { outcomeText } from './gameText';
 
 const leadersOf = ({ totals }) => leadersAmong(Object.keys(totals), totals);
@@ -29,6 +30,22 @@ export function endingText(game, next) {
   return game.status === 'finished' ? 'The game is no longer over: play goes on' : '';
 }
 
+function passedEndingText(game, next) {
+  const [before, after] = [game, next].map(passedEndingOf);
+  if (!after || after.round.id === before?.round.id) return '';
+  const what =
+    after.reason === 'target'
+      ? `${inlineName(sideById(next, after.winnerSideIds[0]).name)} reached the target`
+      : 'The game would have ended';
+  return joinParts(
+    [
+      `${what} in round ${after.round.index}, but only the latest totals decide`,
+      isActive(next) && 'End Game offers Finish now',
+    ],
+    '. ',
+  );
+}
+
 /** As `endingText`, for a change to the past, which may also cost the open round its numbers. */
 export function consequenceText(game, next) {
   const [before, after] = [game, next].map(openRoundOf);
@@ -37,6 +54,7 @@ export function consequenceText(game, next) {
     [
       endingText(game, next),
       isDropped && `The bids and tricks of round ${before.index} are dropped`,
+      passedEndingText(game, next),
     ],
     '. ',
   );

@@ -18,7 +18,7 @@ import EntryDock from './EntryDock';
 import EntryLayout from './EntryLayout';
 import EntryStatus from './EntryStatus';
 
-const CONSEQUENCE_LINES = 2;
+const CONSEQUENCE_LINES = 3;
 
 const titleOf = (round) => `Correct round ${round.index}`;
 

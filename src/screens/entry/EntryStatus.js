@@ -18,7 +18,8 @@ const styles = StyleSheet.create({ line: { ...inRow, gap: space.sm }, words: { f
 
 /** `endingOf(view)` is asked once the hand can be scored. */
 export default function EntryStatus({ endingOf, lines = 1 }) {
-  const minHeight = lines * textPresets.detail.lineHeight * useTextScale();
+  const endingPreset = lines > 1 ? 'smallLabel' : 'label';
+  const minHeight = lines * textPresets[endingPreset].lineHeight * useTextScale();
   const { text, tally, isWrong, isEnding } = useEntry((view) => {
     const ending = view.results && endingOf(view);
     return ending ? { text: ending, isEnding: true } : statusOf(view.game, view.round);
@@ -28,7 +29,7 @@ export default function EntryStatus({ endingOf, lines = 1 }) {
     <View role="status" style={[styles.line, { minHeight }]}>
       <AppText
         testID="entry-hint"
-        preset={isWrong || isEnding ? 'label' : 'detail'}
+        preset={(isEnding && endingPreset) || (isWrong ? 'label' : 'detail')}
         tone={(isWrong && 'warning') || (isEnding ? 'text' : 'muted')}
         numberOfLines={lines}
         style={styles.words}
