@@ -110,3 +110,13 @@ test('a correction says that a side had reached the target back then, and play g
   await press('Save correction');
   expect([shownTotals(), isShown('Round 3')]).toEqual([['−20', '−130'], true]);
 });
+
+test('a lower bag limit shows what it does to a score that was written in, and asks', async () => {
+  await launchWith(play(newGame(), { side: 0, points: 337, bags: 7 }));
+  await press('Game menu', 'Update Rules');
+  await type('rule-bagLimit', '5');
+  await press('Save');
+  expect(isShown('Ann & Cy go from 337 to 237 points.')).toBe(true);
+  await press('Change rules');
+  expect(shownTotals()).toEqual(['237', '0']);
+});

@@ -1,6 +1,6 @@
 import { updateRules, withRules } from '../game/moves/ruleChange';
 import { judge } from '../game/round/rescore';
-import { ruleChangeWarning } from '../game/text/ruleText';
+import { ruleChangeWarning } from '../game/text/ruleChangeText';
 import attempt from '../store/attempt';
 import { useStoreApi } from '../store/StoreContext';
 import useQuestion from './useQuestion';

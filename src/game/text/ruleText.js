@@ -2,11 +2,8 @@
  * Rules in words, from their declarations and the values in force.
  */
 
-import { openRoundOf } from '../gameState';
-import { isEntered, rowsOf } from '../round/roundShape';
 import { applies, houseRulesInUse, isInUse, RULES } from '../rules';
 import { goesByPlayers, seatedOnSide } from '../seating';
-import { consequenceText } from './consequenceText';
 import { countOf, inlineName, joinParts, listNames, onOrOff, totalText } from '../words';
 
 export const LOCK_NOTICE = 'Finalizing round 1 will lock the rules';
@@ -46,38 +43,6 @@ export function ruleSummary(rules) {
     ...RULES.filter((rule) => !rule.isHouse).map((rule) => summaryOf(rule, rules)),
     length > 0 && countOf(length, 'house rule'),
   ]);
-}
-
-/** What to ask before a change of rules that turns `game` into `changed`, if anything. */
-export function ruleChangeWarning(game, changed) {
-  if (changed.status === 'finished') {
-    return {
-      title: 'Change the rules?',
-      message: `${consequenceText(game, changed)}.`,
-      confirmLabel: 'Change rules',
-    };
-  }
-  const [before, after] = [game, changed].map(openRoundOf);
-  const clearedIn = (step) =>
-    rowsOf(game, before, step).filter(
-      ({ id }) => isEntered(before, id, step) && !isEntered(after, id, step),
-    );
-  const [bidders, takers] = ['bids', 'tricks'].map(clearedIn);
-  const step = bidders.length > 0 ? 'bids' : 'tricks';
-  const cleared = joinParts(
-    [
-      bidders.length > 0 && `what ${listNames(bidders)} bid`,
-      takers.length > 0 && `what ${listNames(takers)} took`,
-    ],
-    ', or ',
-  );
-  return (
-    cleared && {
-      title: `Clear these ${step}?`,
-      message: `The new rules do not allow ${cleared}. ${step === 'bids' ? 'Round 1 goes back to bidding; other' : 'Other'} ${step} stay.`,
-      confirmLabel: `Clear ${step}`,
-    }
-  );
 }
 
 /** One line for each side of a setup. */
