@@ -172,7 +172,7 @@ test('12. Resume after kill', async () => {
   expect(store.getState().game.rounds[1].state).toBe('bidsEntered');
   expect(screen.getByText('Round 2')).toBeVisible();
   expect(textOf('score-0')).toContain('Bid 7Player 1 bid 4, Player 3 bid 3');
-  expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2: Nil, Player 4: 5');
+  expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2 bid Nil, Player 4 bid 5');
   expect(button('Enter Tricks')).toBeEnabled();
   await press('Back');
   expect(textOf('active-game')).toMatch(/Round 2.*Team A.*71Team B.*50/);
