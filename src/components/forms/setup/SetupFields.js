@@ -5,6 +5,7 @@
 import { useWatch } from 'react-hook-form';
 import Section from '../../../design-system/components/Section';
 import { seatCount } from '../../../game/seating';
+import useIsDrawn from '../../../hooks/useIsDrawn';
 import { formShape } from '../../recordShapes';
 import HouseRulesRow from './HouseRulesRow';
 import RulesFields from '../RulesFields';
@@ -20,6 +21,8 @@ export default function SetupFields({ form }) {
     compute: (typed) => ({ mode: typed.mode, sideCount: typed.sideCounts[typed.mode] }),
   });
   const teamCount = mode === 'teams' ? sideCount : 0;
+  // The rules are half of the form and lie mostly below the fold, so they follow the first frame.
+  const showsRules = useIsDrawn();
   return (
     <>
       <TableShapeFields form={form} />
@@ -27,9 +30,11 @@ export default function SetupFields({ form }) {
         <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
         <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
-      <RulesFields form={form} isOffered={isOnTheForm}>
-        <HouseRulesRow form={form} />
-      </RulesFields>
+      {showsRules && (
+        <RulesFields form={form} isOffered={isOnTheForm}>
+          <HouseRulesRow form={form} />
+        </RulesFields>
+      )}
     </>
   );
 }
