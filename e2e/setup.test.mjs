@@ -59,3 +59,31 @@ for (const [where, namingSeat, from, to, order] of [
     },
   );
 }
+
+const KEYBOARD_HEIGHT = 190;
+
+for (const viewport of [
+  { width: 844, height: 390 },
+  { width: 640, height: 360 },
+]) {
+  phoneTest(
+    `a template is named above the keyboard at ${viewport.width}×${viewport.height}`,
+    { viewport },
+    async (me) => {
+      await me.press('New Game');
+      await me.press('Save as template');
+      const room = viewport.height - KEYBOARD_HEIGHT;
+      await me.page.setViewportSize({ ...viewport, height: room });
+      await me.byId('template-name').fill('Friday');
+      await me.page.waitForTimeout(200);
+      for (const control of [me.byId('template-name'), me.button('Save')]) {
+        await control.scrollIntoViewIfNeeded();
+        const { y, height } = await control.boundingBox();
+        assert.ok(y >= 0 && y + height <= room, `${control} is out of view`);
+      }
+      await me.answer('Save');
+      await me.page.setViewportSize(viewport);
+      await me.sees('Template “Friday”');
+    },
+  );
+}

@@ -2,13 +2,17 @@
  * A dialog with one field. `children` is a function of `close`, for what stands beneath the field.
  */
 
+import { ScrollView, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
 import * as z from 'zod/mini';
 import DialogButtons from '../../design-system/components/DialogButtons';
 import Overlay from '../../design-system/components/Overlay';
+import { space } from '../../design-system/tokens';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import LabelledField from './LabelledField';
+
+const styles = StyleSheet.create({ body: { gap: space.sm } });
 
 export default function FieldDialog({
   title,
@@ -37,11 +41,12 @@ export default function FieldDialog({
       {(close) => {
         const save = () => form.submit(({ value }) => close(() => onSave(value)));
         return (
-          <>
+          // Sideways, the keyboard leaves less height than the dialog needs.
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             <LabelledField form={form} path="value" onSubmitEditing={save} {...fieldProps} />
             {children?.(close)}
             <DialogButtons label="Save" kind="primary" onPress={save} onCancel={close} />
-          </>
+          </ScrollView>
         );
       }}
     </Overlay>
