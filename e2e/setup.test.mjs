@@ -51,7 +51,7 @@ for (const [where, namingSeat, from, to, order] of [
         const gap = Math.abs((await middleOfHandle(me, from)).y - finger.y);
         assert.ok(gap <= DRAG_SLOP, `the row is ${gap} from the finger at step ${step}`);
       }
-      await me.sees(new RegExp(`^Player ${order[0]} plays with Player ${order[2]},`));
+      await me.sees(new RegExp(`^Player\\s${order[0]} plays with Player\\s${order[2]},`));
       await touch('touchEnd');
       await me.page.waitForTimeout(100);
       assert.equal(await seatNumbers(me), order);

@@ -16,8 +16,13 @@ export const seatingHint = (teamCount) =>
 export const seatMovedText = (name, seat) =>
   name.trim() ? `${name} is now in seat ${seat + 1}` : `Seat ${seat + 1} is now empty`;
 
+// Or a line could begin with the 4 of Player 4.
+const unbroken = (name) => name.replace(/ (?=\S$)/, '\u00A0');
+
 export function partnersText(playerNames, teamCount) {
-  const names = playerNames.map((name, seat) => inlineName(name.trim()) || `Seat ${seat + 1}`);
+  const names = playerNames.map((name, seat) =>
+    unbroken(inlineName(name.trim()) || `Seat ${seat + 1}`),
+  );
   const pairs = Array.from({ length: teamCount }, (_, team) =>
     seatedOnSide(names, team, teamCount).join(team === 0 ? ' plays with ' : ' with '),
   );
