@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import auditScreen from './support/auditScreen.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
@@ -87,3 +88,17 @@ for (const viewport of [
     },
   );
 }
+
+phoneTest(
+  'setup with every note showing passes the audit',
+  holding(endGame(games.newGame({ tricksPerRound: 17, minimumBid: 4 }, '3 players'))),
+  async (me) => {
+    await me.press('New Game');
+    await me.press('Use last game’s rules');
+    for (const seat of [0, 1]) await me.byId(`name-${seat}`).fill('Maximiliana Wolfgang');
+    await me.tap('name-2');
+    for (const testId of ['usual-deal', 'shared-names', 'recent-names'])
+      await me.byId(testId).waitFor();
+    assert.deepEqual(await auditScreen(me.page, 'setup-notes'), []);
+  },
+);
