@@ -40,10 +40,19 @@ module.exports = {
         ),
       },
     ],
-    // The resolver reads neither `exports` maps nor libraries' TypeScript.
+    // The resolver reads neither `exports` maps nor libraries' TypeScript, and runs before a build.
     'import/no-unresolved': [
       'error',
-      { ignore: ['^uuid$', '^vite$', '^unicode-segmenter/', '/ionicons/', '/NativeKCKeepAwake$'] },
+      {
+        ignore: [
+          '^uuid$',
+          '^vite$',
+          '^unicode-segmenter/',
+          '/ionicons/',
+          '/NativeKCKeepAwake$',
+          '/generated/',
+        ],
+      },
     ],
     'import/prefer-default-export': 'off',
     // Storage calls and taps must run one after another.

@@ -4,7 +4,7 @@
 
 import { StyleSheet, Text } from 'react-native';
 import PropTypes from 'prop-types';
-// eslint-disable-next-line import/no-unresolved -- fontSubsets.mjs writes it
+// fontSubsets.mjs writes it.
 import glyphs from './generated/Ionicons.json';
 
 const styles = StyleSheet.create({ icon: { fontFamily: 'Ionicons' } });
