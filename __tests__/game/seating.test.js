@@ -1,5 +1,5 @@
 import { createGame } from '../../src/game/moves/lifecycle';
-import { sidesOf } from '../../src/game/seating';
+import { nameKeyOf, sidesOf } from '../../src/game/seating';
 import { setupOf } from '../support/games';
 
 test.each([
@@ -26,3 +26,12 @@ test.each([
     expect(game.teams.map(({ name }) => name)).toEqual(teamNames);
   },
 );
+
+test.each([
+  [["D'Andre", 'D’Andre', 'd‘andre', 'DʼANDRE', 'D´Andre', 'D`Andre', 'Ｄ＇Andre'], 1],
+  [['Mary Jo', 'mary  jo', 'Mary\u00A0Jo', '\u200EMary\u3000 Jo '], 1],
+  [['Zo\u00EB', 'ZOE\u0308'], 1],
+  [['DAndre', "D'Andre", 'D Andre', 'Zoe', 'Zoë'], 5],
+])('%j are %i people', (names, count) => {
+  expect(new Set(names.map(nameKeyOf)).size).toBe(count);
+});

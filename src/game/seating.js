@@ -28,8 +28,19 @@ export const defaultNameAt = (seat) => `Player ${seat + 1}`;
 
 export const isDefaultName = (name) => /^Player [1-6]$/.test(name);
 
-/** Names that differ only in case or Unicode form have the same key. */
-export const nameKeyOf = (name) => name.normalize('NFKC').trim().toUpperCase().toLowerCase();
+const APOSTROPHES = /[`´ʻʼ‘’‛′]/g;
+const UNSEEN = /[\u200B\u200E\u200F]|\uFE0F/g;
+
+/** Names that differ only in case, Unicode form, kind of apostrophe or spacing have the same key. */
+export const nameKeyOf = (name) =>
+  name
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKC')
+    .replace(UNSEEN, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toUpperCase()
+    .toLowerCase();
 
 export const teamLetter = (index) => 'ABC'[index];
 
