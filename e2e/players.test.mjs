@@ -155,9 +155,6 @@ phoneTest(
       await me.page.waitForTimeout(80);
     }
     assert.match(await me.read('partnership-149'), /^Ben 9 & Di 9\s+0 of 1\s+0%$/);
-    assert.deepEqual(
-      await other.evaluate(() => [window.isSamePage, 'playerTally' in localStorage]),
-      [true, true],
-    );
+    assert.deepEqual(await other.evaluate(() => window.isSamePage), true);
   },
 );

@@ -52,7 +52,9 @@ test('Players shows this year or all time, and a player’s page adds the rounds
       textOf(`player-${id}`),
     ),
   ).toEqual(['1', '1', '100%', '3', '2 of 3', '1 of 2', '1.0']);
-  expect(rows(/^partnership/)).toEqual(['Ann & Cy, 1 of 1, 100%']);
+  expect(rows(/^(partner|opponent)-/)).toEqual(
+    ['Cy', 'Ben', 'Di'].map((name) => `${name}, 1 of 1, 100%`),
+  );
   await press('Back', 'All time');
   expect(rows(/^partnership/)).toEqual(['Ben & Di, 2 of 3, 67%', 'Ann & Cy, 1 of 3, 33%']);
 });
@@ -66,7 +68,10 @@ test('an empty Players says what to do', async () => {
 test('Players follows a game played on another tab, and older games restored while it is shown', async () => {
   const { store } = await launchWith(gameOf(TABLE, [A_WINS], LONG_AGO));
   await press('History', 'Players');
-  expect(isShown('No games this year')).toBe(true);
+  expect([screen.getByLabelText('2001').props.accessibilityState.checked, best()]).toEqual([
+    true,
+    'Ann, 1 of 1, 100%, 0 of 0',
+  ]);
   await tap('tab-games');
   await press('Rematch', 'Same table');
   await playHand(B_WINS);
@@ -92,6 +97,7 @@ test('a long count shows its progress, owns up to a game it could not read, and 
       setTimeout(resume, 300);
     });
   await press('Players');
+  await wait(1000);
   expect(screen.getByTestId('players-progress')).toBeTruthy();
   device.beforeCall = () => {};
   await wait(1000);
@@ -115,4 +121,39 @@ test('of hundreds of names, only the first rows are drawn', async () => {
   );
   await press('History', 'Players');
   expect([best(), textsOf(/^record-\d/).length < 60]).toEqual(['Ann0, 1 of 1, 100%, 0 of 0', true]);
+});
+
+test('the periods are tonight, each year with games, and all time; a night ends at 5 a.m.', async () => {
+  const at = (...time) => gameOf(TABLE, [A_WINS], new Date(...time).toISOString());
+  jest.setSystemTime(new Date(2027, 0, 2, 4, 59));
+  await launchWith(at(2027, 0, 2, 1), at(2027, 0, 1, 5), at(2027, 0, 1, 4, 59), at(2024, 5, 1));
+  await press('History', 'Players');
+  const played = {};
+  for (const label of textsOf(/^period-/)) {
+    await press(label);
+    played[`in ${label}`] = Number(/of (\d)/.exec(best())[1]);
+  }
+  expect(Object.entries(played)).toEqual([
+    ['in Tonight', 2],
+    ['in This year', 2],
+    ['in 2026', 1],
+    ['in 2024', 1],
+    ['in All time', 4],
+  ]);
+});
+
+test('a guest with one win stands under Fewer games', async () => {
+  await launchWith(
+    gameOf(['Flo', 'Ben', 'Cy', 'Di'], [A_WINS]),
+    ...copiesOf(gameOf(TABLE, [B_WINS]), 5),
+  );
+  await press('History', 'Players');
+  expect(rows(/^record-/).map((row) => row.split(',')[0])).toEqual([
+    'Ben',
+    'Di',
+    'Cy',
+    'Ann',
+    'Flo',
+  ]);
+  expect(textOf('records-list')).toMatch(/Ann.*Fewer games.*Flo.*Partners.*Fewer games.*Cy & Flo/);
 });

@@ -7,7 +7,7 @@ async function readNames(collection, isWanted, onFound) {
   const names = new Set();
   // The tap that asked for them is answered first.
   await nextTurn();
-  for await (const page of collection.scan()) {
+  for await (const page of collection.scanSummaries()) {
     if (!isWanted()) return;
     const countBefore = names.size;
     page.flatMap(playerNamesIn).forEach((name) => names.add(name));

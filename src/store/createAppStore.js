@@ -13,7 +13,7 @@ export default function createAppStore(device) {
     ...toastSlice(set),
     ...storageSlice(set, get, device),
     ...gameSlice(get),
-    ...historySlice(get, device),
+    ...historySlice(get),
     ...templatesSlice(get),
   }));
 }

@@ -1,13 +1,18 @@
 import fc from 'fast-check';
 import { createGame, endGame } from '../../../src/game/moves/lifecycle';
-import { rankFigures, figuresOfGame } from '../../../src/game/stats/playerFigures';
-import createTally from '../../../src/game/stats/playerTally';
+import summariseGame from '../../../src/game/stats/gameSummary';
+import { standingsOf } from '../../../src/game/stats/playerFigures';
 import { anyAdjustment, anyShape, SEEDED } from '../../support/arbitraries';
 import { play, setupOf, SHAPES } from '../../support/games';
-import { keepSheet, paperWinners } from '../../support/paperSheet';
-import { A_WINS, B_WINS, gameOf } from '../../support/players';
+import countOnPaper, { bookOf } from '../../support/paperBook';
+import { A_WINS, B_WINS, copiesOf, gameOf } from '../../support/players';
 
-const ranked = (...games) => rankFigures(games.flatMap(figuresOfGame));
+function ranked(...games) {
+  const latestFirst = games.toSorted((a, b) => b.endedAt.localeCompare(a.endedAt));
+  const { players, pairs } = standingsOf(latestFirst.map(summariseGame));
+  return { players: Object.values(players).flat(), partnerships: Object.values(pairs).flat() };
+}
+
 const lines = (rows) => rows.map(({ names, wins, games }) => `${names.join('+')} ${wins}/${games}`);
 
 test('the best win rate comes first, then the most wins; a name is spelt as it last was', () => {
@@ -32,7 +37,23 @@ test('default names are left out, and two seats of one name are one player and n
 });
 
 test('a game ended before any round makes no figures', () => {
-  expect(figuresOfGame(endGame(gameOf(['Ann', 'Ben', 'Cy', 'Di'], [])))).toEqual([]);
+  expect(ranked(endGame(gameOf(['Ann', 'Ben', 'Cy', 'Di'], []))).players).toEqual([]);
+});
+
+test.each([
+  [4, 1, false],
+  [5, 1, true],
+  [19, 4, true],
+  [19, 5, false],
+  [100, 4, true],
+  [100, 5, false],
+])('beside %i games, %i are fewer: %s', (most, few, isFewer) => {
+  const games = [
+    ['ABCD', most],
+    ['WXYZ', few],
+  ].flatMap(([names, count]) => copiesOf(gameOf([...names], [A_WINS]), count));
+  const { players, pairs } = standingsOf(games.map(summariseGame));
+  expect([players.fewer.length, pairs.fewer.length]).toEqual(isFewer ? [4, 2] : [0, 0]);
 });
 
 describe('over random histories', () => {
@@ -65,7 +86,6 @@ describe('over random histories', () => {
   const anyEvening = fc.record({
     shape: anyShape,
     names: six(fc.constantFrom(...PEOPLE.keys())),
-    year: fc.integer({ min: 2024, max: 2026 }),
     rules: fc.record({
       roundStyle: fc.constantFrom('fixed', 'progressive'),
       failedNilTricks: fc.constantFrom('bags', 'points', 'help', 'ignored'),
@@ -75,7 +95,7 @@ describe('over random histories', () => {
     turns: fc.array(anyTurn, { maxLength: 8, size: 'max' }),
   });
 
-  function playOut({ shape, names, year, rules: drawn, turns }) {
+  function playOut({ shape, names, rules: drawn, turns }) {
     const { playerNames, teamNames } = SHAPES[shape];
     const seats = names.slice(0, playerNames.length);
     const setup = {
@@ -102,89 +122,16 @@ describe('over random histories', () => {
       game = play(game, line);
     }
     const past = game.status === 'active' ? endGame(game) : game;
-    return { seats, table, year, game: { ...past, createdAt: `${year}-06-15T12:00:00.000Z` } };
+    return { seats, table, game: past };
   }
 
-  /** The count as a club's secretary would make it, from the paper sheets. */
-  function countOnPaper(evenings) {
-    const book = {};
-    const add = (who, count, amount) => {
-      book[who] ??= {};
-      book[who][count] = (book[who][count] ?? 0) + Number(amount);
-    };
-    for (const { seats, table } of evenings) {
-      const winners = paperWinners(table);
-      const rounds = table.hands.filter(Array.isArray);
-      const { sets, bagsTaken } = keepSheet({ ...table, hands: rounds });
-      const people = seats.map((name) => PEOPLE.get(name));
-      const sides = [...Array(table.sideCount).keys()];
-      const onSide = (values, side) => values.filter((_, seat) => seat % table.sideCount === side);
-      const isNil = (bid) => typeof bid === 'string';
-
-      for (const person of new Set(
-        winners.length + rounds.length > 0 ? people.filter(Boolean) : [],
-      )) {
-        const own = sides.filter((side) => onSide(people, side).includes(person));
-        const side = own.find((one) => winners.includes(one)) ?? own[0];
-        const contracts = rounds.filter(([bids]) => !onSide(bids, side).every(isNil)).length;
-        const nils = rounds.flatMap(([bids, tricks]) =>
-          tricks.filter((_, seat) => people[seat] === person && isNil(bids[seat])),
-        );
-        Object.entries({
-          games: winners.length > 0,
-          wins: winners.includes(side),
-          rounds: rounds.length,
-          contracts,
-          contractsMade: contracts - sets[side],
-          nils: nils.length,
-          nilsMade: nils.filter((taken) => taken === 0).length,
-          bags: bagsTaken[side],
-        }).forEach(([count, amount]) => add(person, count, amount));
-      }
-
-      const pairs = sides.map((side) =>
-        [...new Set(onSide(people, side).filter(Boolean))].sort().join('+'),
-      );
-      for (const pair of new Set(
-        winners.length > 0 ? pairs.filter((one) => one.includes('+')) : [],
-      )) {
-        add(pair, 'games', 1);
-        add(
-          pair,
-          'wins',
-          winners.some((side) => pairs[side] === pair),
-        );
-      }
-    }
-    return book;
-  }
-
-  test('the figures equal a separate count, for a year and for all time, through being stored', () => {
+  test('the figures equal a separate count', () => {
     fc.assert(
       fc.property(fc.array(anyEvening, { maxLength: 8, size: 'max' }), (drawn) => {
         const evenings = drawn.map(playOut);
-        const tally = evenings.reduce((before, { game }) => {
-          before.count(game);
-          return createTally(JSON.parse(JSON.stringify(before.toStored())));
-        }, createTally());
-
-        for (const year of [undefined, 2025]) {
-          const expected = countOnPaper(
-            evenings.filter((evening) => !year || evening.year === year),
-          );
-          const { players, partnerships } = rankFigures(tally.rows(), year);
-          const whose = ({ names }) =>
-            names
-              .map((name) => PEOPLE.get(name))
-              .sort()
-              .join('+');
-          expect([...players, ...partnerships].map(whose).sort()).toEqual(
-            Object.keys(expected).sort(),
-          );
-          [...players, ...partnerships].forEach((figures) =>
-            expect(figures).toMatchObject(expected[whose(figures)]),
-          );
-        }
+        const expected = countOnPaper(evenings, PEOPLE);
+        const { players, partnerships } = ranked(...evenings.map(({ game }) => game));
+        expect(bookOf([...players, ...partnerships], PEOPLE)).toEqual(expected);
       }),
       SEEDED,
     );

@@ -145,7 +145,7 @@ test('only a record that is surely damaged is replaced', async () => {
     added: { games: 1 },
     alreadyThere: { games: 4 },
   });
-  expect(device.writtenKeys().filter((key) => key !== 'games')).toEqual(['playerTally', damaged]);
+  expect(device.writtenKeys().filter((key) => key !== 'games')).toEqual([damaged]);
   expect(phone.app.history.items.slice(0, 2)).toEqual(games.slice(0, 2));
 });
 

@@ -113,6 +113,16 @@ describe('storage of format 2', () => {
     ]);
   });
 
+  test('loses the count that Players kept, and nothing else', async () => {
+    const device = memoryDevice({ ...format2, playerTally: '{}' });
+    await launchStore(device);
+    expect(device.snapshot()).toEqual({
+      ...format2,
+      schemaVersion: `${FORMAT}`,
+      playerTally: undefined,
+    });
+  });
+
   test('plays on by team from the middle of its round, in its series', async () => {
     const app = await launchStore(memoryDevice(format2));
     app.setTricks(app.game.players[1].id, 0);

@@ -1,121 +1,112 @@
 /**
- * What past games say about each player and partnership. Figures have one name or two, and their
- * `owner` lists those names' keys, as JSON. They add up in any order to the same result.
+ * What games add up to for each player and pair, from their summaries, latest first. Figures have
+ * one name or two, spelt as they last were, and their `owner` joins those names' keys.
  */
 
 import { sumOf } from '../../scoring';
-import { sheetOf } from '../round/scoreSheet';
-import { isDefaultName, nameKeyOf, playerById, sidesOf } from '../seating';
 
-export const COUNTS = [
-  'games',
-  'wins',
-  'rounds',
-  'contracts',
-  'contractsMade',
-  'nils',
-  'nilsMade',
-  'bags',
-];
-
-const NO_COUNTS = Object.fromEntries(COUNTS.map((count) => [count, 0]));
+const MOST_GAMES_TO_RANK = 5;
+const SHARE_OF_GAMES_TO_RANK = 1 / 4;
 
 const inCodeOrder = (a, b) => Number(a > b) - Number(a < b);
 
-export const isPlayer = ({ names }) => names.length === 1;
-
-export const yearOf = (time) => new Date(time).getFullYear();
-
-/** One entry for each name and each pair. One that sat twice is taken from a seat that won. */
-function seatedIn(game) {
-  const seated = new Map();
-  sidesOf(game).forEach((side) => {
-    const hasWon = game.winnerSideIds.includes(side.id);
-    const named = side.playerIds
-      .map((id) => playerById(game, id).name)
-      .filter((name) => !isDefaultName(name))
-      .map((name) => ({ name, key: nameKeyOf(name) }))
-      .sort((a, b) => inCodeOrder(a.key, b.key));
-    const isPartnership = named.length === 2 && named[0].key !== named[1].key;
-    [...named.map((one) => [one]), ...(isPartnership ? [named] : [])].forEach((group) => {
-      const owner = JSON.stringify(group.map(({ key }) => key));
-      const who = { owner, names: group.map(({ name }) => name) };
-      const earlier = seated.get(owner);
-      if (!earlier || (hasWon && !earlier.hasWon)) seated.set(owner, { who, side, hasWon });
-    });
-  });
-  return [...seated.values()];
-}
-
-/** Contracts and bags are those of the player's side. A nil is the player's own. */
-function roundCounts(game, rounds, side, key) {
-  const results = rounds.map((round) => round.results[side.id]);
-  const contracts = results.flatMap(({ lines }) => lines).filter(({ type }) => type === 'contract');
-  const nils = rounds
-    .flatMap((round) => Object.values(round.results).flatMap(({ lines }) => lines))
-    .filter(
-      ({ type, playerId }) => type === 'nil' && nameKeyOf(playerById(game, playerId).name) === key,
-    );
-  return {
-    rounds: rounds.length,
-    contracts: contracts.length,
-    contractsMade: contracts.filter(({ made }) => made).length,
-    nils: nils.length,
-    nilsMade: nils.filter(({ made }) => made).length,
-    bags: sumOf(results, ({ bagsAdded }) => bagsAdded),
-  };
-}
-
-/** A past game's figures. One that was ended early counts for its rounds alone. */
-export function figuresOfGame(game) {
-  const rounds = sheetOf(game).filter(({ round }) => round);
-  return seatedIn(game)
-    .map(({ who, side, hasWon }) => ({
-      ...who,
-      year: yearOf(game.createdAt),
-      lastPlayed: Date.parse(game.createdAt),
-      ...NO_COUNTS,
-      games: Number(game.status === 'finished'),
-      wins: Number(hasWon),
-      ...(isPlayer(who) && roundCounts(game, rounds, side, nameKeyOf(who.names[0]))),
-    }))
-    .filter((figures) => figures.games + figures.rounds > 0);
-}
-
-/** Adds `figures` to those at `place` in the Map `sums`. The latest spelling of a name is kept. */
-export function addFigures(sums, place, figures) {
-  const held = sums.get(place);
-  if (!held) {
-    sums.set(place, figures);
-    return;
-  }
-  const isLater =
-    (figures.lastPlayed - held.lastPlayed || inCodeOrder(`${held.names}`, `${figures.names}`)) > 0;
-  const sum = { ...(isLater ? figures : held) };
-  COUNTS.forEach((count) => {
-    sum[count] = held[count] + figures[count];
-  });
-  sums.set(place, sum);
-}
+const winRateOf = ({ wins, games }) => (games > 0 ? wins / games : 0);
 
 const bestFirst = (a, b) =>
-  b.wins * a.games - a.wins * b.games ||
+  winRateOf(b) - winRateOf(a) ||
   b.wins - a.wins ||
   b.games - a.games ||
   inCodeOrder(a.owner, b.owner);
 
-/** The players and the partnerships of one `year`, or of all time, by win rate and then wins. */
-export function rankFigures(yearlyFigures, year) {
+const seats = (side, key) => side.people.some((person) => person.key === key);
+
+/** So that a name that sat twice is taken from a seat that won. */
+const winnersFirst = ({ sides }) => [
+  ...sides.filter(({ hasWon }) => hasWon),
+  ...sides.filter(({ hasWon }) => !hasWon),
+];
+
+const resultFor = ({ isFinished }, side) => ({
+  games: Number(isFinished),
+  wins: Number(side.hasWon),
+});
+
+/** `entriesOf(game)` gives `[people, counts]` pairs. In one game, the same people count once. */
+function sumUp(summaries, entriesOf) {
   const sums = new Map();
-  yearlyFigures
-    .filter((figures) => !year || figures.year === year)
-    .forEach((figures) => addFigures(sums, figures.owner, figures));
-  const ranked = [...sums.values()].sort(bestFirst);
+  summaries.forEach((game) => {
+    const counted = new Set();
+    entriesOf(game).forEach(([people, counts]) => {
+      const owner = people.map(({ key }) => key).join('\n');
+      if (counted.has(owner)) return;
+      counted.add(owner);
+      if (!sums.has(owner)) sums.set(owner, { owner, names: people.map(({ name }) => name) });
+      const sum = sums.get(owner);
+      Object.keys(counts).forEach((count) => {
+        sum[count] = (sum[count] ?? 0) + counts[count];
+      });
+    });
+  });
+  return [...sums.values()].sort(bestFirst);
+}
+
+/** Contracts and bags are the side's, and a nil the player's own. A game ended early has no win. */
+function playersIn(game) {
+  if (!game.isFinished && game.sides[0].counts.rounds === 0) return [];
+  const everyone = game.sides.flatMap(({ people }) => people);
+  return winnersFirst(game).flatMap((side) =>
+    side.people.map((person) => {
+      const own = (count) => sumOf(everyone, (one) => (one.key === person.key ? one[count] : 0));
+      return [
+        [person],
+        { ...resultFor(game, side), ...side.counts, nils: own('nils'), nilsMade: own('nilsMade') },
+      ];
+    }),
+  );
+}
+
+const pairsIn = (game) =>
+  winnersFirst(game)
+    .filter(
+      ({ people }) => game.isFinished && people.length === 2 && people[0].key !== people[1].key,
+    )
+    .map((side) => [
+      [...side.people].sort((a, b) => inCodeOrder(a.key, b.key)),
+      resultFor(game, side),
+    ]);
+
+function withFewerApart(ranked) {
+  const most = Math.max(0, ...ranked.map(({ games }) => games));
+  const least = Math.min(most * SHARE_OF_GAMES_TO_RANK, MOST_GAMES_TO_RANK);
   return {
-    players: ranked.filter(isPlayer),
-    partnerships: ranked.filter((figures) => !isPlayer(figures)),
+    regular: ranked.filter(({ games }) => games >= least),
+    fewer: ranked.filter(({ games }) => games < least),
   };
 }
 
-export const partnershipsOf = ({ names: [name] }, partnerships) =>
-  partnerships.filter(({ names }) => names.map(nameKeyOf).includes(nameKeyOf(name)));
+/** The `players` and the `pairs`, by win rate and then wins: the `regular`, and those with `fewer` games. */
+export const standingsOf = (summaries) => ({
+  players: withFewerApart(sumUp(summaries, playersIn)),
+  pairs: withFewerApart(sumUp(summaries, pairsIn)),
+});
+
+/** One `player`, and their own wins with each of their `partners` and against their `opponents`. */
+export function figuresOfPlayer(summaries, key) {
+  const played = summaries.filter(({ sides }) => sides.some((side) => seats(side, key)));
+  const othersOn = (isOwnSide) =>
+    sumUp(
+      played.filter(({ isFinished }) => isFinished),
+      (game) => {
+        const own = winnersFirst(game).find((side) => seats(side, key));
+        return game.sides
+          .filter((side) => (side === own) === isOwnSide)
+          .flatMap(({ people }) => people.filter((person) => person.key !== key))
+          .map((person) => [[person], resultFor(game, own)]);
+      },
+    );
+  return {
+    player: sumUp(played, playersIn).find(({ owner }) => owner === key),
+    partners: othersOn(true),
+    opponents: othersOn(false),
+  };
+}

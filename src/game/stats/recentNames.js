@@ -4,7 +4,7 @@
 
 import { isDefaultName, nameKeyOf } from '../seating';
 
-/** Of a game or a template. */
+/** Of a game, or of a game's or template's summary. */
 export const playerNamesIn = (record) =>
   record.playerNames ?? record.players.map(({ name }) => name);
 

@@ -2,7 +2,7 @@
  * A player's or partnership's figures in words.
  */
 
-import { isPlayer } from '../stats/playerFigures';
+import { standingsOf } from '../stats/playerFigures';
 import { joinParts, listNames } from '../words';
 
 const NONE = '–';
@@ -17,11 +17,11 @@ export const rateText = (made, tried) =>
 export const averageText = (sum, count) =>
   count > 0 ? (Math.round((10 * sum) / count) / 10).toFixed(1) : NONE;
 
-/** A row of Players. A partnership has no `nils`. */
+/** A row of Players. Only a player's has `nils`. */
 export const figureCells = (figures) => ({
   won: outOfText(figures.wins, figures.games),
   winRate: rateText(figures.wins, figures.games),
-  nils: isPlayer(figures) && outOfText(figures.nilsMade, figures.nils),
+  nils: 'nils' in figures && outOfText(figures.nilsMade, figures.nils),
 });
 
 /** The row for a screen reader. It begins with what is shown, which voice control listens for. */
@@ -29,4 +29,16 @@ export function figuresSummary(figures) {
   const { won, winRate, nils } = figureCells(figures);
   const shown = joinParts([ownerName(figures), won, winRate, nils], ', ');
   return `${shown} (${joinParts(['games won', 'win rate', nils && 'nils made'], ', ')})`;
+}
+
+export const withRows = (tables) => tables.filter(({ rows }) => rows.length > 0);
+
+export function standingsTables(summaries) {
+  const { players, pairs } = standingsOf(summaries);
+  return withRows([
+    { title: 'Player', kind: 'record', rows: players.regular, hasNils: true },
+    { title: 'Fewer games', kind: 'record', rows: players.fewer, hasNils: true },
+    { title: 'Partners', kind: 'partnership', rows: pairs.regular },
+    { title: 'Fewer games', kind: 'partnership', rows: pairs.fewer },
+  ]);
 }

@@ -9,9 +9,11 @@ import Screen from '../../components/Screen';
 import Notice from '../../design-system/components/Notice';
 import Segments from '../../design-system/components/Segments';
 import { pageColumn, space } from '../../design-system/tokens';
+import { standingsTables } from '../../game/text/figuresText';
 import { totalsText } from '../../game/text/gameText';
 import { useAppState } from '../../store/StoreContext';
 import PlayersView from '../players/PlayersView';
+import usePeriod from '../players/usePeriod';
 import HistoryMenu from './HistoryMenu';
 import HistoryRow from './HistoryRow';
 
@@ -25,13 +27,16 @@ const styles = StyleSheet.create({ views: { ...pageColumn, paddingTop: space.md 
 export default function HistoryScreen() {
   const deleteGame = useAppState((state) => state.deleteGame);
   const [view, setView] = useState('games');
+  const [periodKey, setPeriodKey] = useState();
+  const reading = usePeriod(periodKey, view === 'players');
+  const tables = standingsTables(reading.summaries ?? []);
   return (
     <Screen title="History" isTab isList action={<HistoryMenu />}>
       <View style={styles.views}>
         <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       </View>
       {view === 'players' ? (
-        <PlayersView />
+        <PlayersView reading={reading} tables={tables} onChoosePeriod={setPeriodKey} />
       ) : (
         <ManagedRecordList
           list="history"

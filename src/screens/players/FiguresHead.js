@@ -1,5 +1,5 @@
 /**
- * The head of the table of players or of partnerships.
+ * The head of a table of figures.
  */
 
 import { View } from 'react-native';
@@ -9,29 +9,29 @@ import { useFiguresTableStyles } from './figuresTable';
 
 const HEADING = { preset: 'smallLabel', tone: 'muted' };
 
-export default function FiguresHead({ isPlayers = false }) {
+export default function FiguresHead({ title, hasNils = false }) {
   const styles = useFiguresTableStyles();
   return (
     <View style={[styles.row, styles.head]}>
       <FiguresCell {...HEADING} accessibilityRole="header" style={styles.name}>
-        {isPlayers ? 'Player' : 'Partners'}
+        {title}
       </FiguresCell>
-      <View style={isPlayers ? styles.playerFigures : styles.partnerFigures}>
+      <View style={hasNils ? styles.playerFigures : styles.partnerFigures}>
         <FiguresCell {...HEADING} style={styles.count}>
           Won
         </FiguresCell>
         <FiguresCell {...HEADING} style={styles.rate}>
           Win rate
         </FiguresCell>
-        {isPlayers && (
+        {hasNils && (
           <FiguresCell {...HEADING} style={styles.count}>
             Nils made
           </FiguresCell>
         )}
-        {isPlayers && <View style={styles.chevron} />}
+        {hasNils && <View style={styles.chevron} />}
       </View>
     </View>
   );
 }
 
-FiguresHead.propTypes = { isPlayers: PropTypes.bool };
+FiguresHead.propTypes = { title: PropTypes.string.isRequired, hasNils: PropTypes.bool };

@@ -1,5 +1,5 @@
 /**
- * The tables of players and of partnerships, as one virtualised list.
+ * Tables of figures, as one virtualised list.
  */
 
 import { FlatList, StyleSheet } from 'react-native';
@@ -7,49 +7,49 @@ import PropTypes from 'prop-types';
 import { pageColumn, space } from '../../design-system/tokens';
 import FiguresHead from './FiguresHead';
 import FiguresRow from './FiguresRow';
-import { figuresShape } from './figuresTable';
+import { tablesShape } from './figuresTable';
 
 const styles = StyleSheet.create({
   column: { ...pageColumn, flexGrow: 1, paddingVertical: space.sm },
   header: { gap: space.sm, paddingBottom: space.sm },
 });
 
-function itemsOf(rows, isPlayers) {
-  const name = isPlayers ? 'record' : 'partnership';
-  const items = rows.map((figures, index) => ({
-    key: figures.owner,
-    figures,
-    isPlayers,
-    testID: `${name}-${index}`,
-    isLast: index === rows.length - 1,
-  }));
-  return items.length > 0 ? [{ key: name, isPlayers }, ...items] : [];
+/** Rows of one `kind` are numbered on from table to table. */
+function itemsOf(tables) {
+  const counts = {};
+  return tables.flatMap(({ title, kind, rows, hasNils }) => {
+    const first = counts[kind] ?? 0;
+    counts[kind] = first + rows.length;
+    return [
+      { key: kind + title, title, hasNils },
+      ...rows.map((figures, at) => ({
+        key: `${kind}-${first + at}`,
+        figures,
+        hasNils,
+        isLast: at === rows.length - 1,
+      })),
+    ];
+  });
 }
 
-export default function FiguresTables({
-  players = [],
-  partnerships,
-  header,
-  empty = null,
-  onOpen = undefined,
-}) {
-  const renderItem = ({ item }) =>
-    item.figures ? (
+export default function FiguresTables({ tables, header = null, empty = null, onOpen = undefined }) {
+  const renderItem = ({ item: { key, title, figures, hasNils, isLast } }) =>
+    figures ? (
       <FiguresRow
-        figures={item.figures}
-        isLast={item.isLast}
-        testID={item.testID}
-        onOpen={item.isPlayers ? onOpen : undefined}
+        figures={figures}
+        isLast={isLast}
+        testID={key}
+        onOpen={hasNils ? onOpen : undefined}
       />
     ) : (
-      <FiguresHead isPlayers={item.isPlayers} />
+      <FiguresHead title={title} hasNils={hasNils} />
     );
   return (
     <FlatList
       testID="records-list"
       // With nothing in it to tap, a keyboard could not scroll it otherwise.
       tabIndex={onOpen ? undefined : 0}
-      data={[...itemsOf(players, true), ...itemsOf(partnerships, false)]}
+      data={itemsOf(tables)}
       renderItem={renderItem}
       initialNumToRender={16}
       windowSize={5}
@@ -62,9 +62,8 @@ export default function FiguresTables({
 }
 
 FiguresTables.propTypes = {
-  players: PropTypes.arrayOf(figuresShape),
-  partnerships: PropTypes.arrayOf(figuresShape).isRequired,
-  header: PropTypes.node.isRequired,
+  tables: tablesShape.isRequired,
+  header: PropTypes.node,
   empty: PropTypes.node,
   onOpen: PropTypes.func,
 };

@@ -1,5 +1,5 @@
 /**
- * One player's figures and partnerships, for the period that Players was showing.
+ * One player's figures, partners and opponents, for the period that Players was showing.
  */
 
 import { useRoute } from '@react-navigation/native';
@@ -7,8 +7,11 @@ import Screen from '../../components/Screen';
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
 import SplitRow from '../../design-system/components/SplitRow';
-import { averageText, outOfText, rateText, ownerName } from '../../game/text/figuresText';
+import { nameKeyOf } from '../../game/seating';
+import { figuresOfPlayer } from '../../game/stats/playerFigures';
+import { averageText, outOfText, rateText, withRows } from '../../game/text/figuresText';
 import FiguresTables from './FiguresTables';
+import usePeriod from './usePeriod';
 
 function figureRows(figures) {
   return figures.map(([id, label, value]) => (
@@ -21,10 +24,16 @@ function figureRows(figures) {
 }
 
 export default function PlayerScreen() {
-  const { player, partnerships, period } = useRoute().params;
-  const header = (
+  const { name, periodKey } = useRoute().params;
+  const { period, summaries = [] } = usePeriod(periodKey);
+  const { player, partners, opponents } = figuresOfPlayer(summaries, nameKeyOf(name));
+  const tables = withRows([
+    { title: 'With', kind: 'partner', rows: partners },
+    { title: 'Against', kind: 'opponent', rows: opponents },
+  ]);
+  const header = player && (
     <>
-      <Section title={period}>
+      <Section title={period.label}>
         {figureRows([
           ['games', 'Games finished', player.games],
           ['wins', 'Wins', player.wins],
@@ -45,8 +54,8 @@ export default function PlayerScreen() {
     </>
   );
   return (
-    <Screen title={ownerName(player)} isList>
-      <FiguresTables partnerships={partnerships} header={header} />
+    <Screen title={name} isList>
+      <FiguresTables tables={tables} header={header} />
     </Screen>
   );
 }

@@ -1,76 +1,71 @@
 /**
- * Players, in History: each player's and partnership's figures, this year or for all time.
+ * Players, in History: the standings of players and of pairs, for one period.
  */
 
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import Chip from '../../design-system/components/Chip';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import { space, wrapping } from '../../design-system/tokens';
-import { partnershipsOf, rankFigures, yearOf } from '../../game/stats/playerFigures';
 import { countOf } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
 import CountingNotice from './CountingNotice';
 import FiguresTables from './FiguresTables';
-import usePlayerFigures from './usePlayerFigures';
+import { tablesShape } from './figuresTable';
 
-const PERIODS = { year: 'This year', all: 'All time' };
+const styles = StyleSheet.create({ periods: { ...wrapping, gap: space.xs } });
 
-const styles = StyleSheet.create({ periods: { ...wrapping, gap: space.sm } });
-
-function emptyNotice(rows, progress) {
-  if (!rows) return progress === null ? null : <CountingNotice progress={progress} />;
-  return rows.length > 0 ? (
-    <Notice icon="people" title="No games this year" detail="Choose All time for earlier years." />
+function emptyNotice({ summaries, progress, period }, hasGames) {
+  if (!summaries) return progress === undefined ? null : <CountingNotice progress={progress} />;
+  return hasGames && summaries.length === 0 ? (
+    <Notice
+      icon="people"
+      title={`No games ${period.label.toLowerCase()}`}
+      detail="Choose another period."
+    />
   ) : (
     <Notice
       icon="people"
       title="No players yet"
-      detail="Name the players when you start a game, and their records are kept here."
+      detail="Name the players when you start a game, and their wins are counted here."
     />
   );
 }
 
-export default function PlayersView() {
+export default function PlayersView({ reading, tables, onChoosePeriod }) {
   const navigation = useNavigation();
+  const { items, damagedCount, unreadableCount } = useAppState((state) => state.history);
   const { retryUnreadable } = useAppState((state) => state.historyActions);
-  const { rows, progress, skippedCount, canRetry } = usePlayerFigures();
-  const thisYear = useAppState((state) => yearOf(state.now));
-  const [period, setPeriod] = useState('year');
-  const { players, partnerships } = rankFigures(rows ?? [], period === 'year' && thisYear);
-
-  const open = (player) =>
-    navigation.navigate('Player', {
-      player,
-      partnerships: partnershipsOf(player, partnerships),
-      period: PERIODS[period],
-    });
+  const periodKey = reading.period?.key;
+  const skippedCount = damagedCount + unreadableCount;
 
   const header = (
     <>
       <View accessibilityRole="radiogroup" accessibilityLabel="Period" style={styles.periods}>
         <CappedTextScale>
-          {Object.entries(PERIODS).map(([one, label]) => (
+          {reading.periods.map(({ key, label }) => (
             <Chip
-              key={one}
-              testID={`period-${one}`}
+              key={key}
+              testID={`period-${key}`}
               accessibilityRole="radio"
               label={label}
-              isOn={one === period}
-              onPress={() => setPeriod(one)}
+              isOn={key === periodKey}
+              onPress={() => onChoosePeriod(key)}
             />
           ))}
         </CappedTextScale>
       </View>
-      {rows && skippedCount > 0 && (
+      {reading.summaries && skippedCount > 0 && (
         <SplitRow
           label={`Not counted: ${countOf(skippedCount, 'saved game')} that could not be read`}
         >
-          {canRetry && <PushButton label="Try again" kind="link" onPress={retryUnreadable} />}
+          {unreadableCount > 0 && (
+            <PushButton label="Try again" kind="link" onPress={retryUnreadable} />
+          )}
         </SplitRow>
       )}
     </>
@@ -78,11 +73,22 @@ export default function PlayersView() {
 
   return (
     <FiguresTables
-      players={players}
-      partnerships={partnerships}
+      tables={tables}
       header={header}
-      empty={emptyNotice(rows, progress)}
-      onOpen={open}
+      empty={emptyNotice(reading, items.length > 0)}
+      onOpen={({ names }) => navigation.navigate('Player', { name: names[0], periodKey })}
     />
   );
 }
+
+const periodShape = PropTypes.shape({ key: PropTypes.string, label: PropTypes.string });
+
+PlayersView.propTypes = {
+  reading: PropTypes.shape({
+    periods: PropTypes.arrayOf(periodShape),
+    period: periodShape,
+    summaries: PropTypes.arrayOf(PropTypes.shape({})),
+  }).isRequired,
+  tables: tablesShape.isRequired,
+  onChoosePeriod: PropTypes.func.isRequired,
+};

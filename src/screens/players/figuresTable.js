@@ -12,6 +12,10 @@ export const figuresShape = PropTypes.shape({
   wins: PropTypes.number,
 });
 
+export const tablesShape = PropTypes.arrayOf(
+  PropTypes.shape({ title: PropTypes.string, rows: PropTypes.arrayOf(figuresShape) }),
+);
+
 /** A table is drawn a row at a time, so that a list can leave out those that are off the screen. */
 export const useFiguresTableStyles = themedStyles((palette) => ({
   row: {

@@ -10,11 +10,19 @@ import createRecordOrder from './recordOrder';
 
 export const PAGE_SIZE = 12;
 
+async function* inPages(ids, readPage) {
+  const pause = createPacer();
+  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
+    yield await readPage(ids.slice(start, start + PAGE_SIZE));
+    await pause();
+  }
+}
+
 /**
  * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list,
  * and one from elsewhere is placed by its `dateOf`.
- * `onChange` is called whenever `contents()` may have changed, and `beforeRewrite` before a stored
- * record that is not pinned is replaced or removed.
+ * `onChange` is called whenever `contents()` may have changed. `summarise` gives the little
+ * that is worth keeping in memory of a record that is not shown.
  */
 export default function createCollection({
   name,
@@ -22,13 +30,14 @@ export default function createCollection({
   queue,
   parse,
   dateOf,
+  summarise,
   isPinned = () => false,
   onChange,
-  beforeRewrite = () => {},
 }) {
   const prefix = `${name}/`;
   const order = createRecordOrder({ isPinned, dateOf });
   const loaded = new Map();
+  const summaries = new Map();
   const damaged = new Set();
   const unreadable = new Set();
   let present = new Set();
@@ -50,17 +59,19 @@ export default function createCollection({
           return record;
         }
         (texts?.has(prefix + id) ? damaged : unreadable).add(id);
+        onChange();
         return [];
       });
   }
 
   /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
-  async function* scan(ids = order.all()) {
-    const pause = createPacer();
-    for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-      yield await read(ids.slice(start, start + PAGE_SIZE));
-      await pause();
+  const scan = (ids = order.all()) => inPages(ids, read);
+
+  async function summariesOf(ids) {
+    for (const record of await read(ids.filter((id) => !summaries.has(id)))) {
+      if (!summaries.has(record.id)) summaries.set(record.id, summarise(record));
     }
+    return ids.flatMap((id) => (isSkipped(id) ? [] : (summaries.get(id) ?? [])));
   }
 
   async function learnDates(ids) {
@@ -118,8 +129,7 @@ export default function createCollection({
   }
 
   function drop(id) {
-    beforeRewrite();
-    [present, loaded, damaged].forEach((ids) => ids.delete(id));
+    [present, loaded, summaries, damaged].forEach((ids) => ids.delete(id));
     order.remove(id);
     queue.remove(prefix + id);
   }
@@ -127,11 +137,23 @@ export default function createCollection({
   return {
     contents,
     scan,
+    summariesOf,
+    scanSummaries: (ids = order.all()) => inPages(ids, summariesOf),
     readFirst,
     writeList,
     ids: order.all,
     has: (id) => present.has(id),
-    isDamaged: (id) => damaged.has(id),
+
+    /** The dates of these records, as stored and unchecked, which costs next to nothing. */
+    async peekDates(ids) {
+      const texts = await readKeys(
+        device,
+        ids.map((id) => prefix + id),
+      );
+      return ids
+        .map((id) => Date.parse(dateOf(loaded.get(id) ?? parseJson(texts.get(prefix + id)) ?? {})))
+        .filter(Number.isFinite);
+    },
 
     /** Reconciles the stored list with the keys present. Writes nothing. */
     async open(allKeys, listText) {
@@ -148,9 +170,9 @@ export default function createCollection({
     save(record) {
       const { id } = record;
       const isNew = !present.has(id);
-      if (!isNew && !isPinned(loaded.get(id))) beforeRewrite();
       present.add(id);
       loaded.set(id, record);
+      summaries.delete(id);
       order.rank(record);
       // The list goes first: a launch looks for a pinned record only at its front.
       if (isNew || (isPinned(record) && order.listed()[0] !== id)) {
@@ -166,7 +188,6 @@ export default function createCollection({
      * was room. It may replace only a damaged record. Call `tidy` after the last one.
      */
     async adopt(record) {
-      if (present.has(record.id)) beforeRewrite();
       if (!(await queue.tryWrite(prefix + record.id, record))) return false;
       if (damaged.delete(record.id)) order.remove(record.id);
       present.add(record.id);

@@ -3,7 +3,7 @@
  */
 
 import createCollection from './collection';
-import { TOP_KEYS, VERSION_KEY } from './keys';
+import { SPENT_KEYS, TOP_KEYS, VERSION_KEY } from './keys';
 import { readKeys } from './reading';
 import createWriteQueue from './writeQueue';
 
@@ -46,6 +46,7 @@ export default async function openStorage({
 
   // First in the queue, so that an older release never meets a record that it cannot read.
   if (texts.has(VERSION_KEY) && versionText !== `${format}`) queue.write(VERSION_KEY, format);
+  SPENT_KEYS.filter((key) => allKeys.includes(key)).forEach((key) => queue.remove(key));
   games.writeList();
   templates.writeList();
   return { status: 'ready', games, templates, queue };

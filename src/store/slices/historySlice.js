@@ -1,23 +1,15 @@
 /**
- * Past games: reading further back, deleting one, the score of a series, and Players' tally.
+ * Past games: reading further back, deleting one, and the score of a series.
  */
 
 import { seriesOf } from '../../game/moves/rematch';
 import { seriesWins } from '../../game/stats/series';
-import createDerivedValue from '../../services/storage/derivedValue';
 import listActions from './listActions';
 
-export default function historySlice(get, device) {
+export default function historySlice(get) {
   const games = () => get().storage.games;
-  const storedTally = createDerivedValue({
-    key: 'playerTally',
-    device,
-    queue: () => get().storage.queue,
-    hasUnsaved: () => get().hasUnsaved,
-  });
 
   return {
-    storedTally,
     historyActions: listActions(games),
 
     async deleteGame(id) {

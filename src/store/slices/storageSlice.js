@@ -9,6 +9,7 @@ import { endGame } from '../../game/moves/lifecycle';
 import { isActive } from '../../game/gameState';
 import { parseStoredTemplate } from '../../game/stored/storedTemplate';
 import { parseStoredGame } from '../../game/stored/storedGame';
+import summariseGame from '../../game/stats/gameSummary';
 import openStorage from '../../services/storage/openStorage';
 
 const WRITE_RECOVERED = 'Saving failed, then worked on a second try. Nothing was lost.';
@@ -59,9 +60,13 @@ export default function storageSlice(set, get, device) {
           parse: parseStoredGame,
           dateOf: (game) => game.endedAt,
           isPinned: isActive,
-          beforeRewrite: get().storedTally.discard,
+          summarise: summariseGame,
         },
-        templates: { parse: parseStoredTemplate, dateOf: (template) => template.createdAt },
+        templates: {
+          parse: parseStoredTemplate,
+          dateOf: (template) => template.createdAt,
+          summarise: ({ playerNames }) => ({ playerNames }),
+        },
       },
       skipUnreadable,
       onChange: publish,
