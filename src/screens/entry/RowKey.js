@@ -51,7 +51,6 @@ export default function RowKey({
       testID={testID}
       role={isToggle ? 'checkbox' : 'button'}
       aria-checked={isToggle ? isFilled : undefined}
-      accessibilityState={isNumber ? { selected: isFilled } : undefined}
       accessibilityLabel={spoken}
       accessibilityHint={isRinged ? 'Completes the hand' : undefined}
       disabled={disabled}
