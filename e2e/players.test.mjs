@@ -121,7 +121,7 @@ phoneTest(
     await me.openTab('History');
     await me.tap('history-0');
     await me.press('Share');
-    await me.sees('Result copied. Paste it into a chat.');
+    await me.sees('Result copied, to paste into a chat');
     assert.equal(await me.page.evaluate(() => navigator.clipboard.readText()), MESSAGE);
   },
 );

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { endGame } from '../../src/game/moves/lifecycle';
 import { storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
@@ -126,8 +127,10 @@ test('of hundreds of names, only the first rows are drawn', async () => {
 test('the periods are tonight, each year with games, and all time; a night ends at 5 a.m.', async () => {
   const at = (...time) => gameOf(TABLE, [A_WINS], new Date(...time).toISOString());
   jest.setSystemTime(new Date(2027, 0, 2, 4, 59));
-  await launchWith(at(2027, 0, 2, 1), at(2027, 0, 1, 5), at(2027, 0, 1, 4, 59), at(2024, 5, 1));
-  await press('History', 'Players');
+  await launchWith(at(2027, 0, 2, 1), at(2027, 0, 1, 5), at(2027, 0, 1, 4, 59), at(2024, 5, 1, 20));
+  await press('History');
+  expect(textsOf('night')).toEqual(['Tonight', 'Thursday, Dec 31, 2026', 'Saturday, Jun 1, 2024']);
+  await press('Players');
   const played = {};
   for (const label of textsOf(/^period-/)) {
     await press(label);
@@ -156,4 +159,30 @@ test('a guest with one win stands under Fewer games', async () => {
     'Flo',
   ]);
   expect(textOf('records-list')).toMatch(/Ann.*Fewer games.*Flo.*Partners.*Fewer games.*Cy & Flo/);
+});
+
+test('Share sends the standings shown', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  await launchWith(
+    gameOf(TABLE, [
+      [
+        ['nil', 1, 9, 1],
+        [0, 2, 9, 2],
+      ],
+    ]),
+    gameOf(TABLE, [B_WINS], LONG_AGO),
+  );
+  await press('History', 'Players', 'Tonight', 'Share');
+  expect(share.mock.lastCall[0].message.split('\n')).toEqual([
+    'Spades standings: Tonight',
+    '',
+    'Ann: won 1 of 1 (100%), nils made 1 of 1',
+    'Cy: won 1 of 1 (100%)',
+    'Ben: won 0 of 1 (0%)',
+    'Di: won 0 of 1 (0%)',
+    '',
+    'Partners',
+    'Ann & Cy: won 1 of 1 (100%)',
+    'Ben & Di: won 0 of 1 (0%)',
+  ]);
 });

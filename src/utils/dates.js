@@ -17,3 +17,5 @@ export const recentTimeText = (time, now) =>
     nextWeek: 'll',
     sameElse: 'll',
   });
+
+export const dayText = (time) => moment(time).format('dddd, ll');

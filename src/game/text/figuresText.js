@@ -42,3 +42,23 @@ export function standingsTables(summaries) {
     { title: 'Fewer games', kind: 'partnership', rows: pairs.fewer },
   ]);
 }
+
+function standingsLine(figures) {
+  const { won, winRate, nils } = figureCells(figures);
+  return joinParts(
+    [
+      `${ownerName(figures)}: won ${won}${figures.games > 0 ? ` (${winRate})` : ''}`,
+      figures.nils > 0 && `nils made ${nils}`,
+    ],
+    ', ',
+  );
+}
+
+/** The standings as a chat message. */
+export const standingsMessage = (period, tables) =>
+  [
+    `Spades standings: ${period.label}`,
+    ...tables.map(({ title, rows }, at) =>
+      joinParts([at > 0 && title, ...rows.map(standingsLine)], '\n'),
+    ),
+  ].join('\n\n');

@@ -6,16 +6,18 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ManagedRecordList from '../../components/ManagedRecordList';
 import Screen from '../../components/Screen';
+import ShareButton from '../../components/ShareButton';
 import Notice from '../../design-system/components/Notice';
 import Segments from '../../design-system/components/Segments';
 import { pageColumn, space } from '../../design-system/tokens';
-import { standingsTables } from '../../game/text/figuresText';
+import { standingsMessage, standingsTables } from '../../game/text/figuresText';
 import { totalsText } from '../../game/text/gameText';
 import { useAppState } from '../../store/StoreContext';
 import PlayersView from '../players/PlayersView';
 import usePeriod from '../players/usePeriod';
 import HistoryMenu from './HistoryMenu';
 import HistoryRow from './HistoryRow';
+import NightHeading from './NightHeading';
 
 const VIEWS = [
   ['games', 'Games'],
@@ -31,7 +33,22 @@ export default function HistoryScreen() {
   const reading = usePeriod(periodKey, view === 'players');
   const tables = standingsTables(reading.summaries ?? []);
   return (
-    <Screen title="History" isTab isList action={<HistoryMenu />}>
+    <Screen
+      title="History"
+      isTab
+      isList
+      action={
+        <>
+          {view === 'players' && tables.length > 0 && (
+            <ShareButton
+              noun="standings"
+              messageOf={() => standingsMessage(reading.period, tables)}
+            />
+          )}
+          <HistoryMenu />
+        </>
+      }
+    >
       <View style={styles.views}>
         <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
       </View>
@@ -49,7 +66,10 @@ export default function HistoryScreen() {
             />
           }
           renderRow={(game, index, askToDelete) => (
-            <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
+            <>
+              <NightHeading index={index} />
+              <HistoryRow game={game} testID={`history-${index}`} onDelete={askToDelete} />
+            </>
           )}
           deletionText={(game) => `${totalsText(game)}. This cannot be undone.`}
           onDelete={deleteGame}

@@ -14,6 +14,7 @@ import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { isActive } from '../../game/gameState';
 import { endReasonText } from '../../game/text/gameText';
+import { resultMessage } from '../../game/text/shareText';
 import { gameById } from '../../store/slices/gameSlice';
 import { useAppState } from '../../store/StoreContext';
 import PastGameHeading from './PastGameHeading';
@@ -30,7 +31,7 @@ export default function PastGameScreen() {
       title="Past Game"
       action={
         <>
-          <ShareButton game={game} />
+          <ShareButton messageOf={() => resultMessage(game)} />
           <PastGameMenu game={game} />
         </>
       }

@@ -16,6 +16,7 @@ import { useRoom } from '../../design-system/room';
 import { space, wrapping } from '../../design-system/tokens';
 import { finalizedRoundsOf } from '../../game/gameState';
 import { endReasonText, outcomeText } from '../../game/text/gameText';
+import { resultMessage } from '../../game/text/shareText';
 import useShownGame from '../../hooks/useShownGame';
 import RematchSheet from '../nextGame/RematchSheet';
 import ResumeDialog from '../nextGame/ResumeDialog';
@@ -45,7 +46,7 @@ export default function GameOverScreen() {
   return (
     <Screen
       title="Game Over"
-      action={<ShareButton game={game} />}
+      action={<ShareButton messageOf={() => resultMessage(game)} />}
       dock={<ActionDock actions={actions} />}
       isFull
     >
