@@ -68,7 +68,7 @@ phoneTest(
     await tapEach(phone, 'Rematch', 'Same table');
     await playByTeam(phone, [10, 2], [11, 2]);
     await playByTeam(phone, [10, 2], [11, 2]);
-    assert.equal(await phone.read('series'), 'Team A leads 2–0');
+    assert.equal(await phone.read('subtitle'), 'Game 2. Team A leads 2–0');
   },
 );
 

@@ -10,8 +10,10 @@ import {
   tap,
   textOf,
   textsOf,
+  type,
   valueOf,
 } from '../support/phone';
+import { gameOf } from '../support/players';
 
 const B_WINS = [
   [1, 6, 0, 6],
@@ -20,19 +22,19 @@ const B_WINS = [
 const won = () => play(newGame({ targetScore: 100 }), BIG_HAND);
 
 test('games at the same table are a series, whose score follows a restart and a deletion', async () => {
-  const { device } = await launchWith(won(), won());
+  const { device } = await launchWith(won(), gameOf(['Ann', 'Ben', 'Cy', 'Ed'], [BIG_HAND]));
   await press('Rematch', 'Same table');
   expect([shownTotals(), textOf('dealer')]).toEqual([
     ['0', '0'],
     expect.stringContaining('Ann deals'),
   ]);
   await playHand(B_WINS);
-  expect(textOf('series')).toBe('The series is tied 1–1');
+  expect(textOf('subtitle')).toBe('Game 2. The series is tied 1–1');
   await press('Rematch', 'Same table');
   await playHand(B_WINS);
   await relaunch(device);
   await tap('last-game');
-  expect(textOf('series')).toBe('Ben & Di lead 2–1');
+  expect(textOf('subtitle')).toBe('Game 3. Ben & Di lead 2–1');
 
   await press('Back to Games', 'History');
   fireEvent(screen.getByTestId('history-2'), 'accessibilityAction', {
@@ -41,7 +43,7 @@ test('games at the same table are a series, whose score follows a restart and a 
   await press('Delete');
   await tap('tab-games');
   await tap('last-game');
-  expect(textOf('series')).toBe('Ben & Di lead 2–0');
+  expect(textOf('subtitle')).toBe('Game 2. Ben & Di lead 2–0');
 });
 
 test('new partners start no series, and keep the rules and the By team switch', async () => {
@@ -58,7 +60,7 @@ test('new partners start no series, and keep the rules and the By team switch', 
   await press('Save bids', 'Enter Tricks');
   await tap('key-team-0-12', 'key-team-1-1');
   await press('Finalize');
-  expect([isShown('Game Over'), textsOf('series')]).toEqual([true, []]);
+  expect([isShown('Game Over'), textsOf('subtitle')]).toEqual([true, []]);
 });
 
 test('Change setup opens the last table, and individuals get no new partners', async () => {
@@ -70,9 +72,51 @@ test('Change setup opens the last table, and individuals get no new partners', a
   );
   await tap('last-game');
   await press('Rematch');
-  expect(isShown('New partners')).toBe(false);
+  expect(isShown(/New partners|Winners stay/)).toBe(false);
   await press('Change setup');
   expect(['name-1', 'target-score'].map(valueOf)).toEqual(['Ben', '100']);
   await press('Start', 'Back');
   expect(isShown('In progress · Round 1')).toBe(true);
+});
+
+test('Live Game shows the series through Change setup, and a newcomer inherits none of it', async () => {
+  await launchWith(won());
+  await press('Rematch', 'Change setup');
+  await type('target-score', '300');
+  await press('Start');
+  expect(textOf('subtitle')).toBe('Game 2. Ann & Cy lead 1–0');
+  await press('Game menu', 'Edit Names');
+  await type('name-0', 'Flo');
+  await press('Save');
+  expect(textsOf('subtitle')).toEqual([]);
+});
+
+test('a series runs past a page of History, whatever the seats and the clock, back to another table', async () => {
+  // Each game is dated before the one that it followed.
+  const played = Array.from({ length: 30 }, (_, age) =>
+    gameOf(
+      age % 3 ? ['Ann', 'Ben', 'Cy', 'Di'] : ['di', 'CY', 'Ben', 'Ann'],
+      [BIG_HAND],
+      new Date(2026, 0, 1 + age).toISOString(),
+    ),
+  );
+  await launchWith(newGame(), ...played, gameOf(['Ann', 'Cy', 'Ben', 'Di'], [BIG_HAND]), won());
+  expect(textOf('subtitle')).toBe('Game 31. Ann & Cy lead 20–10');
+});
+
+test.each([
+  [undefined, ['Game 2. Team A leads 1–0']],
+  ['2020-01-01T20:00:00.000Z', []],
+])('a table with no names, after a game at %s, has the series %j', async (time, shown) => {
+  const unnamed = [1, 2, 3, 4].map((seat) => `Player ${seat}`);
+  await launchWith(gameOf(unnamed, []), gameOf(unnamed, [BIG_HAND], time));
+  expect(textsOf('subtitle')).toEqual(shown);
+});
+
+test('Winners stay empties the losers’ seats, with recent names at hand', async () => {
+  await launchWith(won(), gameOf(['Ed', 'Ben', 'Flo', 'Di'], [BIG_HAND]));
+  await press('Rematch', 'Winners stay');
+  expect([0, 1, 2, 3].map((seat) => valueOf(`name-${seat}`))).toEqual(['Ann', '', 'Cy', '']);
+  await press('Ed', 'Flo', 'Start');
+  expect([isShown('Ann & Cy'), isShown('Ed & Flo'), textsOf('subtitle')]).toEqual([true, true, []]);
 });

@@ -20,6 +20,7 @@ const useStyles = themedStyles((palette) => ({
 
 export default function Screen({
   title,
+  subtitle = '',
   isTab = false,
   isList = false,
   isFull = false,
@@ -35,7 +36,7 @@ export default function Screen({
       {/* Padding on Android too: an edge-to-edge window is not resized for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <FullPageContext.Provider value={isFull}>
-          <TitleBar title={title} hasBack={!isTab} action={action} />
+          <TitleBar title={title} subtitle={subtitle} hasBack={!isTab} action={action} />
           <NotSavedNotice />
           <View style={styles.body}>
             {isList ? children : <ScrollBody>{children}</ScrollBody>}
@@ -50,6 +51,7 @@ export default function Screen({
 
 Screen.propTypes = {
   title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
   isTab: PropTypes.bool,
   isList: PropTypes.bool,
   isFull: PropTypes.bool,

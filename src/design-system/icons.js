@@ -32,5 +32,6 @@ export default [
   'stop-circle-outline',
   'time',
   'time-outline',
+  'trophy-outline',
   'warning',
 ];

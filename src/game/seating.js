@@ -44,9 +44,11 @@ export const nameKeyOf = (name) =>
 
 export const teamLetter = (index) => 'ABC'[index];
 
+export const defaultTeamNameAt = (index) => `Team ${teamLetter(index)}`;
+
 /** A team that kept its default name goes by its players', once both have their own. */
 export const goesByPlayers = (teamName, index, partners) =>
-  teamName === `Team ${teamLetter(index)}` && !partners.some(({ name }) => isDefaultName(name));
+  teamName === defaultTeamNameAt(index) && !partners.some(({ name }) => isDefaultName(name));
 
 /** A side is a team, or a player in individual mode. Its `name` is the one to show. */
 export function sidesOf({ mode, teams, players }) {

@@ -12,7 +12,8 @@ import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
 const recordsOf = (name, stored = format1) =>
   JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
 
-const contentOf = ({ format, ...content }) => content;
+// A series is now told from the games' names.
+const contentOf = ({ format, series, ...content }) => content;
 
 describe('storage of format 1', () => {
   test('opens whole', async () => {
@@ -128,6 +129,6 @@ describe('storage of format 2', () => {
     app.setTricks(app.game.players[1].id, 0);
     app.setTricks(app.game.players[3].id, 6);
     expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
-    expect(Object.values(await app.countSeries(app.game))).toEqual([1, 1]);
+    expect((await app.countSeries()).wins).toEqual([1, 1]);
   });
 });

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { usePageStyle } from '../room';
-import { inRow, space } from '../tokens';
+import { inRow, space, wrapping } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import CappedTextScale from './CappedTextScale';
@@ -16,11 +16,18 @@ import CappedTextScale from './CappedTextScale';
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
   row: { ...inRow, minHeight: 50, paddingHorizontal: space.xs },
-  title: { flex: 1, paddingHorizontal: space.xs },
-  titleAlone: { paddingHorizontal: space.md },
+  words: { maxWidth: '100%' },
+  titles: {
+    ...wrapping,
+    alignItems: 'baseline',
+    columnGap: space.md,
+    flex: 1,
+    paddingHorizontal: space.xs,
+  },
+  titlesAlone: { paddingHorizontal: space.md },
 }));
 
-export default function TitleBar({ title, hasBack, action = null }) {
+export default function TitleBar({ title, subtitle, hasBack, action = null }) {
   const styles = useStyles();
   const page = usePageStyle();
   const navigation = useNavigation();
@@ -31,13 +38,16 @@ export default function TitleBar({ title, hasBack, action = null }) {
       <View style={[page, styles.row]}>
         {hasBack && <IconButton icon="chevron-back" label="Back" testID="back" onPress={goBack} />}
         <CappedTextScale cap={action ? 'slot' : 'tight'}>
-          <AppText
-            preset="title"
-            accessibilityRole="header"
-            style={[styles.title, !hasBack && styles.titleAlone]}
-          >
-            {title}
-          </AppText>
+          <View style={[styles.titles, !hasBack && styles.titlesAlone]}>
+            <AppText preset="title" accessibilityRole="header" style={styles.words}>
+              {title}
+            </AppText>
+            {subtitle !== '' && (
+              <AppText testID="subtitle" preset="detail" tone="muted" style={styles.words}>
+                {subtitle}
+              </AppText>
+            )}
+          </View>
         </CappedTextScale>
         {action}
       </View>
@@ -47,6 +57,7 @@ export default function TitleBar({ title, hasBack, action = null }) {
 
 TitleBar.propTypes = {
   title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string.isRequired,
   hasBack: PropTypes.bool.isRequired,
   action: PropTypes.node,
 };

@@ -10,8 +10,8 @@ import { namesSchema, setupSchema } from '../stored/setupSchemas';
 import { endTimeOf, newId, timestamp } from '../idsAndClock';
 import { seatedOnSide, sidesOf } from '../seating';
 
-/** A rematch hands on its `byTeam` switches, its first `dealerSeat` and its `series`. */
-export function createGame(setup, { byTeam, dealerSeat = null, series = null } = {}) {
+/** A rematch hands on its `byTeam` switches and its first `dealerSeat`. */
+export function createGame(setup, { byTeam, dealerSeat = null } = {}) {
   const { mode, playerNames, teamNames, rules } = parseOrRefuse(setupSchema, setup);
   const playerIds = playerNames.map(newId);
   const teams = teamNames.map((name, index) => ({
@@ -34,7 +34,6 @@ export function createGame(setup, { byTeam, dealerSeat = null, series = null } =
     teams,
     rules,
     byTeam: (mode === 'teams' && byTeam) || { bids: isBlindTable, tricks: isBlindTable },
-    series,
     rounds: [],
     adjustments: [],
     isWinnerNamed: false,

@@ -5,10 +5,9 @@
 import { namesOf } from './lifecycle';
 import { finalizedRoundsOf } from '../gameState';
 import { dealerOf } from '../round/roundShape';
+import { defaultTeamNameAt } from '../seating';
 
 export const setupOfGame = (game) => ({ mode: game.mode, ...namesOf(game), rules: game.rules });
-
-export const seriesOf = (game) => game.series ?? { id: game.id, startedAt: game.createdAt };
 
 /** As in a round robin: seat 1 stays and the rest move round it, so everyone partners everyone. */
 function nextPairing(names) {
@@ -24,7 +23,6 @@ export const sameTable = (game) => ({
   carried: {
     byTeam: game.byTeam,
     dealerSeat: dealerOf(game, { index: finalizedRoundsOf(game).length + 1 }).seat,
-    series: seriesOf(game),
   },
 });
 
@@ -33,5 +31,19 @@ export function newPartners(game) {
   return {
     setup: { ...setup, playerNames: nextPairing(setup.playerNames) },
     carried: { byTeam: game.byTeam },
+  };
+}
+
+/** The setup with the losers' seats empty, or undefined if no team has to give up its seats. */
+export function winnersStay(game) {
+  const stays = (teamId) => game.winnerSideIds.includes(teamId);
+  const stayingCount = game.teams.filter(({ id }) => stays(id)).length;
+  if (stayingCount === 0 || stayingCount === game.teams.length) return undefined;
+  return {
+    ...setupOfGame(game),
+    teamNames: game.teams.map(({ id, name }, index) =>
+      stays(id) ? name : defaultTeamNameAt(index),
+    ),
+    playerNames: game.players.map(({ teamId, name }) => (stays(teamId) ? name : '')),
   };
 }

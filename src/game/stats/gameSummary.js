@@ -10,11 +10,18 @@ import { nightOf } from './periods';
 
 const madeAmong = (lines) => lines.filter(({ made }) => made).length;
 
+/** A side is its players. Where one has no name, the team's name helps to tell who they are. */
+function sideKeyOf(side, players) {
+  const teamKey = players.some(({ name }) => isDefaultName(name)) && nameKeyOf(side.name);
+  return JSON.stringify([teamKey, players.map(({ name }) => nameKeyOf(name)).sort()]);
+}
+
 function summariseSide(game, side, results) {
   const lines = results.flatMap((result) => result.lines);
   const contracts = lines.filter(({ type }) => type === 'contract');
   const players = side.playerIds.map((id) => playerById(game, id));
   return {
+    key: sideKeyOf(side, players),
     hasWon: game.winnerSideIds.includes(side.id),
     counts: {
       rounds: results.length,
@@ -38,6 +45,7 @@ export default function summariseGame(game) {
     id: game.id,
     isFinished: game.status === 'finished',
     night: isActive(game) ? null : nightOf(game.endedAt),
+    firstNight: nightOf(game.createdAt),
     playerNames: game.players.map(({ name }) => name),
     sides: sidesOf(game).map((side) =>
       summariseSide(

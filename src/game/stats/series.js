@@ -1,14 +1,24 @@
 /**
- * The series that games at the same table make.
+ * A series is games in a row between the same sides, by name. These take the games' summaries.
  */
 
-import { bySide } from '../../scoring';
-import { sidesOf } from '../seating';
+const tableOf = ({ sides }) => `${sides.map(({ key }) => key).sort()}`;
 
-/** Wins by side of `game`, over the games of its series. Sides keep their seats throughout. */
-export function seriesWins(game, games) {
-  const sides = sidesOf(game);
-  const hasWon = (played, side) =>
-    played.winnerSideIds.includes(sidesOf(played)[sides.indexOf(side)]?.id);
-  return bySide(sides, (side) => games.filter((played) => hasWon(played, side)).length);
+const hasNames = ({ sides }) => sides.some(({ people }) => people.length > 0);
+
+/** "Player 1" on a later night may be anyone. */
+export const continuesSeries = (game, earlier) =>
+  tableOf(game) === tableOf(earlier) && (hasNames(game) || game.firstNight <= earlier.night);
+
+/** Which game of the series the first of these is, and the `wins` of each of its sides. */
+export function scoreSeries([game, ...earlier]) {
+  // Two sides of the same names are told apart by their seats.
+  const hasWon = ({ sides }, key, seat) =>
+    [sides[seat], ...sides].find((side) => side.key === key).hasWon;
+  return {
+    gameNumber: earlier.filter(({ isFinished }) => isFinished).length + 1,
+    wins: game.sides.map(
+      ({ key }, seat) => [game, ...earlier].filter((one) => hasWon(one, key, seat)).length,
+    ),
+  };
 }

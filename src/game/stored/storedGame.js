@@ -50,7 +50,6 @@ const gameSchema = z.object({
   teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: ids })),
   rules: rulesSchema,
   byTeam: forEachStep(z.boolean()),
-  series: z.nullable(z.object({ id: idSchema, startedAt: timestampSchema })),
   rounds: z.array(roundSchema).check(z.maxLength(MAX_ROUNDS)),
   adjustments: z
     .array(z.object({ id: idSchema, ...adjustmentFields, afterRound: count, sideDeltas }))

@@ -37,7 +37,7 @@ export default [
     template: (template) => withRules(template, RULES_OF_FORMAT_2),
   },
   {
-    game: (game) => ({
+    game: ({ series, ...game }) => ({
       ...withRules(game, RULES_OF_FORMAT_3),
       isWinnerNamed: false,
       rounds: game.rounds.map((round) => ({ ...round, renegedSideId: null })),

@@ -55,14 +55,16 @@ export function endReasonText(game) {
   ]);
 }
 
-/** `wins` holds each side's wins in the series. */
-export function seriesText(game, wins) {
-  const score = Object.values(wins)
-    .sort((a, b) => b - a)
-    .join('–');
-  const leaders = leadersAmong(Object.keys(wins), wins);
-  if (leaders.length > 1) return `The series is tied ${score}`;
-  return `${sideDoes(sideById(game, leaders[0]), 'leads', 'lead')} ${score}`;
+/** From the second game of a series on. `wins` has a count for each side. */
+export function seriesText(game, { gameNumber, wins }) {
+  if (gameNumber === 1) return '';
+  const score = [...wins].sort((a, b) => b - a).join('–');
+  const leaders = leadersAmong([...wins.keys()], wins);
+  const lead =
+    leaders.length > 1
+      ? 'The series is tied'
+      : sideDoes(sidesOf(game)[leaders[0]], 'leads', 'lead');
+  return `Game ${gameNumber}. ${lead} ${score}`;
 }
 
 export const totalsText = (game, sides = sidesOf(game)) =>

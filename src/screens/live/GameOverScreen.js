@@ -22,7 +22,7 @@ import RematchSheet from '../nextGame/RematchSheet';
 import ResumeDialog from '../nextGame/ResumeDialog';
 import useResume from '../nextGame/useResume';
 import EditableRounds from './EditableRounds';
-import SeriesScore from './SeriesScore';
+import useSeriesText from './useSeriesText';
 
 const styles = StyleSheet.create({
   words: { textAlign: 'center' },
@@ -37,6 +37,7 @@ export default function GameOverScreen() {
   const { resume, question } = useResume(game);
   const [isChoosing, setIsChoosing] = useState(false);
   const rematch = () => setIsChoosing(true);
+  const series = useSeriesText(game);
   const lastRound = finalizedRoundsOf(game).at(-1);
   const isEnded = game.status === 'ended';
   const actions = [
@@ -46,6 +47,7 @@ export default function GameOverScreen() {
   return (
     <Screen
       title="Game Over"
+      subtitle={series}
       action={<ShareButton messageOf={() => resultMessage(game)} />}
       dock={<ActionDock actions={actions} />}
       isFull
@@ -57,7 +59,6 @@ export default function GameOverScreen() {
         <AppText testID="end-reason" preset="detail" tone="muted" style={styles.words}>
           {endReasonText(game)}
         </AppText>
-        {game.series && <SeriesScore game={game} />}
       </View>
       <Scoreboard game={game} />
       <ScoreChart game={game} />

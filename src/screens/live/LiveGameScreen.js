@@ -23,6 +23,7 @@ import { GAME_OVER, TABS_ALONE } from '../gameRoutes';
 import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import RoundStatus from './RoundStatus';
+import useSeriesText from './useSeriesText';
 
 const styles = StyleSheet.create({ adjust: { alignSelf: 'flex-start' } });
 
@@ -33,6 +34,7 @@ export default function LiveGameScreen() {
   const play = useAppState((state) => state.play);
   const showNews = useAppState((state) => state.showNews);
   const game = useShownGame();
+  const series = useSeriesText(game);
   const round = openRoundOf(game);
   const [overlay, setOverlay] = useState(null);
   const closeOverlay = () => setOverlay(null);
@@ -54,6 +56,7 @@ export default function LiveGameScreen() {
   return (
     <Screen
       title={roundTitle(game)}
+      subtitle={series}
       action={
         <IconButton
           icon="ellipsis-horizontal"

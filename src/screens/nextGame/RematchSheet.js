@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { gameShape } from '../../components/recordShapes';
 import MenuSheet from '../../design-system/components/MenuSheet';
-import { newPartners, sameTable, setupOfGame } from '../../game/moves/rematch';
+import { newPartners, sameTable, setupOfGame, winnersStay } from '../../game/moves/rematch';
 import { setupSidesText } from '../../game/text/ruleText';
 import { inlineName } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
@@ -37,6 +37,12 @@ export default function RematchSheet({ game, onClosed }) {
       icon: 'shuffle',
       detail: setupSidesText(newPartners(game).setup).join('\n'),
       onPress: starts(newPartners(game)),
+    },
+    winnersStay(game) && {
+      label: 'Winners stay',
+      icon: 'trophy-outline',
+      detail: 'Others take the losers’ seats',
+      onPress: opensSetup(winnersStay(game)),
     },
     { label: 'Change setup', icon: 'options-outline', onPress: opensSetup(setupOfGame(game)) },
   ];

@@ -2,8 +2,7 @@
  * Past games: reading further back, deleting one, and the score of a series.
  */
 
-import { seriesOf } from '../../game/moves/rematch';
-import { seriesWins } from '../../game/stats/series';
+import { continuesSeries, scoreSeries } from '../../game/stats/series';
 import listActions from './listActions';
 
 export default function historySlice(get) {
@@ -19,16 +18,19 @@ export default function historySlice(get) {
       await games().readFirst(1);
     },
 
-    /** Resolves to each side's wins in the series that `game` belongs to. */
-    async countSeries(game) {
-      const { id, startedAt } = seriesOf(game);
-      const isAtItsStart = (one) => Date.parse(one.createdAt) <= Date.parse(startedAt);
-      const played = [];
-      for await (const page of games().scan()) {
-        played.push(...page.filter((one) => seriesOf(one).id === id));
-        if (page.some(isAtItsStart)) break;
+    /** Resolves to the score of the series that the game at the table belongs to. */
+    async countSeries() {
+      const ids = games().ids();
+      const [latest, ...earlier] = ids.slice(ids.indexOf(get().game.id));
+      const series = await games().summariesOf([latest]);
+      const joins = (game) => continuesSeries(series.at(-1), game) && series.push(game);
+      // Most games follow no other, which one read shows.
+      if ((await games().summariesOf(earlier.slice(0, 1))).every(joins)) {
+        for await (const page of games().scanSummaries(earlier.slice(1))) {
+          if (!page.every(joins)) break;
+        }
       }
-      return seriesWins(game, played);
+      return scoreSeries(series);
     },
   };
 }
