@@ -134,6 +134,14 @@ test('a version is not installed while one of its files is half written', async 
   await assertInstalled(host, phone, NEXT);
 });
 
+test('a host that was emptied, and has only the new worker, leaves the old version', async (t) => {
+  const { host, phone } = await installOldVersion(t);
+  await rm(host.folder, { recursive: true });
+  await upload(host, 'sw.js');
+  await visit(host, phone);
+  await assertInstalled(host, phone, OLD);
+});
+
 test('an update waits for the next launch', async (t) => {
   const { host, phone } = await installOldVersion(t);
   await makeWhole(host);

@@ -46,6 +46,8 @@ export default VitePWA({
   integration: { beforeBuildServiceWorker: requireWholeVersion },
   workbox: {
     globPatterns: ['**/*'],
+    // A worker whose second file is missing installs all the same, and stores nothing.
+    inlineWorkboxRuntime: true,
     // So that a first visit, too, can lose its connection before it has opened every screen.
     clientsClaim: true,
     // The app is one page. Others in its folder are not ours to answer for.

@@ -3,7 +3,7 @@
  */
 
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { build } from 'vite';
@@ -40,7 +40,7 @@ async function siteSources(outDir) {
     build: { outDir },
   });
   // The service worker is bundled apart. Each Workbox package leaves its name in it.
-  const worker = readdirSync(outDir).find((file) => file.startsWith('workbox-'));
+  const worker = 'sw.js';
   const marks = [...readFileSync(join(outDir, worker), 'utf8').matchAll(/workbox:([\w-]+):/g)];
   return [
     ...output.flatMap(({ moduleIds = [] }) => moduleIds),
