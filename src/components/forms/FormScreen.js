@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
 import ActionDock from '../../design-system/components/ActionDock';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
-import DiscardDialog from '../DiscardDialog';
+import DiscardDialog from '../dialogs/DiscardDialog';
 import { formShape } from '../recordShapes';
 import Screen from '../Screen';
 

@@ -8,7 +8,7 @@ import PropTypes from 'prop-types';
 import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
 import { backupReport } from '../../game/text/backupText';
-import ReportDialog from './ReportDialog';
+import ReportDialog from '../../components/dialogs/ReportDialog';
 
 const styles = StyleSheet.create({ ways: { ...wrapping, gap: space.sm }, way: { flexGrow: 1 } });
 

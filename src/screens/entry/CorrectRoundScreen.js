@@ -5,7 +5,7 @@
 import { useState } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
-import DiscardDialog from '../../components/DiscardDialog';
+import DiscardDialog from '../../components/dialogs/DiscardDialog';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
 import { judge } from '../../game/round/rescore';

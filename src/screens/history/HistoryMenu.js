@@ -12,8 +12,8 @@ import backUp from '../../store/backup/backUp';
 import restore, { refusedFor } from '../../store/backup/restore';
 import { useStoreApi } from '../../store/StoreContext';
 import BackupDialog from '../backup/BackupDialog';
-import ProgressDialog from '../backup/ProgressDialog';
-import ReportDialog from '../backup/ReportDialog';
+import ProgressDialog from '../../components/dialogs/ProgressDialog';
+import ReportDialog from '../../components/dialogs/ReportDialog';
 
 export default function HistoryMenu() {
   const store = useStoreApi();

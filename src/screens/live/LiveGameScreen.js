@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from '@sayem314/react-native-keep-awake';
-import EndGameDialog from '../../components/EndGameDialog';
+import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
 import Screen from '../../components/Screen';
 import ActionDock from '../../design-system/components/ActionDock';

@@ -3,7 +3,7 @@
  */
 
 import PropTypes from 'prop-types';
-import EndGameDialog from '../../components/EndGameDialog';
+import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 
 export default function ResumeDialog({ ending = '', ...answers }) {

@@ -5,7 +5,7 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import EndGameDialog from '../../components/EndGameDialog';
+import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import DealNotice from '../../components/forms/setup/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/setup/SetupFields';

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { useFormState } from 'react-hook-form';
-import DiscardDialog from '../../components/DiscardDialog';
+import DiscardDialog from '../../components/dialogs/DiscardDialog';
 import FieldDialog from '../../components/forms/FieldDialog';
 import { formShape, templateShape } from '../../components/recordShapes';
 import ReplaceTemplateDialog from '../../components/ReplaceTemplateDialog';

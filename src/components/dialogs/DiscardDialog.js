@@ -2,7 +2,7 @@
  * Asks before changes that were never saved are thrown away.
  */
 
-import ConfirmDialog from '../design-system/components/ConfirmDialog';
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 
 export default function DiscardDialog(props) {
   return (

@@ -5,18 +5,18 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
-import AppText from '../design-system/components/AppText';
-import Glyph from '../design-system/components/Glyph';
-import Overlay from '../design-system/components/Overlay';
-import PushButton from '../design-system/components/PushButton';
-import Tappable from '../design-system/components/Tappable';
-import { sideTone } from '../design-system/palettes';
-import { inRow, space } from '../design-system/tokens';
-import { sidesOf } from '../game/seating';
-import { outcomeText } from '../game/text/gameText';
-import { totalText } from '../game/words';
-import { leadersAmong } from '../scoring';
-import { gameShape } from './recordShapes';
+import AppText from '../../design-system/components/AppText';
+import Glyph from '../../design-system/components/Glyph';
+import Overlay from '../../design-system/components/Overlay';
+import PushButton from '../../design-system/components/PushButton';
+import Tappable from '../../design-system/components/Tappable';
+import { sideTone } from '../../design-system/palettes';
+import { inRow, space } from '../../design-system/tokens';
+import { sidesOf } from '../../game/seating';
+import { outcomeText } from '../../game/text/gameText';
+import { totalText } from '../../game/words';
+import { leadersAmong } from '../../scoring';
+import { gameShape } from '../recordShapes';
 
 const styles = StyleSheet.create({ side: { ...inRow, gap: space.sm }, name: { flex: 1 } });
 

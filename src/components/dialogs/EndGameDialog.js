@@ -5,10 +5,10 @@
 
 import { useState } from 'react';
 import PropTypes from 'prop-types';
-import ConfirmDialog from '../design-system/components/ConfirmDialog';
-import { hasScores } from '../game/gameState';
-import { finishGame } from '../game/moves/lifecycle';
-import { useStoreApi } from '../store/StoreContext';
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import { hasScores } from '../../game/gameState';
+import { finishGame } from '../../game/moves/lifecycle';
+import { useStoreApi } from '../../store/StoreContext';
 import FinishSheet from './FinishSheet';
 
 const NO_WINNER = 'End Game moves it to History with its current totals and no winner.';
