@@ -8,6 +8,8 @@ import { toTemplate } from '../../src/game/stored/storedTemplate';
 import { pickTextFile } from '../../src/services/files';
 import backUp from '../../src/store/backup/backUp';
 import restore from '../../src/store/backup/restore';
+import readPeriod from '../../src/store/players/readPeriod';
+import { carryOutRename, planRename } from '../../src/store/players/renaming';
 import { newGame, PLAIN_HAND, play, setupOf, storedWith } from './games';
 import memoryDevice from './memoryDevice';
 import memoryFiles from './memoryFiles';
@@ -52,6 +54,11 @@ export async function phoneOn(device) {
     app,
     device,
     backUp: (given) => backUp(store, work(given)),
+    async rename(from, to, given) {
+      const plan = await planRename(store, from, to, work());
+      return plan.sharedGame ? 'refused' : carryOutRename(store, plan, work(given));
+    },
+    readPeriod: (key) => readPeriod(app.storage.games, work({ key, now: Date.now() })),
     async restore(text, { size, ...given } = {}) {
       memoryFiles.toPick = { name: 'any name.txt', text, size };
       return restore(store, await pickTextFile(), work(given));

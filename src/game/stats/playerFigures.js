@@ -50,9 +50,11 @@ function sumUp(summaries, entriesOf) {
   return [...sums.values()].sort(bestFirst);
 }
 
+export const isCounted = (game) => game.isFinished || game.sides[0].counts.rounds > 0;
+
 /** Contracts and bags are the side's, and a nil the player's own. A game ended early has no win. */
 function playersIn(game) {
-  if (!game.isFinished && game.sides[0].counts.rounds === 0) return [];
+  if (!isCounted(game)) return [];
   const everyone = game.sides.flatMap(({ people }) => people);
   return winnersFirst(game).flatMap((side) =>
     side.people.map((person) => {

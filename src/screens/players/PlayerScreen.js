@@ -2,7 +2,7 @@
  * One player's figures, partners and opponents, for the period that Players was showing.
  */
 
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import Screen from '../../components/Screen';
 import AppText from '../../design-system/components/AppText';
 import Section from '../../design-system/components/Section';
@@ -11,6 +11,7 @@ import { nameKeyOf } from '../../game/seating';
 import { figuresOfPlayer } from '../../game/stats/playerFigures';
 import { averageText, outOfText, rateText, withRows } from '../../game/text/figuresText';
 import FiguresTables from './FiguresTables';
+import RenameButton from './RenameButton';
 import usePeriod from './usePeriod';
 
 function figureRows(figures) {
@@ -24,6 +25,7 @@ function figureRows(figures) {
 }
 
 export default function PlayerScreen() {
+  const navigation = useNavigation();
   const { name, periodKey } = useRoute().params;
   const { period, summaries = [] } = usePeriod(periodKey);
   const { player, partners, opponents } = figuresOfPlayer(summaries, nameKeyOf(name));
@@ -54,7 +56,11 @@ export default function PlayerScreen() {
     </>
   );
   return (
-    <Screen title={name} isList>
+    <Screen
+      title={name}
+      action={<RenameButton name={name} onRenamed={(to) => navigation.setParams({ name: to })} />}
+      isList
+    >
       <FiguresTables tables={tables} header={header} />
     </Screen>
   );

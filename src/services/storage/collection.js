@@ -136,6 +136,7 @@ export default function createCollection({
 
   return {
     contents,
+    read,
     scan,
     summariesOf,
     scanSummaries: (ids = order.all()) => inPages(ids, summariesOf),
@@ -181,6 +182,17 @@ export default function createCollection({
       }
       queue.write(prefix + id, record);
       onChange();
+    },
+
+    /**
+     * Stores a change to a record without loading it, and resolves to whether there was room.
+     * Call `tidy` after the last one.
+     */
+    async rewrite(record) {
+      if (!(await queue.tryWrite(prefix + record.id, record))) return false;
+      summaries.set(record.id, summarise(record));
+      if (loaded.has(record.id)) loaded.set(record.id, record);
+      return true;
     },
 
     /**

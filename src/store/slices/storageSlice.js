@@ -65,7 +65,7 @@ export default function storageSlice(set, get, device) {
         templates: {
           parse: parseStoredTemplate,
           dateOf: (template) => template.createdAt,
-          summarise: ({ playerNames }) => ({ playerNames }),
+          summarise: ({ id, playerNames }) => ({ id, playerNames }),
         },
       },
       skipUnreadable,
