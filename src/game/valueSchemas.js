@@ -32,5 +32,6 @@ const nameUpTo = (most) =>
 export const nameSchema = nameUpTo(20);
 export const templateNameSchema = nameUpTo(30);
 export const noteSchema = textUpTo('Note', 40);
-export const idSchema = z.string().check(z.minLength(1));
+// Ids are keys of plain objects, where "constructor" and its like are taken.
+export const idSchema = z.string().check(z.refine((id) => id !== '' && !(id in Object.prototype)));
 export const timestampSchema = z.iso.datetime({ offset: true });

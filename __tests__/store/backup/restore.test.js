@@ -13,7 +13,7 @@ import {
   recordsOn,
   template,
 } from '../../support/backups';
-import { storedWith } from '../../support/games';
+import { newGame, storedWith } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import memoryFiles from '../../support/memoryFiles';
 import { readAll } from '../../support/stores';
@@ -131,6 +131,21 @@ test('records that cannot be opened or stored are counted, and the rest come bac
   });
   expect(recordsOn(phone.device, 'games')).toEqual(byId([sound]));
 });
+
+test.each(['constructor', '__proto__', 'toString'])(
+  'a game with "%s" for an id is unreadable',
+  async (id) => {
+    const games = [activeGame(2), pastGame(1), newGame()].flatMap((game) =>
+      [game.teams[0], game.players[1]].map((one) =>
+        JSON.parse(JSON.stringify(game).replaceAll(one.id, id)),
+      ),
+    );
+    expect(await (await phoneWith()).restore(fileOf(games))).toMatchObject({
+      added: NONE,
+      unreadable: { games: 6 },
+    });
+  },
+);
 
 test('only a record that is surely damaged is replaced', async () => {
   const games = pastGames(5);
