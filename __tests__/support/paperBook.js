@@ -7,8 +7,7 @@ export default function countOnPaper(evenings, whoIs) {
     book[who] ??= {};
     book[who][count] = (book[who][count] ?? 0) + Number(amount);
   };
-  for (const { seats, table } of evenings) {
-    const winners = paperWinners(table);
+  for (const { seats, table, winners = paperWinners(table) } of evenings) {
     const rounds = table.hands.filter(Array.isArray);
     const { sets, bagsTaken } = keepSheet({ ...table, hands: rounds });
     const people = seats.map((name) => whoIs.get(name));
