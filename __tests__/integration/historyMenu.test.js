@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { dependencies, version } from '../../package.json';
-import { activeGame, fileOf, pastGames } from '../support/backups';
+import { activeGame, fileOf, pastGame, pastGames } from '../support/backups';
+import { BIG_HAND, play, times } from '../support/games';
 import memoryFiles from '../support/memoryFiles';
 import { isShown, launchWith, press, settle, tap, textOf, wait } from '../support/phone';
 
@@ -52,6 +53,47 @@ test('Restore reports, and History shows the games at once', async () => {
   ].forEach((line) => expect(isShown(line)).toBe(true));
   await press('Done');
   expect(screen.getAllByTestId(/^history-\d+$/)).toHaveLength(4);
+});
+
+describe('games that went on elsewhere', () => {
+  const mine = [activeGame(2), pastGame(1)];
+  const theirs = [play(mine[0], ...times(4, BIG_HAND)), play(mine[1], { side: 1, points: 9 })];
+  let store;
+
+  beforeEach(async () => {
+    ({ store } = await launchWith(...mine));
+    await press('Back', 'History');
+    willPick(fileOf(theirs));
+    await choose('Restore');
+  });
+
+  test('are shown in both copies, and each is the user’s choice', async () => {
+    expect([textOf('copy-mine'), textOf('copy-backup')]).toEqual([
+      'Mine, on this deviceIn progress · 1 round scored\nAnn & Cy 71, Ben & Di 50',
+      'In the backupAnn & Cy win · 5 rounds scored\nAnn & Cy 551, Ben & Di 90',
+    ]);
+    await press('Use backup', 'Keep mine');
+    expect(textOf('work-report')).toBe(
+      'Added: nothingReplaced by the backup’s copy: 1 gameKept as on this device: 1 game',
+    );
+    expect(store.getState().history.items).toEqual([theirs[0], mine[1]]);
+  });
+
+  test('stay as they are after Back', async () => {
+    await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+    await settle();
+    expect([isShown('Kept as on this device: 2 games'), store.getState().game]).toEqual([
+      true,
+      mine[0],
+    ]);
+  });
+});
+
+test('a game of a newer format is named as that', async () => {
+  await openHistory();
+  willPick(fileOf([{ ...pastGame(1), format: 99 }]));
+  await choose('Restore');
+  expect(isShown('From a newer version, so update the app to restore: 1 game')).toBe(true);
 });
 
 test('a refused file is named for its fault', async () => {

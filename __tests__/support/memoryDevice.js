@@ -18,6 +18,9 @@ export default function memoryDevice(stored = {}) {
     data,
     calls,
     unreadableKeys: new Set(),
+    /** In characters, as a browser counts them. */
+    quota: Infinity,
+    size: () => [...data].reduce((sum, [key, text]) => sum + key.length + text.length, 0),
     /** Runs before each call takes effect, and may delay it. */
     beforeCall: () => {},
 
@@ -44,6 +47,9 @@ export default function memoryDevice(stored = {}) {
     multiGet: (keys) => keys.map((key) => [key, read(key)]),
     getAllKeys: () => [...data.keys()].sort(),
     setItem: (key, text) => {
+      const growth = text.length - (data.get(key)?.length ?? -key.length);
+      if (device.quota < Infinity && device.size() + growth > device.quota)
+        throw new Error('quota exceeded');
       data.set(key, text);
     },
     removeItem: (key) => {

@@ -19,3 +19,5 @@ export const recentTimeText = (time, now) =>
   });
 
 export const dayText = (time) => moment(time).format('dddd, ll');
+
+export const startedText = ({ createdAt }) => moment(createdAt).format('lll');

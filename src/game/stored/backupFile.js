@@ -109,8 +109,8 @@ const looksCutOff = (text) =>
 
 /**
  * Refuses a file that is not a whole backup.
- * Returns an entry `{ list, read }` for each record. `read()` gives the record in today's format,
- * or undefined if it is damaged.
+ * Returns an entry `{ list, isNewer, read }` for each record. `read()` gives the record in today's
+ * format, or undefined if it is damaged.
  */
 export function readBackup(fileText) {
   requireReadableSize(fileText.length);
@@ -127,6 +127,10 @@ export function readBackup(fileText) {
   refuseIf(isNewerFormat(file) && NEWER);
   refuseIf(!fileSchema.safeParse(file).success && DAMAGED);
   return LISTS.flatMap((name) =>
-    file[name].map((stored) => ({ list: name, read: () => storableRecord(stored, PARSERS[name]) })),
+    file[name].map((stored) => ({
+      list: name,
+      isNewer: isNewerFormat(stored),
+      read: () => storableRecord(stored, PARSERS[name]),
+    })),
   );
 }

@@ -12,6 +12,7 @@ import backUp from '../../store/backup/backUp';
 import restore, { refusedFor } from '../../store/backup/restore';
 import { useStoreApi } from '../../store/StoreContext';
 import BackupDialog from '../backup/BackupDialog';
+import CopyChoices from '../backup/CopyChoices';
 import ProgressDialog from '../../components/dialogs/ProgressDialog';
 import ReportDialog from '../../components/dialogs/ReportDialog';
 
@@ -21,6 +22,7 @@ export default function HistoryMenu() {
   const [isOpen, setIsOpen] = useState(false);
   const [job, setJob] = useState(null);
   const [backup, setBackup] = useState(null);
+  const [choices, setChoices] = useState(null);
   const [report, setReport] = useState(null);
 
   const finishJob = (result) => {
@@ -35,10 +37,23 @@ export default function HistoryMenu() {
       show: (result) => result.outcome !== 'cancelled' && setBackup(result),
     });
 
+  const askWhichCopies = async (conflicts, clearScreen) => {
+    await clearScreen();
+    const chosen = await new Promise((onChosen) => {
+      setChoices({ conflicts, onChosen });
+    });
+    setChoices(null);
+    return chosen;
+  };
+
   const startRestore = (file) =>
     setJob({
       title: 'Restoring',
-      run: (work) => restore(store, file, work),
+      run: (work) =>
+        restore(store, file, {
+          ...work,
+          choose: (conflicts) => askWhichCopies(conflicts, work.clearScreen),
+        }),
       show: (result) => setReport(restoreReport(result)),
     });
 
@@ -70,6 +85,7 @@ export default function HistoryMenu() {
       {isOpen && <MenuSheet title="Your games" items={items} onClosed={() => setIsOpen(false)} />}
       {job && <ProgressDialog title={job.title} run={job.run} onResult={finishJob} />}
       {backup && <BackupDialog backup={backup} onClosed={() => setBackup(null)} />}
+      {choices && <CopyChoices {...choices} />}
       {report && <ReportDialog {...report} onClosed={() => setReport(null)} />}
     </>
   );

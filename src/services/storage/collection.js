@@ -128,9 +128,13 @@ export default function createCollection({
     await tidy();
   }
 
-  function drop(id) {
+  function forget(id) {
     [present, loaded, summaries, damaged].forEach((ids) => ids.delete(id));
     order.remove(id);
+  }
+
+  function drop(id) {
+    forget(id);
     queue.remove(prefix + id);
   }
 
@@ -196,20 +200,31 @@ export default function createCollection({
     },
 
     /**
-     * Stores a record that has a copy elsewhere, without loading it, and resolves to whether there
-     * was room. It may replace only a damaged record. Call `tidy` after the last one.
+     * As `rewrite`, for a record from elsewhere, which takes the place that its date gives it.
+     * The stored list lets go of it first, so that a kill cannot leave it in another's place.
      */
     async adopt(record) {
-      if (!(await queue.tryWrite(prefix + record.id, record))) return false;
-      if (damaged.delete(record.id)) order.remove(record.id);
-      present.add(record.id);
+      const { id } = record;
+      if (present.has(id)) {
+        storedListText = undefined;
+        if (
+          !(await queue.tryWrite(
+            name,
+            order.listed().filter((other) => other !== id),
+          ))
+        )
+          return false;
+      }
+      if (!(await queue.tryWrite(prefix + id, record))) return false;
+      if (present.has(id)) forget(id);
+      present.add(id);
       order.rank(record);
-      order.addLoose(record.id);
+      order.addLoose(id);
       return true;
     },
 
     /**
-     * Whether `adopt` may use this id: nothing has it, or what has it is damaged on a second read
+     * Whether this id is free to use: nothing has it, or what has it is damaged on a second read
      * too. `isWorthKeeping` may speak for a stored value that `parse` refuses.
      */
     async isVacant(id, isWorthKeeping) {

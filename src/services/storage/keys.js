@@ -5,7 +5,9 @@
 export const VERSION_KEY = 'schemaVersion';
 export const TOP_KEYS = [VERSION_KEY, 'games', 'templates'];
 
-// Format 2 kept Players' count under this one. A launch removes it.
-export const SPENT_KEYS = ['playerTally'];
+export const SPARE_ROOM_KEY = 'spareRoom';
+
+// A launch removes these: Players' count from format 2, and what a killed restore leaves.
+export const SPENT_KEYS = ['playerTally', SPARE_ROOM_KEY];
 
 export const isOurKey = (key) => TOP_KEYS.includes(key.split('/')[0]);
