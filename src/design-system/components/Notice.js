@@ -8,6 +8,7 @@ import { themedStyles } from '../appearance';
 import { centred, space } from '../tokens';
 import AppText from './AppText';
 import Glyph from './Glyph';
+import Spade from './Spade';
 
 const useStyles = themedStyles((palette) => ({
   notice: { ...centred, flexGrow: 1, gap: space.md, paddingVertical: space.xl },
@@ -21,7 +22,7 @@ export default function Notice({ icon, title, detail, children = null }) {
   return (
     <View style={styles.notice}>
       <View testID={`icon-${icon}`} style={styles.badge}>
-        <Glyph name={icon} size={40} />
+        {icon === 'spade' ? <Spade /> : <Glyph name={icon} size={40} />}
       </View>
       <AppText preset="title" accessibilityRole="header" style={styles.words}>
         {title}

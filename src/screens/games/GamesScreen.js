@@ -2,6 +2,7 @@
  * The Games tab: the game in progress or else the last one, and the way to a new one.
  */
 
+import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
@@ -11,6 +12,9 @@ import useShownGame from '../../hooks/useShownGame';
 import ActiveGameCard from './ActiveGameCard';
 import InstallAdvice from './InstallAdvice';
 import LastGameCard from './LastGameCard';
+
+// Above a last game it stays at the top, so that no button moves when a toast leaves.
+const styles = StyleSheet.create({ alone: { flexGrow: 1 } });
 
 export default function GamesScreen() {
   const navigation = useNavigation();
@@ -25,13 +29,15 @@ export default function GamesScreen() {
           <PushButton label="New Game" kind="outline" onPress={openSetup} />
         </>
       ) : (
-        <Notice
-          icon="albums"
-          title="No game in progress"
-          detail="Deal the cards, and keep score here."
-        >
-          <PushButton label="New Game" onPress={openSetup} />
-        </Notice>
+        <View style={!game && styles.alone}>
+          <Notice
+            icon="spade"
+            title="No game in progress"
+            detail="Deal the cards, and keep score here."
+          >
+            <PushButton label="New Game" onPress={openSetup} />
+          </Notice>
+        </View>
       )}
       {game && !isActive(game) && <LastGameCard game={game} />}
     </Screen>
