@@ -21,8 +21,8 @@ import RematchSheet from '../nextGame/RematchSheet';
 import ResumeDialog from '../nextGame/ResumeDialog';
 import useResume from '../nextGame/useResume';
 
-// It brings the date library, which a launch does not wait for.
-const RecentTime = deferred(() => import('./RecentTime'));
+// It brings the date library, which a launch does not wait for, and the card can do without.
+const RecentTime = deferred(() => import('./RecentTime').catch(() => ({ default: () => null })));
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs },
