@@ -32,6 +32,7 @@ const ALIKE_IN_EVERY_SHAPE = [
   'view-rules',
   'locked',
   'end-game',
+  'past-menu',
 ];
 
 for (const [shape, choices] of TABLES) {
@@ -107,7 +108,10 @@ for (const [shape, choices] of TABLES) {
     await visitMenuItem('Update Rules', 'locked');
     await me.menu('End Game');
     await check('end-game');
-    await me.answer('Cancel');
+    await me.press('Finish now');
+    await me.sees('Who won?');
+    await check('finish-now');
+    await me.answer('Close');
     await me.press('Back');
     await check('games');
     await me.tap('active-game');
@@ -125,6 +129,9 @@ for (const [shape, choices] of TABLES) {
     await check('history');
     await me.tap('history-0');
     await check('past-game');
+    await me.tap('past-menu');
+    await check('past-menu');
+    await me.answer('Close');
     await me.press('Back');
     await me.openTab('Templates');
     await check('templates');

@@ -53,6 +53,12 @@ for (const shape of ['3 teams', '4 players']) {
     await me.tap('record-0');
     assert.equal(await me.read('player-wins'), '120');
     await check('player');
+    await me.press('Rename');
+    await me.byId('player-name').fill(LONG_NAMES[2]);
+    await check('rename');
+    await me.press('Save');
+    await me.sees('These are two people');
+    await check('rename-refused');
     assert.deepEqual(problems, []);
   });
 }

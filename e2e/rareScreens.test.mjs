@@ -25,7 +25,15 @@ phoneTest('house rules', {}, async (me) => {
 });
 
 const houseTable = newGame(
-  { blindBid: 'both', blindDeficit: 100, losingScore: -300, setLimit: 1, minimumBid: 4 },
+  {
+    blindBid: 'both',
+    blindDeficit: 100,
+    losingScore: -300,
+    setLimit: 1,
+    minimumBid: 4,
+    renege: 'tricks',
+    roundLimit: 7,
+  },
   '3 teams',
 );
 
@@ -47,9 +55,43 @@ phoneTest(
     await me.press('Enter Tricks');
     await me.fillRows({ 'team-0': 9, 1: 1, 4: 4, 'team-2': 3 });
     await me.button('Play 17 tricks').waitFor();
+    await me.press('Renege');
+    await audit(me, 'renege');
+    await me.pick('Ben & Ed');
     await audit(me, 'team-tricks');
   },
 );
+
+phoneTest('a series', holding(newGame(), play(newGame(), { side: 0, points: 500 })), async (me) => {
+  await me.sees('Game 2. Ann & Cy lead 1–0');
+  await audit(me, 'series');
+});
+
+const onTwoDevices = play(newGame(), PLAIN_HAND);
+
+phoneTest('two copies of a game', holding(onTwoDevices), async (me) => {
+  const backup = {
+    app: 'spades-score',
+    format: onTwoDevices.format,
+    templates: [],
+    games: [play(onTwoDevices, PLAIN_HAND)],
+  };
+  await me.press('Back');
+  await me.openTab('History');
+  await me.tap('history-menu');
+  const [chooser] = await Promise.all([me.page.waitForEvent('filechooser'), me.press('Restore')]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify(backup)),
+  });
+  await me.sees('Two copies of a game');
+  await audit(me, 'two-copies');
+  await me.press('Use backup');
+  await me.sees('Restore finished');
+  await me.page.reload();
+  await me.seesEach('total', [142, 100]);
+});
 
 phoneTest('data of a newer version', { stored: { schemaVersion: '99' } }, async (me) => {
   await me.sees('Your games were saved by a newer version');
