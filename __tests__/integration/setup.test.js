@@ -183,7 +183,7 @@ describe('templates', () => {
     await type('template-name', ' <b>Club</b> ');
     await press('Save');
     expect(textOf('template-0')).toContain(
-      '<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 · Nil 100',
+      '<b>Club</b>TeamsTeam A: Player 1 & Player 3\nTeam B: Player 2 & Player 4To 500 points · Nil 100',
     );
   });
 

@@ -3,7 +3,7 @@
  */
 
 import { applies, DEFAULT_RULES, RULE_SCHEMAS, RULES } from '../rules';
-import { defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, teamLetter } from '../seating';
+import { defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, defaultTeamNameAt } from '../seating';
 import readNumber from './typedNumber';
 
 const TYPED_RULES = RULES.filter((rule) => rule.range && !rule.isHouse);
@@ -46,7 +46,7 @@ export function setupForm({ name = '', mode, teamNames, playerNames, rules } = N
     },
     teamNames: Array.from(
       { length: MOST_TEAMS },
-      (_, index) => teamNames[index] ?? `Team ${teamLetter(index)}`,
+      (_, index) => teamNames[index] ?? defaultTeamNameAt(index),
     ),
     playerNames: Array.from(
       { length: seatCount('teams', MOST_TEAMS) },

@@ -73,7 +73,8 @@ export default [
         example: `Bid 4, take 5: ${worked(rules, ['normal', 4, 5])}. Take 3: ${worked(rules, ['normal', 4, 3])}`,
       },
     ],
-    summary: (rules) => (hasTarget(rules) ? `To ${rules.targetScore}` : ROUND_STYLES.progressive),
+    summary: (rules) =>
+      hasTarget(rules) ? `To ${rules.targetScore} points` : ROUND_STYLES.progressive,
   },
   {
     key: 'targetScore',
@@ -123,7 +124,7 @@ export default [
       { label: 'Bag limit', value: bagPenaltyOn ? `${bagLimit}` : 'None' },
     ],
     summary: ({ bagPenaltyOn, bagLimit, bagPenaltyPoints }) =>
-      bagPenaltyOn ? `${bagLimit} bags ${deltaText(-bagPenaltyPoints)}` : 'No bag penalty',
+      bagPenaltyOn ? `${bagLimit} bags cost ${bagPenaltyPoints}` : 'No bag penalty',
   },
   {
     key: 'bagPenaltyPoints',
