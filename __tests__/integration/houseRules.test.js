@@ -236,7 +236,9 @@ test.each([
   expect(isShown(/^Out /)).toBe(false);
   await playHand(hand);
   expect(textsOf(/^score-/).map((text) => text.includes(warning))).toEqual([true, false]);
-  await playHand(hand);
+  await enterHand(hand);
+  expect(textOf('entry-hint')).toBe('This ends the game: Ben & Di win');
+  await press('Finalize');
   expect([textOf('winner'), textOf('end-reason')]).toEqual([
     'Ben & Di win',
     `After 2 rounds · ${reason}`,

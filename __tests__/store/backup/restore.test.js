@@ -199,10 +199,27 @@ describe('a game in progress in the file', () => {
     expect((await phoneOn(device)).app.game).toEqual(atTable);
   });
 
+  test('takes the table from a first game that is surely damaged', async () => {
+    const [damaged, game] = [activeGame(1), activeGame(9)];
+    const phone = await phoneOn(
+      memoryDevice({ ...storedWith([damaged]), [`games/${damaged.id}`]: '{' }),
+    );
+    await phone.restore(fileOf([game]));
+    expect(phone.app.game).toEqual(game);
+  });
+
+  test('that cannot be written is reported as not restored', async () => {
+    const phone = await phoneWith();
+    phone.device.beforeCall = () =>
+      `${phone.device.calls.at(-1).key}`.startsWith('games/') && phone.device.failNext(['setItem']);
+    const { outcome, added, gameInProgress } = await phone.restore(fileOf([activeGame(1)]));
+    expect([outcome, added, gameInProgress]).toEqual(['full', NONE, undefined]);
+  });
+
   test('is the first of two', async () => {
     const games = [activeGame(1), activeGame(2)];
     const phone = await phoneWith();
-    await phone.restore(fileOf(games));
+    expect((await phone.restore(fileOf(games))).gameInProgress).toBe('active');
     expect([phone.app.game, phone.app.history.items[0].status]).toEqual([games[0], 'ended']);
   });
 });

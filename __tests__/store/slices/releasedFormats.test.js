@@ -34,11 +34,15 @@ describe('storage of format 1', () => {
     ]);
   });
 
-  test('plays on from the middle of its round', async () => {
+  test('plays on from the middle of its round, and by player', async () => {
     const app = await launchStore(memoryDevice(format1));
     app.setTricks(app.game.players[2].id, 4);
     app.setTricks(app.game.players[3].id, 5);
     expect(totalsOf(app.finalizeRound())).toEqual([141, 0]);
+    expect([app.game.byTeam, app.game.rounds.at(-1).joined]).toEqual([
+      { bids: false, tricks: false },
+      { bids: [], tricks: [] },
+    ]);
   });
 });
 
