@@ -20,8 +20,8 @@ const measure = (me, prefix) =>
       })),
     );
 
-async function assertShownAtLeast(me, sizes, dockButton) {
-  const dock = await me.button(dockButton).boundingBox();
+async function assertShownAtLeast(me, sizes, below) {
+  const dock = await me.byId(below).boundingBox();
   for (const [prefix, least] of Object.entries(sizes)) {
     const shown = await measure(me, prefix);
     assert.equal(shown.length, 2);
@@ -42,7 +42,7 @@ for (const [viewport, { contract, ...sizes }] of [
       await me.start({ fields: { 'target-score': '140' } });
       await me.play(...PLAIN_HAND);
       await me.bid(PLAIN_HAND[0]);
-      await assertShownAtLeast(me, { contract, ...sizes }, 'Enter Tricks');
+      await assertShownAtLeast(me, { contract, ...sizes }, 'enter-tricks');
       await me.count(PLAIN_HAND[1]);
       const [first, second, third] = await measure(me, 'entry');
       assert.ok(
@@ -50,7 +50,7 @@ for (const [viewport, { contract, ...sizes }] of [
       );
       await me.press('Finalize');
       await me.seesEach('total', [142, 100]);
-      await assertShownAtLeast(me, sizes, 'Rematch');
+      await assertShownAtLeast(me, sizes, 'toast');
     },
   );
 }

@@ -9,6 +9,7 @@ import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import CappedTextScale from '../design-system/components/CappedTextScale';
 import Glyph from '../design-system/components/Glyph';
+import { useRoom } from '../design-system/room';
 import { inRow, pageColumn, RADIUS, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
 
@@ -16,10 +17,9 @@ const useStyles = themedStyles((palette) => ({
   stack: { ...pageColumn, gap: space.xs, paddingVertical: space.xs },
   banner: {
     ...inRow,
-    minHeight: 44,
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: space.xs + 2,
     borderRadius: RADIUS,
   },
   news: { backgroundColor: palette.text },
@@ -29,6 +29,7 @@ const useStyles = themedStyles((palette) => ({
 
 export default function ToastStack() {
   const styles = useStyles();
+  const { isSideways } = useRoom();
   const toasts = useAppState((state) => state.toasts);
   if (!useIsFocused()) return null;
   return (
@@ -39,7 +40,7 @@ export default function ToastStack() {
             {tone === 'error' && <Glyph name="alert-circle" size={20} tone="onPrimary" />}
             <CappedTextScale cap="slot">
               <AppText testID="toast" preset="label" tone="onPrimary" style={styles.words}>
-                {text}
+                {isSideways ? text.replace(/\n/g, ' · ') : text}
               </AppText>
             </CappedTextScale>
           </View>

@@ -29,7 +29,7 @@ export default function SideCardNames({ card: { name, partners }, index, layout 
       >
         {name}
       </AppText>
-      {partners !== '' && (
+      {partners !== '' && layout.hasPartners && (
         <AppText numberOfLines={1} style={[layout.detail, isWide && styles.partners]}>
           {partners}
         </AppText>

@@ -15,6 +15,7 @@ const LETTER_WIDTH = 0.6;
 const LEAST_FIGURES = 3;
 // The title bar, the dock, and a card's margins and bar.
 const FRAME_HEIGHT = 140;
+const MOST_LETTERS_BESIDE_PARTNERS = 12;
 const WORD_SIZES = { least: 16, most: 36 };
 
 // For each shape: how many words' sizes fill a card's width, and the total's share of that width.
@@ -55,6 +56,9 @@ export default function boardLayout(room, cards) {
     shape,
     // Every card's head is as high as the highest, so that the totals share a baseline.
     headLines: shape === 'narrow' && cards.some(needsTwoLines) ? 2 : 1,
+    // On a wide card they share a line with the name and the bags.
+    hasPartners:
+      shape !== 'wide' || cards.every(({ name }) => name.length <= MOST_LETTERS_BESIDE_PARTNERS),
     total: type(
       Math.min((width * totalShare) / (figures * FIGURE_WIDTH), Math.max(2 * words, height)),
       1,
