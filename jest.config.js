@@ -9,5 +9,7 @@ module.exports = {
     'node_modules/(?!(react-native|@react-native|@react-navigation|@sayem314|react-error-boundary|uuid))',
   ],
   maxWorkers: '100%',
+  // Jest gives a worker half a second to exit, which one of 1.5 GB can miss on a busy machine.
+  workerIdleMemoryLimit: '500MB',
   testTimeout: 60000,
 };
