@@ -81,3 +81,33 @@ phoneTest(
   },
   { stored: JSON.parse(readFileSync('__tests__/fixtures/format-1.json', 'utf8')) },
 );
+
+phoneTest(
+  'format 3 plays on with its renege, is finished by the table, and has a player renamed',
+  async (phone) => {
+    await phone.sees('Game 3. The series is tied 1–1');
+    await tapEach(phone, 'Enter Tricks', 'key-team-1-4', 'Finalize');
+    await seesNumbers(phone, 'total', [-18, 91]);
+    await tapEach(phone, 'game-menu', 'End Game', 'Finish now', 'Finish');
+    assert.equal(await phone.read('subtitle'), 'Game 3. Ben & Di lead 2–1');
+
+    await tapEach(
+      phone,
+      'Back to Games',
+      'tab-history',
+      'Players',
+      'All time',
+      'record-0',
+      'Rename',
+    );
+    await phone.type('player-name', 'D’Andre');
+    await phone.tap('Save');
+    await phone.settle();
+    await phone.sees('Renamed in 4 games');
+    await phone.relaunch();
+    await tapEach(phone, 'tab-history', 'history-1', 'past-menu', 'Resume');
+    await phone.sees('D’Andre & Di');
+    await seesNumbers(phone, 'contract', [4, 6]);
+  },
+  { stored: JSON.parse(readFileSync('__tests__/fixtures/format-3.json', 'utf8')) },
+);

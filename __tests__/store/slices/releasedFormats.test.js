@@ -1,10 +1,14 @@
 // Each fixture is a device's storage as a release left it. Never edit one: add a migration.
 
+import { readFileSync } from 'node:fs';
 import { FORMAT } from '../../../src/game/stored/formats';
+import { judge } from '../../../src/game/round/rescore';
 import { sheetOf } from '../../../src/game/round/scoreSheet';
 import { DEFAULT_RULES } from '../../../src/game/rules';
 import format1 from '../../fixtures/format-1.json';
 import format2 from '../../fixtures/format-2.json';
+import format3 from '../../fixtures/format-3.json';
+import { phoneWith } from '../../support/backups';
 import { bagsOf, totalsOf, winnersOf } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
@@ -135,4 +139,50 @@ describe('storage of format 2', () => {
     expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
     expect((await app.countSeries()).wins).toEqual([1, 1]);
   });
+});
+
+describe('storage of format 3', () => {
+  test('opens whole', async () => {
+    const app = await launchStore(memoryDevice(format3));
+    const games = [app.game, ...(await readAll(app, 'history'))];
+    expect(games).toMatchObject(recordsOf('games', format3).map(contentOf));
+    expect(await readAll(app, 'templates')).toMatchObject(
+      recordsOf('templates', format3).map(contentOf),
+    );
+    expect(toastsOf(app)).toEqual([]);
+    expect(
+      games.map((game) => [game.status, totalsOf(game), bagsOf(game), winnersOf(game)]),
+    ).toEqual([
+      ['active', [-60, 60], [0, 0], []],
+      ['finished', [71, 50], [1, 0], ['Team B']],
+      ['finished', [91, 40], [1, 0], ['Team A']],
+      ['ended', [-100, 61, 37], [0, 1, 2], []],
+    ]);
+  });
+
+  test('plays on from the middle of its round, with its renege', async () => {
+    const app = await launchStore(memoryDevice(format3));
+    app.setTricks(app.game.teams[1].id, 4);
+    expect(totalsOf(app.finalizeRound())).toEqual([-18, 91]);
+  });
+});
+
+test.each([format1, format2, format3])(
+  'every game of format $schemaVersion scores as it did',
+  async (stored) => {
+    const games = await readAll(await launchStore(memoryDevice(stored)), 'history');
+    expect(games.map(judge)).toEqual(games);
+  },
+);
+
+test.each([2, 3])('a backup of format %i restores whole', async (format) => {
+  const text = readFileSync(`__tests__/fixtures/backup-${format}.json`, 'utf8');
+  const { games, templates } = JSON.parse(text);
+  const phone = await phoneWith();
+  await phone.restore(text);
+  const { app } = phone;
+  expect([...new Set([app.game, ...(await readAll(app, 'history'))])]).toMatchObject(
+    games.map(contentOf),
+  );
+  expect(await readAll(app, 'templates')).toMatchObject(templates.map(contentOf));
 });
