@@ -109,6 +109,9 @@ test('a correction says that a side had reached the target back then, and play g
   );
   await press('Save correction');
   expect([shownTotals(), isShown('Round 3')]).toEqual([['−20', '−130'], true]);
+  await tap('round-2');
+  await press('Correct round');
+  expect(textOf('entry-hint')).toBe('All 13 tricks counted');
 });
 
 test('a lower bag limit shows what it does to a score that was written in, and asks', async () => {

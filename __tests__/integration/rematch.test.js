@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { endGame } from '../../src/game/moves/lifecycle';
 import { BIG_HAND, newGame, play } from '../support/games';
 import {
   isShown,
@@ -100,7 +101,13 @@ test('a series runs past a page of History, whatever the seats and the clock, ba
       new Date(2026, 0, 1 + age).toISOString(),
     ),
   );
-  await launchWith(newGame(), ...played, gameOf(['Ann', 'Cy', 'Ben', 'Di'], [BIG_HAND]), won());
+  await launchWith(
+    newGame(),
+    endGame(newGame()),
+    ...played,
+    gameOf(['Ann', 'Cy', 'Ben', 'Di'], [BIG_HAND]),
+    won(),
+  );
   expect(textOf('subtitle')).toBe('Game 31. Ann & Cy lead 20–10');
 });
 

@@ -55,6 +55,11 @@ describe('on a fresh round', () => {
     expect(shownValues()).toEqual(['', '', '3', '']);
   });
 
+  test('a toggle after a number is no double tap, however soon', async () => {
+    await tap('nil-2', 'key-2-3', 'nil-2');
+    expect(textOf('value-2')).toBe('Nil');
+  });
+
   test('after a team’s Nil…, even twice, a number goes where it is tapped', async () => {
     await press('By team');
     await burst(
@@ -123,6 +128,14 @@ describe('with the bids saved and the tricks counted', () => {
     expect(shownTotals()).toEqual(['71', '50']);
     expect(store.getState().game.rounds[1]).toMatchObject({ bids: [], state: 'bidding' });
     expect(store.getState().toasts.map(({ tone }) => tone)).toEqual(['news']);
+  });
+
+  test('a Finalize that a key has just spoilt is refused, and entry goes on', async () => {
+    await press('Enter Tricks');
+    await burst(screen.getByTestId('plus-0'), button('Finalize'));
+    await tap('minus-0');
+    await press('Finalize');
+    expect(shownTotals()).toEqual(['71', '50']);
   });
 
   test('a trick’s key just after Back to bids is no bid', async () => {

@@ -1,3 +1,5 @@
+import { deleteRound } from '../../src/game/moves/correction';
+import { parseStoredGame } from '../../src/game/stored/storedGame';
 import { scoreRound } from '../../src/scoring';
 import { bagsOf, newGame, PLAIN_HAND, play, times, totalsOf, winnersOf } from '../support/games';
 
@@ -115,4 +117,13 @@ test('from the round limit on, a sole leader wins; Progressive has no limit', ()
   expect(play(newGame({ roundLimit: 1, roundStyle: 'progressive' }), PLAIN_HAND).status).toBe(
     'active',
   );
+});
+
+test('a round that becomes the first hand, which bids itself, loses its renege', () => {
+  const game = play(
+    newGame({ ...SET, firstHandBidsItself: true }),
+    [[], [8, 5]],
+    [[6, 6], [7, 6], 0],
+  );
+  expect(totalsOf(parseStoredGame(deleteRound(game, game.rounds[0].id)))).toEqual([70, 60]);
 });

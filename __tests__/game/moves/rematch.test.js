@@ -1,9 +1,9 @@
 import { chooseDealer } from '../../../src/game/moves/entry';
 import { createGame } from '../../../src/game/moves/lifecycle';
-import { newPartners, sameTable } from '../../../src/game/moves/rematch';
+import { newPartners, sameTable, winnersStay } from '../../../src/game/moves/rematch';
 import { dealerOf } from '../../../src/game/round/roundShape';
 import { partnersText } from '../../../src/game/text/gameText';
-import { BIG_HAND, newGame, play } from '../../support/games';
+import { BIG_HAND, newGame, play, setupOf } from '../../support/games';
 
 const start = ({ setup, carried }) => createGame(setup, carried);
 
@@ -25,4 +25,12 @@ test.each([
     game = start(newPartners(game));
   }
   expect(pairs.size).toBe(pairCount);
+});
+
+test('the winners keep their team’s name, and the newcomers do not get the losers’', () => {
+  const game = play(createGame({ ...setupOf(), teamNames: ['Us', 'Them'] }), {
+    side: 0,
+    points: 500,
+  });
+  expect(winnersStay(game).teamNames).toEqual(['Us', 'Team B']);
 });

@@ -1,7 +1,7 @@
 import { openRoundOf } from '../../../src/game/gameState';
 import { enterByTeam } from '../../../src/game/moves/entry';
 import { rowsOf } from '../../../src/game/round/roundShape';
-import { numberKeysOf, togglesOf } from '../../../src/game/round/rowKeys';
+import { numberKeysOf, togglesOf, tricksLeftFor } from '../../../src/game/round/rowKeys';
 import { newGame, withBids } from '../../support/games';
 
 const NO_NILS = { allowNil: false, allowBlindNil: false };
@@ -38,4 +38,13 @@ test.each([
   const [{ id }] = rowsOf(game, round);
   const toggles = togglesOf(game, round, id);
   expect([...toggles, ...numberKeysOf(game, round, id, toggles)].join(' ')).toBe(keys);
+});
+
+test('only the one row left has a count that completes the hand', () => {
+  const game = withBids(newGame({}, '3 players'), [4, 4, 4]);
+  const [ann, ben, cy] = game.players.map(({ id }) => id);
+  const leftAfter = (tricks) =>
+    [ann, ben, cy].map((id) => tricksLeftFor(game, { ...openRoundOf(game), tricks }, id));
+  expect(leftAfter({ [ann]: 8 })).toEqual([undefined, undefined, undefined]);
+  expect(leftAfter({ [ann]: 8, [cy]: 2 })).toEqual([undefined, 3, undefined]);
 });

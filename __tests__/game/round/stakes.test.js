@@ -45,6 +45,17 @@ test('a progressive game can be won only in its last round', () => {
   ]);
 });
 
+test.each([
+  [{}, true],
+  // The others could take 9, renege, and tie on 500 with no penalty.
+  [{ renege: 'tricks' }, false],
+  [{ validateTricks: false }, false],
+])('against a side on 440 with 9 bags, under %j, winning is certain: %s', (rules, wins) => {
+  expect(stakeAt([460, 440], [2, 3, 2, 3], play(newGame(rules), { side: 1, bags: 9 })).wins).toBe(
+    wins,
+  );
+});
+
 /** Every way that `count` tricks can fall among these seats. */
 const fallsOf = (seats, count) =>
   seats === 1

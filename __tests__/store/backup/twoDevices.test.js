@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { finalizedRoundsOf, isActive } from '../../../src/game/gameState';
+import { endGame } from '../../../src/game/moves/lifecycle';
 import { command, SEEDED } from '../../support/arbitraries';
 import {
   activeGame,
@@ -132,4 +133,19 @@ describe('a game that was finished elsewhere, where another has begun', () => {
       );
     }
   });
+});
+
+test('a game that was resumed elsewhere takes the table from one that was ended there', async () => {
+  const [live, stopped] = [activeGame(2), activeGame(1)];
+  const resumed = play(stopped, PLAIN_HAND);
+  const phone = await phoneWith([live, endGame(stopped)]);
+  await phone.restore(fileOf([resumed, endGame(live)]), { choose: (all) => all });
+  expect(phone.app.game).toEqual(resumed);
+});
+
+test('a replaced game that keeps its place is in the stored list again', async () => {
+  const game = activeGame(1);
+  const phone = await phoneWith([game]);
+  await phone.restore(fileOf([play(game, PLAIN_HAND)]), { choose: (all) => all });
+  expect(phone.device.record('games')).toEqual([game.id]);
 });
