@@ -11,12 +11,12 @@ import { panelLook } from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space, wrapping } from '../../design-system/tokens';
 import useTextScale from '../../design-system/useTextScale';
-import { bidOf, tricksInRound } from '../../game/round/roundShape';
+import { bidOf, rowsOf, tricksInRound } from '../../game/round/roundShape';
 import { rowTagOf } from '../../game/text/entryText';
 import { BID_LABELS } from '../../game/words';
 import { isNil } from '../../scoring';
 import RowKeys from './RowKeys';
-import { KEY_GAP, KEYS_WIDTH } from './rowLayout';
+import { COLUMN_SHARE, KEY_GAP, KEYS_WIDTH } from './rowLayout';
 import Stepper from './Stepper';
 import useEntry, { useEntryApi } from './useEntry';
 
@@ -25,6 +25,7 @@ const NAME_AND_TAG_HEIGHT = 40;
 
 const useStyles = themedStyles((palette) => ({
   row: { ...panelLook(palette), gap: KEY_GAP, padding: KEY_GAP, paddingTop: 1 },
+  half: { width: `${100 * COLUMN_SHARE}%` },
   flat: { flexDirection: 'row', gap: space.sm, paddingTop: KEY_GAP },
   keysBeside: { width: KEYS_WIDTH },
   keys: { gap: KEY_GAP },
@@ -41,19 +42,29 @@ function valueOf(round, step, rowId) {
   return isNil({ kind }) ? { kind, word: BID_LABELS[kind] } : { kind, count: amount };
 }
 
-export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam, isFlat, isTall }) {
+export default function EntryRow({ step, rowId, isTwoColumns, isFlat, isTall }) {
   const styles = useStyles();
-  const backgroundColor = usePalette()[sideTone(sideIndex)];
   const minHeight = NAME_AND_TAG_HEIGHT * useTextScale();
   const entry = useEntryApi();
-  const [actions] = useState(() => entry.actions.forRow(step, rowId));
+  const [{ name, seat, sideIndex, isTeam, actions }] = useState(() => {
+    const { game, round } = entry.getState();
+    return {
+      ...rowsOf(game, round).find(({ id }) => id === rowId),
+      actions: entry.actions.forRow(step, rowId),
+    };
+  });
+  const slug = isTeam ? `team-${sideIndex}` : `${seat}`;
+  const backgroundColor = usePalette()[sideTone(sideIndex)];
   const { count, kind, word, tag, isWarning, most } = useEntry(({ game, round }) => ({
     ...valueOf(round, step, rowId),
     ...rowTagOf(game, round, rowId),
     most: tricksInRound(game, round),
   }));
   return (
-    <View testID={`entry-${slug}`} style={[styles.row, isFlat && styles.flat]}>
+    <View
+      testID={`entry-${slug}`}
+      style={[styles.row, isTwoColumns && styles.half, isFlat && styles.flat]}
+    >
       <View style={[styles.head, isTall && styles.tallHead]}>
         <View style={[styles.dot, { backgroundColor }]} />
         <View style={[styles.about, { minHeight }]}>
@@ -99,10 +110,7 @@ export default function EntryRow({ step, rowId, slug, name, sideIndex, isTeam, i
 EntryRow.propTypes = {
   step: PropTypes.string.isRequired,
   rowId: PropTypes.string.isRequired,
-  slug: PropTypes.string.isRequired,
-  name: PropTypes.string.isRequired,
-  sideIndex: PropTypes.number.isRequired,
-  isTeam: PropTypes.bool.isRequired,
+  isTwoColumns: PropTypes.bool.isRequired,
   isFlat: PropTypes.bool.isRequired,
   isTall: PropTypes.bool.isRequired,
 };

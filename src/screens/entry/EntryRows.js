@@ -10,30 +10,24 @@ import rowLayout, { ROW_GAP } from './rowLayout';
 import useEntry from './useEntry';
 
 const styles = StyleSheet.create({
-  rows: { flexDirection: 'row', flexWrap: 'wrap', rowGap: ROW_GAP, marginHorizontal: -ROW_GAP / 2 },
-  whole: { width: '100%', paddingHorizontal: ROW_GAP / 2 },
-  half: { width: '50%', paddingHorizontal: ROW_GAP / 2 },
+  rows: { gap: ROW_GAP },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    rowGap: ROW_GAP,
+  },
 });
 
 export default function EntryRows() {
-  const { game, round } = useEntry();
-  const { isTwoColumns, isFlat, isTall } = rowLayout(useRoom());
-  const step = stepOf(round);
+  const step = useEntry(({ round }) => stepOf(round));
+  const rowIds = useEntry(({ game, round }) => rowsOf(game, round).map(({ id }) => id));
+  const layout = rowLayout(useRoom());
   return (
-    <View style={styles.rows}>
-      {rowsOf(game, round).map(({ id, name, seat, sideIndex, isTeam }) => (
-        <View key={step + id} style={isTwoColumns ? styles.half : styles.whole}>
-          <EntryRow
-            step={step}
-            rowId={id}
-            slug={isTeam ? `team-${sideIndex}` : `${seat}`}
-            name={name}
-            sideIndex={sideIndex}
-            isTeam={isTeam}
-            isFlat={isFlat}
-            isTall={isTall}
-          />
-        </View>
+    <View style={layout.isTwoColumns ? styles.columns : styles.rows}>
+      {rowIds.map((id) => (
+        <EntryRow key={step + id} step={step} rowId={id} {...layout} />
       ))}
     </View>
   );
