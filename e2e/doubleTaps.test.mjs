@@ -22,7 +22,7 @@ const isShown = async (locator) => (await locator.count()) > 0;
 for (const gapMs of [150, 400]) {
   /** On a busy machine the second tap could be late, so the page's clock stops for the two. */
   const doubleTap = async (me, name) => {
-    const target = me.button(name).last();
+    const target = typeof name === 'string' ? me.button(name).last() : name;
     await target.tap({ trial: true });
     const box = await target.boundingBox();
     const point = { x: box.x + box.width * 0.9, y: box.y + box.height / 2 };
@@ -67,6 +67,18 @@ for (const gapMs of [150, 400]) {
       await me.tap('game-menu');
       await doubleTap(me, 'End Game');
       assert.ok(await isShown(me.text('End this game?')));
+    },
+  );
+
+  twiceTest(
+    'Nil… opens its team and calls no nil, and a Nil stays on',
+    holding(newGame()),
+    async (me) => {
+      await me.press('Enter Bids');
+      await me.choose('By team');
+      await doubleTap(me, me.byId('nil-team-0'));
+      await doubleTap(me, me.byId('nil-2'));
+      assert.deepEqual([await me.read('value-0'), await me.read('value-2')], ['', 'Nil']);
     },
   );
 

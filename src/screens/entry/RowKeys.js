@@ -14,7 +14,8 @@ import {
 } from '../../game/round/rowKeys';
 import { BID_LABELS } from '../../game/words';
 import { isNil } from '../../scoring';
-import RowKey from './RowKey';
+import BidKey from './BidKey';
+import NumberKey from './NumberKey';
 import { KEY_GAP } from './rowLayout';
 import useEntry, { useEntryApi } from './useEntry';
 
@@ -24,10 +25,7 @@ const TOGGLES = {
   blind: { face: 'Blind', id: 'blind-bid' },
 };
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: KEY_GAP },
-  tall: { minHeight: 72 },
-});
+const styles = StyleSheet.create({ line: { flexDirection: 'row', gap: KEY_GAP } });
 
 export default function RowKeys({
   rowId,
@@ -65,16 +63,17 @@ export default function RowKeys({
             face,
             testID: `${id}-${slug}`,
             spoken: `${face} for ${name}`,
-            isFilled: kind === toggled,
+            isOn: kind === toggled,
             onPress: () => actions.toggle(toggled),
           };
-    return <RowKey key={toggled} {...props} />;
+    return <BidKey key={toggled} {...props} />;
   });
   const numberKeys = numbers.map((number) => (
-    <RowKey
+    <NumberKey
       key={number}
-      face={number}
-      spoken={`${number} for ${name}`}
+      number={number}
+      name={name}
+      isTall={isTall}
       testID={`key-${slug}-${number}`}
       isFilled={number === count}
       isRinged={number === ringed}
@@ -82,12 +81,11 @@ export default function RowKeys({
       onPress={actions.setNumber}
     />
   ));
-  const line = [styles.line, isTall && styles.tall];
   const keys = [...toggleKeys, ...numberKeys];
   return (
     <>
-      <View style={line}>{keys.slice(0, KEYS_A_LINE)}</View>
-      {keys.length > KEYS_A_LINE && <View style={line}>{keys.slice(KEYS_A_LINE)}</View>}
+      <View style={styles.line}>{keys.slice(0, KEYS_A_LINE)}</View>
+      {keys.length > KEYS_A_LINE && <View style={styles.line}>{keys.slice(KEYS_A_LINE)}</View>}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { KEYS_A_LINE } from '../../game/round/rowKeys';
 
 // Seven keys of 44 points fit a 360-point screen only with this gap.
 export const KEY_GAP = 3;
+export const KEY_RING = 2;
 export const KEYS_WIDTH = KEYS_A_LINE * (TOUCH_SIZE + KEY_GAP) - KEY_GAP;
 export const ROW_GAP = space.xs;
 export const COLUMN_SHARE = 0.497;
