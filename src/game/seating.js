@@ -50,9 +50,14 @@ export const defaultTeamNameAt = (index) => `Team ${teamLetter(index)}`;
 export const goesByPlayers = (teamName, index, partners) =>
   teamName === defaultTeamNameAt(index) && !partners.some(({ name }) => isDefaultName(name));
 
-/** A side is a team, or a player in individual mode. Its `name` is the one to show. */
-export function sidesOf({ mode, teams, players }) {
-  if (mode !== 'teams') return players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
+/** A side is a team, or a player in individual mode. */
+export const storedSidesOf = ({ mode, teams, players }) =>
+  mode === 'teams' ? teams : players.map(({ id, name }) => ({ id, name, playerIds: [id] }));
+
+/** The sides, each with the `name` to show. */
+export function sidesOf(game) {
+  const { mode, teams, players } = game;
+  if (mode !== 'teams') return storedSidesOf(game);
   return teams.map((team, index) => {
     const partners = seatedOnSide(players, index, teams.length);
     return goesByPlayers(team.name, index, partners)

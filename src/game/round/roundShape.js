@@ -5,7 +5,7 @@
 
 import { rowIdOf } from '../../scoring';
 import { hasRisingDeal } from '../rules';
-import { sideIndexOfSeat, sidesOf } from '../seating';
+import { sideIndexOfSeat, sidesOf, storedSidesOf } from '../seating';
 
 export const tricksInRound = ({ rules }, { index }) =>
   hasRisingDeal(rules) ? index : rules.tricksPerRound;
@@ -34,7 +34,7 @@ export const rowIdsOfSide = (side, round, step) =>
   round.joined[step].includes(side.id) ? [side.id] : side.playerIds;
 
 export const rowIdsOf = (game, round, step) =>
-  sidesOf(game).flatMap((side) => rowIdsOfSide(side, round, step));
+  storedSidesOf(game).flatMap((side) => rowIdsOfSide(side, round, step));
 
 /** The rows in bidding order. Once a team is one row, the other teams' partners stand together. */
 export function rowsOf(game, round, step = stepOf(round)) {
@@ -56,7 +56,7 @@ export function rowsOf(game, round, step = stepOf(round)) {
 }
 
 export const sideOfRow = (game, rowId) =>
-  sidesOf(game).find(({ id, playerIds }) => id === rowId || playerIds.includes(rowId));
+  storedSidesOf(game).find(({ id, playerIds }) => id === rowId || playerIds.includes(rowId));
 
 export const bidOf = (round, rowId) => round.bids.find((bid) => rowIdOf(bid) === rowId);
 

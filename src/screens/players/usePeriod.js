@@ -6,7 +6,7 @@ import { useStoreApi } from '../../store/StoreContext';
 // A restore changes the store many times, and is counted once, when it has gone quiet.
 const QUIET_MS = 150;
 // A shorter count is over before its progress could be read.
-const PROGRESS_EVERY_MS = 400;
+const PROGRESS_EVERY_MS = 600;
 
 /**
  * What `readPeriod` gives, and the `progress` of a long read. It follows the games for as long as
