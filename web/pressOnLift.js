@@ -15,10 +15,12 @@ document.addEventListener('touchstart', ({ target }) => {
 });
 document.addEventListener('touchmove', ({ target }) => restingOn.delete(target));
 document.addEventListener('touchend', (event) => {
-  const button = event.target.closest('button, [role=checkbox], [role=radio]');
+  const button = event.target.closest('button, [role=checkbox], [role=radio], [role=tab]');
   // A touch that only stops a scroll cannot be cancelled.
   if (!button || !event.cancelable || !restingOn.has(event.target)) return;
   event.preventDefault();
   const [{ clientX, clientY }] = event.changedTouches;
-  button.dispatchEvent(new MouseEvent('click', { bubbles: true, clientX, clientY }));
+  button.dispatchEvent(
+    new MouseEvent('click', { bubbles: true, cancelable: true, clientX, clientY }),
+  );
 });

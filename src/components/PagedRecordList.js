@@ -9,6 +9,8 @@ import { styleShape } from '../design-system/propShapes';
 import { pageColumn, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
 
+const FIRST_ROWS = 5;
+
 const styles = StyleSheet.create({
   column: { ...pageColumn, flexGrow: 1, gap: space.sm, paddingVertical: space.md },
 });
@@ -26,15 +28,16 @@ export default function PagedRecordList({
   // The list asks for more as its end nears, but not while it has next to nothing to show.
   const isStarved = hasMore && items.length <= 1;
   useEffect(() => {
-    if (isStarved) readMore();
+    if (isStarved) readMore(FIRST_ROWS);
   }, [isStarved, readMore]);
 
+  if (isStarved) return null;
   return (
     <FlatList
       testID={`${list}-list`}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={5}
+      initialNumToRender={FIRST_ROWS}
       windowSize={5}
       onEndReached={() => hasMore && readMore()}
       onEndReachedThreshold={1}
