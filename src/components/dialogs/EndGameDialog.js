@@ -18,7 +18,10 @@ export default function EndGameDialog({ title, onConfirm, onFinished = onConfirm
   const [stage, setStage] = useState('asking');
 
   if (stage === 'finishing') {
-    const finish = (winnerIds) => play(finishGame, winnerIds) && onFinished();
+    const finish = (winnerIds) => {
+      const finished = play(finishGame, winnerIds);
+      if (finished) onFinished(finished);
+    };
     return <FinishSheet game={game} onFinish={finish} onClosed={onClosed} />;
   }
   const canFinish = hasScores(game);

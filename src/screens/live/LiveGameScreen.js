@@ -19,7 +19,7 @@ import { openRoundOf } from '../../game/gameState';
 import { roundTitle } from '../../game/text/gameText';
 import useShownGame from '../../hooks/useShownGame';
 import { useAppState } from '../../store/StoreContext';
-import { GAME_OVER, TABS_ALONE } from '../gameRoutes';
+import { showGame, TABS_ALONE } from '../gameRoutes';
 import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import RoundStatus from './RoundStatus';
@@ -89,7 +89,7 @@ export default function LiveGameScreen() {
         <EndGameDialog
           title="End this game?"
           onConfirm={end}
-          onFinished={() => navigation.reset(GAME_OVER)}
+          onFinished={(finished) => showGame(navigation, finished)}
           onClosed={closeOverlay}
         />
       )}

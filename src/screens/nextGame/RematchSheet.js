@@ -10,7 +10,7 @@ import { newPartners, sameTable, setupOfGame, winnersStay } from '../../game/mov
 import { setupSidesText } from '../../game/text/ruleText';
 import { inlineName } from '../../game/words';
 import { useAppState } from '../../store/StoreContext';
-import { stackFor } from '../gameRoutes';
+import { showGame } from '../gameRoutes';
 
 export default function RematchSheet({ game, onClosed }) {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export default function RematchSheet({ game, onClosed }) {
     ({ setup, carried }) =>
     () => {
       const next = startGame(setup, { carried });
-      if (next) navigation.reset(stackFor(next));
+      if (next) showGame(navigation, next);
     };
   const opensSetup = (template) => () =>
     navigation.navigate('Setup', { template, carried: { byTeam: game.byTeam } });

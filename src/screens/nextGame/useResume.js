@@ -5,7 +5,7 @@ import { judge } from '../../game/round/rescore';
 import { consequenceText } from '../../game/text/consequenceText';
 import useQuestion from '../../hooks/useQuestion';
 import { useStoreApi } from '../../store/StoreContext';
-import { stackFor } from '../gameRoutes';
+import { showGame } from '../gameRoutes';
 
 /** `resume()` reopens a game that the table stopped, after any `question` for a ResumeDialog. */
 export default function useResume(game) {
@@ -23,7 +23,7 @@ export default function useResume(game) {
     ask((ending || mustEndCurrent()) && { ending }, () => {
       if (mustEndCurrent()) play(endGame);
       const resumed = playOn(game.id, resumeGame);
-      if (resumed === current()) navigation.reset(stackFor(resumed));
+      if (resumed === current()) showGame(navigation, resumed);
     });
   };
 

@@ -14,7 +14,7 @@ import { isActive } from '../../game/gameState';
 import { setupSchema } from '../../game/stored/setupSchemas';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { useStoreApi } from '../../store/StoreContext';
-import { stackFor } from '../gameRoutes';
+import { showGame } from '../gameRoutes';
 import LastRulesOffer from './LastRulesOffer';
 import TemplateActions from './TemplateActions';
 import TemplateLine from './TemplateLine';
@@ -37,7 +37,7 @@ export default function SetupScreen() {
     const endCurrent = isActive(store.getState().game);
     const start = () => {
       const game = store.getState().startGame(setup, { endCurrent, carried });
-      if (game) leave(() => navigation.reset(stackFor(game)));
+      if (game) leave(() => showGame(navigation, game));
     };
     Keyboard.dismiss();
     if (endCurrent) setPending({ start });
