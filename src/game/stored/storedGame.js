@@ -16,10 +16,12 @@ import { modeSchema } from './setupSchemas';
 import { idSchema, nameSchema, timestampSchema } from '../valueSchemas';
 
 const count = z.int().check(z.gte(0));
-const ids = z.array(idSchema);
+// `isSound` checks that it names one of the game's players or teams.
+const reference = z.string();
+const ids = z.array(reference);
 const forEachStep = (schema) => z.object({ bids: schema, tricks: schema });
 const sideDelta = z.object({ points: z.int(), bagsAdded: z.int(), penalty: count });
-const sideDeltas = z.record(idSchema, sideDelta);
+const sideDeltas = z.record(reference, sideDelta);
 
 const roundSchema = z.object({
   id: idSchema,
@@ -29,14 +31,14 @@ const roundSchema = z.object({
   joined: forEachStep(ids),
   bids: z.array(
     z.object({
-      playerId: z.optional(idSchema),
-      teamId: z.optional(idSchema),
+      playerId: z.optional(reference),
+      teamId: z.optional(reference),
       amount: count,
       kind: z.enum(['normal', 'nil', 'blindNil', 'blind']),
     }),
   ),
-  tricks: z.record(idSchema, count),
-  renegedSideId: z.nullable(idSchema),
+  tricks: z.record(reference, count),
+  renegedSideId: z.nullable(reference),
   sideDeltas,
 });
 
@@ -45,7 +47,7 @@ const gameSchema = z.object({
   id: idSchema,
   mode: modeSchema,
   players: z.array(
-    z.object({ id: idSchema, name: nameSchema, seat: count, teamId: z.nullable(idSchema) }),
+    z.object({ id: idSchema, name: nameSchema, seat: count, teamId: z.nullable(reference) }),
   ),
   teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: ids })),
   rules: rulesSchema,
@@ -55,8 +57,8 @@ const gameSchema = z.object({
     .array(z.object({ id: idSchema, ...adjustmentFields, afterRound: count, sideDeltas }))
     .check(z.maxLength(MAX_ADJUSTMENTS)),
   status: z.enum(['active', 'finished', 'ended']),
-  totals: z.record(idSchema, z.int()),
-  bags: z.record(idSchema, count),
+  totals: z.record(reference, z.int()),
+  bags: z.record(reference, count),
   winnerSideIds: ids,
   isWinnerNamed: z.boolean(),
   createdAt: timestampSchema,
