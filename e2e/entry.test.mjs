@@ -104,3 +104,24 @@ phoneTest(
     await me.seesEach('value', [4, 3, 3, '']);
   },
 );
+
+const sixPlayers = play(newGame({}, '3 teams'), [
+  [2, 2, 2, 2, 2, 2],
+  [3, 2, 2, 2, 2, 2],
+]);
+
+phoneTest(
+  'scrolled to the end, two taps on + land on one row as the scores go',
+  { ...holding(sixPlayers), ...SMALL },
+  async (me) => {
+    await me.tap('round-1');
+    await me.answer('Correct round');
+    await me.byId('side-2').scrollIntoViewIfNeeded();
+    await me.byId('tap-shield').waitFor({ state: 'detached' });
+    const { x, y } = await me.byId('plus-5').boundingBox();
+    await me.page.touchscreen.tap(x + 22, y + 22);
+    await me.sees('14 counted');
+    await me.page.touchscreen.tap(x + 22, y + 22);
+    await me.seesEach('value', [3, 2, 2, 2, 2, 4]);
+  },
+);

@@ -1,5 +1,6 @@
 /**
- * Stays under the title of every screen for as long as a change has not reached the device.
+ * Stays at the foot of every page for as long as a change has not reached the device. At the top
+ * it would push the keys from under the finger.
  */
 
 import { View } from 'react-native';

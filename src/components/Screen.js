@@ -37,10 +37,10 @@ export default function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.body}>
         <FullPageContext.Provider value={isFull}>
           <TitleBar title={title} subtitle={subtitle} hasBack={!isTab} action={action} />
-          <NotSavedNotice />
           <View style={styles.body}>
             {isList ? children : <ScrollBody>{children}</ScrollBody>}
             <ToastStack />
+            <NotSavedNotice />
           </View>
           {dock}
         </FullPageContext.Provider>

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { storeShape } from '../../components/recordShapes';
 import Screen from '../../components/Screen';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
+import NeverShrinks from '../../design-system/components/NeverShrinks';
 import { stepOf } from '../../game/round/roundShape';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
 import DealOffer from './DealOffer';
@@ -31,8 +32,12 @@ export default function EntryLayout({ entry, titleOf, dock, locksRules = false, 
             <EntryRows />
             <EntryTools note={isLastChance ? LOCK_NOTICE : ''} />
           </View>
-          {isLastChance && <DealOffer />}
-          {isCounting && <SideScores />}
+          {isCounting && (
+            <NeverShrinks>
+              {isLastChance && <DealOffer />}
+              <SideScores />
+            </NeverShrinks>
+          )}
           {children}
         </Screen>
       </CappedTextScale>
