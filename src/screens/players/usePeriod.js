@@ -30,10 +30,10 @@ export default function usePeriod(key, isShown = true) {
       const onProgress = (partial) => {
         if (Date.now() - shownAt < PROGRESS_EVERY_MS) return;
         shownAt = Date.now();
-        setReading(partial);
+        setReading({ ...partial, key });
       };
       const whole = await readPeriod(storage.games, { key, now, signal, onProgress });
-      if (!signal.aborted) setReading(whole);
+      if (!signal.aborted) setReading({ ...whole, key });
     }
     refresh();
     const unsubscribe = store.subscribe(() => {
@@ -47,5 +47,8 @@ export default function usePeriod(key, isShown = true) {
     };
   }, [store, isWanted, key]);
 
-  return reading;
+  const { periods } = reading;
+  return reading.key === key
+    ? reading
+    : { periods, period: periods.find((one) => one.key === key) };
 }
