@@ -58,7 +58,8 @@ export default function createCollection({
           order.rank(record);
           return record;
         }
-        (texts?.has(prefix + id) ? damaged : unreadable).add(id);
+        // One that was loaded may have been replaced meanwhile.
+        if (wanted.includes(id)) (texts.has(prefix + id) ? damaged : unreadable).add(id);
         onChange();
         return [];
       });
@@ -205,18 +206,17 @@ export default function createCollection({
      */
     async adopt(record) {
       const { id } = record;
-      if (present.has(id)) {
+      const replaces = present.has(id);
+      if (replaces) {
         storedListText = undefined;
-        if (
-          !(await queue.tryWrite(
-            name,
-            order.listed().filter((other) => other !== id),
-          ))
-        )
-          return false;
+        const others = order.listed().filter((other) => other !== id);
+        if (!(await queue.tryWrite(name, others))) return false;
       }
       if (!(await queue.tryWrite(prefix + id, record))) return false;
-      if (present.has(id)) forget(id);
+      if (replaces) {
+        forget(id);
+        summaries.set(id, summarise(record));
+      }
       present.add(id);
       order.rank(record);
       order.addLoose(id);
