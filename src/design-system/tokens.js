@@ -2,7 +2,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const RADIUS = 12;
 export const TOUCH_SIZE = 44;
-export const PAGE_WIDTH = 640;
+const PAGE_WIDTH = 640;
 
 /** A centred column, so that a tablet does not stretch rows across its whole width. */
 export const pageColumn = {
@@ -15,4 +15,3 @@ export const pageColumn = {
 export const centred = { alignItems: 'center', justifyContent: 'center' };
 export const inRow = { flexDirection: 'row', alignItems: 'center' };
 export const wrapping = { ...inRow, flexWrap: 'wrap' };
-export const pressedLook = { opacity: 0.6 };

@@ -7,11 +7,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import { styleShape } from '../propShapes';
 import { shieldSpotOf } from '../tapShield';
-import { pressedLook, TOUCH_SIZE } from '../tokens';
+import { TOUCH_SIZE } from '../tokens';
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
-  pressed: pressedLook,
+  pressed: { opacity: 0.6 },
 });
 
 export default function Tappable({

@@ -13,7 +13,7 @@ export function nightOf(time) {
 
 export const yearOf = (time) => new Date(time).getFullYear();
 
-export const ALL_TIME = { key: 'all', label: 'All time', from: -Infinity, to: Infinity };
+const ALL_TIME = { key: 'all', label: 'All time', from: -Infinity, to: Infinity };
 
 export const isWithin = ({ from, to }, night) => night !== null && night >= from && night < to;
 

@@ -148,7 +148,6 @@ export default function createCollection({
     readFirst,
     writeList,
     ids: order.all,
-    has: (id) => present.has(id),
 
     /** The dates of these records, as stored and unchecked, which costs next to nothing. */
     async peekDates(ids) {

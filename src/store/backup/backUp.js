@@ -53,8 +53,5 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
       outcome: 'refused',
       reason: `The file could not be written. Storage may be full. (${error.message})`,
     };
-  } finally {
-    // Shows any damage that was met now, not at the next tap of a round.
-    await storage.games.readFirst(1);
   }
 }
