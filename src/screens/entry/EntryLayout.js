@@ -13,7 +13,7 @@ import NeverShrinks from '../../design-system/components/NeverShrinks';
 import { stepOf } from '../../game/round/roundShape';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
 import DealOffer from './DealOffer';
-import EntryRows from './EntryRows';
+import EntryRows from './rows/EntryRows';
 import EntryTools from './EntryTools';
 import SideScores from './SideScores';
 import TeamSwitch from './TeamSwitch';

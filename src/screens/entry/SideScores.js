@@ -3,7 +3,7 @@
  */
 
 import { StyleSheet, View } from 'react-native';
-import ResultLines from '../../components/scoreboard/ResultLines';
+import ResultLines from '../../components/roundTable/ResultLines';
 import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import { sideTone } from '../../design-system/palettes';

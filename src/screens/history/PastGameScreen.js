@@ -4,10 +4,10 @@
 
 import { useState } from 'react';
 import { useRoute } from '@react-navigation/native';
-import RoundBreakdown from '../../components/scoreboard/RoundBreakdown';
-import RoundTable from '../../components/scoreboard/RoundTable';
+import RoundBreakdown from '../../components/roundTable/RoundBreakdown';
+import RoundTable from '../../components/roundTable/RoundTable';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
-import ScoreChart from '../../components/scoreboard/ScoreChart';
+import ScoreChart from '../../components/chart/ScoreChart';
 import Screen from '../../components/Screen';
 import ShareButton from '../../components/ShareButton';
 import AppText from '../../design-system/components/AppText';

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
-import ScoreChart from '../../components/scoreboard/ScoreChart';
+import ScoreChart from '../../components/chart/ScoreChart';
 import Screen from '../../components/Screen';
 import ShareButton from '../../components/ShareButton';
 import ActionDock from '../../design-system/components/ActionDock';

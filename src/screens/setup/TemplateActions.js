@@ -10,7 +10,7 @@ import { useFormState } from 'react-hook-form';
 import DiscardDialog from '../../components/dialogs/DiscardDialog';
 import FieldDialog from '../../components/forms/FieldDialog';
 import { formShape, templateShape } from '../../components/recordShapes';
-import ReplaceTemplateDialog from '../../components/ReplaceTemplateDialog';
+import ReplaceTemplateDialog from '../../components/dialogs/ReplaceTemplateDialog';
 import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
 import { readSetup, setupForm } from '../../game/forms/formValues';

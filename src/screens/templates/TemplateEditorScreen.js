@@ -9,7 +9,7 @@ import DealNotice from '../../components/forms/setup/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import LabelledField from '../../components/forms/LabelledField';
 import SetupFields from '../../components/forms/setup/SetupFields';
-import ReplaceTemplateDialog from '../../components/ReplaceTemplateDialog';
+import ReplaceTemplateDialog from '../../components/dialogs/ReplaceTemplateDialog';
 import Panel from '../../design-system/components/Panel';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
 import { namedSetupSchema } from '../../game/stored/setupSchemas';

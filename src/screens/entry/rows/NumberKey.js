@@ -5,9 +5,9 @@
 
 import { Text } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
-import { RADIUS, TOUCH_SIZE } from '../../design-system/tokens';
-import { MAX_FONT_SCALE, textPresets } from '../../design-system/typography';
+import { themedStyles } from '../../../design-system/appearance';
+import { RADIUS, TOUCH_SIZE } from '../../../design-system/tokens';
+import { MAX_FONT_SCALE, textPresets } from '../../../design-system/typography';
 import { KEY_RING } from './rowLayout';
 
 const TALL_KEY = 72;

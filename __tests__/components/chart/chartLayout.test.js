@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import chartLayout, { CHART_HEIGHT } from '../../src/components/scoreboard/chartLayout';
-import { SEEDED } from '../support/arbitraries';
+import chartLayout, { CHART_HEIGHT } from '../../../src/components/chart/chartLayout';
+import { SEEDED } from '../../support/arbitraries';
 
 const WIDTH = 300;
 const lineOf = (totals) => ({ points: [0, ...totals].map((total, round) => ({ round, total })) });

@@ -1,6 +1,6 @@
-import { FULL_PAGE_MARGIN } from '../../design-system/room';
-import { space, TOUCH_SIZE } from '../../design-system/tokens';
-import { KEYS_A_LINE } from '../../game/round/rowKeys';
+import { FULL_PAGE_MARGIN } from '../../../design-system/room';
+import { space, TOUCH_SIZE } from '../../../design-system/tokens';
+import { KEYS_A_LINE } from '../../../game/round/rowKeys';
 
 // Seven keys of 44 points fit a 360-point screen only with this gap.
 export const KEY_GAP = 3;

@@ -11,13 +11,13 @@ import {
   rangeOfRow,
   togglesOf,
   tricksLeftFor,
-} from '../../game/round/rowKeys';
-import { BID_LABELS } from '../../game/words';
-import { isNil } from '../../scoring';
+} from '../../../game/round/rowKeys';
+import { BID_LABELS } from '../../../game/words';
+import { isNil } from '../../../scoring';
 import BidKey from './BidKey';
 import NumberKey from './NumberKey';
 import { KEY_GAP } from './rowLayout';
-import useEntry, { useEntryApi } from './useEntry';
+import useEntry, { useEntryApi } from '../useEntry';
 
 const TOGGLES = {
   nil: { face: BID_LABELS.nil, id: 'nil' },

@@ -4,11 +4,11 @@
 
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
-import AppText from '../../design-system/components/AppText';
-import IconButton from '../../design-system/components/IconButton';
-import { centred, inRow, space, TOUCH_SIZE } from '../../design-system/tokens';
-import { MAX_FONT_SCALE } from '../../design-system/typography';
+import { themedStyles } from '../../../design-system/appearance';
+import AppText from '../../../design-system/components/AppText';
+import IconButton from '../../../design-system/components/IconButton';
+import { centred, inRow, space, TOUCH_SIZE } from '../../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../../design-system/typography';
 
 const STEPS = { increment: 1, decrement: -1 };
 const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));

@@ -3,11 +3,11 @@
  */
 
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
-import AppText from '../../design-system/components/AppText';
-import Tappable from '../../design-system/components/Tappable';
-import { centred, RADIUS } from '../../design-system/tokens';
-import { MAX_FONT_SCALE } from '../../design-system/typography';
+import { themedStyles } from '../../../design-system/appearance';
+import AppText from '../../../design-system/components/AppText';
+import Tappable from '../../../design-system/components/Tappable';
+import { centred, RADIUS } from '../../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../../design-system/typography';
 import { KEY_RING } from './rowLayout';
 
 const useStyles = themedStyles((palette) => ({

@@ -5,20 +5,20 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles, usePalette } from '../../design-system/appearance';
-import AppText from '../../design-system/components/AppText';
-import { panelLook } from '../../design-system/components/Panel';
-import { sideTone } from '../../design-system/palettes';
-import { inRow, space, wrapping } from '../../design-system/tokens';
-import useTextScale from '../../design-system/useTextScale';
-import { bidOf, rowsOf, tricksInRound } from '../../game/round/roundShape';
-import { rowTagOf } from '../../game/text/entryText';
-import { BID_LABELS } from '../../game/words';
-import { isNil } from '../../scoring';
+import { themedStyles, usePalette } from '../../../design-system/appearance';
+import AppText from '../../../design-system/components/AppText';
+import { panelLook } from '../../../design-system/components/Panel';
+import { sideTone } from '../../../design-system/palettes';
+import { inRow, space, wrapping } from '../../../design-system/tokens';
+import useTextScale from '../../../design-system/useTextScale';
+import { bidOf, rowsOf, tricksInRound } from '../../../game/round/roundShape';
+import { rowTagOf } from '../../../game/text/entryText';
+import { BID_LABELS } from '../../../game/words';
+import { isNil } from '../../../scoring';
 import RowKeys from './RowKeys';
 import { COLUMN_SHARE, KEY_GAP, KEYS_WIDTH } from './rowLayout';
 import Stepper from './Stepper';
-import useEntry, { useEntryApi } from './useEntry';
+import useEntry, { useEntryApi } from '../useEntry';
 
 // Room for the tag to go under a long name, so that a warning never changes the row's height.
 const NAME_AND_TAG_HEIGHT = 40;

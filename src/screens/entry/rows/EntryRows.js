@@ -3,11 +3,11 @@
  */
 
 import { StyleSheet, View } from 'react-native';
-import { useRoom } from '../../design-system/room';
-import { rowsOf, stepOf } from '../../game/round/roundShape';
+import { useRoom } from '../../../design-system/room';
+import { rowsOf, stepOf } from '../../../game/round/roundShape';
 import EntryRow from './EntryRow';
 import rowLayout, { ROW_GAP } from './rowLayout';
-import useEntry from './useEntry';
+import useEntry from '../useEntry';
 
 const styles = StyleSheet.create({
   rows: { gap: ROW_GAP },
