@@ -1,3 +1,4 @@
+import { relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
@@ -9,12 +10,15 @@ const here = (path) => fileURLToPath(new URL(path, import.meta.url));
 const extensions = ['.web.js', '.web.mjs', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' };
 
+// The project may itself lie in a node_modules folder, when it is installed from a git URL.
+const isOurs = (path) => !/^\.\.|node_modules/.test(relative(here('..'), path));
+
 /** Our `.js` files hold JSX, and go through React Compiler as they do in Metro and Jest. */
 const ourSource = {
   name: 'our-source',
   enforce: 'pre',
   async transform(source, id) {
-    if (!id.endsWith('.js') || id.includes('/node_modules/')) return null;
+    if (!id.endsWith('.js') || !isOurs(id)) return null;
     const { code, map } = await transformAsync(source, {
       filename: id,
       configFile: false,
