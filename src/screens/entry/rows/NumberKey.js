@@ -42,7 +42,7 @@ export default function NumberKey({
   isFilled,
   isRinged,
   disabled,
-  onPress,
+  onPick,
 }) {
   const styles = useStyles();
   return (
@@ -53,7 +53,7 @@ export default function NumberKey({
       aria-disabled={disabled}
       accessibilityHint={isRinged ? 'Completes the hand' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
-      onPress={disabled ? undefined : () => onPress(number)}
+      onPress={disabled ? undefined : () => onPick(number)}
       style={[
         styles.key,
         isTall && styles.tall,
@@ -75,5 +75,5 @@ NumberKey.propTypes = {
   isFilled: PropTypes.bool.isRequired,
   isRinged: PropTypes.bool.isRequired,
   disabled: PropTypes.bool.isRequired,
-  onPress: PropTypes.func.isRequired,
+  onPick: PropTypes.func.isRequired,
 };

@@ -78,7 +78,7 @@ export default function RowKeys({
       isFilled={number === count}
       isRinged={number === ringed}
       disabled={number < least || number > most}
-      onPress={actions.setNumber}
+      onPick={actions.setNumber}
     />
   ));
   const keys = [...toggleKeys, ...numberKeys];
