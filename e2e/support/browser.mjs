@@ -43,6 +43,18 @@ export async function serve(site = BUILT_SITE) {
   return { url: server.resolvedUrls.local[0], close: () => server.close() };
 }
 
+const keyCountOf = ({ origins }) => origins.flatMap((origin) => origin.localStorage).length;
+
+/** On a busy machine, Playwright can close the page that fills the storage before all is in. */
+async function seededContext(browser, options, triesLeft = 5) {
+  const context = await browser.newContext(options);
+  const wanted = keyCountOf(options.storageState);
+  if (wanted === 0 || keyCountOf(await context.storageState()) === wanted) return context;
+  await context.close();
+  if (triesLeft === 0) throw new Error('The browser did not take the stored data.');
+  return seededContext(browser, options, triesLeft - 1);
+}
+
 export async function startBrowser(site = BUILT_SITE, launch = {}) {
   const server = await serve(site);
   const { url } = server;
@@ -56,7 +68,7 @@ export async function startBrowser(site = BUILT_SITE, launch = {}) {
     /** A blank page on a phone whose storage holds `stored`, an object of key to text. */
     async newPhone({ stored = {}, viewport = PHONE, ...options } = {}) {
       const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value }));
-      const context = await browser.newContext({
+      const context = await seededContext(browser, {
         viewport,
         hasTouch: true,
         isMobile: true,
