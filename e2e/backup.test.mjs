@@ -6,6 +6,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import auditScreen from './support/auditScreen.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import writtenToday, { undated } from './support/writtenToday.mjs';
 
 const SAMPLE = await readFile('__tests__/fixtures/backup-2.json', 'utf8');
 
@@ -66,8 +67,7 @@ phoneTest(
     await restore(me, SAMPLE);
     await dismiss(me, 'Added: nothing');
 
-    const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
-    assert.equal(undated(await backUp(me)), undated(SAMPLE));
+    assert.deepEqual(undated(await backUp(me)), writtenToday(SAMPLE));
     await me.sees('Check your downloads');
     await check('backup-report');
     assert.deepEqual(problems, []);
@@ -191,7 +191,7 @@ phoneTest(
     );
     await me.start({ fields: { ...names, 'target-score': '100' } });
     await me.play(...games.BIG_HAND);
-    for (const score of ['The series is tied 1–1', 'Ben & Di lead 2–1']) {
+    for (const score of ['Game 2. The series is tied 1–1', 'Game 3. Ben & Di lead 2–1']) {
       await me.press('Rematch');
       await me.answer('Same table');
       await me.play(...B_WINS);

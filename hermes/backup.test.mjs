@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import writtenToday, { undated } from '../e2e/support/writtenToday.mjs';
 import phoneTest from './support/phoneTest.mjs';
 import { playRound, seesNumbers } from './support/table.mjs';
 
@@ -65,8 +66,7 @@ phoneTest(
     await dismiss(phone, 'Added: nothing');
     await choose(phone, 'Back up');
     const [{ text }] = await phone.savedFiles();
-    const undated = (file) => file.replace(/"savedAt":"[^"]+"/, '');
-    assert.equal(undated(text), undated(SAMPLE));
+    assert.deepEqual(undated(text), writtenToday(SAMPLE));
   },
 );
 

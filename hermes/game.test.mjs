@@ -55,7 +55,11 @@ async function payABagPenalty(phone) {
 
 async function win(phone) {
   // A: 50 + 1 overtrick + 100 for the Nil. B: 60, and −100 for a failed Nil.
-  await playRound(phone, [5, 'nil', 'nil', 6], [6, 1, 0, 6]);
+  await phone.tap('Enter Bids');
+  await fillRows(phone, [5, 'nil', 'nil', 5]);
+  for (const name of ['plus-3', 'Save bids', 'Enter Tricks']) await phone.tap(name);
+  await fillRows(phone, [6, 1, 0, 6]);
+  await phone.tap('Finalize');
   await phone.sees('Game Over');
   assert.match(await phone.read('winner'), /Zoë & Al win/);
   await seesNumbers(phone, 'total', [313, -39]);

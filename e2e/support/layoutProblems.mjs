@@ -30,9 +30,11 @@ export default function layoutProblems() {
     );
   };
 
-  const isSplitNumber = ({ element, box }) =>
-    /^[−+]?\d+$/.test(element.textContent) &&
-    box.height > 1.5 * parseFloat(getComputedStyle(element).lineHeight);
+  const isSplitNumber = ({ element }) => {
+    const digits = new Range();
+    digits.selectNodeContents(element);
+    return /^[−+]?\d+$/.test(element.textContent) && digits.getClientRects().length > 1;
+  };
 
   const overlap = ({ box: a }, { box: b }) =>
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&
