@@ -30,7 +30,7 @@ const ourSource = {
   },
 };
 
-// With this first line, Chromium compiles a script off the main thread: a fifth off a cold load.
+// With this first line, Chromium compiles a script off the main thread: a tenth off a cold load.
 const compileHint = {
   name: 'compile-hint',
   generateBundle: {
