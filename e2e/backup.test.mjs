@@ -224,6 +224,6 @@ phoneTest(
     assert.deepEqual(await shown(), before);
     await me.openTab('Games');
     await me.tap('last-game');
-    await me.sees('Ben & Di lead 2–1');
+    await me.sees('Game 3. Ben & Di lead 2–1');
   },
 );
