@@ -18,7 +18,7 @@ const Stack = createNativeStackNavigator();
 
 const optionsOf = ({ route }) => ({
   headerShown: false,
-  // From iOS 26 a slide anywhere, even on the pad, would go back.
+  // From iOS 26 a slide anywhere, even on the keys, would go back.
   fullScreenGestureEnabled: false,
   // Entry opens and closes four times a round, so it does not make the table wait for a slide.
   animation: route.name === 'Entry' ? 'none' : 'default',
