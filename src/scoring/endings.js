@@ -15,6 +15,8 @@ export function leadersAmong(sideIds, totals) {
   return sideIds.filter((id) => totals[id] === best);
 }
 
+export const leadersOf = ({ totals }) => leadersAmong(Object.keys(totals), totals);
+
 function reasonToEnd({ totals, roundsPlayed, rules }, leaders) {
   if (rules.roundStyle === 'progressive')
     return roundsPlayed >= PROGRESSIVE_ROUNDS ? 'lastRound' : undefined;

@@ -15,13 +15,13 @@ import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
 import { outcomeText } from '../../game/text/gameText';
 import { totalText } from '../../game/words';
-import { leadersAmong } from '../../scoring';
+import { leadersOf } from '../../scoring';
 import { gameShape } from '../recordShapes';
 
 const styles = StyleSheet.create({ side: { ...inRow, gap: space.sm }, name: { flex: 1 } });
 
 export default function FinishSheet({ game, onFinish, onClosed }) {
-  const [chosen, setChosen] = useState(leadersAmong(Object.keys(game.totals), game.totals));
+  const [chosen, setChosen] = useState(leadersOf(game));
   const toggle = (id) =>
     setChosen((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
   const outcome = chosen.length > 0 && outcomeText({ ...game, winnerSideIds: chosen });

@@ -29,20 +29,21 @@ function bagWarningText({ rules, bags }, sideId) {
   return `${countOf(left, 'more bag')} ${left === 1 ? 'costs' : 'cost'} ${countOf(rules.bagPenaltyPoints, 'point')}`;
 }
 
-function dangerText(game, sideId) {
+function dangerText(game, sideId, sets) {
   const { losingScore, setLimit } = game.rules;
   const isLow = losingScore && game.totals[sideId] - losingScore <= LOSING_WARNING_DISTANCE;
   return joinParts([
     isLow && `Out at ${totalText(losingScore)} points`,
-    setLimit - setsOf(game)[sideId] === 1 && `Out if set${setLimit > 1 ? ' again' : ''}`,
+    setLimit - sets[sideId] === 1 && `Out if set${setLimit > 1 ? ' again' : ''}`,
   ]);
 }
 
 export default function sideCardsOf(game) {
   const round = isActive(game) && openRoundOf(game);
+  const sets = isActive(game) && setsOf(game);
   return sidesOf(game).map((side) => {
     const { id } = side;
-    const whileLive = (textOf) => (isActive(game) ? textOf(game, id) : '');
+    const whileLive = (textOf) => (isActive(game) ? textOf(game, id, sets) : '');
     return {
       id,
       name: inlineName(side.name),

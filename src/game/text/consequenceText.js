@@ -2,15 +2,13 @@
  * What a move would do to the game, said before it is made.
  */
 
-import { leadersAmong } from '../../scoring';
+import { leadersOf } from '../../scoring';
 import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { passedEndingOf } from '../round/scoreSheet';
 import { sideById } from '../seating';
 import { inlineName, joinParts, sideDoes } from '../words';
 import { outcomeText } from './gameText';
-
-const leadersOf = ({ totals }) => leadersAmong(Object.keys(totals), totals);
 
 function endingLead(game, next) {
   if (game.status !== 'finished') return 'This ends the game';
