@@ -5,7 +5,6 @@
 import { useWatch } from 'react-hook-form';
 import Section from '../../../design-system/components/Section';
 import { seatCount } from '../../../game/seating';
-import useIsDrawn from '../../../hooks/useIsDrawn';
 import { formShape } from '../../recordShapes';
 import HouseRulesRow from './HouseRulesRow';
 import RulesFields from '../RulesFields';
@@ -21,8 +20,6 @@ export default function SetupFields({ form }) {
     compute: (typed) => ({ mode: typed.mode, sideCount: typed.sideCounts[typed.mode] }),
   });
   const teamCount = mode === 'teams' ? sideCount : 0;
-  // The rules are half of the form and lie mostly below the fold, so they follow the first frame.
-  const showsRules = useIsDrawn();
   return (
     <>
       <TableShapeFields form={form} />
@@ -30,11 +27,9 @@ export default function SetupFields({ form }) {
         <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
         <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
-      {showsRules && (
-        <RulesFields form={form} isOffered={isOnTheForm}>
-          <HouseRulesRow form={form} />
-        </RulesFields>
-      )}
+      <RulesFields form={form} isOffered={isOnTheForm}>
+        <HouseRulesRow form={form} />
+      </RulesFields>
     </>
   );
 }
