@@ -5,7 +5,7 @@
 import { POINTS_PER_BID_TRICK, RENEGE_TRICKS, TEN_BID } from '../../scoring';
 import { countOf, totalText } from '../words';
 import { allowedNilKinds, hasRisingDeal, hasTarget, LEAST_BLIND_BID } from './ruleQueries';
-import worked from './worked';
+import exampleScore from './exampleScore';
 
 const DOUBLING = [
   ['off', 'Off'],
@@ -19,11 +19,11 @@ const offOrUpTo = (most) =>
   Array.from({ length: most + 1 }, (_, count) => [count, count ? `${count}` : 'Off']);
 
 const madeAndSet = (rules, kind, amount) =>
-  `${amount}, take ${amount}: ${worked(rules, [kind, amount, amount])}. Take ${amount - 1}: ${worked(rules, [kind, amount, amount - 1])}`;
+  `${amount}, take ${amount}: ${exampleScore(rules, [kind, amount, amount])}. Take ${amount - 1}: ${exampleScore(rules, [kind, amount, amount - 1])}`;
 
 function failedNilExample(rules) {
   const kind = rules.allowNil ? 'nil' : 'blindNil';
-  return `${rules.allowNil ? 'Nil' : 'Blind Nil'} takes 1, partner bids 4 and takes 3: ${worked(rules, [kind, 0, 1], ['normal', 4, 3])}`;
+  return `${rules.allowNil ? 'Nil' : 'Blind Nil'} takes 1, partner bids 4 and takes 3: ${exampleScore(rules, [kind, 0, 1], ['normal', 4, 3])}`;
 }
 
 const needsTricks = (key, name, least) => (rules) =>
@@ -87,7 +87,7 @@ export default [
     ],
     explain: ({ overtricksScore }) =>
       `Each overtrick is a bag, and earns ${overtricksScore ? '1' : 'no'} point.`,
-    example: (rules) => `Bid 6, take 8: ${worked(rules, ['normal', 6, 8])}`,
+    example: (rules) => `Bid 6, take 8: ${exampleScore(rules, ['normal', 6, 8])}`,
   },
   {
     key: 'minimumBid',
@@ -157,7 +157,7 @@ export default [
       rules.firstHandBidsItself
         ? `Round 1 has no bids. Each trick is ${POINTS_PER_BID_TRICK} points, and none is a bag.`
         : 'Round 1 is bid as usual.',
-    example: (rules) => rules.firstHandBidsItself && `Take 8: ${worked(rules, [null, 0, 8])}`,
+    example: (rules) => rules.firstHandBidsItself && `Take 8: ${exampleScore(rules, [null, 0, 8])}`,
   },
   {
     key: 'losingScore',
@@ -202,6 +202,6 @@ export default [
     explain: ({ renege }) => RENEGES[renege][1],
     example: (rules) =>
       rules.renege !== 'off' &&
-      `Bid 4, take 8 and renege: ${worked({ ...rules, hasReneged: true }, ['normal', 4, 8])}`,
+      `Bid 4, take 8 and renege: ${exampleScore({ ...rules, hasReneged: true }, ['normal', 4, 8])}`,
   },
 ].map((rule) => ({ ...rule, isHouse: true }));

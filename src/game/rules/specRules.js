@@ -5,7 +5,7 @@
 import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { countOf, deltaText, onOrOff } from '../words';
 import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './ruleQueries';
-import worked from './worked';
+import exampleScore from './exampleScore';
 
 const POINT_VALUES = [1, 1000];
 
@@ -70,7 +70,7 @@ export default [
         label: 'Contract',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
         detail: `A side wins that for each trick it bid if it takes at least as many, and loses it if not. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
-        example: `Bid 4, take 5: ${worked(rules, ['normal', 4, 5])}. Take 3: ${worked(rules, ['normal', 4, 3])}`,
+        example: `Bid 4, take 5: ${exampleScore(rules, ['normal', 4, 5])}. Take 3: ${exampleScore(rules, ['normal', 4, 3])}`,
       },
     ],
     summary: (rules) =>

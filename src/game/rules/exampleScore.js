@@ -2,7 +2,7 @@ import { itemiseRound } from '../../scoring';
 import { countOf, deltaText } from '../words';
 
 /** What the engine gives a side whose players each bid and took `[kind, amount, taken]`. */
-export default function worked({ hasReneged, ...rules }, ...hands) {
+export default function exampleScore({ hasReneged, ...rules }, ...hands) {
   const { side } = itemiseRound({
     sides: [{ id: 'side', playerIds: [...hands.keys()] }],
     bids: hands.flatMap(([kind, amount], playerId) => (kind ? [{ playerId, kind, amount }] : [])),
