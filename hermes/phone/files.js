@@ -41,6 +41,8 @@ export const emptyDevice = () => ({
   saveError: null,
   /** What Android answers, in place of any `saveError`, when it cannot read the saved file's name. */
   metadataError: null,
+  /** Why the saved file cannot be written a second time. */
+  rewriteError: null,
   /** Why a file outside the app cannot be read. */
   readError: null,
   isPickedOpen: false,
@@ -79,10 +81,14 @@ export function fileModules(device, currentPlatform, onDialog = () => {}) {
     if (isCancelled) fail('OPERATION_CANCELED', 'user canceled');
   }
 
+  // Android opens a document in mode "w", which does not truncate it.
+  const writtenOver = (beneath, text) =>
+    text + textOf(bytesOf(beneath).slice(byteCount(text)), () => '?');
+
   function exportFile({ sourceUris: [uri], fileName }, beneath = '') {
     const path = pathOf(uri);
     const name = fileName ?? path.split('/').pop();
-    const text = textAt(path) + beneath.slice(textAt(path).length);
+    const text = writtenOver(beneath, textAt(path));
     if (!device.saveError) device.saved.push({ name, text });
     return [{ uri: SAVED_URI, name, error: device.metadataError ?? device.saveError }];
   }
@@ -102,6 +108,12 @@ export function fileModules(device, currentPlatform, onDialog = () => {}) {
         if (encoding !== 'base64') fail('ERR', 'A chunk can end inside a character');
         const bytes = bytesOf(uri === SAVED_URI ? savedText() : textAt(pathOf(uri)));
         return toBase64(bytes.slice(offset, offset + length).padEnd(length, '\0'));
+      },
+      stat: (path) => ({ size: byteCount(path === SAVED_URI ? savedText() : textAt(path)) }),
+      cp(path, uri) {
+        if (uri !== SAVED_URI || device.rewriteError) fail('ERR', device.rewriteError);
+        const file = device.saved.at(-1);
+        file.text = writtenOver(file.text, textAt(path));
       },
       unlink(path) {
         if (!device.appFiles.delete(path)) fail('ERR', `Nothing at ${path}`);
@@ -131,7 +143,6 @@ export function fileModules(device, currentPlatform, onDialog = () => {}) {
       return { uri: SAVED_URI };
     },
     writeDocuments({ uri, sourceUris }) {
-      // Android opens the file in mode "w", which does not truncate it.
       if (uri) return exportFile(androidRequest, device.savesOver);
       showDialog(device.cancelsSave);
       return exportFile({ sourceUris });

@@ -15,6 +15,10 @@ const DRAFT_FOLDER = `${Dirs.CacheDir}/saving`;
 const METADATA_ERROR = 'Could not read file metadata';
 // Enough to hold the time at which a backup was saved.
 const START_BYTES = 120;
+const BLANKS_AT_ONCE = 1e6;
+
+const OLD_END_REMAINS =
+  'The end of the file that you replaced could not be erased. Delete that file, and back up under a new name.';
 
 function nullIfCancelled(error) {
   if (error.code === errorCodes.OPERATION_CANCELED) return null;
@@ -34,8 +38,10 @@ async function writeDraft(fileName, pieces) {
   // iOS appends only to a file that exists.
   await FileSystem.writeFile(path, '');
   for await (const piece of pieces) await FileSystem.appendFile(path, piece);
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  return path;
 }
+
+const uriOf = (path) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 const startOf = (uri) => FileSystem.readFileChunk(uri, 0, START_BYTES, 'base64');
 
@@ -50,18 +56,44 @@ async function requireWritten({ uri, error }, draftUri) {
   if (start !== null && start !== (await startOf(draftUri))) throw new Error('Nothing was written');
 }
 
-/** Saves an async iterable of strings as one JSON file. Resolves false if the user cancels. */
+// A place that can only be written tells no size.
+const sizeOf = (uri) =>
+  FileSystem.stat(uri).then(
+    ({ size }) => size,
+    () => 0,
+  );
+
+/**
+ * Android saves over a longer file without shortening it, and neither library can truncate one. So
+ * the file is written again, with spaces to the old end.
+ */
+async function blankOldEnd(uri, draft) {
+  const excess = (await sizeOf(uri)) - (await FileSystem.stat(draft)).size;
+  if (excess <= 0) return;
+  for (let left = excess; left > 0; left -= BLANKS_AT_ONCE)
+    await FileSystem.appendFile(draft, ' '.repeat(Math.min(left, BLANKS_AT_ONCE)));
+  await FileSystem.cp(draft, uri);
+}
+
+/**
+ * Saves an async iterable of strings as one JSON file. Resolves to an `outcome` of 'done',
+ * 'cancelled', or 'refused' with a `reason`.
+ */
 export async function saveTextFile(fileName, pieces) {
   try {
-    const draftUri = await writeDraft(fileName, pieces);
+    const draft = await writeDraft(fileName, pieces);
     const saved = await saveDocuments({
-      sourceUris: [draftUri],
+      sourceUris: [uriOf(draft)],
       fileName,
       mimeType: 'application/json',
       copy: true,
     }).catch(nullIfCancelled);
-    if (saved) await requireWritten(saved[0], draftUri);
-    return saved !== null;
+    if (!saved) return { outcome: 'cancelled' };
+    await requireWritten(saved[0], uriOf(draft));
+    return await blankOldEnd(saved[0].uri, draft).then(
+      () => ({ outcome: 'done' }),
+      () => ({ outcome: 'refused', reason: OLD_END_REMAINS }),
+    );
   } finally {
     await removeDraft();
   }

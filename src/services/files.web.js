@@ -21,7 +21,7 @@ const share = (files) =>
   );
 
 /**
- * A page is never told whether a file was kept, so this resolves to an `outcome` and not to true.
+ * A page is never told whether a file was kept, so the `outcome` is never 'done'.
  * With no share sheet that is 'downloading'. A share sheet opens only straight after a tap, so
  * there it is 'ready', with a `handOver` whose `share()` and `download()` give the next outcome.
  */

@@ -1,5 +1,5 @@
 /**
- * A backup that Android saved over a longer file, whose end it kept.
+ * A backup that Android saved over a longer file. Up to release 3, that file's end stayed in it.
  */
 
 import { readFileSync } from 'node:fs';
@@ -18,11 +18,12 @@ const recordsIn = (text) => readBackup(text).map(({ read }) => read());
 
 afterEach(() => jest.restoreAllMocks());
 
-test('restores the new backup, and nothing of the old', async () => {
+test('holds nothing of the old backup, and restores the new', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   memoryFiles.savesOver = await backupOf(pastGames(4));
   const text = await backupOf(games, templates);
   expect(text).toHaveLength(memoryFiles.savesOver.length);
+  expect(JSON.parse(text)).toMatchObject({ games, templates });
   const phone = await phoneWith();
   await phone.restore(text);
   expect([phone.app.history.items, phone.app.templates.items]).toEqual([games, templates]);

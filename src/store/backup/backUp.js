@@ -43,9 +43,8 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
   try {
     const fileName = `spades-score-${moment().format('YYYY-MM-DD')}.json`;
     const delivery = await saveTextFile(fileName, pieces());
-    if (!delivery) return { outcome: 'cancelled' };
     const leftOut = Object.fromEntries(LISTS.map((list) => [list, stored[list] - saved[list]]));
-    return { ...(delivery === true ? { outcome: 'done' } : delivery), saved, leftOut };
+    return { ...delivery, saved, leftOut };
   } catch (error) {
     if (error instanceof Refusal)
       return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };
