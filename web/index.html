@@ -18,6 +18,9 @@
   </head>
   <body>
     <main id="root"></main>
+    <dialog id="other-tab-at-work">
+      Another tab is changing your games. This one carries on when it has finished.
+    </dialog>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

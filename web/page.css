@@ -39,3 +39,16 @@ input[role='switch'] {
   top: -9px;
   height: 44px;
 }
+
+#other-tab-at-work {
+  max-width: 260px;
+  padding: 24px;
+  border: 0;
+  border-radius: 16px;
+  outline: none;
+  font: 16px/22px Inter-Regular, sans-serif;
+}
+
+#other-tab-at-work::backdrop {
+  background: rgb(0 0 0 / 55%);
+}

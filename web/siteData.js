@@ -3,6 +3,7 @@
  */
 
 import { asksBeforeLeaving } from '../src/services/browserPage';
+import { longWorkEnded, unfinishedWork } from '../src/services/longWork';
 import { isOurKey, VERSION_KEY } from '../src/services/storage/keys';
 
 export function isSiteDataBlocked() {
@@ -22,15 +23,27 @@ const ourData = () =>
       .map((key) => [key, localStorage.getItem(key)]),
   );
 
-const reload = () => window.location.reload();
+const shownAgain = () =>
+  new Promise((resolve) => {
+    document.addEventListener('visibilitychange', resolve, { once: true });
+  });
 
-function startAfresh() {
+let isWaiting = false;
+
+async function startAfresh() {
+  if (isWaiting) return;
+  isWaiting = true;
   // Until the new page arrives, a tap would save the outdated game. But a user who is asked
   // may choose to stay.
   document.body.inert = !asksBeforeLeaving();
   // A hidden tab waits, or it would reload at every tap in the other.
-  if (document.hidden) document.addEventListener('visibilitychange', reload, { once: true });
-  else reload();
+  if (document.hidden) await shownAgain();
+  // This tab's own work stops at once, since it would go on from outdated games.
+  const notice = document.getElementById('other-tab-at-work');
+  if (!unfinishedWork()) await longWorkEnded(() => notice.showModal());
+  notice.close();
+  isWaiting = false;
+  window.location.reload();
 }
 
 /** Reloads when another tab has changed our data, so that this one never saves over it. */

@@ -7,6 +7,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { NotLoaded } from '../design-system/deferred';
 import CrashScreen from '../screens/launch/CrashScreen';
 import NotLoadedScreen from '../screens/launch/NotLoadedScreen';
+import StoppedWorkDialog from '../screens/launch/StoppedWorkDialog';
 import StorageProblemScreen from '../screens/launch/StorageProblemScreen';
 import useSiteDataGuards from '../screens/launch/useSiteDataGuards';
 import { useAppState } from '../store/StoreContext';
@@ -28,6 +29,7 @@ export default function LaunchGate() {
   return (
     <ErrorBoundary fallbackRender={renderFailure} onError={() => setHasCrashed(true)}>
       <AppStack resumesGame={!hasCrashed} />
+      <StoppedWorkDialog />
     </ErrorBoundary>
   );
 }

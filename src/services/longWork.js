@@ -1,0 +1,2 @@
+/** Only a browser can reload under long work: see the web twin. */
+export const guardLongWork = (title, work) => work();
