@@ -47,6 +47,7 @@ module.exports = {
         ignore: [
           '^uuid$',
           '^vite$',
+          '^virtual:',
           '^unicode-segmenter/',
           '/ionicons/',
           '/NativeKCKeepAwake$',

@@ -1,6 +1,7 @@
 import { AppRegistry } from 'react-native';
 import App from '../App';
 import { name } from '../app.json';
+import { watchForUpdates } from '../src/services/siteUpdate';
 import followBrowserBack from './browserBack';
 import './pressOnLift';
 import { followOtherTabs, isSiteDataBlocked } from './siteData';
@@ -23,8 +24,5 @@ AppRegistry.runApplication(name, {
 
 if (!isBlocked) {
   followOtherTabs();
-  if (import.meta.env.PROD) {
-    // A page on plain http has no worker.
-    window.addEventListener('load', () => navigator.serviceWorker?.register('./sw.js'));
-  }
+  window.addEventListener('load', watchForUpdates);
 }

@@ -31,7 +31,7 @@ function requireWholeVersion({ workbox }) {
 }
 
 export default VitePWA({
-  // A new worker waits until every window of the old one has closed, and nothing hurries it.
+  // A new worker waits until the user takes it, or every window of the old one has closed.
   registerType: 'prompt',
   injectRegister: false,
   includeManifestIcons: false,
