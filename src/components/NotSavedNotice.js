@@ -3,12 +3,18 @@
  * it would push the keys from under the finger.
  */
 
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { themedStyles } from '../design-system/appearance';
 import AppText from '../design-system/components/AppText';
 import CappedTextScale from '../design-system/components/CappedTextScale';
 import { pageColumn, space } from '../design-system/tokens';
 import { useAppState } from '../store/StoreContext';
+
+// A browser gives the site a fixed share, however much room the phone has.
+const CURE =
+  Platform.OS === 'web'
+    ? 'Keep the app open. In History, back up, then delete old games.'
+    : 'Free some storage, and keep the app open.';
 
 const useStyles = themedStyles((palette) => ({
   band: { backgroundColor: palette.bad },
@@ -26,7 +32,7 @@ export default function NotSavedNotice() {
             Not saved
           </AppText>
           <AppText preset="caption" tone="onPrimary">
-            Free some storage, and keep the app open.
+            {CURE}
           </AppText>
         </CappedTextScale>
       </View>

@@ -5,6 +5,7 @@
 /* eslint-env browser */
 
 const ANSWER_MS = 10000;
+const PROBE_KEY = 'spades-score-room';
 
 /** Safari on an iPhone or iPad may not ask. */
 export function askBeforeLeaving(shouldAsk) {
@@ -34,3 +35,14 @@ export const isIosBrowserTab = () =>
   /iPhone|iPad|Macintosh/.test(navigator.userAgent) &&
   navigator.maxTouchPoints > 0 &&
   !navigator.standalone;
+
+/** Browsers differ in their limit and in how they count, so the only way to know is to try. */
+export function hasRoomFor(characters) {
+  try {
+    localStorage.setItem(PROBE_KEY, ' '.repeat(characters));
+    localStorage.removeItem(PROBE_KEY);
+    return true;
+  } catch {
+    return false;
+  }
+}

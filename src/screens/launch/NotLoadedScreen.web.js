@@ -16,7 +16,8 @@ const TRYING = 'Looking for the site…';
 const UNREACHABLE = 'The site cannot be reached. Check your connection, then try again.';
 
 const ALL_SAVED = 'Your games are unchanged.';
-const NOT_SAVED = 'Your latest changes are not saved. To keep them, free some storage first.';
+const NOT_SAVED =
+  'Your latest changes are not saved. To keep them, back up in History, then delete old games.';
 
 export default function NotLoadedScreen({ resetErrorBoundary }) {
   const hasUnsaved = useAppState((state) => state.hasUnsaved);
