@@ -1,0 +1,45 @@
+/**
+ * How many past games are in no backup. The ids of those that are in one are stored, since a count
+ * by date would trust the clock. Losing that list only has the app suggest a backup too soon.
+ */
+
+import { isActive } from '../../game/gameState';
+import { readKeys } from '../../services/storage/reading';
+import parseJson from '../../utils/parseJson';
+
+const KEY = 'backedUp';
+
+export default function backedUpSlice(set, get, device) {
+  let backedUp = null;
+
+  async function readBackedUp() {
+    const stored = parseJson((await readKeys(device, [KEY])).get(KEY));
+    backedUp ??= new Set(Array.isArray(stored) ? stored : []);
+  }
+
+  // A backup holds only the start of the game in progress.
+  function pastGameIds() {
+    const { game, storage } = get();
+    return storage.games.ids().filter((id) => id !== game?.id || !isActive(game));
+  }
+
+  async function countNotBackedUp() {
+    if (!backedUp) await readBackedUp();
+    set({ notBackedUpCount: pastGameIds().filter((id) => !backedUp.has(id)).length });
+  }
+
+  return {
+    notBackedUpCount: 0,
+    pastGameIds,
+    countNotBackedUp,
+
+    async markBackedUp(ids) {
+      if (!backedUp) await readBackedUp();
+      const marked = new Set([...backedUp, ...ids]);
+      backedUp = new Set(pastGameIds().filter((id) => marked.has(id)));
+      await countNotBackedUp();
+      // Not worth a "Not saved" of its own, least of all when storage is full.
+      await get().storage.queue.tryWrite(KEY, [...backedUp]);
+    },
+  };
+}
