@@ -3,6 +3,7 @@
  */
 
 import { isActive, openRoundOf } from '../gameState';
+import { pointsBehind } from '../round/lead';
 import { setsOf } from '../round/scoreSheet';
 import { hasTarget } from '../rules';
 import { sidesOf } from '../seating';
@@ -19,7 +20,7 @@ function toGoText({ rules, totals, rounds }, sideId) {
   const toGo = rules.targetScore - totals[sideId];
   const isPastLimit = rules.roundLimit > 0 && rounds.length > rules.roundLimit;
   if (toGo > 0 && !isPastLimit) return `${countOf(toGo, 'point')} to go`;
-  const behind = Math.max(...Object.values(totals)) - totals[sideId];
+  const behind = pointsBehind({ totals }, sideId);
   return behind > 0 ? `${countOf(behind, 'point')} behind the lead` : 'Tie at the top: play on';
 }
 
