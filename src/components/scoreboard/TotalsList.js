@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../design-system/components/AppText';
 import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
-import { partnersText } from '../../game/text/gameText';
+import { teamPlayersText } from '../../game/text/gameText';
 import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
 import SideName from './SideName';
@@ -17,7 +17,7 @@ export default function TotalsList({ game }) {
   return sidesOf(game).map((side, index) => {
     const isWinner = game.winnerSideIds.includes(side.id);
     const hasLost = game.status === 'finished' && !isWinner;
-    const partners = partnersText(game, side);
+    const partners = teamPlayersText(game, side);
     return (
       <View key={side.id} style={styles.row}>
         <View style={styles.names}>

@@ -8,7 +8,7 @@ import { setsOf } from '../round/scoreSheet';
 import { hasTarget } from '../rules';
 import { sidesOf } from '../seating';
 import { countOf, inlineName, joinParts, totalText } from '../words';
-import { partnersText } from './gameText';
+import { teamPlayersText } from './gameText';
 import { contractText, partnerBidsText } from './roundText';
 
 const BAG_WARNING_DISTANCE = 2;
@@ -48,7 +48,7 @@ export default function sideCardsOf(game) {
     return {
       id,
       name: inlineName(side.name),
-      partners: partnersText(game, side),
+      partners: teamPlayersText(game, side),
       total: totalText(game.totals[id]),
       percent: Math.min(100, Math.max(0, (100 * game.totals[id]) / game.rules.targetScore)),
       bags: countOf(game.bags[id], 'bag'),

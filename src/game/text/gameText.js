@@ -18,7 +18,7 @@ export function roundTitle(game) {
 const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
 
 /** A team's players, unless its name says them already. */
-export const partnersText = (game, side) =>
+export const teamPlayersText = (game, side) =>
   game.mode === 'teams' && !side.isNamedByPlayers ? listNames(playersOf(game, side)) : '';
 
 export function outcomeText(game) {

@@ -4,13 +4,13 @@
 
 import { sheetOf } from '../round/scoreSheet';
 import { sidesOf } from '../seating';
-import { endReasonText, outcomeText, partnersText, totalsText } from './gameText';
+import { endReasonText, outcomeText, teamPlayersText, totalsText } from './gameText';
 import { inlineName, joinParts, totalText } from '../words';
 
 const MOST_LINES = 20;
 
 function sideLine(game, side) {
-  const partners = partnersText(game, side);
+  const partners = teamPlayersText(game, side);
   return `${inlineName(side.name)}${partners && ` (${partners})`}: ${totalText(game.totals[side.id])}`;
 }
 
