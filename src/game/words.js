@@ -41,9 +41,15 @@ export const listSides = (sides) =>
     ? sides.map(({ name }) => inlineName(name)).join(' and ')
     : listNames(sides);
 
-/** "Team A wins", but "Ann & Cy win". */
-export const sideDoes = ({ name, isNamedByPlayers }, singular, plural) =>
-  `${inlineName(name)} ${isNamedByPlayers ? plural : singular}`;
+/**
+ * "Ann wins", "Team A wins" and "Ann & Cy win". Nothing says whether a team's own name is one or
+ * many, so it takes words that suit `either`: "The Smiths won".
+ */
+export function sideDoes({ name, playerIds, isNamedByPlayers }, one, many, either = one) {
+  const isOne = playerIds.length === 1 || /^Team \w+$/.test(name);
+  const verb = isOne ? one : either;
+  return `${inlineName(name)} ${isNamedByPlayers ? many : verb}`;
+}
 
 export function bidText({ kind, amount }) {
   return kind === 'blind' ? `blind ${amount}` : (BID_LABELS[kind] ?? `${amount}`);

@@ -26,7 +26,7 @@ export function outcomeText(game) {
   const winners = sidesOf(game).filter(({ id }) => game.winnerSideIds.includes(id));
   return winners.length > 1
     ? `${listSides(winners)} share the win`
-    : sideDoes(winners[0], 'wins', 'win');
+    : sideDoes(winners[0], 'wins', 'win', 'won');
 }
 
 /** How long a past game ran, and why it ended. */
@@ -40,7 +40,7 @@ export function endReasonText(game) {
       rule === 'setLimit'
         ? `set ${countOf(sets[sideId], 'time')}`
         : `down to ${totalText(totals[sideId])}`;
-    return `${sideDoes(sideById(game, sideId), 'is', 'are')} out: ${how}`;
+    return `${sideDoes(sideById(game, sideId), 'is', 'are', 'went')} out: ${how}`;
   };
   const reasons = {
     target: `Reached ${rules.targetScore} points`,
@@ -63,7 +63,7 @@ export function seriesText(game, { gameNumber, wins }) {
   const lead =
     leaders.length > 1
       ? 'The series is tied'
-      : sideDoes(sidesOf(game)[leaders[0]], 'leads', 'lead');
+      : sideDoes(sidesOf(game)[leaders[0]], 'leads', 'lead', 'ahead');
   return `Game ${gameNumber}. ${lead} ${score}`;
 }
 

@@ -6,7 +6,7 @@ import { bidsOfSide, contractOf, isBlind, isNil, rowIdOf } from '../../scoring';
 import { dealerOf, hasEntries, rowsOf, stepOf, tricksInRound } from '../round/roundShape';
 import { hasRisingDeal } from '../rules';
 import { playerById } from '../seating';
-import { bidText, countOf, inlineName, joinParts, nameWith } from '../words';
+import { bidText, countOf, inlineName, joinParts, nameWith, sideDoes } from '../words';
 
 /** "Bid 5 + Nil", or '' before the side has bid. */
 export function contractText(side, round) {
@@ -31,13 +31,16 @@ const outOfDeal = (game, round, count) =>
 export const dealerText = (game, round) =>
   `${inlineName(dealerOf(game, round).name)} ${hasEntries(round) ? 'dealt' : 'deals'}`;
 
+const firstBidderText = (row) =>
+  row.isTeam
+    ? sideDoes(row, 'bids first', 'bid first', 'to bid first')
+    : `${inlineName(row.name)} bids first`;
+
 export function dealText(game, round) {
   if (stepOf(round) === 'tricks' && round.bids.length > 0)
     return `${outOfDeal(game, round, contractOf(round.bids))} bid`;
   return joinParts([
     hasRisingDeal(game.rules) && `Deal ${countOf(tricksInRound(game, round), 'card')}`,
-    stepOf(round) === 'bids'
-      ? `${inlineName(rowsOf(game, round)[0].name)} bids first`
-      : 'No bids this round',
+    stepOf(round) === 'bids' ? firstBidderText(rowsOf(game, round)[0]) : 'No bids this round',
   ]);
 }
