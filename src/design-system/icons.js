@@ -32,6 +32,7 @@ export default [
   'stop-circle-outline',
   'time',
   'time-outline',
+  'trophy',
   'trophy-outline',
   'warning',
 ];
