@@ -3,7 +3,7 @@
  */
 
 import { asksBeforeLeaving } from '../src/services/browserPage';
-import { longWorkEnded, unfinishedWork } from '../src/services/longWork';
+import { longWorkEnded, unfinishedWork } from '../src/services/longWork.web';
 import { isOurKey, VERSION_KEY } from '../src/services/storage/keys';
 
 export function isSiteDataBlocked() {

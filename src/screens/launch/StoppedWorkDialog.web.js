@@ -4,7 +4,7 @@
 
 import { useState } from 'react';
 import ReportDialog from '../../components/dialogs/ReportDialog';
-import { forgetUnfinishedWork, unfinishedWork } from '../../services/longWork';
+import { forgetUnfinishedWork, unfinishedWork } from '../../services/longWork.web';
 
 const LINES = [
   'The page was reloaded before it had finished. A change in another tab can do that.',
