@@ -53,7 +53,15 @@ test.each([
     [4, 2, 4, 3],
     ['−60', '60'],
     [0, 0],
-    'Reneged: 3 tricks taken away0Set: bid 6−60',
+    'Reneged: lost 3 of 8 tricks0Set: took 5 of 6−60',
+  ],
+  [
+    'lose',
+    [3, 3, 3, 3],
+    [2, 4, 3, 4],
+    ['−60', '62'],
+    [0, 2],
+    'Reneged: lost 3 of 5 tricks0Set: took 2 of 6−60',
   ],
   [
     'tricks',
@@ -61,7 +69,7 @@ test.each([
     [4, 2, 5, 2],
     ['42', '31'],
     [2, 1],
-    'Reneged: 3 tricks taken away0Made 4',
+    'Reneged: lost 3 of 9 tricks0Made 4',
   ],
   [
     'set',
@@ -89,7 +97,7 @@ test.each([
 
 test('a correction takes a renege back, and so does Clear', async () => {
   await launchWith(withBids(play(newGame({ renege: 'tricks' }), [[6, 6], [8, 5], 0]), [6, 6]));
-  expect(textOf('round-1')).toContain('Bid 6, took 5, 1 trick from the renege');
+  expect(textOf('round-1')).toContain('Bid 6, took 6, 1 of them by the renege');
   await tap('round-1');
   await press('Correct round', 'Renege', 'Nobody', 'Save correction');
   expect(shownTotals()).toEqual(['62', '−60']);

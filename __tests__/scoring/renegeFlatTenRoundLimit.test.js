@@ -3,11 +3,20 @@ import { parseStoredGame } from '../../src/game/stored/storedGame';
 import { scoreRound } from '../../src/scoring';
 import { bagsOf, newGame, PLAIN_HAND, play, times, totalsOf, winnersOf } from '../support/games';
 
+const LOSE = { renege: 'lose' };
 const TRICKS = { renege: 'tricks' };
 const SET = { renege: 'set' };
 const FLAT = { tenBid: 'made', tenBidPoints: 200 };
 
 test.each([
+  [
+    'sets the offender and gives the other side nothing',
+    LOSE,
+    [[6, 6], [8, 5], 0],
+    [-60, -60],
+    [0, 0],
+  ],
+  ['takes overtricks first', LOSE, [[4, 3], [9, 4], 0], [42, 31], [2, 1]],
   ['sets the offender and rescues the other side', TRICKS, [[6, 6], [8, 5], 0], [-60, 60], [0, 0]],
   ['gives no overtricks', TRICKS, [[4, 3], [9, 4], 0], [42, 31], [2, 1]],
   [

@@ -68,7 +68,7 @@ export const anyRules = fc
     losingScore: mostly(null, fc.integer({ min: -1000, max: -50 })),
     tenBidPoints: mostly(0, fc.integer({ min: 100, max: 1000 })),
     roundLimit: mostly(0, fc.integer({ min: 1, max: 12 })),
-    renege: fc.constantFrom('off', 'tricks', 'set'),
+    renege: fc.constantFrom('off', 'lose', 'tricks', 'set'),
     setLimit: mostly(0, fc.nat(5)),
   })
   .filter(

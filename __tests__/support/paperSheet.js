@@ -59,7 +59,7 @@ export function keepSheet({ sideCount, rules, hands }) {
     });
     repeat(handedOver, () => {
       if (side === reneger) won -= 1;
-      else if (sideCount === 2 && won < owed) won += 1;
+      else if (rules.renege === 'tricks' && sideCount === 2 && won < owed) won += 1;
     });
     const isMade = won >= owed && !isForfeit;
     const counts = (when) => (isMade ? when !== 'off' : when === 'both');
@@ -78,7 +78,8 @@ export function keepSheet({ sideCount, rules, hands }) {
   function scoreHand([bids, tricks, reneger]) {
     const ofSide = (side) =>
       [bids, tricks].map((values) => values.filter((_, row) => row % sideCount === side));
-    const handedOver = rules.renege === 'tricks' ? Math.min(3, pileOf(...ofSide(reneger))) : 0;
+    const costsTricks = ['lose', 'tricks'].includes(rules.renege);
+    const handedOver = costsTricks ? Math.min(3, pileOf(...ofSide(reneger))) : 0;
     totals.forEach((_, side) => scoreSide(side, ofSide(side), reneger, handedOver));
   }
 

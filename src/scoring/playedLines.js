@@ -71,10 +71,11 @@ function renegeOf(side, round, shortfall) {
   } = round;
   const offender = renege !== 'off' && sides.find(({ id }) => id === renegedSideId);
   if (!offender) return undefined;
-  const lost =
-    renege === 'tricks' ? Math.min(RENEGE_TRICKS, takenTowardContract(offender, round)) : 0;
-  if (offender.id === side.id) return { type: 'renege', lost, isForfeit: renege === 'set' };
-  const gained = sides.length === 2 ? Math.min(lost, shortfall) : 0;
+  const isForfeit = renege === 'set';
+  const held = takenTowardContract(offender, round);
+  const lost = isForfeit ? 0 : Math.min(RENEGE_TRICKS, held);
+  if (offender.id === side.id) return { type: 'renege', held, lost, isForfeit };
+  const gained = renege === 'tricks' && sides.length === 2 ? Math.min(lost, shortfall) : 0;
   return gained > 0 ? { type: 'renegeGain', gained } : undefined;
 }
 
@@ -87,11 +88,12 @@ export default function playedLines(side, round) {
   }
   const renege = renegeOf(side, round, contractOf(bids) - taken);
   const { lost = 0, gained = 0, isForfeit = false } = renege ?? {};
-  const over = taken - lost + gained - contractOf(bids);
+  const counted = taken - lost + gained;
+  const over = counted - contractOf(bids);
   const made = over >= 0 && !isForfeit;
   return [
     renege && { ...renege, points: 0, bags: 0 },
-    !bids.every(isNil) && contractLine(bids, taken, made, rules),
+    !bids.every(isNil) && contractLine(bids, counted, made, rules),
     made && over > 0 && { type: 'overtricks', points: overtrickPoints(over, rules), bags: over },
     ...bids.filter(isNil).flatMap((bid) => nilLines(bid, round, isForfeit)),
   ].filter(Boolean);

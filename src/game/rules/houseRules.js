@@ -45,8 +45,12 @@ const FAILED_NIL_TRICKS = {
 
 const RENEGES = {
   off: ['Off', 'The app has no penalty for failing to follow suit.'],
-  tricks: [
+  lose: [
     `Lose ${RENEGE_TRICKS} tricks`,
+    `A side that fails to follow suit loses up to ${RENEGE_TRICKS} of its contract’s tricks. Nils are scored as played.`,
+  ],
+  tricks: [
+    `Give ${RENEGE_TRICKS} tricks`,
     `A side that fails to follow suit loses up to ${RENEGE_TRICKS} of its contract’s tricks. With two sides, the other may count them toward its own contract, never as overtricks. Nils are scored as played.`,
   ],
   set: [

@@ -32,8 +32,6 @@ const linesOfType = (result, type) => result.lines.filter((line) => line.type ==
 const setText = ({ taken, contract }) =>
   taken < contract ? `Set: took ${taken} of ${contract}` : `Set: bid ${contract}`;
 
-const gainText = ({ gained }) => `${countOf(gained, 'trick')} from the renege`;
-
 export function lineText(players, line) {
   switch (line.type) {
     case 'contract':
@@ -49,11 +47,11 @@ export function lineText(players, line) {
       return `${countOf(line.taken, 'nil trick')} ${NIL_TRICK_USES[line.use]}`;
     case 'renege':
       return joinParts(
-        ['Reneged', line.lost > 0 && `${countOf(line.lost, 'trick')} taken away`],
+        ['Reneged', line.lost > 0 && `lost ${line.lost} of ${countOf(line.held, 'trick')}`],
         ': ',
       );
     case 'renegeGain':
-      return gainText(line);
+      return `${countOf(line.gained, 'trick')} from the renege`;
     case 'firstHand':
       return `First hand: ${countOf(line.taken, 'trick')}`;
     case 'adjustment':
@@ -87,7 +85,7 @@ export const resultSummary = (result) =>
       [
         ...upsetsOf(result),
         ...linesOfType(result, 'contract').map(contractSummary),
-        ...linesOfType(result, 'renegeGain').map(gainText),
+        ...linesOfType(result, 'renegeGain').map(({ gained }) => `${gained} of them by the renege`),
         ...linesOfType(result, 'firstHand').map(({ taken }) => `took\u00A0${taken}`),
         ...linesOfType(result, 'adjustment').map(({ bags }) => bags !== 0 && bagsAddedText(result)),
       ],
