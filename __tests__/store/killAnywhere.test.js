@@ -12,7 +12,7 @@ async function visibleState(app) {
   expect(history.filter(({ status }) => status === 'active')).toEqual([]);
   return {
     active: app.game?.status === 'active' ? app.game : null,
-    history: history.map((game) => ({ ...game, endedAt: '' })),
+    history: history.map((game) => ({ ...game, endedAt: '', changedAt: '', editIds: [] })),
     templates: await readAll(app, 'templates'),
   };
 }

@@ -10,15 +10,13 @@ import backUp from '../../src/store/backup/backUp';
 import restore from '../../src/store/backup/restore';
 import readPeriod from '../../src/store/players/readPeriod';
 import { carryOutRename, planRename } from '../../src/store/players/renaming';
-import { newGame, PLAIN_HAND, play, setupOf, storedWith } from './games';
+import { datedAt, newGame, PLAIN_HAND, play, setupOf, storedWith } from './games';
 import memoryDevice from './memoryDevice';
 import memoryFiles from './memoryFiles';
 import { launchStore } from './stores';
 
-export function onDay(day, record) {
-  const time = new Date(Date.UTC(2025, 0, day)).toISOString();
-  return { ...record, createdAt: time, ...(record.endedAt && { endedAt: time }) };
-}
+export const onDay = (day, record) =>
+  datedAt(new Date(Date.UTC(2025, 0, day)).toISOString(), record);
 
 export const activeGame = (day) => onDay(day, play(newGame(), PLAIN_HAND));
 export const pastGame = (day) => onDay(day, endGame(activeGame(day)));

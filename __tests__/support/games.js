@@ -17,6 +17,8 @@ import { createGame } from '../../src/game/moves/lifecycle';
 import { openRoundOf } from '../../src/game/gameState';
 import { DEFAULT_RULES } from '../../src/game/rules';
 import { sidesOf } from '../../src/game/seating';
+import { listingOfGame } from '../../src/game/stats/gameList';
+import createRecordList from '../../src/services/storage/recordList';
 
 const NAMES = ['Ann', 'Ben', 'Cy', 'Di', 'Ed', 'Flo'];
 
@@ -102,10 +104,28 @@ export function roundAs(game, index, [bids, tricks, reneger]) {
   };
 }
 
-/** Storage holding these records, which are given newest first. */
+/** A game or template that was made, played, changed and ended at this time. */
+export const datedAt = (time, record) => ({
+  ...record,
+  createdAt: time,
+  changedAt: time,
+  ...(record.playedAt && { playedAt: time }),
+  ...(record.endedAt && { endedAt: time }),
+});
+
+const listingOf = (record) =>
+  record.rounds ? listingOfGame(record) : { time: Date.parse(record.createdAt) };
+
+function listOf(records) {
+  const list = createRecordList([]);
+  records.forEach((record) => list.set(record.id, listingOf(record)));
+  return list.toStored();
+}
+
+/** Storage holding these records. Those of the same date are given newest first. */
 export function storedWith(games, templates = []) {
   const entries = Object.entries({ games, templates }).flatMap(([name, records]) => [
-    [name, JSON.stringify(records.map(({ id }) => id))],
+    [name, JSON.stringify(listOf(records))],
     ...records.map((record) => [`${name}/${record.id}`, JSON.stringify(record)]),
   ]);
   return { schemaVersion: `${FORMAT}`, ...Object.fromEntries(entries) };

@@ -16,6 +16,12 @@ import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
 const recordsOf = (name, stored = format1) =>
   JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
 
+const REWRITTEN = {
+  schemaVersion: `${FORMAT}`,
+  games: expect.any(String),
+  templates: expect.any(String),
+};
+
 // A series is now told from the games' names.
 const contentOf = ({ format, series, ...content }) => content;
 
@@ -66,10 +72,15 @@ describe('the first launch after an update from format 1', () => {
     for (const { rules } of (await everything(app)).flat()) {
       expect(rules).toMatchObject(Object.fromEntries(added));
     }
-    expect(device.snapshot()).toEqual({ ...format1, schemaVersion: `${FORMAT}` });
+    expect(device.snapshot()).toEqual({ ...format1, ...REWRITTEN });
     app.setTricks(app.game.players[2].id, 4);
     await settled();
-    expect(device.writtenKeys()).toEqual(['schemaVersion', `games/${app.game.id}`]);
+    expect(device.writtenKeys()).toEqual([
+      'schemaVersion',
+      'games',
+      'templates',
+      `games/${app.game.id}`,
+    ]);
   });
 
   test('loses nothing, killed at any call', async () => {
@@ -125,11 +136,7 @@ describe('storage of format 2', () => {
   test('loses the count that Players kept, and nothing else', async () => {
     const device = memoryDevice({ ...format2, playerTally: '{}' });
     await launchStore(device);
-    expect(device.snapshot()).toEqual({
-      ...format2,
-      schemaVersion: `${FORMAT}`,
-      playerTally: undefined,
-    });
+    expect(device.snapshot()).toEqual({ ...format2, ...REWRITTEN, playerTally: undefined });
   });
 
   test('plays on by team from the middle of its round, in its series', async () => {
@@ -137,7 +144,7 @@ describe('storage of format 2', () => {
     app.setTricks(app.game.players[1].id, 0);
     app.setTricks(app.game.players[3].id, 6);
     expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
-    expect((await app.countSeries()).wins).toEqual([1, 1]);
+    expect((await app.countSeries(app.game.id)).wins).toEqual([1, 1]);
   });
 });
 

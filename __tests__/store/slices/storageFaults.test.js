@@ -103,7 +103,11 @@ describe('a damaged game', () => {
 
   test('at the front of the list does not hide the game in progress', async () => {
     const app = await launchStore(
-      memoryDevice({ ...storedWith([victim, active]), [`games/${victim.id}`]: '{' }),
+      memoryDevice({
+        ...storedWith([victim, active]),
+        games: JSON.stringify([victim.id, active.id]),
+        [`games/${victim.id}`]: '{',
+      }),
     );
     expect(app.game).toEqual(active);
     expect(toastsOf(app)).toEqual([UNREADABLE_GAME]);

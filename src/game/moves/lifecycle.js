@@ -2,12 +2,13 @@
  * Moves on a game as a whole: start it, rename its players, stop it, resume it.
  */
 
+import { firstStamp } from '../stored/changes';
 import { FORMAT } from '../stored/formats';
 import { settle } from '../round/rescore';
 import { hasScores, requireActive, wasStopped } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setupSchemas';
-import { endTimeOf, newId, timestamp } from '../idsAndClock';
+import { endTimeOf, newId } from '../idsAndClock';
 import { seatedOnSide, sidesOf } from '../seating';
 
 /** A rematch hands on its `byTeam` switches and its first `dealerSeat`. */
@@ -26,6 +27,7 @@ export function createGame(setup, { byTeam, dealerSeat = null } = {}) {
     teamId: teams.find((team) => team.playerIds.includes(id))?.id ?? null,
   }));
   const isBlindTable = mode === 'teams' && rules.blindBid !== 'off';
+  const stamp = firstStamp();
   const game = settle({
     format: FORMAT,
     id: newId(),
@@ -37,7 +39,8 @@ export function createGame(setup, { byTeam, dealerSeat = null } = {}) {
     rounds: [],
     adjustments: [],
     isWinnerNamed: false,
-    createdAt: timestamp(),
+    ...stamp,
+    playedAt: stamp.createdAt,
   });
   return { ...game, rounds: [{ ...game.rounds[0], dealerSeat }] };
 }

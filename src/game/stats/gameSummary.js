@@ -6,7 +6,6 @@ import { sumOf } from '../../scoring';
 import { isActive } from '../gameState';
 import { sheetOf } from '../round/scoreSheet';
 import { isDefaultName, nameKeyOf, playerById, sidesOf } from '../seating';
-import { nightOf } from './periods';
 
 const madeAmong = (lines) => lines.filter(({ made }) => made).length;
 
@@ -23,6 +22,7 @@ function summariseSide(game, side, results) {
   return {
     key: sideKeyOf(side, players),
     hasWon: game.winnerSideIds.includes(side.id),
+    total: game.totals[side.id],
     counts: {
       rounds: results.length,
       contracts: contracts.length,
@@ -38,14 +38,14 @@ function summariseSide(game, side, results) {
   };
 }
 
-/** A side's `people` are its players who have names. A game in progress has no `night` yet. */
+/** A side's `people` are its players who have names. */
 export default function summariseGame(game) {
   const rounds = isActive(game) ? [] : sheetOf(game).filter(({ round }) => round);
   return {
     id: game.id,
     isFinished: game.status === 'finished',
-    night: isActive(game) ? null : nightOf(game.endedAt),
-    firstNight: nightOf(game.createdAt),
+    startedAt: Date.parse(game.createdAt),
+    playedAt: Date.parse(game.playedAt),
     playerNames: game.players.map(({ name }) => name),
     sides: sidesOf(game).map((side) =>
       summariseSide(

@@ -1,40 +1,52 @@
 /**
- * Nights, and the periods that Players counts. A night is named by the time at which it starts,
- * and a period holds the nights `from` one time up `to` another.
+ * The periods that Players counts. Each holds the games played `from` one time up `to` another.
+ * Its `label` is for today's screen, and its `name` still holds when it is read another day.
  */
 
-const NIGHT_STARTS_AT = 5;
+import moment from 'moment';
+import { countsInStandings, latestNightOf } from './gameList';
+import { firstNightOfYear, nightOf } from './nights';
 
-export function nightOf(time) {
-  const date = new Date(time);
-  if (date.getHours() < NIGHT_STARTS_AT) date.setDate(date.getDate() - 1);
-  return date.setHours(NIGHT_STARTS_AT, 0, 0, 0);
+export { nightOf };
+
+export const LATEST_NIGHT = 'night';
+
+const ALL_TIME = { key: 'all', label: 'All time', name: 'All time', from: -Infinity, to: Infinity };
+
+const yearOf = (time) => new Date(time).getFullYear();
+
+export const isWithin = ({ from, to }, time) => time >= from && time < to;
+
+function nightPeriod(night, now) {
+  const shortDate = moment(night).format(yearOf(night) === yearOf(now) ? 'MMM D' : 'll');
+  return {
+    key: LATEST_NIGHT,
+    label: night === nightOf(now) ? 'Tonight' : shortDate,
+    name: moment(night).format('dddd, ll'),
+    from: night,
+    to: nightOf(night, 1),
+  };
 }
 
-export const yearOf = (time) => new Date(time).getFullYear();
+const yearPeriod = (year, now) => ({
+  key: `${year}`,
+  label: year === yearOf(now) ? 'This year' : `${year}`,
+  name: `${year}`,
+  from: firstNightOfYear(year),
+  to: firstNightOfYear(year + 1),
+});
 
-const ALL_TIME = { key: 'all', label: 'All time', from: -Infinity, to: Infinity };
-
-export const isWithin = ({ from, to }, night) => night !== null && night >= from && night < to;
-
-const startOf = (year) => new Date(year, 0, 1).getTime();
-
-/** The periods to offer when games were played on these `nights`, and the one to open on. */
-export function periodsFor(nights, now) {
-  const thisYear = yearOf(now);
-  const tonight = { key: 'tonight', label: 'Tonight', from: nightOf(now), to: nightOf(now) + 1 };
-  const years = [...new Set([thisYear, ...nights.map(yearOf)])]
-    .filter((year) => year <= thisYear)
-    .sort((a, b) => b - a)
-    .map((year) => ({
-      key: `${year}`,
-      label: year === thisYear ? 'This year' : `${year}`,
-      from: startOf(year),
-      to: startOf(year + 1),
-    }));
-  const hasGames = (period) => nights.some((night) => isWithin(period, night));
+/** The periods to offer for these entries of the list of games, and the one to open on. */
+export function periodsFor(entries, now) {
+  const times = entries.filter(countsInStandings).map(({ time }) => time);
+  const years = [yearPeriod(yearOf(now), now)];
+  for (const time of times) {
+    if (time < years.at(-1).from) years.push(yearPeriod(yearOf(nightOf(time)), now));
+  }
+  const night = latestNightOf(entries, now);
+  const hasGames = (period) => times.some((time) => isWithin(period, time));
   return {
-    periods: [...[tonight].filter(hasGames), ...years, ALL_TIME],
+    periods: [...(night === undefined ? [] : [nightPeriod(night, now)]), ...years, ALL_TIME],
     opening: [...years, ALL_TIME].find(hasGames) ?? years[0],
   };
 }

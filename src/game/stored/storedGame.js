@@ -5,9 +5,10 @@
 import * as z from 'zod/mini';
 import { isFinalized } from '../../scoring';
 import { adjustmentFields, MAX_ADJUSTMENTS } from './adjustmentSchema';
+import { stampFields } from './changes';
 import { FORMAT, upgrade } from './formats';
 import { settle } from '../round/rescore';
-import { finalizedRoundsOf, isActive, wasStopped } from '../gameState';
+import { finalizedRoundsOf, isActive } from '../gameState';
 import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
 import { bidsItself, rowIdsOf } from '../round/roundShape';
 import { MAX_ROUNDS, rulesSchema } from '../rules';
@@ -61,7 +62,8 @@ const gameSchema = z.object({
   bags: z.record(reference, count),
   winnerSideIds: ids,
   isWinnerNamed: z.boolean(),
-  createdAt: timestampSchema,
+  ...stampFields,
+  playedAt: timestampSchema,
   endedAt: z.nullable(timestampSchema),
 });
 
@@ -91,7 +93,7 @@ function isRoundSound(game, round, position) {
   const areTricksIn =
     areAllOf(Object.keys(round.tricks), rowIdsOf(game, round, 'tricks')) &&
     !tricksProblem(game, round);
-  const mayBeOpen = (isActive(game) || wasStopped(game)) && position === game.rounds.length - 1;
+  const mayBeOpen = position === game.rounds.length - 1;
   return (
     round.index === position + 1 &&
     (round.dealerSeat ?? 0) < game.players.length &&

@@ -3,9 +3,10 @@
  */
 
 import * as z from 'zod/mini';
-import { newId, timestamp } from '../idsAndClock';
+import { newId } from '../idsAndClock';
 import { parseOrRefuse } from '../Refusal';
-import { idSchema, templateNameSchema, timestampSchema } from '../valueSchemas';
+import { idSchema, templateNameSchema } from '../valueSchemas';
+import { editStampAfter, firstStamp, stampFields } from './changes';
 import { FORMAT, upgrade } from './formats';
 import { setupWith } from './setupSchemas';
 
@@ -13,7 +14,7 @@ const templateSchema = setupWith({
   format: z.literal(FORMAT),
   id: idSchema,
   name: templateNameSchema,
-  createdAt: timestampSchema,
+  ...stampFields,
 });
 
 /** A named setup as a new template, or as the new content of `existing`. */
@@ -22,7 +23,7 @@ export const toTemplate = (namedSetup, existing) =>
     ...namedSetup,
     format: FORMAT,
     id: existing?.id ?? newId(),
-    createdAt: existing?.createdAt ?? timestamp(),
+    ...(existing ? { createdAt: existing.createdAt, ...editStampAfter(existing) } : firstStamp()),
   });
 
 export const parseStoredTemplate = (stored) =>

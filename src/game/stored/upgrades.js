@@ -21,6 +21,8 @@ const RULES_OF_FORMAT_2 = {
 
 const RULES_OF_FORMAT_3 = { tenBidPoints: 0, roundLimit: 0, renege: 'off' };
 
+const RULES_OF_FORMAT_4 = { setCosts: 'bid' };
+
 export default [
   {
     game: (game) => ({
@@ -43,5 +45,18 @@ export default [
       rounds: game.rounds.map((round) => ({ ...round, renegedSideId: null })),
     }),
     template: (template) => withRules(template, RULES_OF_FORMAT_3),
+  },
+  {
+    game: (game) => ({
+      ...withRules(game, RULES_OF_FORMAT_4),
+      playedAt: game.endedAt ?? game.createdAt,
+      changedAt: game.endedAt ?? game.createdAt,
+      editIds: [],
+    }),
+    template: (template) => ({
+      ...withRules(template, RULES_OF_FORMAT_4),
+      changedAt: template.createdAt,
+      editIds: [],
+    }),
   },
 ];

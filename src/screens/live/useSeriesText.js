@@ -7,21 +7,22 @@ import { useAppState } from '../../store/StoreContext';
 export default function useSeriesText(game) {
   const countSeries = useAppState((state) => state.countSeries);
   const [counted, setCounted] = useState(null);
-  // Of this game, only these bear on the series.
-  const basis = JSON.stringify([game.id, game.winnerSideIds, namesOf(game)]);
+  const { id, playedAt } = game;
+  // Of this game, only these bear on the series. A new date keeps the old line until it is counted.
+  const basis = JSON.stringify([id, game.winnerSideIds, namesOf(game)]);
 
   useEffect(() => {
     let isCurrent = true;
     // The screen is drawn first.
     const timer = setTimeout(async () => {
-      const series = await countSeries();
-      if (isCurrent && series.gameNumber > 1) setCounted({ basis, series });
+      const series = await countSeries(id);
+      if (isCurrent) setCounted(series.gameNumber > 1 ? { basis, series } : null);
     });
     return () => {
       isCurrent = false;
       clearTimeout(timer);
     };
-  }, [basis, countSeries]);
+  }, [basis, id, playedAt, countSeries]);
 
   return counted?.basis === basis ? seriesText(game, counted.series) : '';
 }

@@ -1,12 +1,12 @@
 /**
- * Records of one kind: each under `<name>/<id>`, with their ids, newest first, under `<name>`.
- * The keys are the truth. The list only gives the order, and can always be rebuilt.
+ * Records of one kind: each under `<name>/<id>`, with their list under `<name>`.
+ * The records are the truth. Reading one corrects its entry, so the list can always be rebuilt.
  */
 
 import createPacer from '../../utils/createPacer';
 import parseJson from '../../utils/parseJson';
 import { readKeys } from './reading';
-import createRecordOrder from './recordOrder';
+import createRecordList, { PINNED } from './recordList';
 
 export const PAGE_SIZE = 12;
 
@@ -18,207 +18,170 @@ async function* inPages(ids, readPage) {
   }
 }
 
+const idsOf = (entries) => entries.map(({ id }) => id);
+
 /**
- * `parse` gives a record, or undefined for a damaged one. A record that `isPinned` leads the list,
- * and one from elsewhere is placed by its `dateOf`.
- * `onChange` is called whenever `contents()` may have changed. `summarise` gives the little
- * that is worth keeping in memory of a record that is not shown.
+ * Reads each record that the list does not date, and writes nothing.
+ * `parse` gives a record, or undefined for a damaged one. `listingOf` gives its `time` and `mark`,
+ * and `summarise` the little that is kept in memory while it is not shown. The first record whose
+ * entry `canLead` is kept loaded. `onChange` is called whenever `contents()` may have changed.
  */
-export default function createCollection({
-  name,
-  device,
-  queue,
-  parse,
-  dateOf,
-  summarise,
-  isPinned = () => false,
-  onChange,
-}) {
+export default async function openCollection(
+  { name, device, queue, allKeys, listText, onChange },
+  { parse, listingOf, summarise, canLead = () => false },
+) {
   const prefix = `${name}/`;
-  const order = createRecordOrder({ isPinned, dateOf });
+  const list = createRecordList(
+    allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+    parseJson(listText),
+  );
   const loaded = new Map();
   const summaries = new Map();
   const damaged = new Set();
   const unreadable = new Set();
-  let present = new Set();
-  let storedListText;
+  let written = { text: listText ?? '[]' };
 
+  const allIds = () => idsOf(list.entries());
   const isSkipped = (id) => damaged.has(id) || unreadable.has(id);
-  const isUnread = (id) => !loaded.has(id) && !isSkipped(id);
+  const isUnread = (id) => id !== undefined && !loaded.has(id) && !isSkipped(id);
+  const leadId = () => list.entries().find((one) => !isSkipped(one.id) && canLead(one))?.id;
+
+  function relist(record, how) {
+    const listing = listingOf(record);
+    const isStale = !list.holds(record.id, listing);
+    if (isStale) list.set(record.id, listing, how);
+    if (listing.time === PINNED) loaded.set(record.id, record);
+    return isStale;
+  }
 
   async function read(ids) {
     const wanted = ids.filter(isUnread);
     const keys = wanted.map((id) => prefix + id);
     const texts = keys.length > 0 ? await readKeys(device, keys) : null;
-    return ids
-      .filter((id) => present.has(id) && !isSkipped(id))
+    let isChanged = false;
+    const records = ids
+      .filter((id) => list.get(id) && !isSkipped(id))
       .flatMap((id) => {
         const record = loaded.get(id) ?? parse(parseJson(texts?.get(prefix + id)));
-        if (record?.id === id) {
-          order.rank(record);
-          return record;
-        }
+        const isSound = record?.id === id;
         // One that was loaded may have been replaced meanwhile.
-        if (wanted.includes(id)) (texts.has(prefix + id) ? damaged : unreadable).add(id);
-        onChange();
-        return [];
+        if (!isSound && wanted.includes(id))
+          (texts.has(prefix + id) ? damaged : unreadable).add(id);
+        if (!isSound || relist(record)) isChanged = true;
+        return isSound ? record : [];
       });
+    if (isChanged) onChange();
+    return records;
   }
 
-  /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
-  const scan = (ids = order.all()) => inPages(ids, read);
+  async function load(ids) {
+    for await (const page of inPages(ids, read))
+      page.forEach((record) => loaded.set(record.id, loaded.get(record.id) ?? record));
+  }
 
   async function summariesOf(ids) {
-    for (const record of await read(ids.filter((id) => !summaries.has(id)))) {
-      if (!summaries.has(record.id)) summaries.set(record.id, summarise(record));
-    }
+    for (const record of await read(ids.filter((id) => !summaries.has(id))))
+      summaries.set(record.id, summarise(loaded.get(record.id) ?? record));
     return ids.flatMap((id) => (isSkipped(id) ? [] : (summaries.get(id) ?? [])));
   }
 
-  async function learnDates(ids) {
-    const pages = scan(ids.filter((id) => !order.isRanked(id)));
-    while (!(await pages.next()).done);
-  }
-
-  async function placeLoose() {
-    if (order.loose().length === 0) return;
-    await learnDates(order.loose());
-    if (order.needsListedDates()) await learnDates(order.listed());
-    order.placeLoose();
-  }
-
   function writeList() {
-    const text = JSON.stringify(order.listed());
-    if (text !== storedListText) queue.write(name, order.listed());
-    storedListText = text;
+    if (written.entries === list.entries()) return;
+    const stored = list.toStored();
+    const text = JSON.stringify(stored);
+    if (text !== written.text) queue.write(name, stored);
+    written = { entries: list.entries(), text };
   }
 
-  /** Reads on, past any that are skipped, until the first `count` records are loaded. */
+  /** Reads on, past any that are skipped, until the lead and the first `count` are loaded. */
   async function readFirst(count) {
-    const readable = () => order.all().filter((id) => !isSkipped(id));
-    const wanted = () => readable().slice(0, count).filter(isUnread);
-    for (let ids = wanted(); ids.length > 0; ids = wanted()) {
-      for (const record of await read(ids)) loaded.set(record.id, loaded.get(record.id) ?? record);
-    }
+    const readable = () => allIds().filter((id) => !isSkipped(id));
+    const wanted = () => [...new Set([leadId(), ...readable().slice(0, count)])].filter(isUnread);
+    for (let ids = wanted(); ids.length > 0; ids = wanted()) await load(ids);
     onChange();
   }
 
   function contents() {
-    const ids = order.all();
-    const firstUnread = ids.findIndex(isUnread);
-    const readIds = firstUnread < 0 ? ids : ids.slice(0, firstUnread);
+    const entries = list.entries();
+    const firstUnread = entries.findIndex(({ id }) => isUnread(id));
+    const shown = firstUnread < 0 ? entries : entries.slice(0, firstUnread);
     return {
-      items: readIds.flatMap((id) => loaded.get(id) ?? []),
+      items: shown.flatMap(({ id }) => loaded.get(id) ?? []),
       hasMore: firstUnread >= 0,
       damagedCount: damaged.size,
       unreadableCount: unreadable.size,
     };
   }
 
-  async function tidy() {
-    const shown = loaded.size;
-    await placeLoose();
+  function writeListAndReload() {
     writeList();
-    await readFirst(Math.max(1, shown));
+    return readFirst(loaded.size);
   }
 
   async function readAgain(skipped) {
     const ids = [...skipped];
     skipped.clear();
-    for await (const page of scan(ids)) page.forEach((record) => loaded.set(record.id, record));
-    await tidy();
+    await load(ids);
+    await writeListAndReload();
   }
 
-  function forget(id) {
-    [present, loaded, summaries, damaged].forEach((ids) => ids.delete(id));
-    order.remove(id);
+  function remove(...ids) {
+    ids.forEach((id) => {
+      [list, loaded, summaries, damaged].forEach((some) => some.delete(id));
+      queue.remove(prefix + id);
+    });
+    onChange();
+    return writeListAndReload();
   }
 
-  function drop(id) {
-    forget(id);
-    queue.remove(prefix + id);
-  }
+  const undated = inPages(idsOf(list.entries().filter(({ time }) => !Number.isFinite(time))), read);
+  while (!(await undated.next()).done);
 
   return {
     contents,
+    entries: list.entries,
+    ids: allIds,
+    get: (id) => loaded.get(id),
+    leadId,
+    isPinnedUnreadable: () => [...unreadable].some((id) => list.get(id).time === PINNED),
     read,
-    scan,
+    /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
+    scan: (ids = allIds()) => inPages(ids, read),
     summariesOf,
-    scanSummaries: (ids = order.all()) => inPages(ids, summariesOf),
+    scanSummaries: (ids = allIds()) => inPages(ids, summariesOf),
     readFirst,
     writeList,
-    ids: order.all,
-
-    /** The dates of these records, as stored and unchecked, which costs next to nothing. */
-    async peekDates(ids) {
-      const texts = await readKeys(
-        device,
-        ids.map((id) => prefix + id),
-      );
-      return ids
-        .map((id) => Date.parse(dateOf(loaded.get(id) ?? parseJson(texts.get(prefix + id)) ?? {})))
-        .filter(Number.isFinite);
-    },
-
-    /** Reconciles the stored list with the keys present. Writes nothing. */
-    async open(allKeys, listText) {
-      present = new Set(
-        allKeys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
-      );
-      storedListText = listText ?? '[]';
-      order.open(present, parseJson(storedListText));
-      await placeLoose();
-    },
-
+    writeListAndReload,
+    remove,
     retryUnreadable: () => readAgain(unreadable),
 
     save(record) {
-      const { id } = record;
-      const isNew = !present.has(id);
-      present.add(id);
-      loaded.set(id, record);
-      summaries.delete(id);
-      order.rank(record);
-      // The list goes first: a launch looks for a pinned record only at its front.
-      if (isNew || (isPinned(record) && order.listed()[0] !== id)) {
-        order.moveToFront(id);
-        writeList();
-      }
-      queue.write(prefix + id, record);
+      const [before, { time, mark }] = [list.get(record.id), listingOf(record)];
+      loaded.set(record.id, record);
+      summaries.delete(record.id);
+      relist(record, { isLatest: before?.time !== time });
+      // A kill between the two writes must leave an entry that gets its record read.
+      if (time === PINNED || (before?.time !== PINNED && !mark)) writeList();
+      queue.write(prefix + record.id, record);
+      writeList();
       onChange();
     },
 
     /**
-     * Stores a change to a record without loading it, and resolves to whether there was room.
-     * Call `tidy` after the last one.
+     * Stores one of many records without loading it, and resolves to whether there was room. Call
+     * `writeListAndReload` after the last. Until then, the stored list lacks those that moved.
      */
-    async rewrite(record) {
-      if (!(await queue.tryWrite(prefix + record.id, record))) return false;
-      summaries.set(record.id, summarise(record));
-      if (loaded.has(record.id)) loaded.set(record.id, record);
-      return true;
-    },
-
-    /**
-     * As `rewrite`, for a record from elsewhere, which takes the place that its date gives it.
-     * The stored list lets go of it first, so that a kill cannot leave it in another's place.
-     */
-    async adopt(record) {
+    async put(record) {
       const { id } = record;
-      const replaces = present.has(id);
-      if (replaces) {
-        storedListText = undefined;
-        const others = order.listed().filter((other) => other !== id);
+      if (list.get(id) && !list.holds(id, listingOf(record))) {
+        written = {};
+        const others = list.toStored().filter(([other]) => other !== id);
         if (!(await queue.tryWrite(name, others))) return false;
       }
       if (!(await queue.tryWrite(prefix + id, record))) return false;
-      if (replaces) {
-        forget(id);
-        summaries.set(id, summarise(record));
-      }
-      present.add(id);
-      order.rank(record);
-      order.addLoose(id);
+      [summaries, damaged].forEach((some) => some.delete(id));
+      if (loaded.has(id)) loaded.set(id, record);
+      relist(record);
       return true;
     },
 
@@ -227,7 +190,7 @@ export default function createCollection({
      * too. `isWorthKeeping` may speak for a stored value that `parse` refuses.
      */
     async isVacant(id, isWorthKeeping) {
-      if (!present.has(id)) return true;
+      if (!list.get(id)) return true;
       await read([id]);
       if (!damaged.has(id)) return false;
       const texts = await readKeys(device, [prefix + id]);
@@ -235,21 +198,11 @@ export default function createCollection({
       return texts.size > 0 && parse(stored)?.id !== id && !isWorthKeeping(stored);
     },
 
-    tidy,
-
-    remove(id) {
-      drop(id);
-      writeList();
-      onChange();
-    },
-
     /** Each is read once more first, in case it was only misread. */
     async removeDamaged() {
       const doomed = [...damaged];
       await readAgain(damaged);
-      doomed.filter((id) => damaged.has(id)).forEach(drop);
-      writeList();
-      onChange();
+      await remove(...doomed.filter((id) => damaged.has(id)));
     },
   };
 }

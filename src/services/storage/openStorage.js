@@ -2,13 +2,13 @@
  * Opens the device's storage at launch. Nothing is written until everything has been read.
  */
 
-import createCollection from './collection';
+import openCollection from './collection';
 import { SPENT_KEYS, TOP_KEYS, VERSION_KEY } from './keys';
 import { readKeys } from './reading';
 import createWriteQueue from './writeQueue';
 
 /**
- * Resolves to `{ status: 'ready', games, templates, queue }`, with the newest readable game loaded,
+ * Resolves to `{ status: 'ready', games, templates, queue }`, with the leading game loaded,
  * or to a status of 'newer' or 'unreadable'. With `skipUnreadable`, single keys that cannot be
  * read are left alone and the rest opens.
  */
@@ -32,17 +32,15 @@ export default async function openStorage({
   if (!isWhole && !skipUnreadable) return { status: 'unreadable' };
 
   const queue = createWriteQueue(device, { onFailure, onUnsaved });
-  const open = async (name) => {
-    const collection = createCollection({ name, device, queue, onChange, ...kinds[name] });
-    await collection.open(allKeys, texts.get(name));
-    return collection;
-  };
+  const open = (name) =>
+    openCollection(
+      { name, device, queue, allKeys, listText: texts.get(name), onChange },
+      kinds[name],
+    );
   const games = await open('games');
   const templates = await open('templates');
-
-  // Only the first game can be active, so launch needs no other.
-  await games.readFirst(1);
-  if (games.contents().unreadableCount > 0 && !skipUnreadable) return { status: 'unreadable' };
+  if (games.isPinnedUnreadable() && !skipUnreadable) return { status: 'unreadable' };
+  await games.readFirst(0);
 
   // First in the queue, so that an older release never meets a record that it cannot read.
   if (texts.has(VERSION_KEY) && versionText !== `${format}`) queue.write(VERSION_KEY, format);

@@ -19,11 +19,9 @@ const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'newer', 'unreadab
 
 /** Only the first game can be in progress. One that could not be read may be. */
 async function isTableFreeFor({ id }, { game, storage: { games } }) {
-  const [firstId] = games.ids();
-  return (
-    firstId === id ||
-    (!isActive(game) && (firstId === game?.id || games.isVacant(firstId, isNewerFormat)))
-  );
+  const [first] = games.entries();
+  if (isActive(game)) return game.id === id;
+  return !first || Number.isFinite(first.time) || games.isVacant(first.id, isNewerFormat);
 }
 
 /**
@@ -42,11 +40,11 @@ export default async function mergeRecords(store, entries, { signal, onProgress,
   async function adopt(list, record, kind) {
     const mustEnd = isActive(record) && !(await isTableFreeFor(record, store.getState()));
     const adopted = mustEnd ? endGame(record) : record;
-    if (!(await room.hold()) || !(await storage[list].adopt(adopted))) return false;
+    if (!(await room.hold()) || !(await storage[list].put(adopted))) return false;
     report[kind][list] += 1;
     if (isActive(record)) report.gameInProgress ??= adopted.status;
     // The next game in progress must find out whether the table is taken.
-    if (isActive(adopted) || kind === 'replaced') await storage.games.tidy();
+    if (isActive(adopted) || kind === 'replaced') await storage.games.writeListAndReload();
     return true;
   }
 
@@ -93,7 +91,7 @@ export default async function mergeRecords(store, entries, { signal, onProgress,
   async function runAndShow(step) {
     const outcome = await step();
     await room.release();
-    for (const list of LISTS) await storage[list].tidy();
+    for (const list of LISTS) await storage[list].writeListAndReload();
     await storage.queue.flush();
     return outcome;
   }

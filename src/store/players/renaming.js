@@ -61,7 +61,7 @@ export async function carryOutRename(store, { from, to, ids }, { signal, onProgr
       for await (const page of storage[list].scan(listIds)) {
         for (const record of page) {
           if (signal.aborted) return 'cancelled';
-          if (!(await storage[list].rewrite(renamePlayer(record, from, to)))) return 'full';
+          if (!(await storage[list].put(renamePlayer(record, from, to)))) return 'full';
           doneCount += 1;
           onProgress('Changing the name', doneCount / total);
         }
@@ -71,6 +71,6 @@ export async function carryOutRename(store, { from, to, ids }, { signal, onProgr
   }
 
   const outcome = await renameAll();
-  for (const list of Object.keys(ids)) await storage[list].tidy();
+  for (const list of Object.keys(ids)) await storage[list].writeListAndReload();
   return outcome;
 }

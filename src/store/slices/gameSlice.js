@@ -1,35 +1,50 @@
 /**
- * The game at the table. Each action makes one move and saves the result. It returns the new
- * game, or undefined if the move was refused.
+ * Moves on games. Each action makes one move and saves the result. It returns the new game, or
+ * undefined if the move was refused.
  */
 
 import { finalizeRound } from '../../game/moves/entry';
 import { createGame } from '../../game/moves/lifecycle';
+import { judge } from '../../game/round/rescore';
 import { previewRound } from '../../game/round/roundPreview';
 import { isActive } from '../../game/gameState';
 import { refuseIf } from '../../game/Refusal';
+import { stampMove } from '../../game/stored/changes';
 import { roundToastText } from '../../game/text/resultText';
 import attempt from '../attempt';
 
-export const gameById = ({ game, history }, id) =>
-  [game, ...history.items].find((one) => one?.id === id);
+/** Any game that has been shown. */
+export const gameById = ({ storage }, id) => storage.games.get(id);
 
 export default function gameSlice(get) {
+  function save(game) {
+    get().storage.games.save(game);
+    return game;
+  }
+
   /** `move` is a function of the game layer: the game and `args` in, a game out. */
   const playFrom = (before, move, args) =>
     attempt(() => {
       const game = move(before, ...args);
-      if (game !== before) get().storage.games.save(game);
-      return game;
+      return game === before ? game : save(stampMove(before, game));
     }, get().showError);
 
   const play = (move, ...args) => playFrom(get().game, move, args);
+  const playOn = (gameId, move, ...args) => playFrom(gameById(get(), gameId), move, args);
+
+  /** A correction that leaves a game undecided reopens only the Last game, at a free table. */
+  const offTheTable = (game) =>
+    isActive(game) && game.id !== get().game?.id
+      ? { ...game, status: 'ended', endedAt: gameById(get(), game.id).endedAt }
+      : game;
 
   return {
     play,
+    playOn,
 
-    /** As `play`, on any game that is shown. */
-    playOn: (gameId, move, ...args) => playFrom(gameById(get(), gameId), move, args),
+    /** As `playOn`, for a move that changes scores. */
+    correct: (gameId, move, ...args) => playOn(gameId, (game) => offTheTable(move(game, ...args))),
+    previewCorrection: (unscored) => offTheTable(judge(unscored)),
 
     finalizeRound() {
       const before = get().game;
@@ -40,9 +55,9 @@ export default function gameSlice(get) {
 
     /** The new game is saved first, and the one that it overtakes is then ended. */
     startGame: (setup, { endCurrent = false, carried } = {}) =>
-      play((current) => {
-        refuseIf(isActive(current) && !endCurrent && 'End the current game first');
-        return createGame(setup, carried);
-      }),
+      attempt(() => {
+        refuseIf(isActive(get().game) && !endCurrent && 'End the current game first');
+        return save(createGame(setup, carried));
+      }, get().showError),
   };
 }

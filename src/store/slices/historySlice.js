@@ -2,6 +2,7 @@
  * Past games: reading further back, deleting one, and the score of a series.
  */
 
+import { wasPlayedBy } from '../../game/stats/gameList';
 import { continuesSeries, scoreSeries } from '../../game/stats/series';
 import listActions from './listActions';
 
@@ -12,17 +13,17 @@ export default function historySlice(get) {
     historyActions: listActions(games),
 
     async deleteGame(id) {
-      if (!get().history.items.some((past) => past.id === id)) return;
-      games().remove(id);
-      // The game before it may now be the last game.
-      await games().readFirst(1);
+      if (get().history.items.some((past) => past.id === id)) await games().remove(id);
     },
 
-    /** Resolves to the score of the series that the game at the table belongs to. */
-    async countSeries() {
-      const ids = games().ids();
-      const [latest, ...earlier] = ids.slice(ids.indexOf(get().game.id));
-      const series = await games().summariesOf([latest]);
+    /** Resolves to the score of this game's series, up to and with it. */
+    async countSeries(gameId) {
+      const series = await games().summariesOf([gameId]);
+      const entries = games().entries();
+      const earlier = entries
+        .slice(entries.findIndex(({ id }) => id === gameId) + 1)
+        .filter((entry) => wasPlayedBy(series[0].playedAt, entry))
+        .map(({ id }) => id);
       const joins = (game) => continuesSeries(series.at(-1), game) && series.push(game);
       // Most games follow no other, which one read shows.
       if ((await games().summariesOf(earlier.slice(0, 1))).every(joins)) {

@@ -9,6 +9,7 @@ import { endGame } from '../../game/moves/lifecycle';
 import { isActive } from '../../game/gameState';
 import { parseStoredTemplate } from '../../game/stored/storedTemplate';
 import { parseStoredGame } from '../../game/stored/storedGame';
+import { isInProgressOrLast, listingOfGame } from '../../game/stats/gameList';
 import summariseGame from '../../game/stats/gameSummary';
 import openStorage from '../../services/storage/openStorage';
 
@@ -33,20 +34,20 @@ export default function storageSlice(set, get, device) {
     const { storage, history, templates } = get();
     if (!storage) return;
     const games = storage.games.contents();
-    const [game = null, ...older] = games.items;
     // Only one game can be active. Saving publishes again.
-    const overtaken = older.find(isActive);
+    const [, overtaken] = games.items.filter(isActive);
     if (overtaken) {
-      storage.games.save(endGame(overtaken));
+      get().playOn(overtaken.id, endGame);
       return;
     }
+    const leadId = storage.games.leadId();
+    const game = storage.games.get(leadId) ?? null;
+    // The table has come free, and the Last game is yet to be read.
+    if (leadId && !game) storage.games.readFirst(0);
+    const past = games.items.filter((one) => !isActive(one));
     set({
       game,
-      history: refreshed(
-        history,
-        { ...games, items: isActive(game) ? older : games.items },
-        'game',
-      ),
+      history: refreshed(history, { ...games, items: past }, 'game'),
       templates: refreshed(templates, storage.templates.contents(), 'template'),
     });
   }
@@ -58,13 +59,13 @@ export default function storageSlice(set, get, device) {
       kinds: {
         games: {
           parse: parseStoredGame,
-          dateOf: (game) => game.endedAt,
-          isPinned: isActive,
+          listingOf: listingOfGame,
+          canLead: (entry) => isInProgressOrLast(entry, Date.now()),
           summarise: summariseGame,
         },
         templates: {
           parse: parseStoredTemplate,
-          dateOf: (template) => template.createdAt,
+          listingOf: ({ createdAt }) => ({ time: Date.parse(createdAt) }),
           summarise: ({ id, playerNames }) => ({ id, playerNames }),
         },
       },
@@ -83,7 +84,7 @@ export default function storageSlice(set, get, device) {
     launch: 'loading',
     storage: null,
     hasUnsaved: false,
-    // The game in progress, or else the last one played.
+    // The game in progress, or else the Last game: the latest that is neither empty nor in the future.
     game: null,
     history: NOTHING,
     templates: NOTHING,
