@@ -1,15 +1,18 @@
 import { useEffect, useRef } from 'react';
 import { useIsFocused } from '@react-navigation/native';
+import { gameById } from '../store/slices/gameSlice';
 import { useAppState, useStoreApi } from '../store/StoreContext';
 
 /**
- * The store's game. A covered screen keeps the last one it showed, which takes a fifth off a tap.
- * `freezeOnBlur` would not: it skips the screen just beneath the top, and every browser.
+ * The game of this id, or with none the store's. A covered screen keeps the last one it showed,
+ * which takes a fifth off a tap. `freezeOnBlur` would not: it skips the screen just beneath the
+ * top, and every browser.
  */
-export default function useShownGame() {
+export default function useShownGame(gameId) {
+  const pick = (state) => (gameId ? gameById(state, gameId) : state.game);
   const isFocused = useIsFocused();
-  const lastShown = useRef(useStoreApi().getState().game);
-  const game = useAppState((state) => (isFocused ? state.game : lastShown.current));
+  const lastShown = useRef(pick(useStoreApi().getState()));
+  const game = useAppState((state) => (isFocused ? pick(state) : lastShown.current));
   useEffect(() => {
     lastShown.current = game;
   }, [game]);

@@ -8,7 +8,7 @@ export const TABS_ALONE = stackOf(FRESH_TABS);
 
 /** The whole stack for a game in this state, so that Back never reaches an outdated screen. */
 export const stackFor = (game, tabs = FRESH_TABS) =>
-  stackOf(tabs, { name: isActive(game) ? 'LiveGame' : 'GameOver' });
+  stackOf(tabs, { name: isActive(game) ? 'LiveGame' : 'GameOver', params: { gameId: game.id } });
 
 /** Tabs that never left Games have no state of their own, and need not be drawn afresh. */
 export function showGame(navigation, game) {
@@ -19,7 +19,7 @@ export function showGame(navigation, game) {
 
 /** Shows the right screen if a move from the game `before` to `after` ended or reopened it. */
 export function followStatus(navigation, before, after) {
-  const isChanged = after.status !== before.status;
+  const isChanged = isActive(after) !== isActive(before);
   if (isChanged) showGame(navigation, after);
   return isChanged;
 }

@@ -1,5 +1,5 @@
 /**
- * The round table of the game at the table. A line opens to be corrected, edited or deleted.
+ * The round table of any game. A line opens to be corrected, edited or deleted.
  */
 
 import { useState } from 'react';
@@ -13,9 +13,8 @@ import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
 import { deleteAdjustment, withoutAdjustment } from '../../game/moves/adjustments';
 import { deleteRound, deletionProblem, withoutRound } from '../../game/moves/correction';
-import { judge } from '../../game/round/rescore';
 import { roundDeletionText } from '../../game/text/consequenceText';
-import { useAppState } from '../../store/StoreContext';
+import { useStoreApi } from '../../store/StoreContext';
 import { followStatus } from '../gameRoutes';
 import DeletionDialog from './DeletionDialog';
 
@@ -29,7 +28,7 @@ function editsOf(game, { round, adjustment }) {
   if (adjustment) {
     return {
       editLabel: 'Edit',
-      route: ['AdjustScore', { adjustmentId: adjustment.id }],
+      route: ['AdjustScore', { gameId: game.id, adjustmentId: adjustment.id }],
       deleteLabel: 'Delete',
       question: { title: 'Delete this adjustment?', message: 'Later rounds are rescored' },
       preview: () => withoutAdjustment(game, adjustment.id),
@@ -38,7 +37,7 @@ function editsOf(game, { round, adjustment }) {
   }
   return {
     editLabel: 'Correct round',
-    route: ['CorrectRound', { roundId: round.id }],
+    route: ['CorrectRound', { gameId: game.id, roundId: round.id }],
     deleteLabel: 'Delete round',
     problem: deletionProblem(game, round),
     question: { title: `Delete round ${round.index}?`, message: roundDeletionText(game, round) },
@@ -49,7 +48,7 @@ function editsOf(game, { round, adjustment }) {
 
 export default function EditableRounds({ game }) {
   const navigation = useNavigation();
-  const play = useAppState((state) => state.play);
+  const { correct, previewCorrection } = useStoreApi().getState();
   const [opened, setOpened] = useState(null);
   const [deletion, setDeletion] = useState(null);
   const edits = opened && editsOf(game, opened);
@@ -58,9 +57,9 @@ export default function EditableRounds({ game }) {
     setDeletion({
       ...edits.question,
       game,
-      after: judge(edits.preview()),
+      after: previewCorrection(edits.preview()),
       onConfirm() {
-        const after = play(...edits.move);
+        const after = correct(game.id, ...edits.move);
         if (after) followStatus(navigation, game, after);
       },
     });
