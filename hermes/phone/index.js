@@ -5,10 +5,18 @@
 import { addBuiltIns } from './builtIns';
 import { runTask, startClock, wait } from './clock';
 import { faults, report, watchForFaults } from './faults';
+import { setFrames } from './frames';
 import { updateModals } from './modals';
-import { announcements, fileDevice, nativeModules } from './modules';
+import { announcements, dimensionsOf, safeAreaOf, fileDevice, nativeModules } from './modules';
 import { shareSheet } from './sharing';
-import { fabricUIManager, sendEvent, viewTree } from './views';
+import {
+  changedTree,
+  fabricUIManager,
+  mountedViews,
+  requestLayout,
+  scroll,
+  sendEvent,
+} from './views';
 
 const ROOT_TAG = 1;
 
@@ -16,7 +24,7 @@ const callableModules = {};
 let stored;
 
 const commands = {
-  launch({ platform, appName, bundle, memory }) {
+  launch({ platform, window, appName, bundle, memory }) {
     stored = new Map(Object.entries(memory.stored));
     addBuiltIns();
     startClock(memory.time);
@@ -30,7 +38,7 @@ const commands = {
       RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
       __nativeComponentRegistry__hasComponent: () => true,
       nativeFabricUIManager: fabricUIManager(() => updateModals(platform)),
-      nativeModuleProxy: nativeModules(platform, stored),
+      nativeModuleProxy: nativeModules(platform, window, stored),
     });
     runTask(() => {
       // eslint-disable-next-line no-eval -- this VM cannot read a file
@@ -46,6 +54,12 @@ const commands = {
   memory: () => ({ stored: Object.fromEntries(stored), time: Date.now() }),
   sendDeviceEvent: (...event) =>
     runTask(() => callableModules.RCTDeviceEventEmitter().emit(...event)),
+  setWindow(window) {
+    commands.sendDeviceEvent('didUpdateDimensions', dimensionsOf(window));
+    const provider = mountedViews().find(({ type }) => type === 'RNCSafeAreaProvider');
+    sendEvent(provider.tag, 'topInsetsChange', safeAreaOf(window));
+    requestLayout();
+  },
   announcements: () => announcements,
   savedFiles: () => fileDevice.saved,
   temporaryFiles: () => [...fileDevice.appFiles.keys()],
@@ -58,7 +72,9 @@ const commands = {
   },
   uptime: () => globalThis.nativePerformanceNow(),
   sendEvent,
-  viewTree,
+  scroll,
+  setFrames,
+  changedTree,
   wait,
 };
 

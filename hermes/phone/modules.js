@@ -7,14 +7,12 @@ import { BASE64 } from './bytes';
 import { after, cancel, queueMicrotask } from './clock';
 import { report } from './faults';
 import { emptyDevice, fileModules } from './files';
+import { nativeDom } from './frames';
 import { requireNoModal } from './modals';
 import { ActionSheetManager, ShareModule } from './sharing';
 import storageModule from './storage';
-import { nativeDom, SCREEN } from './views';
 
 const ANIMATION_MS = 200;
-const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
-const DISPLAY = { ...SCREEN, scale: 3, fontScale: 1 };
 
 export const announcements = [];
 export const fileDevice = emptyDevice();
@@ -54,7 +52,6 @@ const reactNative = {
     getCurrentAppState: (done) => done({ app_state: 'active' }),
   },
   Appearance: { ...emitter, getColorScheme: () => 'light' },
-  DeviceInfo: constants({ Dimensions: { window: DISPLAY, screen: DISPLAY } }),
   ExceptionsManager: { reportException: ({ message }) => report(message) },
   ImageLoader: {},
   NativeDOMCxx: nativeDom,
@@ -67,16 +64,10 @@ const reactNative = {
   // A flag with no answer takes its default.
   NativeReactNativeFeatureFlagsCxx: new Proxy({}, { get: () => () => undefined }),
   SourceCode: constants({ scriptURL: 'file:///app/index.bundle' }),
-  StatusBarManager: {
-    ...emitter,
-    ...constants({ HEIGHT: INSETS.top, DEFAULT_BACKGROUND_COLOR: 0 }),
-    ...ignoring('setStyle setHidden setColor setTranslucent setNetworkActivityIndicatorVisible'),
-  },
 };
 
 const libraries = {
   ReactNativeKCKeepAwake: ignoring('activate deactivate'),
-  RNCSafeAreaContext: constants({ initialWindowMetrics: { frame: SCREEN, insets: INSETS } }),
   RNGestureHandlerModule: {
     install: () => true,
     ...ignoring(`createGestureHandler attachGestureHandler updateGestureHandler dropGestureHandler
@@ -125,7 +116,28 @@ const platforms = {
   },
 };
 
-export const nativeModules = (platform, stored) => ({
+export const dimensionsOf = ({ width, height, scale, fontScale }) => {
+  const display = { width, height, scale, fontScale };
+  return { window: display, screen: display };
+};
+
+export const safeAreaOf = ({ width, height, insets }) => ({
+  frame: { x: 0, y: 0, width, height },
+  insets,
+});
+
+const windowModules = (window) => ({
+  DeviceInfo: constants({ Dimensions: dimensionsOf(window) }),
+  RNCSafeAreaContext: constants({ initialWindowMetrics: safeAreaOf(window) }),
+  StatusBarManager: {
+    ...emitter,
+    ...constants({ HEIGHT: window.insets.top, DEFAULT_BACKGROUND_COLOR: 0 }),
+    ...ignoring('setStyle setHidden setColor setTranslucent setNetworkActivityIndicatorVisible'),
+  },
+});
+
+export const nativeModules = (platform, window, stored) => ({
+  ...windowModules(window),
   ...reactNative,
   ...libraries,
   ...fileModules(fileDevice, () => platform, requireNoModal),

@@ -1,11 +1,9 @@
 /**
  * The native half of Fabric: it keeps the tree that React commits, and sends events to its views.
- * Nothing is laid out: every view measures as the whole screen.
+ * The test lays that tree out, and hands the frames to `frames.js`.
  */
 
 import { after, runTask } from './clock';
-
-export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 
 const PRIORITY = { default: 0, discrete: 1, continuous: 2, idle: 3 };
 const FOCUS_EVENTS = { focus: 'topFocus', blur: 'topBlur' };
@@ -13,11 +11,15 @@ const FOCUS_EVENTS = { focus: 'topFocus', blur: 'topBlur' };
 /** By tag, each `{ text, start, end }` that a field was told to take. A test reads it as a prop. */
 const textCommands = new Map();
 
+const scrollOffsets = new Map();
+
+let isChanged = false;
 let roots = [];
 let mounted = new Map();
 let handleEvent;
 let priority = PRIORITY.default;
 
+export const isMounted = (tag) => mounted.has(tag);
 export const mountedViews = () => [...mounted.values()];
 
 export function sendEvent(tag, type, payload = {}) {
@@ -29,27 +31,43 @@ export function sendEvent(tag, type, payload = {}) {
   });
 }
 
+const isShown = ({ props }) => props.display !== 'none' && props.activityState !== 0;
+
 const describe = ({ tag, type, props, children }) => ({
   tag,
   type,
-  props: { ...props, textCommands: textCommands.get(tag) },
-  children: children.map(describe),
+  props: textCommands.has(tag) ? { ...props, textCommands: textCommands.get(tag) } : props,
+  offset: scrollOffsets.get(tag),
+  children: (type === 'RNSScreenStack' ? children.slice(-1) : children)
+    .filter(isShown)
+    .map(describe),
 });
 
-export const viewTree = () => describe({ type: 'Root', props: {}, children: roots });
+/** The views that are shown, if anything about them has changed since this was last asked. */
+export function changedTree() {
+  if (!isChanged) return undefined;
+  isChanged = false;
+  return describe({ type: 'Root', props: {}, children: roots });
+}
+
+export function requestLayout() {
+  isChanged = true;
+}
+
+export function scroll(tag, offset) {
+  scrollOffsets.set(tag, offset);
+  requestLayout();
+}
 
 function mount(newRoots) {
-  const before = mounted;
   const visit = (view) => {
     mounted.set(view.tag, view);
-    if (view.props.onLayout && !before.has(view.tag)) {
-      after(0, () => sendEvent(view.tag, 'topLayout', { layout: SCREEN }));
-    }
     view.children.forEach(visit);
   };
   roots = newRoots;
   mounted = new Map();
   roots.forEach(visit);
+  requestLayout();
 }
 
 const clone = (view, props, children) => ({
@@ -79,8 +97,11 @@ export const fabricUIManager = (onCommit) => ({
   registerEventHandler(handler) {
     handleEvent = handler;
   },
-  dispatchCommand({ tag }, command, [, text, start, end]) {
+  dispatchCommand({ tag }, command, args) {
+    if (command === 'scrollTo') scroll(tag, { x: args[0], y: args[1] });
     if (command === 'setTextAndSelection') {
+      const [, text, start, end] = args;
+      requestLayout();
       textCommands.set(tag, [...(textCommands.get(tag) ?? []), { text, start, end }]);
     }
     if (FOCUS_EVENTS[command]) after(0, () => sendEvent(tag, FOCUS_EVENTS[command]));
@@ -95,15 +116,3 @@ export const fabricUIManager = (onCommit) => ({
   unstable_IdleEventPriority: PRIORITY.idle,
   unstable_getCurrentEventPriority: () => priority,
 });
-
-/** What a ref's methods call. */
-export const nativeDom = {
-  linkRootNode: () => ({}),
-  isConnected: ({ tag }) => mounted.has(tag),
-  getParentNode: ({ tag }) =>
-    mountedViews().find(({ children }) => children.some((child) => child.tag === tag))?.fiber,
-  measure: (view, done) => done(0, 0, SCREEN.width, SCREEN.height, 0, 0),
-  measureInWindow: (view, done) => done(0, 0, SCREEN.width, SCREEN.height),
-  measureLayout: (view, ancestor, fail, done) => done(0, 0, SCREEN.width, SCREEN.height),
-  setNativeProps: (view, props) => Object.assign(view.props, props),
-};

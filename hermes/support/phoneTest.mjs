@@ -10,14 +10,14 @@ const TIMEOUT_MS = 180000;
 export default function phoneTest(
   title,
   scenario,
-  { stored, platforms = ['android', 'ios'] } = {},
+  { stored, time, window, platforms = ['android', 'ios'] } = {},
 ) {
   describe(title, { concurrency: true }, () => {
     for (const platform of platforms) {
       test(platform, { timeout: TIMEOUT_MS }, async (context) => {
-        const phone = driver(platform);
+        const phone = driver(platform, window);
         context.after(phone.kill);
-        await phone.launch(stored);
+        await phone.launch(stored, time);
         await scenario(phone);
         await phone.settle();
       });
