@@ -1,5 +1,7 @@
 /**
  * One choice among a few, side by side. `options` holds `[value, label]` pairs.
+ * The choices share the width that they are given. Where none is, say `isSnug`: on a phone, choices
+ * that grow would take all the room of their parent.
  */
 
 import { View } from 'react-native';
@@ -15,16 +17,24 @@ const useStyles = themedStyles((palette) => ({
   group: { flexDirection: 'row', borderRadius: RADIUS, backgroundColor: palette.key },
   segment: {
     ...centred,
-    flexGrow: 1,
-    flexShrink: 1,
     paddingHorizontal: space.sm,
     borderRadius: RADIUS,
+    borderWidth: 3,
+    borderColor: palette.key,
   },
-  chosen: { backgroundColor: palette.text },
+  sharing: { flexGrow: 1, flexShrink: 1 },
+  chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.muted}` },
   label: { textAlign: 'center' },
 }));
 
-export default function Segments({ label, options, value, onChange, style = undefined }) {
+export default function Segments({
+  label,
+  options,
+  value,
+  onChange,
+  isSnug = false,
+  style = undefined,
+}) {
   const styles = useStyles();
   return (
     <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.group, style]}>
@@ -36,11 +46,11 @@ export default function Segments({ label, options, value, onChange, style = unde
           accessibilityLabel={optionLabel}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.chosen]}
+          style={[styles.segment, !isSnug && styles.sharing, option === value && styles.chosen]}
         >
           <AppText
             preset="label"
-            tone={option === value ? 'card' : 'text'}
+            tone={option === value ? 'text' : 'muted'}
             maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
             style={styles.label}
           >
@@ -59,5 +69,6 @@ Segments.propTypes = {
   options: PropTypes.arrayOf(PropTypes.arrayOf(optionValue)).isRequired,
   value: optionValue.isRequired,
   onChange: PropTypes.func.isRequired,
+  isSnug: PropTypes.bool,
   style: styleShape,
 };

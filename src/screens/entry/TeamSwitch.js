@@ -27,7 +27,13 @@ export default function TeamSwitch() {
   };
   return (
     <>
-      <Segments label={`Enter ${step}`} options={OPTIONS} value={isByTeam} onChange={choose} />
+      <Segments
+        label={`Enter ${step}`}
+        options={OPTIONS}
+        value={isByTeam}
+        onChange={choose}
+        isSnug
+      />
       {question && <ConfirmDialog {...question} />}
     </>
   );
