@@ -30,7 +30,8 @@ const useStyles = themedStyles((palette) => ({
   keysBeside: { width: KEYS_WIDTH },
   keys: { gap: KEY_GAP },
   tallHead: { paddingVertical: space.sm },
-  head: { ...inRow, flexGrow: 1, flexShrink: 1, gap: space.sm, paddingLeft: space.sm },
+  headBeside: { flex: 1 },
+  head: { ...inRow, gap: space.sm, paddingLeft: space.sm },
   about: { ...wrapping, flex: 1, alignContent: 'center', columnGap: space.sm },
   words: { maxWidth: '100%' },
   dot: { width: 10, height: 10, borderRadius: 5 },
@@ -65,7 +66,7 @@ export default function EntryRow({ step, rowId, isTwoColumns, isFlat, isTall }) 
       testID={`entry-${slug}`}
       style={[styles.row, isTwoColumns && styles.half, isFlat && styles.flat]}
     >
-      <View style={[styles.head, isTall && styles.tallHead]}>
+      <View style={[styles.head, isTall && styles.tallHead, isFlat && styles.headBeside]}>
         <View style={[styles.dot, { backgroundColor }]} />
         <View style={[styles.about, { minHeight }]}>
           <AppText preset="strong" numberOfLines={1} style={styles.words}>
