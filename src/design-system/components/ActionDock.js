@@ -14,10 +14,11 @@ import PushButton from './PushButton';
 const useStyles = themedStyles((palette) => ({
   dock: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
   column: { gap: 2, paddingVertical: space.xs + 2 },
-  line: { ...inRow, gap: space.lg },
+  line: { ...inRow, justifyContent: 'flex-end', gap: space.lg },
   words: { paddingHorizontal: space.xs, gap: 2 },
-  wordsBeside: { flex: 3 },
-  buttonsBeside: { flex: 2, minWidth: 280 },
+  wordsBeside: { flex: 1 },
+  // On a phone, `flex` would add its share to this least width.
+  buttonsBeside: { width: '40%', minWidth: 280 },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));
@@ -31,7 +32,7 @@ export default function ActionDock({ actions, children = null }) {
     <View style={styles.dock}>
       <View style={[page, styles.column, isSideways && styles.line]}>
         {children && (
-          <View style={[styles.words, isSideways && styles.wordsBeside]}>
+          <View testID="dock-words" style={[styles.words, isSideways && styles.wordsBeside]}>
             <CappedTextScale cap="slot">{children}</CappedTextScale>
           </View>
         )}
