@@ -11,6 +11,7 @@ import PropTypes from 'prop-types';
 import { storeShape } from './src/components/recordShapes';
 import { SchemeContext } from './src/design-system/appearance';
 import SpotShield from './src/design-system/components/SpotShield';
+import SystemTextScale from './src/design-system/components/SystemTextScale';
 import { palettes } from './src/design-system/palettes';
 import useToastLifetimes from './src/hooks/useToastLifetimes';
 import LaunchGate from './src/navigation/LaunchGate';
@@ -44,7 +45,9 @@ export default function App({ store = deviceStore, windowMetrics = initialWindow
         <StoreContext.Provider value={store}>
           <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
           <GestureHandlerRootView>
-            <LaunchGate />
+            <SystemTextScale>
+              <LaunchGate />
+            </SystemTextScale>
           </GestureHandlerRootView>
           <SpotShield />
         </StoreContext.Provider>

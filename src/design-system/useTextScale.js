@@ -1,8 +1,8 @@
-import { useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ScaleCapContext } from './components/CappedTextScale';
+import { createContext, useContext } from 'react';
 
-/** How much larger the system makes the text here, for a place that keeps one height. */
+export const TextScaleContext = createContext(1);
+
+/** How much larger the system's setting makes the text here. */
 export default function useTextScale() {
-  return Math.min(useWindowDimensions().fontScale, useContext(ScaleCapContext));
+  return useContext(TextScaleContext);
 }

@@ -1,5 +1,6 @@
 /**
  * All text in the app: a preset for the type, a tone for the colour.
+ * It applies the system's text size itself, since Android caps a font's size but not its line's height.
  */
 
 import { useContext } from 'react';
@@ -9,7 +10,8 @@ import { themedStyles } from '../appearance';
 import { TONES } from '../palettes';
 import { styleShape, toneShape } from '../propShapes';
 import { isLarge, MAX_FONT_SCALE, textPresets } from '../typography';
-import { ScaleCapContext } from './CappedTextScale';
+import useTextScale from '../useTextScale';
+import { ZoomContext } from '../zoom';
 
 const presets = StyleSheet.create(textPresets);
 
@@ -17,18 +19,31 @@ const useTones = themedStyles((palette) =>
   Object.fromEntries(TONES.map((tone) => [tone, { color: palette[tone] }])),
 );
 
+const scaled = ({ fontSize, lineHeight }, by) =>
+  by !== 1 && { fontSize: fontSize * by, lineHeight: lineHeight * by };
+
 export default function AppText({
   preset = 'body',
   tone = 'text',
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAX_FONT_SCALE.roomy,
   style = undefined,
   ...textProps
 }) {
   const tones = useTones();
-  const cap = useContext(ScaleCapContext);
+  const cap = isLarge(preset) ? MAX_FONT_SCALE.tight : MAX_FONT_SCALE.roomy;
+  const scale = Math.min(useTextScale(), cap, maxFontSizeMultiplier);
+  const look = [
+    presets[preset],
+    scaled(textPresets[preset], useContext(ZoomContext)),
+    tones[tone],
+    style,
+  ];
+  const isScaled = allowFontScaling && scale !== 1;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge(preset) ? Math.min(cap, MAX_FONT_SCALE.tight) : cap}
-      style={[presets[preset], tones[tone], style]}
+      allowFontScaling={false}
+      style={isScaled ? [look, scaled(StyleSheet.flatten(look), scale)] : look}
       {...textProps}
     />
   );
@@ -37,5 +52,7 @@ export default function AppText({
 AppText.propTypes = {
   preset: PropTypes.oneOf(Object.keys(textPresets)),
   tone: toneShape,
+  allowFontScaling: PropTypes.bool,
+  maxFontSizeMultiplier: PropTypes.number,
   style: styleShape,
 };

@@ -3,15 +3,13 @@
  * effect on the text inside, so that words stay whole and scores stay on the screen.
  */
 
-import { createContext, useContext } from 'react';
 import PropTypes from 'prop-types';
 import { MAX_FONT_SCALE } from '../typography';
-
-export const ScaleCapContext = createContext(MAX_FONT_SCALE.roomy);
+import useTextScale, { TextScaleContext } from '../useTextScale';
 
 export default function CappedTextScale({ cap = 'tight', children }) {
-  const lowest = Math.min(MAX_FONT_SCALE[cap], useContext(ScaleCapContext));
-  return <ScaleCapContext.Provider value={lowest}>{children}</ScaleCapContext.Provider>;
+  const lowest = Math.min(MAX_FONT_SCALE[cap], useTextScale());
+  return <TextScaleContext.Provider value={lowest}>{children}</TextScaleContext.Provider>;
 }
 
 CappedTextScale.propTypes = {
