@@ -76,9 +76,15 @@ export const textOf = (testId) => flatten(screen.getByTestId(testId));
 
 export const textsOf = (testId) => screen.queryAllByTestId(testId).map(flatten);
 
-export const shownTotals = () => textsOf(/^total-\d/);
+const textsBySide = (pattern) =>
+  screen
+    .queryAllByTestId(pattern)
+    .sort((a, b) => a.props.testID.localeCompare(b.props.testID))
+    .map(flatten);
 
-export const shownBags = () => textsOf(/^bags-\d/).map((text) => parseInt(text, 10));
+export const shownTotals = () => textsBySide(/^total-\d/);
+
+export const shownBags = () => textsBySide(/^bags-\d/).map((text) => parseInt(text, 10));
 
 export const shownValues = () => textsOf(/^value-/);
 

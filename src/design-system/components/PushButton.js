@@ -2,13 +2,17 @@
  * A button with a label. Unless given, its testID is the label in kebab case.
  */
 
+import { useContext } from 'react';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { styleShape } from '../propShapes';
 import { centred, RADIUS, space } from '../tokens';
+import { ZoomContext } from '../zoom';
 import AppText from './AppText';
 import Tappable from './Tappable';
 import CappedTextScale from './CappedTextScale';
+
+const BOX_HEIGHT = 48;
 
 const LABEL_TONES = {
   primary: 'onPrimary',
@@ -20,13 +24,7 @@ const LABEL_TONES = {
 };
 
 const useStyles = themedStyles((palette) => {
-  const boxed = {
-    minHeight: 48,
-    paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderRadius: RADIUS,
-  };
-  const bare = { paddingHorizontal: space.sm };
+  const boxed = { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: RADIUS };
   return {
     button: centred,
     label: { textAlign: 'center' },
@@ -34,8 +32,7 @@ const useStyles = themedStyles((palette) => {
     danger: { ...boxed, backgroundColor: palette.bad },
     disabled: { ...boxed, backgroundColor: palette.key },
     outline: { ...boxed, borderWidth: 2, borderColor: palette.primary },
-    link: bare,
-    dangerLink: bare,
+    bare: { paddingHorizontal: space.sm },
   };
 });
 
@@ -49,6 +46,8 @@ export default function PushButton({
   style = undefined,
 }) {
   const styles = useStyles();
+  const zoom = useContext(ZoomContext);
+  const isLink = kind === 'link' || kind === 'dangerLink';
   const look = disabled ? 'disabled' : kind;
   return (
     <Tappable
@@ -57,7 +56,11 @@ export default function PushButton({
       accessibilityHint={hint}
       disabled={disabled}
       onPress={onPress}
-      style={[styles.button, styles[look], style]}
+      style={[
+        styles.button,
+        isLink ? styles.bare : [styles[look], { minHeight: BOX_HEIGHT * zoom }],
+        style,
+      ]}
     >
       <CappedTextScale>
         <AppText preset="strong" tone={LABEL_TONES[look]} style={styles.label}>
