@@ -1,35 +1,26 @@
 /**
  * One number of a row: filled while it is the row's value, ringed while it would complete the hand.
- * It is a Text alone, since a screen has dozens and a Pressable around each slows its opening.
  */
 
-import { Text } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../../design-system/appearance';
-import { RADIUS, TOUCH_SIZE } from '../../../design-system/tokens';
-import { MAX_FONT_SCALE, textPresets } from '../../../design-system/typography';
+import AppText from '../../../design-system/components/AppText';
+import Tappable from '../../../design-system/components/Tappable';
+import { centred, RADIUS } from '../../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../../design-system/typography';
 import { KEY_RING } from './rowLayout';
-
-const TALL_KEY = 72;
-
-const paddedTo = (height) => ({
-  paddingVertical: (height - textPresets.figure.lineHeight) / 2 - KEY_RING,
-});
 
 const useStyles = themedStyles((palette) => ({
   key: {
-    ...textPresets.figure,
-    ...paddedTo(TOUCH_SIZE),
+    ...centred,
     flex: 1,
-    textAlign: 'center',
     borderRadius: RADIUS,
     borderWidth: KEY_RING,
     borderColor: 'transparent',
-    color: palette.text,
     backgroundColor: palette.key,
   },
-  tall: paddedTo(TALL_KEY),
-  filled: { color: palette.card, backgroundColor: palette.text },
+  tall: { height: 72 },
+  filled: { backgroundColor: palette.text },
   ringed: { borderColor: palette.primary },
   disabled: { opacity: 0.3 },
 }));
@@ -46,14 +37,15 @@ export default function NumberKey({
 }) {
   const styles = useStyles();
   return (
-    <Text
+    <Tappable
       testID={testID}
-      role="button"
-      aria-label={`${number} for ${name}`}
-      aria-disabled={disabled}
+      accessibilityLabel={`${number} for ${name}`}
       accessibilityHint={isRinged ? 'Completes the hand' : undefined}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
-      onPress={disabled ? undefined : () => onPick(number)}
+      accessibilityRole="radio"
+      aria-checked={isFilled}
+      disabled={disabled}
+      isRepeatable
+      onPress={() => onPick(number)}
       style={[
         styles.key,
         isTall && styles.tall,
@@ -62,8 +54,14 @@ export default function NumberKey({
         disabled && styles.disabled,
       ]}
     >
-      {number}
-    </Text>
+      <AppText
+        preset="figure"
+        tone={isFilled ? 'card' : 'text'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
+      >
+        {number}
+      </AppText>
+    </Tappable>
   );
 }
 
