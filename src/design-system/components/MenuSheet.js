@@ -12,11 +12,12 @@ import Overlay from './Overlay';
 
 const CHOICE_ICONS = { true: 'radio-button-on', false: 'radio-button-off' };
 
-export default function MenuSheet({ title, items, onClosed }) {
+export default function MenuSheet({ title, header = null, items, onClosed }) {
   return (
     <Overlay kind="sheet" title={title} onClosed={onClosed}>
       {(close) => (
         <ScrollView>
+          {header}
           {items.map(({ label, detail, icon, tone, isChosen, onPress }, index) => (
             <DescribedButton
               // eslint-disable-next-line react/no-array-index-key -- two players may share a name
@@ -41,6 +42,7 @@ export default function MenuSheet({ title, items, onClosed }) {
 
 MenuSheet.propTypes = {
   title: PropTypes.string.isRequired,
+  header: PropTypes.node,
   items: PropTypes.arrayOf(
     PropTypes.shape({
       label: PropTypes.string.isRequired,
