@@ -14,8 +14,8 @@ import Tappable from './Tappable';
 const LABEL_PADDING = (TOUCH_SIZE - textPresets.strong.lineHeight) / 2;
 
 const styles = StyleSheet.create({
-  row: { ...inRow, minHeight: 52, gap: space.sm, paddingVertical: space.xs },
-  words: { flex: 1 },
+  row: { ...inRow, minHeight: 52, gap: space.sm },
+  words: { flex: 1, paddingVertical: LABEL_PADDING },
   label: { paddingVertical: LABEL_PADDING, marginVertical: -LABEL_PADDING },
 });
 
