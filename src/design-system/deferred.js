@@ -10,18 +10,16 @@ const loaders = [];
 export class NotLoaded extends Error {}
 
 /** `importModule` gives a promise of a module whose default export is the component. */
-export default function deferred(importModule, { isFirst = false } = {}) {
+export default function deferred(importModule) {
   const importOrSayWhy = () =>
     importModule().catch((cause) => {
       throw new NotLoaded(cause.message, { cause });
     });
   // `lazy` alone would draw nothing for a moment even if the module had arrived.
   const loaded = { Component: lazy(importOrSayWhy) };
-  const load = async () => {
+  loaders.push(async () => {
     loaded.Component = (await importModule()).default;
-  };
-  if (isFirst) loaders.unshift(load);
-  else loaders.push(load);
+  });
 
   return function Deferred(props) {
     const [{ Component }] = useState(() => ({ ...loaded }));

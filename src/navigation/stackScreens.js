@@ -10,7 +10,7 @@ import HomeTabs from './HomeTabs';
 export default {
   Tabs: HomeTabs,
   LiveGame: LiveGameScreen,
-  Entry: deferred(() => import('../screens/entry/EntryScreen'), { isFirst: true }),
+  Entry: deferred(() => import('../screens/entry/EntryScreen')),
   Setup: deferred(() => import('../screens/setup/SetupScreen')),
   GameOver: deferred(() => import('../screens/live/GameOverScreen')),
   CorrectRound: deferred(() => import('../screens/entry/CorrectRoundScreen')),

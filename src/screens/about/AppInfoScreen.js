@@ -11,8 +11,8 @@ import Section from '../../design-system/components/Section';
 import LicenceNotices from './LicenceNotices';
 
 export default function AppInfoScreen() {
-  return (
-    <Screen title="About">
+  const header = (
+    <>
       <Panel>
         <AppText preset="headline">{displayName}</AppText>
         <AppText testID="version" tone="muted">{`Version ${version}`}</AppText>
@@ -23,7 +23,11 @@ export default function AppInfoScreen() {
           share a result, save a backup or transfer them to a new phone.
         </AppText>
       </Section>
-      <LicenceNotices />
+    </>
+  );
+  return (
+    <Screen title="About" isList>
+      <LicenceNotices header={header} />
     </Screen>
   );
 }
