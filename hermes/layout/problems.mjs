@@ -9,6 +9,8 @@ const TOUCH_SIZE = 44;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'adjustable'];
 const KEY = /^key-/;
 const LEAST_LETTERS_OF_A_NAME = 2;
+// A longer word, such as an address, may have to be broken.
+const ORDINARY_WORD = /^[^ \n-]{1,13}(?=$|[ \n-])/;
 const PIXEL = 0.34;
 
 const isControl = (view) =>
@@ -45,7 +47,8 @@ function textProblem(view, window, names) {
     (cutAt !== undefined && hasOwnWords(ownWords.slice(cutAt)))
   )
     return `is cut to "${text.slice(0, cutAt)}…"`;
-  if (cutAt === undefined && brokenAt.some((at) => hasOwnWords(ownWords.slice(at).split(' ')[0])))
+  const isOrdinary = (at) => hasOwnWords(ORDINARY_WORD.exec(ownWords.slice(at))?.[0] ?? '');
+  if (cutAt === undefined && brokenAt.some(isOrdinary))
     return 'is broken inside a word or a number';
 
   const ink = inkOf(view);
