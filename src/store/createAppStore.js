@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import backedUpSlice from './slices/backedUpSlice';
 import clockSlice from './slices/clockSlice';
 import gameSlice from './slices/gameSlice';
 import historySlice from './slices/historySlice';
@@ -12,6 +13,7 @@ export default function createAppStore(device) {
     ...clockSlice(set),
     ...toastSlice(set),
     ...storageSlice(set, get, device),
+    ...backedUpSlice(set, get, device),
     ...gameSlice(get),
     ...historySlice(get),
     ...templatesSlice(get),

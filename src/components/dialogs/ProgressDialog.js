@@ -13,6 +13,7 @@ import Overlay from '../../design-system/components/Overlay';
 import ProgressBar from '../../design-system/components/ProgressBar';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
+import { guardLongWork } from '../../services/longWork';
 
 export default function ProgressDialog({ title, run, onResult }) {
   const [controller] = useState(() => new AbortController());
@@ -34,7 +35,9 @@ export default function ProgressDialog({ title, run, onResult }) {
       if (!closing.current) closing.current = new Promise(close);
       return closing.current;
     };
-    const result = await run({ signal: controller.signal, onProgress, clearScreen });
+    const result = await guardLongWork(title, () =>
+      run({ signal: controller.signal, onProgress, clearScreen }),
+    );
     await clearScreen();
     onResult(result);
   };
