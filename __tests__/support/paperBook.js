@@ -53,14 +53,16 @@ export default function countOnPaper(evenings, whoIs) {
   return book;
 }
 
+const COUNTS = 'games wins rounds contracts contractsMade nils nilsMade bags'.split(' ');
+
 /** The app's figures in the same form. */
 export const bookOf = (figures, whoIs) =>
   Object.fromEntries(
-    figures.map(({ owner, names, ...counts }) => [
+    figures.map(({ names, ...counts }) => [
       names
         .map((name) => whoIs.get(name))
         .sort()
         .join('+'),
-      counts,
+      Object.fromEntries(Object.entries(counts).filter(([count]) => COUNTS.includes(count))),
     ]),
   );

@@ -18,7 +18,7 @@ function endingLead(game, next) {
   const change =
     after.length > 1
       ? 'The lead is now tied'
-      : sideDoes(sideById(next, after[0]), 'now leads', 'now lead');
+      : sideDoes(sideById(next, after[0]), 'now leads', 'now lead', 'now ahead');
   return `${change}. The table’s result stands`;
 }
 
