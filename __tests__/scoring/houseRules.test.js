@@ -31,6 +31,12 @@ test.each([
   [{ failedNilTricks: 'ignored' }, ['nil', 3], [2, 4], -69, 1],
   [{ failedNilTricks: 'points', overtricksScore: false }, ['nil', 5], [2, 4], -150, 2],
   [{ overtricksScore: false }, [3, 3], [4, 4], 60, 2],
+  [{ setCosts: 'nothing' }, [3, 3], [3, 2], 0, 0],
+  [{ setCosts: 'nothing' }, [3, 3], [4, 3], 61, 1],
+  [{ setCosts: 'nothing' }, ['nil', 5], [2, 4], -100, 2],
+  [{ setCosts: 'nothing' }, ['nil', 5], [0, 4], 100, 0],
+  [{ setCosts: 'nothing', tenBid: 'both', tenBidPoints: 300 }, [5, 5], [5, 4], 0, 0],
+  [{ setCosts: 'nothing', blindBid: 'both' }, ['blind 8'], [7], 0, 0],
   [{ tenBid: 'made' }, [5, 5], [7, 5], 202, 2],
   [{ tenBid: 'made' }, [5, 5], [5, 4], -100, 0],
   [{ tenBid: 'both' }, [5, 5], [5, 4], -200, 0],
@@ -135,6 +141,11 @@ describe('a side that is out', () => {
     const once = play(newGame({ setLimit: 2 }), { side: 0, points: 450 }, SET_BY_7);
     expect(winnersOf(once)).toEqual([]);
     expect(winnersOf(play(once, SET_BY_7))).toEqual(['Team B']);
+  });
+
+  test('is set even where a set costs nothing', () => {
+    const game = play(newGame({ setLimit: 1, setCosts: 'nothing' }), SET_BY_7);
+    expect([totalsOf(game), winnersOf(game)]).toEqual([[0, 16], ['Team B']]);
   });
 
   test('is not set by a failed nil', () => {

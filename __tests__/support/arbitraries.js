@@ -60,6 +60,7 @@ export const anyRules = fc
     allowBlindNil: mostly(true, fc.boolean()),
     failedNilTricks: fc.constantFrom('bags', 'points', 'help', 'ignored'),
     overtricksScore: fc.boolean(),
+    setCosts: mostly('bid', fc.constant('nothing')),
     minimumBid: mostly(0, fc.nat(6)),
     tenBid: anyDoubling,
     blindBid: anyDoubling,

@@ -68,8 +68,8 @@ export function keepSheet({ sideCount, rules, hands }) {
     if (isMade) {
       totals[side] += worth;
       repeat(won - owed, () => addOvertrick(side));
-    } else {
-      totals[side] -= worth;
+    } else if (!bids.every(isNil)) {
+      if (rules.setCosts !== 'nothing') totals[side] -= worth;
       sets[side] += 1;
       misses[side] += 1;
     }

@@ -20,13 +20,14 @@ function raisingOf(bids, made, rules) {
 
 function contractLine(bids, taken, made, rules) {
   const contract = contractOf(bids);
-  const raisedBy = raisingOf(bids, made, rules);
+  const isFree = !made && rules.setCosts === 'nothing';
+  const raisedBy = isFree ? undefined : raisingOf(bids, made, rules);
   const worth =
     raisedBy === 'tenBidPoints'
       ? rules.tenBidPoints
       : contract * POINTS_PER_BID_TRICK * (raisedBy ? 2 : 1);
   // A renege can set a contract of 0, and -0 is no score.
-  const points = made ? worth : 0 - worth;
+  const loss = isFree ? 0 : 0 - worth;
   return {
     type: 'contract',
     contract,
@@ -34,7 +35,7 @@ function contractLine(bids, taken, made, rules) {
     made,
     isBlind: bids.some(isBlind),
     raisedBy,
-    points,
+    points: made ? worth : loss,
     bags: 0,
   };
 }

@@ -94,6 +94,17 @@ export default [
     example: (rules) => `Bid 6, take 8: ${exampleScore(rules, ['normal', 6, 8])}`,
   },
   {
+    key: 'setCosts',
+    label: 'A set costs',
+    initial: 'bid',
+    options: [
+      ['bid', `${POINTS_PER_BID_TRICK} a trick`],
+      ['nothing', 'Nothing'],
+    ],
+    explain: () => 'You are set if you take fewer tricks than you bid.',
+    example: (rules) => `Bid ${madeAndSet(rules, 'normal', 6)}`,
+  },
+  {
     key: 'minimumBid',
     label: 'Minimum bid',
     initial: 0,

@@ -69,7 +69,7 @@ export default [
       {
         label: 'Contract',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
-        detail: `A side wins that for each trick it bid if it takes at least as many, and loses it if not. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
+        detail: `A side wins that for each trick it bid if it takes at least as many, and ${rules.setCosts === 'nothing' ? 'nothing' : 'loses it'} if not. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
         example: `Bid 4, take 5: ${exampleScore(rules, ['normal', 4, 5])}. Take 3: ${exampleScore(rules, ['normal', 4, 3])}`,
       },
     ],
