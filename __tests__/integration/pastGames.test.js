@@ -105,7 +105,7 @@ test('a correction says that a side had reached the target back then, and play g
   await press('Correct round');
   await fillRows(BIG_HAND[1]);
   expect(textOf('entry-hint')).toBe(
-    'Ann & Cy reached the target in round 1, but only the latest totals decide. End Game offers Finish now',
+    'Ann & Cy reached the target in round 1, but only the latest totals decide. End Game offers Pick a winner',
   );
   await press('Save correction');
   expect([shownTotals(), isShown('Round 3')]).toEqual([['−20', '−130'], true]);

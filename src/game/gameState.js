@@ -9,12 +9,12 @@ export const NO_GAME = 'No game is in progress';
 
 export const isActive = (game) => game?.status === 'active';
 
-/** Whether the table stopped it, with End Game or Finish now, and not the rules. */
+/** Whether the table stopped it, with End Game or Pick a winner, and not the rules. */
 export const wasStopped = (game) => game.status === 'ended' || game.isWinnerNamed;
 
 export const requireActive = (game) => refuseIf(!isActive(game) && NO_GAME);
 
-/** The round being entered. A game that was stopped keeps it, for when it is resumed. */
+/** The round being entered. A game keeps it however it ends, in case play goes on. */
 export function openRoundOf({ rounds }) {
   const last = rounds.at(-1);
   return last && !isFinalized(last) ? last : undefined;

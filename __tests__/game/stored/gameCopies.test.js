@@ -16,8 +16,8 @@ test.each([
   ['the win', one, play(one, BIG_HAND)],
   ['an adjustment', one, play(one, { side: 0, points: -5 })],
   ['End Game', one, endGame(one)],
-  ['Finish now', one, named(0)],
-  ['Finish now after End Game', endGame(one), named(0)],
+  ['Pick a winner', one, named(0)],
+  ['Pick a winner after End Game', endGame(one), named(0)],
   ['a round after Resume', endGame(one), play(resumeGame(endGame(one)), PLAIN_HAND)],
   ['new rules and round 1', fresh, play(updateRules(fresh, { targetScore: 300 }), PLAIN_HAND)],
 ])('%s makes a later state', (_, before, after) => {

@@ -1,41 +1,44 @@
 /**
- * Asks before the game in progress is ended, which is left to `onConfirm`. Once anything is scored,
- * it also offers Finish now, and calls `onFinished` when the game is finished.
+ * Asks before the game in progress is ended, which is left to `onConfirm`. It also offers Pick a
+ * winner, and calls `onFinished` when the game is finished.
  */
 
 import { useState } from 'react';
 import PropTypes from 'prop-types';
+import AppText from '../../design-system/components/AppText';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
-import { hasScores } from '../../game/gameState';
 import { finishGame } from '../../game/moves/lifecycle';
+import { unscoredRoundText } from '../../game/text/consequenceText';
+import { totalsText } from '../../game/text/gameText';
 import { useStoreApi } from '../../store/StoreContext';
-import FinishSheet from './FinishSheet';
-
-const NO_WINNER = 'End Game moves it to History with its current totals and no winner.';
+import WinnerSheet from './WinnerSheet';
 
 export default function EndGameDialog({ title, onConfirm, onFinished = onConfirm, onClosed }) {
   const [{ game, play }] = useState(useStoreApi().getState);
   const [stage, setStage] = useState('asking');
 
-  if (stage === 'finishing') {
+  if (stage === 'picking') {
     const finish = (winnerIds) => {
       const finished = play(finishGame, winnerIds);
       if (finished) onFinished(finished);
     };
-    return <FinishSheet game={game} onFinish={finish} onClosed={onClosed} />;
+    return <WinnerSheet game={game} onFinish={finish} onClosed={onClosed} />;
   }
-  const canFinish = hasScores(game);
+  const unscored = unscoredRoundText(game);
   return (
     <ConfirmDialog
       title={title}
-      message={`${NO_WINNER}${canFinish ? ' With Finish now, the table names a winner.' : ''}`}
+      message="End Game moves it to History with its current totals and no winner."
       confirmLabel="End Game"
-      alternative={
-        canFinish ? { label: 'Finish now', onChosen: () => setStage('chosen') } : undefined
-      }
+      alternative={{ label: 'Pick a winner', onChosen: () => setStage('chosen') }}
       onConfirm={onConfirm}
-      onClosed={stage === 'chosen' ? () => setStage('finishing') : onClosed}
-    />
+      onClosed={stage === 'chosen' ? () => setStage('picking') : onClosed}
+    >
+      <AppText testID="ending-totals" preset="strong">
+        {totalsText(game)}
+      </AppText>
+      {unscored !== '' && <AppText testID="unscored-round">{unscored}</AppText>}
+    </ConfirmDialog>
   );
 }
 

@@ -5,7 +5,7 @@
 import { firstStamp } from '../stored/changes';
 import { FORMAT } from '../stored/formats';
 import { settle } from '../round/rescore';
-import { hasScores, requireActive, wasStopped } from '../gameState';
+import { requireActive, wasStopped } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setupSchemas';
 import { endTimeOf, newId } from '../idsAndClock';
@@ -66,13 +66,12 @@ export function endGame(game) {
   return { ...game, status: 'ended', endedAt: endTimeOf(game) };
 }
 
-/** Finish now: the table names the winners. */
+/** Pick a winner: the table names the winners. */
 export function finishGame(game, chosenIds) {
   const ended = endGame(game);
   const winnerSideIds = sidesOf(game)
     .map(({ id }) => id)
     .filter((id) => chosenIds.includes(id));
-  refuseIf(!hasScores(game) && 'Nothing has been scored yet');
   refuseIf(winnerSideIds.length === 0 && 'Choose who won');
   return { ...ended, status: 'finished', winnerSideIds, isWinnerNamed: true };
 }

@@ -38,7 +38,7 @@ function passedEndingText(game, next) {
   return joinParts(
     [
       `${what} in round ${after.round.index}, but only the latest totals decide`,
-      isActive(next) && 'End Game offers Finish now',
+      isActive(next) && 'End Game offers Pick a winner',
     ],
     '. ',
   );
@@ -56,6 +56,14 @@ export function consequenceText(game, next) {
     ],
     '. ',
   );
+}
+
+/** For a game that is about to be stopped. */
+export function unscoredRoundText(game) {
+  const round = openRoundOf(game);
+  return round && hasEntries(round)
+    ? `Round ${round.index} is not scored, because it has not been finalized.`
+    : '';
 }
 
 export function roundDeletionText(game, round) {
