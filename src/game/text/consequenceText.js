@@ -7,8 +7,10 @@ import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { bidsItself, hasEntries } from '../round/roundShape';
 import { passedEndingOf } from '../round/scoreSheet';
 import { sideById } from '../seating';
-import { inlineName, joinParts, sideDoes } from '../words';
+import { inlineName, joinParts, listSides, sideDoes } from '../words';
 import { outcomeText } from './gameText';
+
+const winnersText = (game) => listSides(game.winnerSideIds.map((id) => sideById(game, id)));
 
 function endingLead(game, next) {
   if (game.status !== 'finished') return 'This ends the game';
@@ -57,6 +59,16 @@ export function consequenceText(game, next) {
     '. ',
   );
 }
+
+/** What Resume does to a stopped game's result, if anything. */
+export const resumeText = (game, next) =>
+  joinParts(
+    [
+      game.isWinnerNamed && `This takes back the win that the table gave to ${winnersText(game)}`,
+      !isActive(next) && `The score ends the game at once: ${outcomeText(next)}`,
+    ],
+    '. ',
+  );
 
 /** For a game that is about to be stopped. */
 export function unscoredRoundText(game) {

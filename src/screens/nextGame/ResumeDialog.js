@@ -1,16 +1,17 @@
 /**
- * What Resume must ask first: to end the game in progress, or that the rules end this one at once.
+ * What Resume must ask first: its `warning` of what becomes of the result, or else to end the game
+ * in progress.
  */
 
 import PropTypes from 'prop-types';
 import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 
-export default function ResumeDialog({ ending = '', ...answers }) {
-  return ending ? (
+export default function ResumeDialog({ warning = '', ...answers }) {
+  return warning ? (
     <ConfirmDialog
       title="Resume this game?"
-      message={`${ending}.`}
+      message={`${warning}.`}
       confirmLabel="Resume"
       {...answers}
     />
@@ -19,4 +20,4 @@ export default function ResumeDialog({ ending = '', ...answers }) {
   );
 }
 
-ResumeDialog.propTypes = { ending: PropTypes.string };
+ResumeDialog.propTypes = { warning: PropTypes.string };
