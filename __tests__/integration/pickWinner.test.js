@@ -75,11 +75,15 @@ test('the leader starts chosen, a tap picks one side alone, and the win counts',
     'Ben & Di win',
     'After 1 round · The table named the winner',
   ]);
-  await relaunch(device);
+  const { store } = await relaunch(device);
   await press('History', 'Players');
   expect(textOf('record-0')).toContain('Ben1 of 1');
   await tap('tab-games');
   await press('Resume');
+  expect(isShown('This takes back the win that the table gave to Ben & Di.')).toBe(true);
+  await press('Cancel');
+  expect(winnersOf(store.getState().game)).toEqual(['Team B']);
+  await press('Resume', 'Resume');
   expect([shownTotals(), textsOf(/^contract-/)]).toEqual([
     ['71', '50'],
     ['Bid 4', 'Bid 6'],
@@ -107,6 +111,6 @@ test('a correction keeps the named winner, and says that the lead changed', asyn
   expect(textOf('entry-hint')).toBe('Ben & Di now lead. The table’s result stands: Ann & Cy win');
   await press('Save correction');
   expect([textOf('winner'), shownTotals()]).toEqual(['Ann & Cy win', ['−70', '52']]);
-  await press('Resume');
+  await press('Resume', 'Resume');
   expect(isShown('Enter Tricks')).toBe(true);
 });

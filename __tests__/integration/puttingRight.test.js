@@ -152,18 +152,19 @@ describe('Adjust score', () => {
     expect(shownTotals()).toEqual(['71', '50']);
   });
 
-  test('names what is wrong, and says first that it ends the game and drops the open round', async () => {
+  test('names what is wrong, and says first that it ends the game, which an undo takes back', async () => {
     await launchWith(withBids(newGame(), [1, 2, 3, 4]));
     await press('Adjust score', 'Save');
     expect(isShown('Enter points, bags or both')).toBe(true);
     await type('adjust-points', '1001');
     expect(isShown('Enter a whole number from 0 to 1000')).toBe(true);
     await type('adjust-points', '500');
-    expect(textOf('consequence')).toBe(
-      'This ends the game: Ann & Cy win. The bids and tricks of round 1 are dropped',
-    );
+    expect(textOf('consequence')).toBe('This ends the game: Ann & Cy win');
     await press('Save');
     expect([textOf('winner'), isShown('Correct round')]).toEqual(['Ann & Cy win', false]);
+    await tap('adjustment-1');
+    await press('Delete', 'Delete', 'Enter Tricks');
+    expect(isShown('Round 1 tricks')).toBe(true);
   });
 
   test('that is already past a lowered target makes Update Rules ask first', async () => {
@@ -177,18 +178,11 @@ describe('Adjust score', () => {
   });
 });
 
-test('a correction that ends the game says that the open round is dropped', async () => {
-  await launchWith(
-    withBids(
-      play(newGame({ targetScore: 100 }), [
-        [6, 1, 6, 0],
-        [6, 2, 5, 0],
-      ]),
-      [1, 2, 3, 4],
-    ),
-  );
+test('with a rising deal, deleting the last round says that the open one is dropped', async () => {
+  const rising = newGame({ roundStyle: 'progressive', risingDeal: true });
+  const hand = [1, 0, 0, 0];
+  await launchWith(withBids(play(rising, [hand, hand]), [1, 1, 0, 0]));
   await tap('round-1');
-  await press('Correct round');
-  await fillRows({ 1: 1, 2: 6 });
-  expect(textOf('entry-hint')).toContain('The bids and tricks of round 2 are dropped');
+  await press('Delete round');
+  expect(isShown(/The bids and tricks of round 2 are dropped/)).toBe(true);
 });

@@ -109,16 +109,17 @@ test('killed at any call while an older game is resumed, every game is whole and
   await readAll(app, 'history');
   const {
     points,
-    result: [ended],
+    result: [ended, resumed],
   } = await killPointsOf(device, () => [app.endGame(), app.playOn(stopped.id, resumeGame)]);
   const stages = [
     [live, stopped],
     [ended, stopped],
-    [ended, older],
+    [ended, resumed],
   ].map((two) => byId([...two, ...others]));
   for (const point of points) {
     const reopened = await launchStore(memoryDevice(point));
     expect(stages).toContainEqual(byId([reopened.game, ...(await readAll(reopened, 'history'))]));
   }
-  expect((await launchStore(device)).game).toEqual(older);
+  expect((await launchStore(device)).game).toEqual(resumed);
+  expect(resumed.rounds).toEqual(older.rounds);
 });

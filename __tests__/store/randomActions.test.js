@@ -60,8 +60,8 @@ function createModel(setup) {
     model.hands = hands;
     const [top, second] = sheet().totals.sort((a, b) => b - a);
     model.isOver = top >= model.rules.targetScore && top > second;
-    if (model.isOver) Object.assign(model, { bids: [], tricks: [], areBidsSaved: false });
   };
+  const isCounting = () => !model.isOver && model.areBidsSaved;
   const isBidding = () => !model.isOver && !model.areBidsSaved;
 
   return Object.assign(model, {
@@ -71,7 +71,7 @@ function createModel(setup) {
         model.bids[seat] = value;
       }),
     setTricks: (seat, value) =>
-      when(model.areBidsSaved && isCount(value), () => {
+      when(isCounting() && isCount(value), () => {
         model.tricks[seat] = value;
       }),
     saveBids: () =>
@@ -79,11 +79,11 @@ function createModel(setup) {
         model.areBidsSaved = true;
       }),
     reopenBids: () =>
-      when(model.areBidsSaved, () => {
+      when(isCounting(), () => {
         model.areBidsSaved = false;
       }),
     finalizeRound: () =>
-      when(model.areBidsSaved && addsUp(filled(model.tricks, 0)), () => {
+      when(isCounting() && addsUp(filled(model.tricks, 0)), () => {
         const hand = [model.bids, filled(model.tricks, 0)];
         Object.assign(model, { bids: [], tricks: [], areBidsSaved: false });
         score([...model.hands, hand]);

@@ -1,7 +1,10 @@
 import fc from 'fast-check';
+import { finalizedRoundsOf, isActive } from '../../../src/game/gameState';
 import { correctRound } from '../../../src/game/moves/correction';
+import { chooseDealer } from '../../../src/game/moves/entry';
 import { endGame } from '../../../src/game/moves/lifecycle';
 import { updateRules } from '../../../src/game/moves/ruleChange';
+import { parseStoredGame } from '../../../src/game/stored/storedGame';
 import { anyHand, anyTable, SEEDED } from '../../support/arbitraries';
 import {
   bagsOf,
@@ -22,7 +25,10 @@ const correct = (game, index, hand) => correctRound(game, roundAs(game, index, h
 const withoutStamps = (game) => ({
   ...game,
   endedAt: Boolean(game.endedAt),
-  rounds: game.rounds.map((round) => ({ ...round, id: '' })),
+  rounds: (isActive(game) ? game.rounds : finalizedRoundsOf(game)).map((round) => ({
+    ...round,
+    id: '',
+  })),
 });
 
 test('a corrected game equals the same game entered right the first time', () => {
@@ -63,11 +69,13 @@ test('later bags and penalties follow, and the round in progress is untouched', 
   expect(corrected.rounds[2]).toBe(game.rounds[2]);
 });
 
-test('new totals that reach the target end the game and drop the round in progress', () => {
-  const game = withBids(play(newGame({ targetScore: 100 }), PLAIN_HAND), [1, 2, 3, 4]);
+test('new totals that reach the target end the game, which keeps its open round for an undo', () => {
+  const open = withBids(play(newGame({ targetScore: 100 }), PLAIN_HAND), [1, 2, 3, 4]);
+  const game = chooseDealer(open, open.players[2].id);
   const corrected = correct(game, 1, BIG_HAND);
   expect(winnersOf(corrected)).toEqual(['Team A']);
-  expect(corrected.rounds).toHaveLength(1);
+  expect(parseStoredGame(corrected)).toEqual(corrected);
+  expect(correct(corrected, 1, PLAIN_HAND)).toEqual(game);
 });
 
 test('only the latest totals decide the end', () => {
@@ -104,11 +112,10 @@ test('a correction obeys the rules of the game', () => {
   expect(() => correct(game, 2, PLAIN_HAND)).toThrow('Only a finalized round');
 });
 
-test('a game that was ended early is rescored, and stays ended with no winner', () => {
-  const corrected = correct(endGame(play(newGame({ targetScore: 100 }), PLAIN_HAND)), 1, BIG_HAND);
-  expect([corrected.status, totalsOf(corrected), winnersOf(corrected)]).toEqual([
-    'ended',
-    [120, 10],
-    [],
-  ]);
+test.each([
+  ['short of its target stays ended', NINE_BAGS, ['ended', [29, 20], []]],
+  ['past its target is won', BIG_HAND, ['finished', [120, 10], ['Team A']]],
+])('a game that was ended early and is corrected to %s', (_, hand, expected) => {
+  const corrected = correct(endGame(play(newGame({ targetScore: 100 }), PLAIN_HAND)), 1, hand);
+  expect([corrected.status, totalsOf(corrected), winnersOf(corrected)]).toEqual(expected);
 });

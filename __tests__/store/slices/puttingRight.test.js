@@ -99,7 +99,6 @@ test('after any corrections, deletions, adjustments and dealers, the game is as 
 
       for (const [name, ...args] of commands) {
         RUN[name](...args);
-        named.length = rounds().length + Number(isLive());
         const { game } = app;
         expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(paperSheet(table));
         expect(game.winnerSideIds).toEqual(

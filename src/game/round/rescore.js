@@ -3,7 +3,7 @@
  */
 
 import { findEnding, sideDeltasOf } from '../../scoring';
-import { isActive, openRoundOf, wasStopped } from '../gameState';
+import { isActive, openRoundOf } from '../gameState';
 import { endTimeOf, newId } from '../idsAndClock';
 import { MAX_ROUNDS } from '../rules';
 import { sidesOf } from '../seating';
@@ -11,8 +11,9 @@ import { bidsItself } from './roundShape';
 import { replayGame } from './scoreSheet';
 
 /**
- * The game rescored, with the status and winners that its latest totals give it. A game that was
- * stopped keeps its own. It takes no id and reads no clock, so a screen may use it as a preview.
+ * The game rescored, with the status and winners that its latest totals give it. A named winner
+ * stands, and a game that was ended early stays so unless it is now won. It takes no id and reads
+ * no clock, so a screen may use it as a preview.
  */
 export function judge(game) {
   const sides = sidesOf(game);
@@ -29,15 +30,14 @@ export function judge(game) {
     totals: standing.totals,
     bags: standing.bags,
   };
-  if (wasStopped(game)) return rescored;
+  if (game.isWinnerNamed) return rescored;
   const { winnerSideIds } = findEnding({
     ...standing,
     roundsPlayed: played.length,
     rules: game.rules,
   });
-  return winnerSideIds.length > 0
-    ? { ...rescored, winnerSideIds, status: 'finished', rounds: played }
-    : { ...rescored, winnerSideIds, status: 'active' };
+  const undecided = game.status === 'ended' ? 'ended' : 'active';
+  return { ...rescored, winnerSideIds, status: winnerSideIds.length > 0 ? 'finished' : undecided };
 }
 
 /** A round with nothing entered, in the rows that the table last chose. */

@@ -10,6 +10,11 @@ import { sideById } from '../seating';
 import { inlineName, joinParts, listSides, sideDoes } from '../words';
 import { outcomeText } from './gameText';
 
+const UNDECIDED = {
+  active: 'The game is no longer over: play goes on',
+  ended: 'The game becomes undecided: it has no winner, and can be resumed',
+};
+
 const winnersText = (game) => listSides(game.winnerSideIds.map((id) => sideById(game, id)));
 
 function endingLead(game, next) {
@@ -26,8 +31,10 @@ function endingLead(game, next) {
 
 /** What a player should know before a move that turns `game` into `next`. */
 export function endingText(game, next) {
-  if (next.status === 'finished') return `${endingLead(game, next)}: ${outcomeText(next)}`;
-  return game.status === 'finished' ? 'The game is no longer over: play goes on' : '';
+  if (next.status !== 'finished') return game.status === 'finished' ? UNDECIDED[next.status] : '';
+  if (game.status === 'ended' && next.winnerSideIds.length === 1)
+    return `This wins the game for ${winnersText(next)}`;
+  return `${endingLead(game, next)}: ${outcomeText(next)}`;
 }
 
 function passedEndingText(game, next) {
@@ -46,7 +53,7 @@ function passedEndingText(game, next) {
   );
 }
 
-/** As `endingText`, for a change to the past, which may also cost the open round its numbers. */
+/** As `endingText`, for a change to the past. A smaller deal also costs the open round its numbers. */
 export function consequenceText(game, next) {
   const [before, after] = [game, next].map(openRoundOf);
   const isDropped = before && hasEntries(before) && !(after && hasEntries(after));

@@ -26,6 +26,11 @@ export default function PastGameMenu({ game }) {
       icon: 'create-outline',
       onPress: () => navigation.navigate('EditNames', { game }),
     },
+    {
+      label: 'Correct scores',
+      icon: 'options-outline',
+      onPress: () => navigation.navigate('GameOver', { gameId: game.id }),
+    },
     ...(wasStopped(game) ? [{ label: 'Resume', icon: 'play-outline', onPress: resume }] : []),
   ];
   return (
