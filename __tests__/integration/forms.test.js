@@ -32,14 +32,7 @@ const OPENS = {
 test.each([
   ['setup', 'a switch', () => flip('allowNil')],
   ['setup', 'the mode', () => press('Individual')],
-  [
-    'setup',
-    'a house rule',
-    () =>
-      press('House rules')
-        .then(() => tap('rule-tenBid'))
-        .then(() => press('Double if made', 'Back')),
-  ],
+  ['setup', 'a house rule', () => press('House rules', 'Lose 3 tricks', 'Back')],
   ['a template', 'a switch', () => flip('validateTricks')],
   ['a template', 'the number of teams', () => press('3 teams')],
   ['Update Rules', 'a switch', () => flip('bagPenaltyOn')],

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { newGame, play, withBids } from '../support/games';
 import {
   button,
@@ -11,16 +11,26 @@ import {
   openMenuItem,
   playHand,
   press,
+  settle,
   shownTotals,
   shownValues,
   tap,
+  testIdsOf,
   textOf,
   textsOf,
   type,
   valueOf,
 } from '../support/phone';
 
-const choose = (key, option) => tap(`rule-${key}`).then(() => press(option));
+async function choose(key, option) {
+  fireEvent.press(within(screen.getByTestId(`rule-${key}`)).getByLabelText(option));
+  await settle();
+}
+
+async function turn(key, isOn) {
+  fireEvent(screen.getByTestId(`switch-${key}`), 'valueChange', isOn);
+  await settle();
+}
 
 describe('in setup', () => {
   let store;
@@ -30,40 +40,129 @@ describe('in setup', () => {
     await press('New Game');
   });
 
-  test('each house rule shows an example from the engine, and View Rules lists those in force', async () => {
+  test('the rules stand in their groups, and each says what it does while it is off', async () => {
+    await press('House rules');
+    const keysIn = (title) =>
+      within(screen.getByTestId(`group-${title}`))
+        .getAllByTestId(/^rule-/)
+        .map(({ props }) => props.testID.slice('rule-'.length));
+    expect(['Bidding', 'Scoring', 'Ending'].map(keysIn)).toEqual([
+      ['minimumBid', 'blindBid', 'blindDeficit', 'firstHandBidsItself'],
+      ['tenBid', 'setCosts', 'overtricksScore', 'failedNilTricks', 'renege'],
+      ['losingScore', 'setLimit', 'roundLimit'],
+    ]);
+    expect(textOf('rule-blindBid')).toBe(
+      'Blind bidsBid 6 or more before you see your cards, for double points.OffIf madeMade or set',
+    );
+    expect(testIdsOf(/^(example|number)-/)).toEqual([]);
+  });
+
+  test('a rule is chosen in place and shows its example, and View Rules lists those in force', async () => {
     await type('rule-nilValue', '50');
     await press('House rules');
-    expect(textOf('rule-failedNilTricks')).toContain(
-      'Nil takes 1, partner bids 4 and takes 3: −90 and 1 bag',
-    );
     await choose('failedNilTricks', 'Help partner');
-    expect(textOf('rule-failedNilTricks')).toContain('takes 3: −10Help partner');
-    await choose('tenBid', 'Double either way');
-    expect(textOf('rule-tenBid')).toContain('Bid 10, take 10: +200. Take 9: −200');
-    await tap('rule-losingScore');
-    await type('house-rule-number', '20');
-    expect(isShown('Enter a whole number from −1000 to −50')).toBe(true);
-    await type('house-rule-number', '250');
-    await press('Save', 'Back');
-    expect(textOf('house-rules')).toContain('3 in use');
+    await choose('tenBid', 'Made or set');
+    await turn('losingScore', true);
+    await type('number-losingScore', '20');
+    expect([
+      isShown('Enter a whole number from −1000 to −50'),
+      textsOf('example-losingScore'),
+    ]).toEqual([true, []]);
+    await type('number-losingScore', '250');
+    await turn('firstHandBidsItself', true);
+    expect(textsOf(/^example-/)).toEqual([
+      'Take 7: +70',
+      'Bid 10, take 10: +200. Take 9: −200',
+      'Nil takes 1, partner bids 4 and takes 3: −10',
+      'At −250 points you lose. At −249 you play on',
+    ]);
+    await press('Back');
+    expect(textOf('house-rules')).toContain('4 in use');
     await press('Start');
-    expect(store.getState().game.rules).toMatchObject({
+    expect(store.getState().game.rules).toEqual({
+      ...newGame().rules,
+      nilValue: 50,
       failedNilTricks: 'help',
       tenBid: 'both',
       losingScore: -250,
+      firstHandBidsItself: true,
     });
     await openMenuItem('View Rules');
+    expect(textOf('group-Ending')).toContain('Losing score−250Fall this low, and you lose.');
+    expect(['Help partner', 'Ten for 200', 'Minimum bid'].map(isShown)).toEqual([
+      true,
+      true,
+      false,
+    ]);
+  });
+
+  test('a number keeps what was typed while it is off, and counts only while it is on', async () => {
+    await press('House rules');
+    await turn('roundLimit', true);
+    await type('number-roundLimit', '9');
+    await turn('roundLimit', false);
+    await turn('roundLimit', true);
+    expect(valueOf('number-roundLimit')).toBe('9');
+    await type('number-roundLimit', '99');
+    await turn('roundLimit', false);
+    await press('Back', 'Start');
+    expect(store.getState().game.rules.roundLimit).toBe(0);
+  });
+
+  test('Back asks about a mistyped number, whose rule then stays as it was', async () => {
+    await press('House rules');
+    await turn('blindDeficit', true);
+    await press('Back', 'House rules');
+    await choose('setLimit', '2');
+    for (const text of ['25', '250', '2500']) await type('number-blindDeficit', text);
+    await press('Back');
     expect(
-      ['Help partner', 'Ten for 200', /^A side at −250 points or lower is out/, 'Minimum bid'].map(
-        isShown,
+      isShown(
+        'Blind only when behind takes a whole number from 1 to 1000, so it stays as it was: 100.',
       ),
-    ).toEqual([true, true, true, false]);
+    ).toBe(true);
+    await press('Cancel');
+    expect(valueOf('number-blindDeficit')).toBe('2500');
+    await press('Back', 'Discard', 'Start');
+    expect(store.getState().game.rules).toMatchObject({ blindDeficit: 100, setLimit: 2 });
+  });
+
+  test('the options and examples are this table’s', async () => {
+    await press('Individual', 'House rules');
+    expect(['Help partner', 'Give 3 tricks', 'Lose 3 tricks'].map(isShown)).toEqual([
+      false,
+      false,
+      true,
+    ]);
+    await choose('failedNilTricks', 'Ignored');
+    expect(textOf('example-failedNilTricks')).toBe('Bid Nil, take 2: −100');
+    await press('Back', 'Start');
+    await openMenuItem('View Rules');
+    expect([isShown('Bid Nil, take 2: −100'), isShown(/partner/)]).toEqual([true, false]);
+  });
+
+  test('a set that costs nothing is scored and said so, whatever would have doubled it', async () => {
+    await press('House rules');
+    await choose('tenBid', 'Made or set');
+    await choose('setCosts', 'Nothing');
+    expect([isShown('Made or set'), textOf('example-tenBid')]).toEqual([
+      false,
+      'Bid 10, take 10: +200. Take 9: no points',
+    ]);
+    await press('Back', 'Start');
+    await playHand([
+      [5, 2, 5, 1],
+      [5, 2, 4, 2],
+    ]);
+    expect(shownTotals()).toEqual(['0', '31']);
+    await tap('round-1');
+    expect(textOf('breakdown-0')).toContain('Set: took 9 of 100');
   });
 
   test('rules that cannot work together get a message, and no game', async () => {
     await type('rule-tricksPerRound', '8');
     await press('House rules');
-    await choose('tenBid', 'Double if made');
+    await choose('tenBid', 'If made');
     expect(isShown('Ten for 200 needs at least 10 tricks per round')).toBe(true);
     await press('Back', 'Start');
     expect([
@@ -249,10 +348,7 @@ test('View Rules, also on Game Over, states each rule and then its example', asy
   await launchWith(play(newGame({ tenBid: 'both' }), { side: 0, points: 500 }));
   await tap('last-game');
   await press('View Rules');
-  expect(
-    screen.getAllByText(/^A contract of 10|^Bid 10/).map(({ props }) => props.children),
-  ).toEqual([
-    'A contract of 10 or more counts double, made or set. Overtricks score as usual.',
-    'Bid 10, take 10: +200. Take 9: −200',
-  ]);
+  expect(textOf('group-Scoring')).toContain(
+    'Ten for 200Made or setBid 10 or more, and it counts double.Bid 10, take 10: +200. Take 9: −200',
+  );
 });

@@ -7,14 +7,22 @@ import format1 from '../fixtures/format-1.json';
 import memoryDevice from '../support/memoryDevice';
 
 RULES.push({ key: 'renegePenalty', label: 'Renege penalty', initial: 30, range: [10, 90] });
-const withRenegePenalty = (record) => ({
-  ...record,
-  rules: { ...record.rules, renegePenalty: 40 },
+RULES.push({
+  key: 'bostonBonus',
+  label: 'Boston bonus',
+  initial: 50,
+  range: [0, 500],
+  isHouse: true,
 });
-UPGRADES.push({ game: withRenegePenalty, template: withRenegePenalty });
+const withNewRules = (record) => ({
+  ...record,
+  rules: { ...record.rules, renegePenalty: 40, bostonBonus: 0 },
+});
+UPGRADES.push({ game: withNewRules, template: withNewRules });
 
 // The app makes its schemas as it loads, so it loads after the rule is declared.
-const { launch, openMenuItem, press, type, valueOf } = jest.requireActual('../support/phone');
+const { launch, openMenuItem, press, textOf, type, valueOf } =
+  jest.requireActual('../support/phone');
 const { launchStore, readAll } = jest.requireActual('../support/stores');
 
 test('a made-up rule is in setup, with its range, and in View Rules', async () => {
@@ -30,6 +38,18 @@ test('a made-up rule is in setup, with its range, and in View Rules', async () =
   expect(screen.getByText('55')).toBeVisible();
   await press('Back', 'Back');
   expect(screen.getByText(/Renege penalty 55/)).toBeVisible();
+});
+
+test('a made-up house rule with a range and no suggestion is a field, at its default', async () => {
+  const { store } = await launch();
+  await press('New Game', 'House rules');
+  expect([textOf('rule-bostonBonus'), valueOf('number-bostonBonus')]).toEqual([
+    'Boston bonusBoston bonus',
+    '50',
+  ]);
+  await type('number-bostonBonus', '0');
+  await press('Back', 'Start');
+  expect(store.getState().game.rules.bostonBonus).toBe(0);
 });
 
 test('a made-up rule is in every record of format 1', async () => {

@@ -1,3 +1,4 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { newGame, PLAIN_HAND, play, withBids } from '../support/games';
 import {
   fillRows,
@@ -19,16 +20,18 @@ test('a round limit and flat points are chosen in setup, shown, and scored', asy
   await launch();
   await press('New Game', 'House rules');
   expect(isShown('Flat points for ten')).toBe(false);
-  await press('Ten for 200', 'Double if made', 'Flat points for ten', 'Save', 'Round limit');
-  await type('house-rule-number', '2');
-  await press('Save', 'Back', 'Start');
+  fireEvent.press(within(screen.getByTestId('rule-tenBid')).getByLabelText('If made'));
+  for (const key of ['tenBidPoints', 'roundLimit'])
+    fireEvent(await screen.findByTestId(`switch-${key}`), 'valueChange', true);
+  await type('number-roundLimit', '2');
+  await press('Back', 'Start');
   await playHand([
     [5, 1, 6, 1],
     [6, 1, 6, 0],
   ]);
   expect([isShown('Round 2 of 2'), shownTotals()]).toEqual([true, ['201', '−20']]);
   await openMenuItem('View Rules');
-  expect(isShown(/^After round 2 the highest total wins/)).toBe(true);
+  expect(isShown(/^Lead after round 2, and you win/)).toBe(true);
   await press('Back');
   await playHand([
     [5, 1, 6, 2],

@@ -33,6 +33,13 @@ export default function useSchemaForm({ initial, read = asTyped, schema, textPat
       setFocus: methods.setFocus,
       pathsIn,
 
+      /** Calls back with what is typed after each change, until the result is called. */
+      subscribe: (onChange) =>
+        methods.subscribe({
+          formState: { values: true },
+          callback: ({ values }) => onChange(values),
+        }),
+
       /** Sets what is not typed. Other fields of its group may become right or wrong with it. */
       change(path, value) {
         methods.setValue(path, value, { shouldDirty: true });

@@ -4,7 +4,7 @@
 
 import * as z from 'zod/mini';
 import { wholeNumber } from '../valueSchemas';
-import RULES from './declarations';
+import RULES, { GROUPS } from './declarations';
 
 export * from './ruleQueries';
 export { RULES };
@@ -16,6 +16,18 @@ export const DEFAULT_RULES = byKey((rule) => rule.initial);
 export const applies = (rule, rules) => rule.applies?.(rules) ?? true;
 
 export const isInUse = (rule, rules) => applies(rule, rules) && rules[rule.key] !== rule.initial;
+
+/** `{ title, members }` for each group that has any of these rules, or rows of View Rules. */
+export const inGroups = (items) =>
+  GROUPS.map((title) => ({
+    title,
+    members: items.filter(({ group = 'Scoring' }) => group === title),
+  })).filter(({ members }) => members.length > 0);
+
+/** What a rule's wording needs to know of a game's or a setup's seats. */
+export const tableOf = (mode, sideCount) => ({ hasPartners: mode === 'teams', sideCount });
+
+export const optionsAt = (rule, rules, table) => rule.optionsAt?.(rules, table) || rule.options;
 
 export const houseRulesInUse = (rules) =>
   RULES.filter((rule) => rule.isHouse && isInUse(rule, rules));

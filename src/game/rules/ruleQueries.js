@@ -15,6 +15,8 @@ export const allowedNilKinds = (rules) => [
   ...(rules.allowBlindNil ? ['blindNil'] : []),
 ];
 
+export const allowsNils = (rules) => rules.allowNil || rules.allowBlindNil;
+
 export const allowsBid = (rules, { kind }) =>
   ({
     normal: true,

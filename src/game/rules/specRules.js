@@ -4,8 +4,8 @@
 
 import { POINTS_PER_BID_TRICK, POINTS_PER_OVERTRICK, PROGRESSIVE_ROUNDS } from '../../scoring';
 import { countOf, deltaText, onOrOff } from '../words';
+import { commonBid, madeAndSetExample } from './examples';
 import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './ruleQueries';
-import exampleScore from './exampleScore';
 
 const POINT_VALUES = [1, 1000];
 
@@ -17,13 +17,14 @@ const nilRules = (name, meaning, allowKey, valueKey, initial) => [
   {
     key: allowKey,
     label: `${name} allowed`,
+    group: 'Bidding',
     initial: true,
     isUpdatable: true,
-    view: ({ [allowKey]: isAllowed, [valueKey]: worth }) => [
+    view: ({ [allowKey]: isAllowed, [valueKey]: worth }, table) => [
       {
         label: name,
         value: isAllowed ? 'Allowed' : 'Not allowed',
-        detail: isAllowed ? meaning : '',
+        detail: isAllowed ? meaning(table) : '',
         example: isAllowed ? `${deltaText(worth)} if made, ${deltaText(-worth)} if failed` : '',
       },
     ],
@@ -48,6 +49,7 @@ export default [
   {
     key: 'roundStyle',
     label: 'Round style',
+    group: 'Ending',
     initial: 'fixed',
     options: Object.entries(ROUND_STYLES),
     isUpdatable: true,
@@ -68,9 +70,10 @@ export default [
           },
       {
         label: 'Contract',
+        group: 'Scoring',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
-        detail: `A side wins that for each trick it bid if it takes at least as many, and ${rules.setCosts === 'nothing' ? 'nothing' : 'loses it'} if not. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
-        example: `Bid 4, take 5: ${exampleScore(rules, ['normal', 4, 5])}. Take 3: ${exampleScore(rules, ['normal', 4, 3])}`,
+        detail: `Take what you bid, and you win that for each trick bid. Take fewer, and you ${rules.setCosts === 'nothing' ? 'score nothing for it' : 'lose as much'}. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
+        example: madeAndSetExample(rules, commonBid(rules), { over: 1 }),
       },
     ],
     summary: (rules) =>
@@ -89,6 +92,7 @@ export default [
   {
     key: 'risingDeal',
     label: 'Rising deal',
+    group: 'Bidding',
     initial: false,
     isUpdatable: true,
     applies: (rules) => !hasTarget(rules),
@@ -96,14 +100,15 @@ export default [
   },
   ...nilRules(
     'Nil',
-    'A bid to take no tricks, scored apart from a partner’s contract.',
+    ({ hasPartners }) =>
+      `A bid to take no tricks${hasPartners ? ', scored apart from a partner’s bid' : ''}.`,
     'allowNil',
     'nilValue',
     100,
   ),
   ...nilRules(
     'Blind Nil',
-    'A Nil bid before seeing the cards.',
+    () => 'A bid to take no tricks, made before you see your cards.',
     'allowBlindNil',
     'blindNilValue',
     200,
@@ -162,6 +167,7 @@ export default [
   {
     key: 'tricksPerRound',
     label: 'Tricks per round',
+    group: 'Bidding',
     initial: USUAL_TRICKS,
     range: [5, 18],
     isUpdatable: true,

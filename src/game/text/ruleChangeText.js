@@ -38,7 +38,7 @@ const totalChanges = (game, changed) =>
     .filter(({ id }) => game.totals[id] !== changed.totals[id])
     .map(
       (side) =>
-        `${sideDoes(side, 'goes', 'go')} from ${totalText(game.totals[side.id])} to ${totalText(changed.totals[side.id])} points.`,
+        `${sideDoes(side, 'goes', 'go', 'would go')} from ${totalText(game.totals[side.id])} to ${totalText(changed.totals[side.id])} points.`,
     );
 
 /** The question for a change that turns `game` into `changed`, if it needs one. */

@@ -51,7 +51,7 @@ export const lastRulesLabel = (isTaken) => `${isTaken ? 'Using' : 'Use'} last ga
 /** How these rules differ from the defaults, or '' if they do not. */
 export function unusualRulesText(rules) {
   const parts = differingRules(rules, DEFAULT_RULES).map(
-    (rule) => `${rule.label}: ${ruleValueText(rule, rules[rule.key])}`,
+    (rule) => `${rule.label}: ${ruleValueText(rule, rules)}`,
   );
   const unnamed = parts.length - MOST_RULES_NAMED;
   return joinParts([

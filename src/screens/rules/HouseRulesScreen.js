@@ -2,64 +2,68 @@
  * The house rules of the form beneath it, which is handed each change at once.
  */
 
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useEffect } from 'react';
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
 import Screen from '../../components/Screen';
-import { themedStyles } from '../../design-system/appearance';
-import AppText from '../../design-system/components/AppText';
-import LinkRow from '../../design-system/components/LinkRow';
-import Panel from '../../design-system/components/Panel';
-import { space } from '../../design-system/tokens';
-import { applies, RULES } from '../../game/rules';
-import { ruleValueText, ruleWithExample } from '../../game/text/ruleText';
-import HouseRuleChooser from './HouseRuleChooser';
-
-const useStyles = themedStyles((palette) => ({
-  list: { gap: 0, paddingVertical: 0 },
-  item: { paddingVertical: space.xs },
-  ruled: { borderTopWidth: 1, borderColor: palette.line },
-}));
+import ConfirmDialog from '../../design-system/components/ConfirmDialog';
+import {
+  HOUSE_RULES,
+  houseNumbersSchema,
+  houseRulesForm,
+  mistypedRules,
+  readHouseNumbers,
+  readHouseRules,
+} from '../../game/forms/houseRulesForm';
+import { applies, inGroups } from '../../game/rules';
+import { mistypedQuestion } from '../../game/text/ruleText';
+import useDiscardGuard from '../../hooks/useDiscardGuard';
+import useSchemaForm from '../../hooks/useSchemaForm';
+import HouseRule from './HouseRule';
+import RuleGroup from './RuleGroup';
 
 export default function HouseRulesScreen() {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const { formKey, rules } = useRoute().params;
-  const [opened, setOpened] = useState(null);
+  const { formKey, rules: before, table } = useRoute().params;
+  const form = useSchemaForm({
+    initial: houseRulesForm(before),
+    read: readHouseNumbers,
+    schema: houseNumbersSchema,
+    textPaths: (numbers) => Object.keys(numbers.rules).map((key) => `rules.${key}`),
+  });
+  const typed = useWatch({ control: form.control, name: 'rules' });
+  const rules = { ...before, ...readHouseRules(typed, before) };
+  const mistyped = mistypedRules(typed);
+  const guard = useDiscardGuard(mistyped.length > 0);
 
-  const choose = (key, value) => {
-    const houseRules = { [key]: value };
-    navigation.setParams({ rules: { ...rules, ...houseRules } });
-    navigation.dispatch({ ...CommonActions.setParams({ houseRules }), source: formKey });
-  };
+  useEffect(
+    () =>
+      form.subscribe((values) => {
+        const houseRules = readHouseRules(values.rules, before);
+        navigation.dispatch({ ...CommonActions.setParams({ houseRules }), source: formKey });
+      }),
+    [form, before, navigation, formKey],
+  );
 
   return (
     <Screen title="House rules">
-      <Panel style={styles.list}>
-        {RULES.filter((rule) => rule.isHouse && applies(rule, rules)).map((rule, index) => (
-          <View key={rule.key} style={[styles.item, index > 0 && styles.ruled]}>
-            <LinkRow
-              testID={`rule-${rule.key}`}
-              label={rule.label}
-              detail={ruleWithExample(rule, rules)}
-              value={ruleValueText(rule, rules[rule.key])}
-              onPress={() => setOpened(rule)}
+      {inGroups(HOUSE_RULES.filter((rule) => applies(rule, rules))).map(({ title, members }) => (
+        <RuleGroup key={title} title={title}>
+          {members.map((rule) => (
+            <HouseRule
+              key={rule.key}
+              form={form}
+              rule={rule}
+              rules={rules}
+              table={table}
+              isOn={typed.isOn[rule.key] ?? rules[rule.key] === true}
+              isMistyped={mistyped.includes(rule)}
             />
-            {Object.values(rule.conflict?.(rules) ?? {}).map((message) => (
-              <AppText key={message} preset="detail" tone="bad" role="alert">
-                {message}
-              </AppText>
-            ))}
-          </View>
-        ))}
-      </Panel>
-      {opened && (
-        <HouseRuleChooser
-          rule={opened}
-          rules={rules}
-          onChoose={(value) => choose(opened.key, value)}
-          onClosed={() => setOpened(null)}
-        />
+          ))}
+        </RuleGroup>
+      ))}
+      {guard.question && (
+        <ConfirmDialog {...mistypedQuestion(mistyped, before)} {...guard.question} />
       )}
     </Screen>
   );

@@ -8,7 +8,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import LinkRow from '../../../design-system/components/LinkRow';
 import { readRules } from '../../../game/forms/formValues';
-import { houseRulesInUse } from '../../../game/rules';
+import { houseRulesInUse, tableOf } from '../../../game/rules';
 import { formShape } from '../../recordShapes';
 
 export default function HouseRulesRow({ form }) {
@@ -21,15 +21,17 @@ export default function HouseRulesRow({ form }) {
 
   const chosen = params?.houseRules;
   useEffect(() => {
-    Object.entries(chosen ?? {}).forEach(([key, value]) => form.change(`rules.${key}`, value));
+    if (chosen) form.change('rules', { ...form.getValues('rules'), ...chosen });
   }, [chosen, form]);
 
   const open = () => {
     Keyboard.dismiss();
+    const { mode, sideCounts, rules } = form.getValues();
     // The examples need numbers, so one that is half typed gives way to its starting value.
     navigation.navigate('HouseRules', {
       formKey,
-      rules: readRules(form.getValues('rules'), () => false),
+      rules: readRules(rules, () => false),
+      table: tableOf(mode, sideCounts[mode]),
     });
   };
   return (
