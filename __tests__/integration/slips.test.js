@@ -162,12 +162,45 @@ describe('with the bids saved and the tricks counted', () => {
     expect(store.getState().game).toEqual(counted);
   });
 
-  test('a changed bid is kept through a kill, and waits to be saved', async () => {
+  test.each([[['Change bids']], [['Enter Tricks', 'Back to bids']]])(
+    'after %j a changed bid is a draft: the saved ones stand through Back and a kill',
+    async (way) => {
+      await press(...way);
+      await tap('key-0-5');
+      await press('Back', 'Cancel');
+      expect(shownValues()).toEqual(['5', '2', '3', '3']);
+      await press('Back', 'Discard');
+      expect(textsOf(/^contract-/)).toEqual(['Bid 7', 'Bid 5']);
+      await press(...way);
+      await tap('key-0-5');
+      await relaunch(device);
+      await press('Enter Tricks');
+      expect([shownValues(), device.writtenKeys()]).toEqual([['4', '2', '4', '3'], []]);
+      expect(textOf('entry-0')).toContain('Bid 4');
+    },
+  );
+
+  test('Save bids stores the draft, keeps the tricks and asks nothing', async () => {
     await press('Change bids');
     await tap('key-0-5');
+    await press('Save bids');
+    expect(textsOf(/^contract-/)).toEqual(['Bid 8', 'Bid 5']);
+    await relaunch(device);
+    await press('Enter Tricks', 'Finalize');
+    expect(shownTotals()).toEqual(['80', '50']);
+  });
+
+  test('Save bids with nothing changed writes nothing', async () => {
+    await press('Change bids', 'Save bids', 'Enter Tricks', 'Back to bids', 'Save bids');
+    expect([isShown('Round 1 tricks'), device.writtenKeys()]).toEqual([true, []]);
+  });
+
+  test('Clear acts on saved bids at once', async () => {
+    await press('Change bids', 'Clear', 'Clear');
+    await tap('key-0-1');
     await relaunch(device);
     await press('Enter Bids');
-    expect(shownValues()).toEqual(['5', '2', '3', '3']);
+    expect(shownValues()).toEqual(['1', '', '', '']);
   });
 });
 

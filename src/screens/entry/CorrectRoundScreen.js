@@ -7,9 +7,15 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import DiscardDialog from '../../components/dialogs/DiscardDialog';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
-import { changesRound, correctRound, withCorrection } from '../../game/moves/correction';
-import { judge } from '../../game/round/rescore';
+import { openRoundOf } from '../../game/gameState';
+import {
+  changesRound,
+  correctRound,
+  draftCorrection,
+  withCorrection,
+} from '../../game/moves/correction';
 import { consequenceText } from '../../game/text/consequenceText';
+import useCorrection from '../../hooks/useCorrection';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';
@@ -26,28 +32,29 @@ export default function CorrectRoundScreen() {
   const navigation = useNavigation();
   const { roundId } = useRoute().params;
   const store = useStoreApi();
-  const [{ game, play, showNews }] = useState(store.getState);
-  const [entry] = useState(() => createRoundEntryStore(store, { correctedRoundId: roundId }));
+  const { game, preview, apply } = useCorrection();
+  const [entry] = useState(() =>
+    createRoundEntryStore(store, {
+      correction: draftCorrection(game, roundId),
+      afterOf: (draft) => preview(withCorrection(game, openRoundOf(draft))),
+    }),
+  );
   const draft = useStore(entry);
   const guard = useDiscardGuard(changesRound(game, draft.round));
-  const after = draft.results && judge(withCorrection(game, draft.round));
+  const { after } = draft;
 
   const save = () => {
     const { round } = entry.getState();
     const isChanged = changesRound(game, round);
-    const corrected = entry.actions.finish(() => (isChanged ? play(correctRound, round) : game));
+    const corrected = entry.actions.finish(() => (isChanged ? apply(correctRound, round) : game));
     if (!corrected) return;
     guard.release();
     leaveAfterMove(navigation, game, corrected);
-    showNews(isChanged ? `Round ${round.index} corrected` : 'Nothing was changed');
+    store.getState().showNews(isChanged ? `Round ${round.index} corrected` : 'Nothing was changed');
   };
 
   const dock = (
-    <EntryDock
-      finishLabel="Save correction"
-      onSaveBids={entry.actions.saveBidsAndCount}
-      onFinish={save}
-    >
+    <EntryDock finishLabel="Save correction" onFinish={save}>
       <TotalsChange before={game} after={after} />
       <EntryStatus
         endingOf={() => after && consequenceText(game, after)}

@@ -12,7 +12,7 @@ import { uncountedQuestion } from '../../game/text/entryText';
 import useEntry, { useEntryApi } from './useEntry';
 import useRearranging from './useRearranging';
 
-export default function EntryDock({ finishLabel, onSaveBids, onFinish, children }) {
+export default function EntryDock({ finishLabel, onSaveBids = undefined, onFinish, children }) {
   const { getState, actions } = useEntryApi();
   const { ask, askIfItDrops, question } = useRearranging();
   const { isBidding, hasBids, isBlocked } = useEntry(({ game, round }) => ({
@@ -21,12 +21,14 @@ export default function EntryDock({ finishLabel, onSaveBids, onFinish, children 
     isBlocked: Boolean((stepOf(round) === 'bids' ? bidsProblem : tricksProblem)(game, round)),
   }));
 
+  const saveAndCount = () => stepOf(getState().round) === 'bids' && actions.apply(saveBids);
+
   const buttons = isBidding
     ? [
         {
           label: 'Save bids',
           disabled: isBlocked,
-          onPress: () => askIfItDrops(saveBids, onSaveBids),
+          onPress: () => askIfItDrops(saveBids, onSaveBids ?? saveAndCount),
         },
       ]
     : [
@@ -50,7 +52,7 @@ export default function EntryDock({ finishLabel, onSaveBids, onFinish, children 
 
 EntryDock.propTypes = {
   finishLabel: PropTypes.string.isRequired,
-  onSaveBids: PropTypes.func.isRequired,
+  onSaveBids: PropTypes.func,
   onFinish: PropTypes.func.isRequired,
   children: PropTypes.node.isRequired,
 };

@@ -5,6 +5,10 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import DiscardDialog from '../../components/dialogs/DiscardDialog';
+import { saveBids } from '../../game/moves/entry';
+import useDiscardGuard from '../../hooks/useDiscardGuard';
 import { paneLines } from '../../components/scoreboard/SidePane';
 import { outcomeAfter } from '../../game/round/roundPreview';
 import { stepOf } from '../../game/round/roundShape';
@@ -21,27 +25,34 @@ import SideStake from './SideStake';
 
 const titleOf = (round) => `Round ${round.index} ${stepOf(round)}`;
 
-const endingOf = ({ game, results }) =>
-  endingText(game, { ...game, ...outcomeAfter(game, results) });
+const afterOf = (game, results) => ({ ...game, ...outcomeAfter(game, results) });
+const endingOf = ({ game, after }) => endingText(game, after);
 
 export default function EntryScreen() {
   const navigation = useNavigation();
   const { params } = useRoute();
   const store = useStoreApi();
-  const [entry] = useState(() => createRoundEntryStore(store, params));
+  const [entry] = useState(() => createRoundEntryStore(store, { ...params, afterOf }));
   const [{ game, round }] = useState(entry.getState);
-  const { finish, saveBidsAndCount, saveBidsAndFinish } = entry.actions;
+  const { finish } = entry.actions;
+  const guard = useDiscardGuard(useStore(entry, ({ hasDraftBids }) => hasDraftBids));
+
+  const saveAndLeave = () => {
+    if (!finish((apply) => apply(saveBids))) return;
+    guard.release();
+    navigation.goBack();
+  };
 
   // Save bids returns to where the visit came from: the board, or the tricks.
-  const saveBids =
-    stepOf(round) === 'bids' ? () => saveBidsAndFinish() && navigation.goBack() : saveBidsAndCount;
+  const onSaveBids = stepOf(round) === 'bids' ? saveAndLeave : undefined;
+
   const finalize = () => {
     const scored = finish(store.getState().finalizeRound);
     if (scored) leaveAfterMove(navigation, game, scored);
   };
 
   const dock = (
-    <EntryDock finishLabel="Finalize" onSaveBids={saveBids} onFinish={finalize}>
+    <EntryDock finishLabel="Finalize" onSaveBids={onSaveBids} onFinish={finalize}>
       <View style={paneLines}>
         {sidesOf(game).map((side, index) => (
           <SideStake key={side.id} side={side} index={index} />
@@ -56,6 +67,8 @@ export default function EntryScreen() {
       titleOf={titleOf}
       dock={dock}
       locksRules={!areRulesLocked(game.rounds)}
-    />
+    >
+      {guard.question && <DiscardDialog {...guard.question} />}
+    </EntryLayout>
   );
 }

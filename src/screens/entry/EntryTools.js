@@ -29,7 +29,7 @@ export default function EntryTools({ note = '' }) {
   const hasRenege = useEntry(
     ({ game, round }) => stepOf(round) === 'tricks' && allowsRenege(game, round),
   );
-  const askToClear = () => ask(clearQuestion(getState().round), () => actions.play(clearStep));
+  const askToClear = () => ask(clearQuestion(getState().round), () => actions.apply(clearStep));
   return (
     <View style={styles.line}>
       <PushButton label="Clear" kind="link" onPress={askToClear} />

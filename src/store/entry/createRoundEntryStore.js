@@ -1,84 +1,73 @@
 /**
- * One visit to an entry screen, for one round: the live one, or a draft of a finalized one.
- * It is a store of `{ game, round, results }`, with `results` once the hand can be scored.
- * Its `actions` go by the latest state and not a render's, because taps can outrun renders.
+ * One visit to an entry screen, as a store of `{ game, round, hasDraftBids }`, with the `results`
+ * and the game `after` them once the hand can be scored. A `correction` is a draft, and so are saved
+ * bids while they are changed. `actions` go by the latest state, because taps can outrun renders.
  */
 
 import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand';
-import { isActive, openRoundOf, replaceRound } from '../../game/gameState';
-import { draftCorrection } from '../../game/moves/correction';
-import { reopenBids, saveBids } from '../../game/moves/entry';
+import { isActive, openRoundOf } from '../../game/gameState';
+import { reopenBids } from '../../game/moves/entry';
 import { isReadyToScore, previewRound } from '../../game/round/roundPreview';
 import { rowIdsOf, stepOf } from '../../game/round/roundShape';
 import { tick } from '../../services/haptics';
 import attempt from '../attempt';
 import rowActions from './rowActions';
 
-function createDraft(appStore, roundId) {
-  const { game, showError } = appStore.getState();
-  return createStore((set, get) => ({
-    game: draftCorrection(game, roundId),
-    play: (move) =>
-      attempt(() => {
-        set({ game: move(get().game) });
-        return get().game;
-      }, showError),
-  }));
-}
-
-export default function createRoundEntryStore(appStore, { correctedRoundId, opensOnBids } = {}) {
-  const source = correctedRoundId ? createDraft(appStore, correctedRoundId) : appStore;
-  const opened = openRoundOf(source.getState().game);
-  // Saved bids that are only being looked at again stay saved, as `savedRound`.
-  const visit = createStore(() => ({ savedRound: opensOnBids ? opened : null, isOver: false }));
-
-  const isOpen = () => {
-    const { game } = source.getState();
-    return !visit.getState().isOver && isActive(game) && openRoundOf(game)?.id === opened.id;
-  };
+export default function createRoundEntryStore(appStore, { correction, opensOnBids, afterOf }) {
+  const { play: playLive, showError } = appStore.getState();
+  const live = () => appStore.getState().game;
+  const draft = createStore(() => correction ?? (opensOnBids ? reopenBids(live()) : null));
+  const current = () => draft.getState() ?? live();
+  const roundId = openRoundOf(current()).id;
+  let isOver = false;
+  const isOpen = () => !isOver && isActive(current()) && openRoundOf(current())?.id === roundId;
 
   // Once the visit is over it keeps its last view, so that the screen is whole while it leaves.
   let view = {};
   function getState() {
-    const { game: stored } = source.getState();
-    const { savedRound } = visit.getState();
-    if ((view.stored === stored && view.savedRound === savedRound) || !isOpen()) return view;
-    const game =
-      savedRound && stepOf(openRoundOf(stored)) === 'tricks' ? reopenBids(stored) : stored;
+    const game = current();
+    if (view.game === game || !isOpen()) return view;
+    const round = openRoundOf(game);
     const results = isReadyToScore(game) ? previewRound(game) : undefined;
-    view = { stored, savedRound, game, round: openRoundOf(game), results };
+    const hasDraftBids = !correction && !isEqual(round.bids, openRoundOf(live()).bids);
+    view = { game, round, hasDraftBids, results, after: results && afterOf(game, results) };
     return view;
   }
 
-  function play(move) {
-    if (!isOpen()) return undefined;
-    const { game, savedRound } = getState();
-    return source.getState().play(() => {
-      const next = move(game);
-      const isAsSaved = isEqual(openRoundOf(next), { ...savedRound, state: 'bidding' });
-      return isAsSaved ? replaceRound(next, savedRound) : next;
-    });
-  }
-
-  /** Ends the visit with `lastAction`, unless that is refused. No tap counts afterwards. */
-  function finish(lastAction) {
-    if (!isOpen()) return undefined;
-    getState();
-    visit.setState({ isOver: true });
-    const game = lastAction();
-    if (!game) visit.setState({ isOver: false });
+  function playOnDraft(move) {
+    const game = attempt(() => move(current()), showError);
+    if (game) draft.setState(game, true);
     return game;
   }
 
-  const storeBids = () =>
-    source
-      .getState()
-      .play((game) => (stepOf(openRoundOf(game)) === 'bids' ? saveBids(game) : game));
+  /** Makes the move, and stores it with any draft of the live round's bids. */
+  function apply(move) {
+    if (correction) return playOnDraft(move);
+    const game = playLive((stored) => {
+      const next = move(current());
+      return isEqual(next, stored) ? stored : next;
+    });
+    if (game) draft.setState(null, true);
+    return game;
+  }
+
+  const play = (move) => isOpen() && (draft.getState() ? playOnDraft : playLive)(move);
 
   const actions = {
     play,
-    finish,
+    apply: (move) => isOpen() && apply(move),
+    backToBids: () => isOpen() && stepOf(getState().round) === 'tricks' && playOnDraft(reopenBids),
+
+    /** Ends the visit with `lastAction(apply)`, unless that is refused. No tap counts afterwards. */
+    finish(lastAction) {
+      if (!isOpen()) return undefined;
+      getState();
+      isOver = true;
+      const game = lastAction(apply);
+      isOver = Boolean(game);
+      return game;
+    },
 
     /** A key belongs to the step and the row that it was drawn for. */
     forRow: (step, rowId) =>
@@ -87,18 +76,10 @@ export default function createRoundEntryStore(appStore, { correctedRoundId, open
         if (stepOf(round) === step && rowIdsOf(game, round, step).includes(rowId) && play(move))
           tick();
       }),
-
-    backToBids() {
-      const { round } = getState();
-      if (stepOf(round) === 'tricks') visit.setState({ savedRound: round });
-    },
-
-    saveBidsAndCount: () => isOpen() && storeBids() && visit.setState({ savedRound: null }),
-    saveBidsAndFinish: () => finish(storeBids),
   };
 
   function subscribe(listener) {
-    const stops = [source, visit].map((store) => store.subscribe(listener));
+    const stops = [appStore, draft].map((store) => store.subscribe(listener));
     return () => stops.forEach((stop) => stop());
   }
 
