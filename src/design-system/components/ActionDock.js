@@ -7,8 +7,10 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import { usePageStyle, useRoom } from '../room';
+import { shieldDock } from '../tapShield';
 import { inRow, space } from '../tokens';
 import CappedTextScale from './CappedTextScale';
+import DockShield from './DockShield';
 import PushButton from './PushButton';
 
 const useStyles = themedStyles((palette) => ({
@@ -28,6 +30,10 @@ export default function ActionDock({ actions, children = null }) {
   const navigation = useNavigation();
   const page = usePageStyle();
   const { isSideways } = useRoom();
+  const press = (act) => {
+    shieldDock();
+    if (navigation.isFocused()) act();
+  };
   return (
     <View style={styles.dock}>
       <View style={[page, styles.column, isSideways && styles.line]}>
@@ -43,12 +49,13 @@ export default function ActionDock({ actions, children = null }) {
               label={label}
               kind={kind}
               disabled={disabled}
-              onPress={() => navigation.isFocused() && onPress()}
+              onPress={() => press(onPress)}
               style={styles.button}
             />
           ))}
         </View>
       </View>
+      <DockShield />
     </View>
   );
 }

@@ -14,7 +14,7 @@ import PropTypes from 'prop-types';
 import { themedStyles } from '../appearance';
 import deferred from '../deferred';
 import { NOTHING_TO_REVEAL, RevealContext } from '../reveal';
-import { shieldSpotOf } from '../tapShield';
+import { isJustPressed, shieldSpotOf } from '../tapShield';
 import { inRow, pageColumn, space, TOUCH_SIZE } from '../tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -74,6 +74,8 @@ export default function Overlay({
   };
 
   const pressBackdrop = (event) => {
+    // The second half of the tap that opened this overlay.
+    if (isJustPressed()) return;
     shieldSpotOf(event);
     if (!holdsInput) dismiss();
   };
