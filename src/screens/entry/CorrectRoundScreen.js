@@ -20,9 +20,9 @@ import useDiscardGuard from '../../hooks/useDiscardGuard';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
-import EntryDock from './EntryDock';
+import EntryDock from './dock/EntryDock';
 import EntryLayout from './EntryLayout';
-import EntryStatus from './EntryStatus';
+import EntryStatus from './dock/EntryStatus';
 
 const CONSEQUENCE_LINES = 3;
 

@@ -12,7 +12,7 @@ import CappedTextScale from '../../design-system/components/CappedTextScale';
 import NeverShrinks from '../../design-system/components/NeverShrinks';
 import { stepOf } from '../../game/round/roundShape';
 import { LOCK_NOTICE } from '../../game/text/ruleText';
-import DealOffer from './DealOffer';
+import DealOffer from './dock/DealOffer';
 import EntryRows from './rows/EntryRows';
 import EntryTools from './EntryTools';
 import SideScores from './SideScores';

@@ -18,9 +18,9 @@ import { areRulesLocked } from '../../scoring';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
 import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
-import EntryDock from './EntryDock';
+import EntryDock from './dock/EntryDock';
 import EntryLayout from './EntryLayout';
-import EntryStatus from './EntryStatus';
+import EntryStatus from './dock/EntryStatus';
 import SideStake from './SideStake';
 
 const titleOf = (round) => `Round ${round.index} ${stepOf(round)}`;

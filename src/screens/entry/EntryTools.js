@@ -12,7 +12,7 @@ import { clearStep } from '../../game/moves/entry';
 import { allowsRenege, stepOf } from '../../game/round/roundShape';
 import { blindNoteOf, clearQuestion, renegeNoteOf } from '../../game/text/entryText';
 import useQuestion from '../../hooks/useQuestion';
-import RenegeButton from './RenegeButton';
+import RenegeButton from './dock/RenegeButton';
 import useEntry, { useEntryApi } from './useEntry';
 
 const styles = StyleSheet.create({

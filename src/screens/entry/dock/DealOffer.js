@@ -4,13 +4,13 @@
 
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import ConfirmDialog from '../../design-system/components/ConfirmDialog';
-import PushButton from '../../design-system/components/PushButton';
-import { space, wrapping } from '../../design-system/tokens';
-import { dealThatFits } from '../../game/round/roundPreview';
-import { dealOfferText, dealQuestion, statusOf } from '../../game/text/entryText';
-import useRuleChange from '../../hooks/useRuleChange';
-import useEntry from './useEntry';
+import ConfirmDialog from '../../../design-system/components/ConfirmDialog';
+import PushButton from '../../../design-system/components/PushButton';
+import { space, wrapping } from '../../../design-system/tokens';
+import { dealThatFits } from '../../../game/round/roundPreview';
+import { dealOfferText, dealQuestion, statusOf } from '../../../game/text/entryText';
+import useRuleChange from '../../../hooks/useRuleChange';
+import useEntry from '../useEntry';
 
 const styles = StyleSheet.create({ offers: { ...wrapping, gap: space.sm } });
 

@@ -5,14 +5,14 @@
 
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import AppText from '../../design-system/components/AppText';
-import { inRow, space } from '../../design-system/tokens';
-import { textPresets } from '../../design-system/typography';
-import useAnnouncement from '../../design-system/useAnnouncement';
-import useTextScale from '../../design-system/useTextScale';
-import { statusOf } from '../../game/text/entryText';
-import { joinParts } from '../../game/words';
-import useEntry from './useEntry';
+import AppText from '../../../design-system/components/AppText';
+import { inRow, space } from '../../../design-system/tokens';
+import { textPresets } from '../../../design-system/typography';
+import useAnnouncement from '../../../design-system/useAnnouncement';
+import useTextScale from '../../../design-system/useTextScale';
+import { statusOf } from '../../../game/text/entryText';
+import { joinParts } from '../../../game/words';
+import useEntry from '../useEntry';
 
 const styles = StyleSheet.create({ line: { ...inRow, gap: space.sm }, words: { flex: 1 } });
 

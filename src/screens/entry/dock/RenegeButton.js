@@ -3,11 +3,11 @@
  */
 
 import { useState } from 'react';
-import MenuSheet from '../../design-system/components/MenuSheet';
-import PushButton from '../../design-system/components/PushButton';
-import { markRenege } from '../../game/moves/entry';
-import { sidesOf } from '../../game/seating';
-import { useEntryApi } from './useEntry';
+import MenuSheet from '../../../design-system/components/MenuSheet';
+import PushButton from '../../../design-system/components/PushButton';
+import { markRenege } from '../../../game/moves/entry';
+import { sidesOf } from '../../../game/seating';
+import { useEntryApi } from '../useEntry';
 
 const NOBODY = { id: null, name: 'Nobody' };
 

@@ -3,14 +3,14 @@
  */
 
 import PropTypes from 'prop-types';
-import ActionDock from '../../design-system/components/ActionDock';
-import ConfirmDialog from '../../design-system/components/ConfirmDialog';
-import { saveBids } from '../../game/moves/entry';
-import { bidsProblem, tricksProblem } from '../../game/round/roundChecks';
-import { bidsItself, stepOf } from '../../game/round/roundShape';
-import { uncountedQuestion } from '../../game/text/entryText';
-import useEntry, { useEntryApi } from './useEntry';
-import useRearranging from './useRearranging';
+import ActionDock from '../../../design-system/components/ActionDock';
+import ConfirmDialog from '../../../design-system/components/ConfirmDialog';
+import { saveBids } from '../../../game/moves/entry';
+import { bidsProblem, tricksProblem } from '../../../game/round/roundChecks';
+import { bidsItself, stepOf } from '../../../game/round/roundShape';
+import { uncountedQuestion } from '../../../game/text/entryText';
+import useEntry, { useEntryApi } from '../useEntry';
+import useRearranging from '../useRearranging';
 
 export default function EntryDock({ finishLabel, onSaveBids = undefined, onFinish, children }) {
   const { getState, actions } = useEntryApi();
