@@ -30,6 +30,8 @@ for (const platform of ['android', 'ios']) {
     'index.js',
     '--bundle-output',
     script,
+    '--sourcemap-output',
+    `${script}.map`,
     '--assets-dest',
     folder,
   );

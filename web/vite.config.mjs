@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import { relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
@@ -45,10 +46,20 @@ const compileHint = {
   },
 };
 
+// For the licence notices. It lies beside the site, since it holds the builder's paths.
+const sourceList = {
+  name: 'source-list',
+  writeBundle: ({ dir }, files) =>
+    writeFile(
+      `${dir}-sources.json`,
+      JSON.stringify(Object.values(files).flatMap(({ moduleIds = [] }) => moduleIds)),
+    ),
+};
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   base: './',
-  plugins: [ourSource, fontSubsets, compileHint, offlineSite],
+  plugins: [ourSource, fontSubsets, compileHint, sourceList, offlineSite],
   define: { global: 'globalThis', __DEV__: JSON.stringify(mode !== 'production') },
   resolve: {
     extensions,

@@ -63,7 +63,7 @@ function noticesJson(folders) {
   return `${JSON.stringify({ groups, texts }, null, 1)}\n`;
 }
 
-const json = noticesJson(await shippedPackages());
+const json = noticesJson(shippedPackages());
 
 if (!process.argv.includes('--check')) {
   writeFileSync(OUTPUT, json);
