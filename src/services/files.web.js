@@ -23,7 +23,7 @@ const share = (files) =>
 /**
  * A page is never told whether a file was kept, so the `outcome` is never 'done'.
  * With no share sheet that is 'downloading'. A share sheet opens only straight after a tap, so
- * there it is 'ready', with a `handOver` whose `share()` and `download()` give the next outcome.
+ * there it is 'ready', with `ways` whose `share()` and `download()` give the next outcome.
  */
 export async function saveTextFile(fileName, pieces) {
   const parts = [];
@@ -33,10 +33,7 @@ export async function saveTextFile(fileName, pieces) {
   // Chromium refuses to share JSON, whatever `canShare` says.
   const files = [new File(parts, fileName.replace(/json$/, 'txt'), { type: 'text/plain' })];
   if (!navigator.canShare?.({ files })) return { outcome: download(file) };
-  return {
-    outcome: 'ready',
-    handOver: { share: () => share(files), download: () => download(file) },
-  };
+  return { outcome: 'ready', ways: { share: () => share(files), download: () => download(file) } };
 }
 
 export async function pickTextFile() {

@@ -14,7 +14,7 @@ import memoryFiles from '../../support/memoryFiles';
 
 const expectNoFile = () => expect([memoryFiles.saved, memoryFiles.appFiles.size]).toEqual([[], 0]);
 
-test('the file is plain JSON with every game and template, and storage is left as it was', async () => {
+test('the file is plain JSON with every game and template, and no record is written', async () => {
   const games = [activeGame(99), ...pastGames(30)];
   const templates = [template(2), template(1)];
   const phone = await phoneWith(games, templates);
@@ -32,7 +32,7 @@ test('the file is plain JSON with every game and template, and storage is left a
     games,
     templates,
   });
-  expect(phone.device.writtenKeys()).toEqual([]);
+  expect(phone.device.writtenKeys()).toEqual(['backedUp']);
 });
 
 test('any name is written in ASCII', async () => {

@@ -26,12 +26,12 @@ export default function BackupDialog({ backup, onClosed }) {
           <PushButton
             label="Download"
             kind="outline"
-            onPress={() => setOutcome(backup.handOver.download())}
+            onPress={() => backup.handOver('download').then(setOutcome)}
             style={styles.way}
           />
           <PushButton
             label="Share"
-            onPress={() => backup.handOver.share().then(setOutcome)}
+            onPress={() => backup.handOver('share').then(setOutcome)}
             style={styles.way}
           />
         </View>
@@ -41,9 +41,7 @@ export default function BackupDialog({ backup, onClosed }) {
 }
 
 BackupDialog.propTypes = {
-  backup: PropTypes.shape({
-    outcome: PropTypes.string.isRequired,
-    handOver: PropTypes.shape({ share: PropTypes.func, download: PropTypes.func }),
-  }).isRequired,
+  backup: PropTypes.shape({ outcome: PropTypes.string.isRequired, handOver: PropTypes.func })
+    .isRequired,
   onClosed: PropTypes.func.isRequired,
 };

@@ -8,10 +8,9 @@ import IconButton from '../../design-system/components/IconButton';
 import MenuSheet from '../../design-system/components/MenuSheet';
 import { restoreReport } from '../../game/text/backupText';
 import { pickTextFile } from '../../services/files';
-import backUp from '../../store/backup/backUp';
 import restore, { refusedFor } from '../../store/backup/restore';
 import { useStoreApi } from '../../store/StoreContext';
-import BackupDialog from '../backup/BackupDialog';
+import BackupJob from '../backup/BackupJob';
 import CopyChoices from '../backup/CopyChoices';
 import ProgressDialog from '../../components/dialogs/ProgressDialog';
 import ReportDialog from '../../components/dialogs/ReportDialog';
@@ -20,22 +19,10 @@ export default function HistoryMenu() {
   const store = useStoreApi();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
-  const [job, setJob] = useState(null);
-  const [backup, setBackup] = useState(null);
+  const [isBackingUp, setIsBackingUp] = useState(false);
+  const [file, setFile] = useState(null);
   const [choices, setChoices] = useState(null);
   const [report, setReport] = useState(null);
-
-  const finishJob = (result) => {
-    setJob(null);
-    job.show(result);
-  };
-
-  const startBackup = () =>
-    setJob({
-      title: 'Backing up',
-      run: (work) => backUp(store, work),
-      show: (result) => result.outcome !== 'cancelled' && setBackup(result),
-    });
 
   const askWhichCopies = async (conflicts, clearScreen) => {
     await clearScreen();
@@ -46,25 +33,28 @@ export default function HistoryMenu() {
     return chosen;
   };
 
-  const startRestore = (file) =>
-    setJob({
-      title: 'Restoring',
-      run: (work) =>
-        restore(store, file, {
-          ...work,
-          choose: (conflicts) => askWhichCopies(conflicts, work.clearScreen),
-        }),
-      show: (result) => setReport(restoreReport(result)),
+  const restoreFile = async (work) => {
+    const { pastGameIds, markBackedUp } = store.getState();
+    const before = new Set(pastGameIds());
+    const result = await restore(store, file, {
+      ...work,
+      choose: (conflicts) => askWhichCopies(conflicts, work.clearScreen),
     });
+    const added = pastGameIds().filter((id) => !before.has(id));
+    if (added.length > 0) markBackedUp(added);
+    return result;
+  };
+
+  const reportRestore = (result) => {
+    setFile(null);
+    setReport(restoreReport(result));
+  };
 
   const chooseBackup = () =>
-    pickTextFile().then(
-      (file) => file && startRestore(file),
-      (error) => store.getState().showError(refusedFor(error).reason),
-    );
+    pickTextFile().then(setFile, (error) => store.getState().showError(refusedFor(error).reason));
 
   const items = [
-    { label: 'Back up', icon: 'download-outline', onPress: startBackup },
+    { label: 'Back up', icon: 'download-outline', onPress: () => setIsBackingUp(true) },
     { label: 'Restore', icon: 'folder-open-outline', onPress: chooseBackup },
     {
       label: 'About',
@@ -79,12 +69,12 @@ export default function HistoryMenu() {
         icon="ellipsis-horizontal"
         label="History menu"
         testID="history-menu"
-        disabled={job !== null}
+        disabled={isBackingUp || file !== null}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <MenuSheet title="Your games" items={items} onClosed={() => setIsOpen(false)} />}
-      {job && <ProgressDialog title={job.title} run={job.run} onResult={finishJob} />}
-      {backup && <BackupDialog backup={backup} onClosed={() => setBackup(null)} />}
+      {isBackingUp && <BackupJob onClosed={() => setIsBackingUp(false)} />}
+      {file && <ProgressDialog title="Restoring" run={restoreFile} onResult={reportRestore} />}
       {choices && <CopyChoices {...choices} />}
       {report && <ReportDialog {...report} onClosed={() => setReport(null)} />}
     </>

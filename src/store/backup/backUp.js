@@ -9,15 +9,19 @@ import { saveTextFile } from '../../services/files';
 
 const NOTHING_TO_SAVE = 'There are no games or templates to back up.';
 
+// A browser is never told more than that the file was handed over.
+const SENT = ['done', 'downloading', 'shared'];
+
 const totalOf = ({ games, templates }) => games + templates;
 
 /**
  * Resolves to an `outcome`: 'done' with the counts `saved` and `leftOut`, 'cancelled', or 'refused'
  * with a `reason`. It never rejects. The system's dialog opens once `clearScreen()` has resolved.
- * A browser cannot know 'done', and gives the outcome of its `saveTextFile` with the counts.
+ * A browser cannot know 'done', and gives the outcome of its `saveTextFile` with the counts. If
+ * that is 'ready', `handOver('share' | 'download')` resolves to the next.
  */
 export default async function backUp(store, { signal, onProgress, clearScreen }) {
-  const { storage } = store.getState();
+  const { storage, pastGameIds, markBackedUp } = store.getState();
   const stored = { games: storage.games.ids().length, templates: storage.templates.ids().length };
   const saved = { games: 0, templates: 0 };
 
@@ -40,11 +44,19 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
     await clearScreen();
   }
 
+  const pastIds = pastGameIds();
+  async function markIfSent(outcome) {
+    if (SENT.includes(outcome)) await markBackedUp(pastIds);
+    return outcome;
+  }
+
   try {
     const fileName = `spades-score-${moment().format('YYYY-MM-DD')}.json`;
-    const delivery = await saveTextFile(fileName, pieces());
+    const { ways, ...delivery } = await saveTextFile(fileName, pieces());
+    await markIfSent(delivery.outcome);
     const leftOut = Object.fromEntries(LISTS.map((list) => [list, stored[list] - saved[list]]));
-    return { ...delivery, saved, leftOut };
+    const handOver = ways && (async (way) => markIfSent(await ways[way]()));
+    return { ...delivery, saved, leftOut, handOver };
   } catch (error) {
     if (error instanceof Refusal)
       return { outcome: signal.aborted ? 'cancelled' : 'refused', reason: error.message };

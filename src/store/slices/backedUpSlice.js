@@ -3,8 +3,8 @@
  * by date would trust the clock. Losing that list only has the app suggest a backup too soon.
  */
 
-import { isActive } from '../../game/gameState';
 import { readKeys } from '../../services/storage/reading';
+import { PINNED } from '../../services/storage/recordList';
 import parseJson from '../../utils/parseJson';
 
 const KEY = 'backedUp';
@@ -17,11 +17,12 @@ export default function backedUpSlice(set, get, device) {
     backedUp ??= new Set(Array.isArray(stored) ? stored : []);
   }
 
-  // A backup holds only the start of the game in progress.
-  function pastGameIds() {
-    const { game, storage } = get();
-    return storage.games.ids().filter((id) => id !== game?.id || !isActive(game));
-  }
+  // A backup holds only the start of the game in progress, and an empty game is no loss.
+  const pastGameIds = () =>
+    get()
+      .storage.games.entries()
+      .filter(({ time, mark }) => time !== PINNED && mark !== 'empty')
+      .map(({ id }) => id);
 
   async function countNotBackedUp() {
     if (!backedUp) await readBackedUp();
