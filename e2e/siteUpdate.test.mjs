@@ -3,32 +3,15 @@
  */
 
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { cp, readdir, rename, rm, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import auditScreen from './support/auditScreen.mjs';
-import {
-  isSamePage,
-  markPage,
-  openTab,
-  phoneOnHost,
-  scratch,
-  storedOffline,
-} from './support/host.mjs';
+import { isSamePage, markPage, openTab, phoneOnHost, storedOffline } from './support/host.mjs';
 import makeUnsavedBid from './support/makeUnsavedBid.mjs';
+import { NEXT, nextSite, OLD } from './support/nextVersion.mjs';
 import { games, holding } from './support/phoneTest.mjs';
 import scorekeeper from './support/scorekeeper.mjs';
-
-// A version is known by its folder of assets, so the two builds share no script.
-const OLD = 'assets';
-const NEXT = 'next-assets';
-
-const nextSite = join(scratch, 'next');
-execFileSync('npm', ['run', 'build:web', '--', '--outDir', nextSite, '--assetsDir', NEXT], {
-  env: { ...process.env, NODE_ENV: 'production' },
-  stdio: 'pipe',
-});
 
 const AFTER_ONE_ROUND = holding(games.play(games.newGame(), games.PLAIN_HAND));
 
@@ -142,7 +125,7 @@ test('a host that was emptied, and has only the new worker, leaves the old versi
   await assertInstalled(host, phone, OLD);
 });
 
-test('an update waits for the next launch', async (t) => {
+test('an update that is not taken waits for the next launch', async (t) => {
   const { host, phone } = await installOldVersion(t);
   await makeWhole(host);
   await visit(host, phone, async (tab) => {
@@ -156,6 +139,68 @@ test('an update waits for the next launch', async (t) => {
   const relaunched = await openTab(phone, host.url);
   assert.equal(await versionIn(relaunched), NEXT);
   await scorekeeper(relaunched).seesEach('total', [142, 100]);
+});
+
+const reloadBy = (me, label) => Promise.all([me.page.waitForEvent('load'), me.press(label)]);
+
+/** The old version's first visit, on Live Game, after a return from another app has found the next. */
+async function withUpdateWaiting(t) {
+  const host = await phoneOnHost(t, AFTER_ONE_ROUND);
+  await storedOffline(host.page);
+  await markPage(host.page);
+  await makeWhole(host);
+  await host.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await host.page.getByTestId('update-offer').waitFor({ state: 'attached' });
+  return host;
+}
+
+test('Games offers the waiting update, and one tap takes it', async (t) => {
+  const { me, page } = await withUpdateWaiting(t);
+  await me.play(...games.PLAIN_HAND);
+  await me.press('Back');
+  await me.sees(/A new version is ready/);
+  assert.deepEqual(await auditScreen(page, 'update-offer'), []);
+  assert.ok(await isSamePage(page));
+
+  await reloadBy(me, 'Update');
+  assert.equal(await versionIn(page), NEXT);
+  await me.seesEach('total', [142, 100]);
+  await me.press('Back');
+  await me.button('New Game').waitFor();
+  assert.equal(await me.byId('update-offer').count(), 0);
+});
+
+test('an update that one tab takes reloads no other, which can still take it', async (t) => {
+  const { me, page, url } = await withUpdateWaiting(t);
+  const other = scorekeeper(await openTab(page, url));
+  await other.press('Back');
+  await other.button('Update').waitFor();
+  await markPage(other.page);
+  await me.press('Back');
+  await reloadBy(me, 'Update');
+  await me.seesEach('total', [71, 50]);
+
+  await other.press('New Game');
+  await other.button('Start').waitFor();
+  await other.press('Back');
+  assert.ok(await isSamePage(other.page));
+  await reloadBy(other, 'Update');
+  assert.equal(await versionIn(other.page), NEXT);
+});
+
+test('an update cannot be taken while a change is not saved', async (t) => {
+  const { me, page } = await withUpdateWaiting(t);
+  const freeStorage = await makeUnsavedBid(me);
+  await me.press('Back');
+  await me.press('Back');
+  await me.sees(/Your changes must be saved first/);
+  assert.ok(await me.button('Update').isDisabled());
+
+  await freeStorage();
+  await reloadBy(me, 'Update');
+  assert.equal(await versionIn(page), NEXT);
+  await me.press('Enter Bids');
+  await me.seesEach('value', [1]);
 });
 
 /** A first visit, with `mishap` run just as it asks for Setup's script. */
@@ -181,8 +226,6 @@ async function replaceSite(host) {
   await makeWhole(host);
   await host.request.continue();
 }
-
-const reloadBy = (me, label) => Promise.all([me.page.waitForEvent('load'), me.press(label)]);
 
 test('a screen lost with the connection says so, and opens once the site can be reached', async (t) => {
   const me = await interruptedFirstVisit(t, {}, loseConnection);
