@@ -15,7 +15,6 @@ import {
   playHand,
   press,
   relaunch,
-  fillRows,
   settle,
   shownBags,
   shownTotals,

@@ -19,7 +19,7 @@ export default function PastGameMenu({ game }) {
     {
       label: 'View Rules',
       icon: 'book-outline',
-      onPress: () => navigation.navigate('ViewRules', { rules: game.rules }),
+      onPress: () => navigation.navigate('ViewRules', { game }),
     },
     {
       label: 'Edit Names',
