@@ -2,10 +2,13 @@ import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { dependencies, version } from '../../package.json';
-import { activeGame, fileOf, pastGame, pastGames } from '../support/backups';
-import { BIG_HAND, play, times } from '../support/games';
+import { correctRound } from '../../src/game/moves/correction';
+import renamePlayer from '../../src/game/moves/renamePlayer';
+import { activeGame, fileOf, pastGame, pastGames, template } from '../support/backups';
+import { BIG_HAND, datedAt, PLAIN_HAND, play, roundAs, storedWith, times } from '../support/games';
+import memoryDevice from '../support/memoryDevice';
 import memoryFiles from '../support/memoryFiles';
-import { isShown, launchWith, press, settle, tap, textOf, wait } from '../support/phone';
+import { isShown, launch, launchWith, press, settle, tap, textOf, wait } from '../support/phone';
 
 async function choose(item) {
   await press('History menu', item);
@@ -70,9 +73,15 @@ describe('games that went on elsewhere', () => {
   test('are shown in both copies, and each is the user’s choice', async () => {
     expect([textOf('copy-mine'), textOf('copy-backup')]).toEqual([
       'Mine, on this deviceIn progress · 1 round scored\nAnn & Cy 71, Ben & Di 50',
-      'In the backupAnn & Cy win · 5 rounds scored\nAnn & Cy 551, Ben & Di 90',
+      expect.stringMatching(
+        /^In the backupAnn & Cy win · 5 rounds scored\nAnn & Cy 551, Ben & Di 90/,
+      ),
     ]);
-    await press('Use backup', 'Keep mine');
+    expect(textOf('copy-difference')).toBe('They differ in 4 rounds and the result.');
+    await press('Use backup');
+    expect(isShown('Use backup for all')).toBe(false);
+    await press('Keep mine');
+    await settle();
     expect(textOf('work-report')).toBe(
       'Added: nothingReplaced by the backup’s copy: 1 gameKept as on this device: 1 game',
     );
@@ -82,11 +91,50 @@ describe('games that went on elsewhere', () => {
   test('stay as they are after Back', async () => {
     await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
     await settle();
+    await settle();
     expect([isShown('Kept as on this device: 2 games'), store.getState().game]).toEqual([
       true,
       mine[0],
     ]);
   });
+});
+
+test('copies with the same totals say when they were changed, and what differs', async () => {
+  const mine = datedAt(new Date(2026, 2, 14, 20).toISOString(), pastGame(1));
+  const swapped = correctRound(mine, roundAs(mine, 1, [[3, 2, 4, 3], PLAIN_HAND[1]]));
+  const changedAt = new Date(2026, 2, 15, 9).toISOString();
+  await openHistory(mine);
+  willPick(fileOf([{ ...renamePlayer(swapped, 'Di', 'Dee'), changedAt }]));
+  await choose('Restore');
+  expect(textOf('copy-difference')).toBe('They differ in names and round 1.');
+  expect([textOf('copy-mine'), textOf('copy-backup')]).toEqual([
+    expect.stringMatching(/Changed Mar 14, 2026 8:00 PME.* 71, .* 50.*bids: Ann 4,.*Names: Di$/s),
+    expect.stringMatching(/Changed Mar 15, 2026 9:00 AM \(later\).* 71, .* 50.*Ann 3,.*: Dee$/s),
+  ]);
+});
+
+test.each([
+  [
+    'Use backup for all',
+    'Replaced by the backup’s copy: 30 gamesKept as on this device: 1 template',
+  ],
+  ['Keep mine for all', 'Kept as on this device: 30 games and 1 template'],
+])('after a Rename elsewhere, %s answers the rest', async (answer, report) => {
+  const [games, templates] = [pastGames(30), [template(1)]];
+  const renamed = (records) => records.map((one) => renamePlayer(one, 'Ann', 'Anne'));
+  await launch(memoryDevice(storedWith(games, templates)));
+  await tap('tab-history');
+  willPick(fileOf(renamed(games), renamed(templates)));
+  await choose('Restore');
+  expect([isShown('Two copies of a template (1 of 31)'), textOf('copy-backup')]).toEqual([
+    true,
+    expect.stringContaining('Anne & Cy'),
+  ]);
+  await press('Keep mine', answer);
+  await settle();
+  expect(textOf('work-report')).toBe(`Added: nothing${report}`);
+  await press('Done');
+  expect(textOf('history-0').includes('Anne')).toBe(answer === 'Use backup for all');
 });
 
 test('a game of a newer format is named as that', async () => {

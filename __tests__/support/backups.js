@@ -57,9 +57,10 @@ export async function phoneOn(device) {
       return plan.sharedGame ? 'refused' : carryOutRename(store, plan, work(given));
     },
     readPeriod: (key) => readPeriod(app.storage.games, work({ key, now: Date.now() })),
-    async restore(text, { size, ...given } = {}) {
+    async restore(text, { size, choose = () => [], ...given } = {}) {
       memoryFiles.toPick = { name: 'any name.txt', text, size };
-      return restore(store, await pickTextFile(), work(given));
+      const result = await restore(store, await pickTextFile(), work(given));
+      return result.conflicts ? result.finish(choose(result.conflicts), work(given)) : result;
     },
   };
 }

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 import { endGame } from '../../../src/game/moves/lifecycle';
+import renamePlayer from '../../../src/game/moves/renamePlayer';
+import { stampMove } from '../../../src/game/stored/changes';
+import { toTemplate } from '../../../src/game/stored/storedTemplate';
 import { anyTable, SEEDED } from '../../support/arbitraries';
 import {
   activeGame,
@@ -34,7 +37,7 @@ function pastGameOf({ shape, rules, hands }, day) {
 const newestFirst = (records) =>
   [...records].sort((a, b) => b.createdAt.localeCompare(a.createdAt));
 
-/** Where both hold a record, the phone's differs, so that an overwrite would show. */
+/** Where both hold a record, the phone's was edited since, so that an overwrite would show. */
 function shareOut(placed, isPhoneEmpty, edit) {
   const at = (...places) =>
     placed.filter(([, place]) => places.includes(place)).map(([record]) => record);
@@ -54,12 +57,12 @@ test('any library restores onto an empty or overlapping one, and a second restor
             ...tables.map(([table, place], index) => [pastGameOf(table, index + 1), place]),
           ],
           isPhoneEmpty,
-          (game) => ({ ...game, players: game.players.map((one) => ({ ...one, name: 'Edited' })) }),
+          (game) => stampMove(game, renamePlayer(game, 'Ann', 'Edited')),
         );
         const templates = shareOut(
           names.map(([name, place], index) => [template(index, name), place]),
           isPhoneEmpty,
-          (one) => ({ ...one, name: 'Edited' }),
+          (one) => toTemplate({ ...one, name: 'Edited' }, one),
         );
         const inFile = fileIsPlaying ? [activeGame(41)] : [];
         const atTable = phoneIsPlaying && !isPhoneEmpty ? [activeGame(40)] : [];
@@ -82,7 +85,12 @@ test('any library restores onto an empty or overlapping one, and a second restor
         const history = newestFirst([
           ...games.phone,
           ...games.missing,
-          ...ended.map((game) => ({ ...game, status: 'ended', endedAt: expect.any(String) })),
+          ...ended.map((game) => ({
+            ...game,
+            status: 'ended',
+            endedAt: expect.any(String),
+            changedAt: expect.any(String),
+          })),
         ]);
         for (const { app } of [phone, await phoneOn(phone.device)]) {
           expect(app.game).toEqual(active ?? history[0]);

@@ -186,7 +186,7 @@ describe('a game in progress in the file', () => {
     for (const { app } of [phone, await phoneOn(phone.device)]) {
       expect(app.game).toEqual(atTable);
       expect(await readAll(app, 'history')).toEqual([
-        { ...inFile, status: 'ended', endedAt: expect.any(String) },
+        { ...inFile, status: 'ended', endedAt: expect.any(String), changedAt: expect.any(String) },
       ]);
     }
   });

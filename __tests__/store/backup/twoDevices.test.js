@@ -1,15 +1,17 @@
 import fc from 'fast-check';
 import { finalizedRoundsOf, isActive } from '../../../src/game/gameState';
-import { endGame } from '../../../src/game/moves/lifecycle';
+import { endGame, namesOf, renameAll } from '../../../src/game/moves/lifecycle';
 import { command, SEEDED } from '../../support/arbitraries';
 import {
   activeGame,
   fileOf,
   onDay,
+  pastGame,
   pastGames,
   phoneOn,
   phoneWith,
   recordsOn,
+  template,
 } from '../../support/backups';
 import {
   BIG_HAND,
@@ -24,6 +26,8 @@ import {
 import memoryDevice from '../../support/memoryDevice';
 import memoryFiles from '../../support/memoryFiles';
 import { killPointsOf, playInStore, readAll, settled } from '../../support/stores';
+
+const FINE = { side: 1, points: -9 };
 
 /** Every round, adjustment and result of these games, each as a line of text. */
 const factsOf = (games) =>
@@ -143,9 +147,76 @@ test('a game that was resumed elsewhere takes the table from one that was ended 
   expect(phone.app.game).toEqual(resumed);
 });
 
-test('a replaced game that keeps its place is in the stored list again', async () => {
-  const game = activeGame(1);
+test('a replaced game that moves is in the stored list again, at its new date', async () => {
+  const game = pastGame(1);
   const phone = await phoneWith([game]);
-  await phone.restore(fileOf([play(game, PLAIN_HAND)]), { choose: (all) => all });
-  expect(phone.device.record('games')).toEqual([game.id]);
+  await phone.restore(fileOf([onDay(3, play(game, FINE))]), { choose: (all) => all });
+  expect(phone.device.record('games')).toEqual([[game.id, Date.UTC(2025, 0, 3)]]);
+});
+
+describe('an edit on the other device', () => {
+  const games = [play(activeGame(9), PLAIN_HAND, FINE), ...pastGames(3)];
+  const rename = (phone) => phone.rename('Ann', 'Anne');
+  const EDITS = [
+    ['the last round deleted', ({ app }) => app.deleteRound(app.game.rounds[1].id), [1, 0]],
+    [
+      'an adjustment deleted',
+      ({ app }) => app.deleteAdjustment(app.game.adjustments[0].id),
+      [1, 0],
+    ],
+    [
+      'a player named',
+      ({ app }) => app.play(renameAll, { ...namesOf(app.game), playerNames: [...'ABCD'] }),
+      [1, 0],
+    ],
+    ['a player renamed everywhere', rename, [4, 1]],
+    [
+      'a template edited',
+      async ({ app }) => {
+        const [one] = await readAll(app, 'templates');
+        app.saveTemplate({ ...one, name: 'Sundays' }, one);
+      },
+      [0, 1],
+    ],
+  ];
+
+  async function twoPhones(edit) {
+    const templates = [template(1)];
+    const [edited, other] = [await phoneWith(games, templates), await phoneWith(games, templates)];
+    await edit(edited);
+    await settled();
+    return { edited, other };
+  }
+
+  async function send(from, to) {
+    await from.backUp();
+    return to.restore(memoryFiles.saved.at(-1).text, { choose: (all) => all });
+  }
+
+  test.each(EDITS)('is asked about, and taken: %s', async (_, edit, [gameCount, templates]) => {
+    const { edited, other } = await twoPhones(edit);
+    expect((await send(edited, other)).replaced).toEqual({ games: gameCount, templates });
+    for (const list of ['games', 'templates'])
+      expect(recordsOn(other.device, list)).toEqual(recordsOn(edited.device, list));
+    expect(other.app.game).toEqual(edited.app.game);
+  });
+
+  test('is not undone by an older backup, which asks nothing', async () => {
+    const { edited, other } = await twoPhones(async (phone) => {
+      for (const [, edit] of EDITS.slice(2)) await edit(phone);
+      playInStore(phone.app, PLAIN_HAND);
+    });
+    const before = edited.device.snapshot();
+    expect((await send(other, edited)).alreadyThere).toEqual({ games: 4, templates: 1 });
+    expect(edited.device.snapshot()).toEqual(before);
+  });
+});
+
+test('a game that came back as ended is not asked about again, until its table changes it', async () => {
+  const [here, there] = [await phoneWith([activeGame(9)]), await phoneWith([activeGame(1)])];
+  const fileNow = () => fileOf([there.app.game]);
+  await here.restore(fileNow());
+  expect((await here.restore(fileNow())).alreadyThere.games).toBe(1);
+  there.app.deleteRound(there.app.game.rounds[0].id);
+  expect((await here.restore(fileNow())).kept.games).toBe(1);
 });

@@ -2,9 +2,7 @@
  * What a backup and a restore report: a `title` and its `lines`.
  */
 
-import { finalizedRoundsOf, isActive, openRoundOf } from '../gameState';
 import { countOf, joinParts } from '../words';
-import { outcomeText, totalsText } from './gameText';
 
 const recordsText = ({ games, templates }) =>
   joinParts(
@@ -89,23 +87,4 @@ export function restoreReport({
       ...advice,
     ],
   };
-}
-
-/** One copy of a game, for choosing between two: its rounds, its totals and its state. */
-export function copyLines(game) {
-  const { index, bids = [], tricks = {} } = openRoundOf(game) ?? {};
-  const counts = Object.keys(tricks).length;
-  const entered = joinParts(
-    [bids.length > 0 && countOf(bids.length, 'bid'), counts > 0 && countOf(counts, 'trick count')],
-    ' and ',
-  );
-  return [
-    joinParts([
-      isActive(game) ? 'In progress' : outcomeText(game),
-      `${countOf(finalizedRoundsOf(game).length, 'round')} scored`,
-      game.adjustments.length > 0 && countOf(game.adjustments.length, 'adjustment'),
-      entered && `round ${index} has ${entered}`,
-    ]),
-    totalsText(game),
-  ];
 }

@@ -1,82 +1,100 @@
 /**
- * Asks, game by game, which of two copies to keep. Back keeps the device's of those that are left.
+ * Asks which of two copies to keep: one by one, or once for all that are left. Back keeps the
+ * device's of those.
  */
 
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import { gameShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
-import Panel from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
-import { copyLines } from '../../game/text/backupText';
-import { startedText } from '../../utils/dates';
+import { isGame } from '../../game/stored/copies';
+import { differenceText, originText } from '../../game/text/copyText';
+import CopyPanel from './CopyPanel';
+
+const ANSWERS = [
+  ['Keep mine', false],
+  ['Use backup', true],
+];
 
 const styles = StyleSheet.create({
   body: { gap: space.sm },
-  buttons: { ...wrapping, gap: space.sm },
+  buttons: { ...wrapping, columnGap: space.sm, rowGap: space.xs },
   button: { flexGrow: 1 },
 });
 
 export default function CopyChoices({ conflicts, onChosen }) {
-  const [{ at, chosen }, setAnswers] = useState({ at: 0, chosen: [] });
-  const { mine, theirs } = conflicts[Math.min(at, conflicts.length - 1)];
-  const place =
-    conflicts.length > 1 ? ` (${Math.min(at + 1, conflicts.length)} of ${conflicts.length})` : '';
+  const [{ at, chosen, isOver }, setAnswers] = useState({ at: 0, chosen: [], isOver: false });
+  const { mine, theirs } = conflicts[at];
+  const place = conflicts.length > 1 ? ` (${at + 1} of ${conflicts.length})` : '';
+  const leftCount = conflicts.length - at;
 
-  const answer = (usesBackup, close) => {
-    if (at === conflicts.length) return;
-    setAnswers({ at: at + 1, chosen: usesBackup ? [...chosen, conflicts[at]] : chosen });
-    if (at + 1 === conflicts.length) close();
+  const answer = (usesBackup, count, close) => {
+    if (isOver) return;
+    const isLast = count === leftCount;
+    setAnswers({
+      at: isLast ? at : at + 1,
+      chosen: usesBackup ? [...chosen, ...conflicts.slice(at, at + count)] : chosen,
+      isOver: isLast,
+    });
+    if (isLast) close();
   };
 
   return (
     <Overlay
       kind="dialog"
-      title={`Two copies of a game${place}`}
+      title={`Two copies of a ${isGame(mine) ? 'game' : 'template'}${place}`}
       holdsInput
       onClosed={() => onChosen(chosen)}
     >
       {(close) => (
         <>
-          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
-            <AppText
-              preset="detail"
-              tone="muted"
-            >{`It began on ${startedText(mine)}. Only one copy can stay.`}</AppText>
-            {[
-              ['mine', 'Mine, on this device', mine],
-              ['backup', 'In the backup', theirs],
-            ].map(([id, title, game]) => (
-              <Panel key={id} testID={`copy-${id}`}>
-                <AppText preset="label">{title}</AppText>
-                <AppText preset="detail">{copyLines(game).join('\n')}</AppText>
-              </Panel>
-            ))}
+          <ScrollView key={at} tabIndex={0} contentContainerStyle={styles.body}>
+            <AppText testID="copy-difference" preset="strong">
+              {differenceText(mine, theirs)}
+            </AppText>
+            <AppText preset="detail" tone="muted">
+              {`${originText(mine)} Only one copy can stay.`}
+            </AppText>
+            <CopyPanel testID="copy-mine" title="Mine, on this device" copy={mine} other={theirs} />
+            <CopyPanel testID="copy-backup" title="In the backup" copy={theirs} other={mine} />
           </ScrollView>
           <View style={styles.buttons}>
-            <PushButton
-              label="Keep mine"
-              kind="outline"
-              onPress={() => answer(false, close)}
-              style={styles.button}
-            />
-            <PushButton
-              label="Use backup"
-              kind="outline"
-              onPress={() => answer(true, close)}
-              style={styles.button}
-            />
+            {ANSWERS.map(([label, usesBackup]) => (
+              <PushButton
+                key={label}
+                label={label}
+                kind="outline"
+                onPress={() => answer(usesBackup, 1, close)}
+                style={styles.button}
+              />
+            ))}
           </View>
+          {leftCount > 1 && (
+            <View style={styles.buttons}>
+              {ANSWERS.map(([label, usesBackup]) => (
+                <PushButton
+                  key={label}
+                  label={`${label} for all`}
+                  hint={`Answers the ${leftCount} that are left`}
+                  kind="link"
+                  onPress={() => answer(usesBackup, leftCount, close)}
+                  style={styles.button}
+                />
+              ))}
+            </View>
+          )}
         </>
       )}
     </Overlay>
   );
 }
 
+const copyShape = PropTypes.shape({ id: PropTypes.string });
+
 CopyChoices.propTypes = {
-  conflicts: PropTypes.arrayOf(PropTypes.shape({ mine: gameShape, theirs: gameShape })).isRequired,
+  conflicts: PropTypes.arrayOf(PropTypes.shape({ mine: copyShape, theirs: copyShape })).isRequired,
   onChosen: PropTypes.func.isRequired,
 };

@@ -186,12 +186,11 @@ export default async function openCollection(
     },
 
     /**
-     * Whether this id is free to use: nothing has it, or what has it is damaged on a second read
-     * too. `isWorthKeeping` may speak for a stored value that `parse` refuses.
+     * Whether this id is free to use: nothing has it, or what has it was found damaged, and is on a
+     * second read too. `isWorthKeeping` may speak for a stored value that `parse` refuses.
      */
     async isVacant(id, isWorthKeeping) {
       if (!list.get(id)) return true;
-      await read([id]);
       if (!damaged.has(id)) return false;
       const texts = await readKeys(device, [prefix + id]);
       const stored = parseJson(texts.get(prefix + id));

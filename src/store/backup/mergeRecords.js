@@ -6,14 +6,15 @@
 import { isActive } from '../../game/gameState';
 import { endGame } from '../../game/moves/lifecycle';
 import { isNewerFormat, LISTS } from '../../game/stored/backupFile';
-import isSameOrEarlier from '../../game/stored/gameCopies';
+import { justAfter } from '../../game/stored/changes';
+import { isSameOrEarlier } from '../../game/stored/copies';
 import createSpareRoom from '../../services/storage/spareRoom';
 import createPacer from '../../utils/createPacer';
 import listActions from '../slices/listActions';
 
-// In characters: 100 rounds of three teams, and an id in its list.
+// In characters: 100 rounds of three teams, and an entry in its list.
 const LONG_GAME = 130000;
-const LISTED_ID = 39;
+const LIST_ENTRY = 66;
 
 const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'newer', 'unreadable'];
 
@@ -24,81 +25,77 @@ async function isTableFreeFor({ id }, { game, storage: { games } }) {
   return !first || Number.isFinite(first.time) || games.isVacant(first.id, isNewerFormat);
 }
 
+/** Later than the file's copy, but not than any change that its own table has made since. */
+const endedForNow = (game) => ({ ...endGame(game), changedAt: justAfter(game.changedAt) });
+
 /**
  * Resolves to an `outcome` of 'done', 'cancelled' or 'full'; the games and templates of each kind
  * in `COUNTED`; and `gameInProgress`, the status that the file's game in progress came back with.
- * `choose` is given a `{ mine, theirs }` for each game whose copies differ, and resolves to those
- * of which the backup's is wanted.
+ * Where copies differ, it first resolves to their `conflicts`, each a `{ mine, theirs }`, and to
+ * `finish(chosen, work)`, which takes those of which the backup's is wanted.
  */
-export default async function mergeRecords(store, entries, { signal, onProgress, choose }) {
+export default async function mergeRecords(store, entries, firstWork) {
   const { storage } = store.getState();
-  const room = createSpareRoom(storage.queue, LONG_GAME + LISTED_ID * entries.length);
+  const room = createSpareRoom(storage.queue, LONG_GAME + LIST_ENTRY * entries.length);
   const report = Object.fromEntries(COUNTED.map((kind) => [kind, { games: 0, templates: 0 }]));
   const conflicts = [];
   const waitingForTable = [];
 
-  async function adopt(list, record, kind) {
-    const mustEnd = isActive(record) && !(await isTableFreeFor(record, store.getState()));
-    const adopted = mustEnd ? endGame(record) : record;
+  async function adopt({ list, mine, theirs }) {
+    const mustEnd = isActive(theirs) && !(await isTableFreeFor(theirs, store.getState()));
+    const adopted = mustEnd ? endedForNow(theirs) : theirs;
     if (!(await room.hold()) || !(await storage[list].put(adopted))) return false;
-    report[kind][list] += 1;
-    if (isActive(record)) report.gameInProgress ??= adopted.status;
+    report[mine ? 'replaced' : 'added'][list] += 1;
+    if (isActive(theirs)) report.gameInProgress ??= adopted.status;
     // The next game in progress must find out whether the table is taken.
-    if (isActive(adopted) || kind === 'replaced') await storage.games.writeListAndReload();
+    if (isActive(adopted) || isActive(mine)) await storage.games.writeListAndReload();
     return true;
   }
 
-  /** Resolves false if there was no room. */
   async function merge({ list, isNewer, read }) {
-    const record = read();
-    if (!record) {
-      report[isNewer ? 'newer' : 'unreadable'][list] += 1;
-    } else if (!(await storage[list].isVacant(record.id, isNewerFormat))) {
-      const [mine] = list === 'games' ? await storage.games.read([record.id]) : [];
-      if (mine && !isSameOrEarlier(record, mine)) conflicts.push({ mine, theirs: record });
-      else report.alreadyThere[list] += 1;
-    } else if (isActive(record) && isActive(store.getState().game)) {
-      // The backup may hold the end of the game that is at the table now.
-      waitingForTable.push(record);
-    } else {
-      return adopt(list, record, 'added');
-    }
+    const theirs = read();
+    const [mine] = theirs ? await storage[list].read([theirs.id]) : [];
+    if (!theirs) report[isNewer ? 'newer' : 'unreadable'][list] += 1;
+    else if (mine && !isSameOrEarlier(theirs, mine)) conflicts.push({ list, mine, theirs });
+    else if (mine || !(await storage[list].isVacant(theirs.id, isNewerFormat)))
+      report.alreadyThere[list] += 1;
+    // The backup may hold the end of the game that is at the table now.
+    else if (isActive(theirs) && isActive(store.getState().game))
+      waitingForTable.push({ list, theirs });
+    else return adopt({ list, theirs });
     return true;
   }
 
-  async function mergeEntries() {
+  /** `step` resolves false if there was no room. */
+  async function run(items, step, { signal, onProgress }) {
     const pause = createPacer();
-    for (const [index, entry] of entries.entries()) {
-      if (signal.aborted) break;
-      if (!(await merge(entry))) return 'full';
-      onProgress('Adding games', (index + 1) / entries.length);
+    let hasRoom = true;
+    for (let at = 0; at < items.length && hasRoom && !signal.aborted; at += 1) {
+      hasRoom = await step(items[at]);
+      onProgress('Adding games', (at + 1) / items.length);
       await pause();
     }
-    return signal.aborted ? 'cancelled' : 'done';
-  }
-
-  async function mergeTheRest() {
-    const chosen = conflicts.length > 0 ? await choose(conflicts) : [];
-    report.kept.games = conflicts.length - chosen.length;
-    const pastFirst = chosen.map(({ theirs }) => theirs).sort((a, b) => isActive(a) - isActive(b));
-    for (const game of [...pastFirst, ...waitingForTable]) {
-      if (!(await adopt('games', game, pastFirst.includes(game) ? 'replaced' : 'added')))
-        return 'full';
-    }
-    return 'done';
-  }
-
-  async function runAndShow(step) {
-    const outcome = await step();
     await room.release();
     for (const list of LISTS) await storage[list].writeListAndReload();
     await storage.queue.flush();
-    return outcome;
+    if (!hasRoom) return 'full';
+    return signal.aborted ? 'cancelled' : 'done';
   }
 
-  const first = await runAndShow(mergeEntries);
-  const outcome = first === 'done' ? await runAndShow(mergeTheRest) : first;
-  // A list that was short enough to show whole does not ask for more by itself.
-  for (const list of LISTS) await listActions(() => storage[list]).readMore();
-  return { outcome, ...report };
+  async function reportOf(outcome) {
+    // A list that was short enough to show whole does not ask for more by itself.
+    for (const list of LISTS) await listActions(() => storage[list]).readMore();
+    return { outcome, ...report };
+  }
+
+  async function finish(chosen, work) {
+    const wanted = new Set(chosen);
+    for (const conflict of conflicts) report.kept[conflict.list] += Number(!wanted.has(conflict));
+    const pastFirst = [...chosen].sort((a, b) => isActive(a.theirs) - isActive(b.theirs));
+    return reportOf(await run([...pastFirst, ...waitingForTable], adopt, work));
+  }
+
+  const outcome = await run(entries, merge, firstWork);
+  if (outcome !== 'done') return reportOf(outcome);
+  return conflicts.length > 0 ? { conflicts, finish } : finish([], firstWork);
 }

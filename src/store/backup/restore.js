@@ -37,5 +37,11 @@ export const refusedFor = (error) => ({
 
 /** `file` is from `pickTextFile`. Resolves as `mergeRecords` does, or 'refused' with a `reason`. */
 export default function restore(store, file, work) {
-  return entriesOf(file, work).then((entries) => mergeRecords(store, entries, work), refusedFor);
+  return entriesOf(file, work)
+    .then((entries) => mergeRecords(store, entries, work), refusedFor)
+    .then(async (result) =>
+      result.conflicts && work.choose
+        ? result.finish(await work.choose(result.conflicts), work)
+        : result,
+    );
 }

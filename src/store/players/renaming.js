@@ -4,6 +4,7 @@
 
 import renamePlayer from '../../game/moves/renamePlayer';
 import { nameKeyOf } from '../../game/seating';
+import { editStampAfter } from '../../game/stored/changes';
 import { isCounted } from '../../game/stats/playerFigures';
 
 const spellingsIn = ({ playerNames }, name) =>
@@ -61,7 +62,13 @@ export async function carryOutRename(store, { from, to, ids }, { signal, onProgr
       for await (const page of storage[list].scan(listIds)) {
         for (const record of page) {
           if (signal.aborted) return 'cancelled';
-          if (!(await storage[list].put(renamePlayer(record, from, to)))) return 'full';
+          if (
+            !(await storage[list].put({
+              ...renamePlayer(record, from, to),
+              ...editStampAfter(record),
+            }))
+          )
+            return 'full';
           doneCount += 1;
           onProgress('Changing the name', doneCount / total);
         }

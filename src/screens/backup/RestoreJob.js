@@ -1,0 +1,40 @@
+/**
+ * Restore's dialogs in turn: the work, any question of two copies, the rest of it, and the report.
+ */
+
+import { useState } from 'react';
+import PropTypes from 'prop-types';
+import ProgressDialog from '../../components/dialogs/ProgressDialog';
+import ReportDialog from '../../components/dialogs/ReportDialog';
+import { restoreReport } from '../../game/text/backupText';
+import restore from '../../store/backup/restore';
+import { useStoreApi } from '../../store/StoreContext';
+import CopyChoices from './CopyChoices';
+
+export default function RestoreJob({ file, onClosed }) {
+  const store = useStoreApi();
+  const [{ step, conflicts, finish, ...report }, setStage] = useState({
+    step: (work) => restore(store, file, work),
+  });
+
+  const run = async (work) => {
+    const { pastGameIds, markBackedUp } = store.getState();
+    const before = new Set(pastGameIds());
+    const result = await step(work);
+    const added = pastGameIds().filter((id) => !before.has(id));
+    if (added.length > 0) await markBackedUp(added);
+    return result;
+  };
+
+  if (step) return <ProgressDialog title="Restoring" run={run} onResult={setStage} />;
+  if (conflicts) {
+    const onChosen = (chosen) => setStage({ step: (work) => finish(chosen, work) });
+    return <CopyChoices conflicts={conflicts} onChosen={onChosen} />;
+  }
+  return <ReportDialog {...restoreReport(report)} onClosed={onClosed} />;
+}
+
+RestoreJob.propTypes = {
+  file: PropTypes.shape({ read: PropTypes.func }).isRequired,
+  onClosed: PropTypes.func.isRequired,
+};
