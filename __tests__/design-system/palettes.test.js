@@ -31,6 +31,8 @@ const PAIRS = [
     [ink, 'ground'],
     [ink, 'card'],
   ]),
+  ...['good', 'bad', 'side0', 'side1', 'side2', 'side3'].map((ink) => [ink, 'key']),
+  ...['side0', 'side1', 'side2', 'side3'].map((paper) => ['onPrimary', paper]),
   ['text', 'key'],
   ['muted', 'key'],
   ['onPrimary', 'primary'],

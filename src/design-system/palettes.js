@@ -1,6 +1,6 @@
 export const palettes = {
   light: {
-    ground: '#FAFBFC',
+    ground: '#F5F6FA',
     card: '#FFFFFF',
     text: '#1D1D41',
     muted: '#5C5F70',
