@@ -1,5 +1,5 @@
 import { createGame } from '../../src/game/moves/lifecycle';
-import { play, setupOf } from './games';
+import { datedAt, play, setupOf } from './games';
 
 export const A_WINS = [
   [6, 1, 6, 0],
@@ -13,7 +13,7 @@ export const B_WINS = [
 /** A game to 100 for two teams with these names in seat order, played at `time`. */
 export function gameOf(playerNames, hands, time = new Date().toISOString()) {
   const game = play(createGame({ ...setupOf({ targetScore: 100 }), playerNames }), ...hands);
-  return { ...game, createdAt: time, endedAt: game.endedAt && time };
+  return datedAt(time, game);
 }
 
 /** `count` copies of a game, each with an id of its own. */

@@ -1,12 +1,16 @@
 import moment from 'moment';
 
 /** When a past game was played: its start, and its end as a time if that was the same day. */
-export function playedText({ createdAt, endedAt }) {
+export function playedText({ createdAt, playedAt }) {
   const start = moment(createdAt);
-  const end = moment(endedAt);
+  const end = moment(playedAt);
   if (!end.isAfter(start, 'minute')) return start.format('lll');
   return `${start.format('lll')} – ${end.format(end.isSame(start, 'day') ? 'LT' : 'lll')}`;
 }
+
+/** "7:42 PM", with its date on any other day. */
+export const timeText = (time, now) =>
+  moment(time).format(moment(time).isSame(now, 'day') ? 'LT' : 'MMM D, LT');
 
 export const recentTimeText = (time, now) =>
   moment(time).calendar(now, {

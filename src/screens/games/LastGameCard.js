@@ -45,7 +45,7 @@ export default function LastGameCard({ game }) {
         style={styles.summary}
       >
         <SplitRow label="Last game" preset="strong" tone="text">
-          <RecentTime time={game.endedAt} />
+          <RecentTime time={game.playedAt} />
           <Glyph name="chevron-forward" size={14} tone="muted" />
         </SplitRow>
         <TotalsList game={game} />
