@@ -34,6 +34,6 @@ export const formShape = shape({ submit: func, change: func });
 
 export const storeShape = shape({ getState: func });
 
-export const sideCardShape = shape({ name: string, total: string, bags: string });
+export const sideCardShape = shape({ total: string, distance: string });
 
-export const boardLayoutShape = shape({ shape: string, headLines: number });
+export const boardLayoutShape = shape({ shape: string, width: number });

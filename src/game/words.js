@@ -26,9 +26,11 @@ const RIGHT_TO_LEFT = /[\u0590-\u08FF\u200F\u202A-\u202E\u2066-\u2069\uFB1D-\uFD
  */
 export const inlineName = (name) => (RIGHT_TO_LEFT.test(name) ? `\u200E\u2068${name}\u2069` : name);
 
-/** "Ann 4". A name that ends in a digit needs the `verb`: "Player 1 bid 4". */
+/** The "4" of "Ann 4". A name that ends in a digit needs the `verb`: "Player 1 bid 4". */
+export const afterName = (name, verb, number) => (/\d$/.test(name) ? `${verb} ${number}` : number);
+
 export const nameWith = (name, verb, number) =>
-  joinParts([inlineName(name), /\d$/.test(name) && verb, number], ' ');
+  `${inlineName(name)} ${afterName(name, verb, number)}`;
 
 export function listNames(named) {
   const names = named.map(({ name }) => inlineName(name));
@@ -42,14 +44,15 @@ export const listSides = (sides) =>
     : listNames(sides);
 
 /**
- * "Ann wins", "Team A wins" and "Ann & Cy win". Nothing says whether a team's own name is one or
- * many, so it takes words that suit `either`: "The Smiths won".
+ * The verb of "Ann wins", "Team A wins" and "Ann & Cy win". Nothing says whether a team's own name
+ * is one or many, so it takes words that suit `either`: "The Smiths won".
  */
-export function sideDoes({ name, playerIds, isNamedByPlayers }, one, many, either = one) {
-  const isOne = playerIds.length === 1 || /^Team \w+$/.test(name);
-  const verb = isOne ? one : either;
-  return `${inlineName(name)} ${isNamedByPlayers ? many : verb}`;
+export function verbFor({ name, playerIds = [], isNamedByPlayers }, one, many, either) {
+  if (isNamedByPlayers) return many;
+  return playerIds.length < 2 || /^Team \w+$/.test(name) ? one : either;
 }
+
+export const sideDoes = (side, ...verbs) => `${inlineName(side.name)} ${verbFor(side, ...verbs)}`;
 
 export function bidText({ kind, amount }) {
   return kind === 'blind' ? `blind ${amount}` : (BID_LABELS[kind] ?? `${amount}`);

@@ -50,14 +50,16 @@ export default function ScoreChart({ game }) {
           <ScoreChartLabel key={round} text={`${round}`} x={x} y={roundsHeight} anchor="middle" />
         ))}
         <ScoreChartLabel text="Round" x={0} y={roundsHeight} anchor="start" />
-        {lines.map(({ id }, index) => (
-          <ScoreChartLine
-            key={id}
-            testID={`chart-line-${index}`}
-            sideIndex={index}
-            path={paths[index]}
-          />
-        ))}
+        {[...lines]
+          .sort((a, b) => b.place - a.place)
+          .map((line) => (
+            <ScoreChartLine
+              key={line.id}
+              testID={`chart-line-${line.index}`}
+              line={line}
+              path={paths[line.index]}
+            />
+          ))}
       </Svg>
       <ScoreChartKey lines={lines} />
     </Panel>

@@ -26,7 +26,7 @@ export default function ScoreChartKey({ lines }) {
       {lines.map((line, index) => (
         <View key={line.id} style={styles.entry}>
           <Svg {...SAMPLE}>
-            <ScoreChartLine sideIndex={index} path={SAMPLE_PATH} />
+            <ScoreChartLine line={line} path={SAMPLE_PATH} />
           </Svg>
           <AppText
             testID={`chart-key-${index}`}

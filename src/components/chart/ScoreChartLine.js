@@ -1,5 +1,5 @@
 /**
- * A side's line, in its colour and with its own dashes.
+ * A side's line, in its colour. Its `place` gives it its own dashes, and a winner's is strong.
  */
 
 import { Polyline } from 'react-native-svg';
@@ -7,24 +7,32 @@ import PropTypes from 'prop-types';
 import { usePalette } from '../../design-system/appearance';
 import { sideTone } from '../../design-system/palettes';
 
-const DASHES = [undefined, [8, 4], [2.5, 3], [11, 3, 2.5, 3]];
+const DASHES = [undefined, [7, 4], [2, 3], [11, 3, 2.5, 3]];
 
-export default function ScoreChartLine({ sideIndex, path, testID = undefined }) {
+export default function ScoreChartLine({
+  line: { index, place, isWinner },
+  path,
+  testID = undefined,
+}) {
   return (
     <Polyline
       testID={testID}
       points={path.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ')}
       fill="none"
-      stroke={usePalette()[sideTone(sideIndex)]}
-      strokeWidth={2.5}
+      stroke={usePalette()[sideTone(index)]}
+      strokeWidth={isWinner ? 4 : 2}
       strokeLinejoin="round"
-      strokeDasharray={DASHES[sideIndex]}
+      strokeDasharray={DASHES[place]}
     />
   );
 }
 
 ScoreChartLine.propTypes = {
-  sideIndex: PropTypes.number.isRequired,
+  line: PropTypes.shape({
+    index: PropTypes.number,
+    place: PropTypes.number,
+    isWinner: PropTypes.bool,
+  }).isRequired,
   path: PropTypes.arrayOf(PropTypes.objectOf(PropTypes.number)).isRequired,
   testID: PropTypes.string,
 };

@@ -5,12 +5,12 @@
 import { totalText } from '../../game/words';
 
 export const CHART_HEIGHT = 160;
-export const LABEL_SIZE = 12;
+export const LABEL_SIZE = 13;
 export const LABEL_GAP = 6;
 
 const LABEL_HEIGHT = 16;
-const DIGIT_WIDTH = 8;
-const ROUND_WORD_WIDTH = 38;
+const DIGIT_WIDTH = 8.5;
+const ROUND_WORD_WIDTH = 40;
 const TOP = LABEL_HEIGHT / 2;
 const BOTTOM = CHART_HEIGHT - LABEL_HEIGHT * 1.5;
 const MOST_ROUND_LABELS = 7;

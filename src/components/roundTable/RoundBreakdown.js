@@ -12,10 +12,10 @@ import Panel from '../../design-system/components/Panel';
 import SplitRow from '../../design-system/components/SplitRow';
 import { sideTone } from '../../design-system/palettes';
 import { space } from '../../design-system/tokens';
+import { dealerOf } from '../../game/round/roundShape';
 import { sidesOf } from '../../game/seating';
 import { adjustmentTitle, bagsAddedText, enteredText } from '../../game/text/resultText';
-import { dealerText } from '../../game/text/roundText';
-import { countOf, deltaText, joinParts, totalText } from '../../game/words';
+import { countOf, deltaText, inlineName, joinParts, totalText } from '../../game/words';
 import { gameShape, sheetEntryShape } from '../recordShapes';
 import ResultLines from './ResultLines';
 
@@ -38,7 +38,7 @@ export default function RoundBreakdown({ game, entry, onClosed, children = undef
           <ScrollView tabIndex={0} contentContainerStyle={styles.sides}>
             {round && (
               <AppText preset="detail" tone="muted">
-                {dealerText(game, round)}
+                {`${inlineName(dealerOf(game, round).name)} dealt`}
               </AppText>
             )}
             {sidesOf(game).map(
@@ -50,12 +50,18 @@ export default function RoundBreakdown({ game, entry, onClosed, children = undef
                     </AppText>
                     {round && <AppText preset="detail">{enteredText(game, round, side)}</AppText>}
                     <ResultLines players={game.players} result={results[side.id]} />
-                    <SplitRow label={bagsAddedText(results[side.id])} style={styles.sum}>
+                    <SplitRow
+                      label={round ? 'Round total' : 'Total change'}
+                      preset="label"
+                      tone="text"
+                      style={styles.sum}
+                    >
                       <AppText preset="figure">{deltaText(results[side.id].delta)}</AppText>
                     </SplitRow>
                     <AppText preset="caption" tone="muted">
                       {joinParts([
-                        `Total ${totalText(totals[side.id])}`,
+                        `Game total ${totalText(totals[side.id])}`,
+                        results[side.id].bagsAdded !== 0 && bagsAddedText(results[side.id]),
                         `${countOf(results[side.id].bagsAfter, 'bag')} held`,
                       ])}
                     </AppText>

@@ -5,6 +5,7 @@
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
+import Glyph from '../../design-system/components/Glyph';
 import Tappable from '../../design-system/components/Tappable';
 import { adjustmentTitle, penaltyText, resultSummary } from '../../game/text/resultText';
 import { sheetEntryShape, sideShape } from '../recordShapes';
@@ -22,13 +23,13 @@ export default function RoundRow({ sides, entry, testID, onOpen }) {
       style={styles.row}
     >
       {adjustment && (
-        <AppText preset="caption" style={styles.note}>
+        <AppText preset="smallLabel" tone="muted" style={styles.note}>
           {adjustmentTitle(adjustment)}
         </AppText>
       )}
       <View style={styles.columns}>
         <AppText
-          preset="caption"
+          preset="detail"
           tone="muted"
           allowFontScaling={false}
           accessibilityLabel={round && `Round ${round.index}`}
@@ -51,6 +52,7 @@ export default function RoundRow({ sides, entry, testID, onOpen }) {
             />
           ),
         )}
+        <Glyph name="chevron-forward" size={styles.chevron.width} tone="muted" />
       </View>
     </Tappable>
   );

@@ -13,8 +13,10 @@ import { sideTone } from '../../design-system/palettes';
 import { sheetOf } from '../../game/round/scoreSheet';
 import { isActive } from '../../game/gameState';
 import { sidesOf } from '../../game/seating';
+import { namesOfSide } from '../../game/text/gameText';
 import { PROGRESSIVE_ROUNDS } from '../../scoring';
 import { gameShape } from '../recordShapes';
+import PairedNames from '../scoreboard/PairedNames';
 import RoundRow from './RoundRow';
 import useTableStyles from './tableStyles';
 
@@ -59,17 +61,20 @@ export default function RoundTable({ game, onOpen }) {
   return (
     <View style={styles.frame}>
       <CappedTextScale>
-        <View style={styles.head}>
-          <AppText preset="caption" tone="muted" allowFontScaling={false} style={styles.index}>
+        <View style={styles.columns}>
+          <AppText preset="detail" tone="muted" allowFontScaling={false} style={styles.index}>
             #
           </AppText>
-          {sides.map(({ id, name }, index) => (
-            <View key={id} style={styles.cell}>
-              <AppText preset="smallLabel" tone={sideTone(index)} numberOfLines={1}>
-                {name}
-              </AppText>
+          {sides.map((side, index) => (
+            <View key={side.id} style={styles.cell}>
+              <PairedNames
+                names={namesOfSide(game, side).names}
+                preset="label"
+                tone={sideTone(index)}
+              />
             </View>
           ))}
+          <View style={styles.chevron} />
         </View>
         {sheet.length === 0 && (
           <AppText preset="detail" tone="muted" style={[styles.row, styles.empty]}>

@@ -1,29 +1,38 @@
+import { useContext } from 'react';
 import { themedStyles } from '../../design-system/appearance';
 import { panelLook } from '../../design-system/components/Panel';
-import { space } from '../../design-system/tokens';
+import { inRow, space } from '../../design-system/tokens';
+import { ZoomContext } from '../../design-system/zoom';
 
-/** The round table's frame and columns. A rule between the sides keeps their figures apart. */
-export default themedStyles((palette) => ({
-  frame: { ...panelLook(palette), gap: 0, padding: 0, overflow: 'hidden' },
-  head: { flexDirection: 'row' },
-  row: { borderTopWidth: 1, borderColor: palette.line },
-  columns: { flexDirection: 'row', flexGrow: 1 },
-  index: { width: 30, marginTop: space.sm, alignSelf: 'flex-start', textAlign: 'center' },
+const INDEX_WIDTH = 24;
+const CHEVRON_SIZE = 14;
+
+const useStyles = themedStyles((palette) => ({
+  frame: { ...panelLook(palette), gap: 0, paddingVertical: 0, paddingHorizontal: space.sm + 2 },
+  row: { justifyContent: 'center', borderTopWidth: 1, borderColor: palette.line },
+  columns: inRow,
   cell: {
     flex: 1,
-    minWidth: 0,
+    alignSelf: 'stretch',
     paddingVertical: space.xs + 2,
-    paddingLeft: space.sm,
-    paddingRight: 2,
-    borderLeftWidth: 1,
-    borderColor: palette.line,
+    paddingRight: space.xs + 2,
   },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: space.xs + 2,
+    columnGap: space.xs + 1,
   },
-  note: { paddingHorizontal: space.sm, paddingVertical: space.xs, backgroundColor: palette.key },
-  empty: { padding: space.md },
+  note: { paddingTop: space.xs + 2 },
+  empty: { paddingVertical: space.md },
 }));
+
+/** The round table's frame and columns. */
+export default function useTableStyles() {
+  const zoom = useContext(ZoomContext);
+  return {
+    ...useStyles(),
+    index: { width: Math.round(INDEX_WIDTH * zoom) + 2 },
+    chevron: { width: Math.round(CHEVRON_SIZE * zoom) },
+  };
+}

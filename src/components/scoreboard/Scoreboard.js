@@ -1,31 +1,29 @@
 /**
- * Every side's total, bags and contract, as large as the screen allows.
+ * Every side's card in the game in progress, as large as the screen allows.
  */
 
 import { StyleSheet, View } from 'react-native';
-import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { useRoom } from '../../design-system/room';
-import { space } from '../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
+import useTextScale from '../../design-system/useTextScale';
 import sideCardsOf from '../../game/text/boardText';
 import { gameShape } from '../recordShapes';
 import boardLayout, { CARD_GAP } from './boardLayout';
 import SideCard from './SideCard';
 
 const styles = StyleSheet.create({
-  across: { flexDirection: 'row', gap: CARD_GAP },
-  down: { gap: space.xs },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: CARD_GAP },
 });
 
 export default function Scoreboard({ game }) {
   const cards = sideCardsOf(game);
-  const layout = boardLayout(useRoom(), cards);
+  const textScale = Math.max(1, Math.min(useTextScale(), MAX_FONT_SCALE.tight));
+  const layout = boardLayout(useRoom(), cards, textScale);
   return (
-    <View style={layout.shape === 'row' ? styles.down : styles.across}>
-      <CappedTextScale>
-        {cards.map((card, index) => (
-          <SideCard key={card.id} card={card} index={index} layout={layout} />
-        ))}
-      </CappedTextScale>
+    <View style={styles.cards}>
+      {cards.map((card, index) => (
+        <SideCard key={card.id} card={card} index={index} layout={layout} />
+      ))}
     </View>
   );
 }

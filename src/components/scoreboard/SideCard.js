@@ -1,74 +1,130 @@
 /**
- * One side on the scoreboard. Only its names stand above the total, so nothing pushes that down.
+ * One side on the scoreboard: its name, total, distance to go, bags and hand.
  */
 
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles } from '../../design-system/appearance';
-import AppText from '../../design-system/components/AppText';
 import Panel from '../../design-system/components/Panel';
 import ProgressBar from '../../design-system/components/ProgressBar';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { boardLayoutShape, sideCardShape } from '../recordShapes';
-import { CARD_PADDING } from './boardLayout';
-import SideCardFoot from './SideCardFoot';
-import SideCardNames from './SideCardNames';
+import BagCount from './BagCount';
+import { BAGS_SHARE, BAR_HEIGHT, CARD_PADDING, ROW_GAP } from './boardLayout';
+import BoardText from './BoardText';
+import PairedNames from './PairedNames';
+import SideHand from './SideHand';
 
-const useStyles = themedStyles((palette) => ({
-  card: { gap: 2, paddingHorizontal: CARD_PADDING, paddingVertical: space.xs + 2 },
-  winner: { borderColor: palette.primary, boxShadow: `0 0 0 2px ${palette.primary}` },
-  line: { ...inRow, gap: space.sm },
-  grow: { flex: 1, minWidth: 0 },
+const styles = StyleSheet.create({
+  card: { gap: ROW_GAP, paddingHorizontal: CARD_PADDING, paddingVertical: space.xs + 2 },
+  split: { flexDirection: 'row', gap: space.lg },
+  half: { flex: 1, justifyContent: 'space-between', gap: ROW_GAP },
+  part: { gap: ROW_GAP },
+  line: { ...inRow, justifyContent: 'space-between', gap: space.sm },
+  names: { ...inRow, flex: 1, gap: space.sm },
+  name: { flexShrink: 1 },
+  players: { flex: 1 },
+  bagsBeside: { width: `${100 * BAGS_SHARE}%` },
   centred: { textAlign: 'center' },
-}));
+  bar: { height: BAR_HEIGHT, justifyContent: 'center' },
+});
 
 export default function SideCard({ card, index, layout }) {
-  const styles = useStyles();
-  const isWide = layout.shape === 'wide';
+  const { shape, width, words, detail } = layout;
+  const isWide = shape === 'wide';
   const parts = { card, index, layout };
-  const look = [styles.card, card.isWinner && styles.winner];
-  const total = (
-    <AppText
-      testID={`total-${index}`}
-      preset="bigFigure"
-      allowFontScaling={false}
-      style={[layout.total, isWide && styles.centred]}
-    >
-      {card.total}
-    </AppText>
-  );
-  const bags = (
-    <AppText
-      testID={`bags-${index}`}
-      preset="strong"
-      tone={card.bagWarning ? 'warning' : 'text'}
-      style={layout.words}
-    >
-      {card.bags}
-    </AppText>
-  );
+  const small = { type: detail, width: isWide ? width / 2 : width, tone: 'muted' };
 
-  if (layout.shape === 'row') {
+  const names = (
+    <View style={isWide && styles.names}>
+      <View style={isWide && styles.name}>
+        <PairedNames
+          names={card.names}
+          preset="strong"
+          tone={sideTone(index)}
+          allowFontScaling={false}
+          style={words}
+        />
+      </View>
+      {layout.hasPlayers && (
+        <View style={[isWide && styles.players, { height: detail.lineHeight }]}>
+          <PairedNames names={card.players} tone="muted" allowFontScaling={false} style={detail} />
+        </View>
+      )}
+    </View>
+  );
+  const total = (
+    <View>
+      <BoardText
+        testID={`total-${index}`}
+        preset="bigFigure"
+        type={layout.total}
+        numberOfLines={undefined}
+        style={isWide && styles.centred}
+      >
+        {card.total}
+      </BoardText>
+      {card.percent !== undefined && (
+        <View style={styles.bar}>
+          <ProgressBar percent={card.percent} tone={sideTone(index)} />
+        </View>
+      )}
+    </View>
+  );
+  const distance = (
+    <BoardText testID={`distance-${index}`} {...small}>
+      {card.distance}
+    </BoardText>
+  );
+  const dangers = Array.from({ length: layout.dangerLines }, (_, line) => (
+    <BoardText key={line} {...small} preset="strong" tone="bad">
+      {card.dangers[line]}
+    </BoardText>
+  ));
+  const bagCost = layout.hasBagCost && (
+    <BoardText {...small} {...(card.bags.isNearLimit && { preset: 'strong', tone: 'warning' })}>
+      {card.bags.cost}
+    </BoardText>
+  );
+  const frame = { testID: `score-${index}`, style: [styles.card, { width: layout.cardWidth }] };
+
+  if (isWide) {
     return (
-      <Panel testID={`score-${index}`} style={[look, styles.line]}>
-        <View style={styles.grow}>
-          <SideCardNames {...parts} />
-          <SideCardFoot {...parts}>{bags}</SideCardFoot>
+      <Panel {...frame}>
+        <View style={styles.line}>
+          {names}
+          <View style={styles.bagsBeside}>
+            <BagCount {...parts} />
+          </View>
         </View>
         {total}
+        <View style={styles.line}>
+          {distance}
+          {bagCost}
+        </View>
+        {dangers}
+        <SideHand {...parts} />
       </Panel>
     );
   }
+  const half = shape === 'split' ? styles.half : styles.part;
   return (
-    <Panel testID={`score-${index}`} style={[look, styles.grow]}>
-      <View style={isWide && styles.line}>
-        <SideCardNames {...parts} />
-        {isWide && bags}
+    <Panel {...frame} style={[frame.style, shape === 'split' && styles.split]}>
+      <View style={half}>
+        {names}
+        <View>
+          {total}
+          {distance}
+          {dangers}
+        </View>
       </View>
-      {total}
-      {card.toGo !== '' && <ProgressBar percent={card.percent} tone={sideTone(index)} />}
-      <SideCardFoot {...parts}>{!isWide && bags}</SideCardFoot>
+      <View style={half}>
+        <View>
+          <BagCount {...parts} />
+          {bagCost}
+        </View>
+        <SideHand {...parts} />
+      </View>
     </Panel>
   );
 }

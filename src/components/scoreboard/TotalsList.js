@@ -1,39 +1,53 @@
 /**
- * Each side's name, players and total, for a game in a list.
+ * Each side's name, players and total, for a game in a list. A trophy marks a winner.
  */
 
 import { StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
+import Glyph from '../../design-system/components/Glyph';
+import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
-import { teamPlayersText } from '../../game/text/gameText';
 import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
-import SideName from './SideName';
+import SideNames from './SideNames';
 
-const styles = StyleSheet.create({ row: { ...inRow, gap: space.sm }, names: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { ...inRow, gap: space.sm },
+  names: { flex: 1 },
+  large: { fontSize: 44, lineHeight: 52 },
+});
 
-export default function TotalsList({ game }) {
+export default function TotalsList({ game, isLarge = false }) {
   return sidesOf(game).map((side, index) => {
     const isWinner = game.winnerSideIds.includes(side.id);
     const hasLost = game.status === 'finished' && !isWinner;
-    const partners = teamPlayersText(game, side);
+    const preset = hasLost ? 'body' : 'strong';
     return (
       <View key={side.id} style={styles.row}>
-        <View style={styles.names}>
-          <SideName name={side.name} index={index} isWinner={isWinner} />
-          {partners !== '' && (
-            <AppText preset="detail" tone="muted">
-              {partners}
-            </AppText>
+        <CappedTextScale>
+          <View style={styles.names}>
+            <SideNames game={game} side={{ ...side, index }} preset={isLarge ? 'title' : preset} />
+          </View>
+          {isWinner && (
+            <View testID={`won-${index}`} accessible role="img" accessibilityLabel="Winner">
+              <Glyph name="trophy" size={18} tone={sideTone(index)} />
+            </View>
           )}
-        </View>
-        <AppText preset="figure" tone={hasLost ? 'muted' : 'text'}>
-          {totalText(game.totals[side.id])}
-        </AppText>
+          <AppText
+            preset="figure"
+            tone={hasLost ? 'muted' : 'text'}
+            allowFontScaling={!isLarge}
+            style={isLarge && styles.large}
+          >
+            {totalText(game.totals[side.id])}
+          </AppText>
+        </CappedTextScale>
       </View>
     );
   });
 }
 
-TotalsList.propTypes = { game: gameShape.isRequired };
+TotalsList.propTypes = { game: gameShape.isRequired, isLarge: PropTypes.bool };

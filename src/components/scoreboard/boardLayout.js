@@ -1,70 +1,127 @@
 /**
- * The scoreboard's shape and type sizes: the largest that the screen has room for.
+ * The scoreboard's shape and type sizes: the largest that the screen has room for. Every card gets
+ * the same rows at the same heights, so a row that one card needs is kept in all of them.
+ *
+ * A card is a `stack` of rows; or `split`, with bags and hand beside the total; or `wide`, with
+ * two things to a line.
  */
 
 import { FULL_PAGE_MARGIN } from '../../design-system/room';
 import { space } from '../../design-system/tokens';
+import { zoomFor } from '../../design-system/zoom';
+import { emsOf, totalSizeFor, typeOf } from './textFit';
 
 export const CARD_GAP = space.sm;
 export const CARD_PADDING = space.sm + 2;
+export const ROW_GAP = 2;
+export const HAND_PADDING = { across: space.sm, down: space.xs };
+export const HAND_OUTSET = space.xs;
+export const BAR_HEIGHT = 10;
+// Of a wide card's first line.
+export const BAGS_SHARE = 0.42;
 
-// In ems: one of Inter Bold's tabular figures, and a generous average for a letter.
-const FIGURE_WIDTH = 0.66;
-const LETTER_WIDTH = 0.6;
-// So that the totals keep their size as a game goes into the hundreds.
-const LEAST_FIGURES = 3;
-// The title bar, the dock, and a card's margins and bar.
-const FRAME_HEIGHT = 140;
-const MOST_LETTERS_BESIDE_PARTNERS = 12;
-const WORD_SIZES = { least: 16, most: 36 };
+const TITLE_HEIGHT = 51;
+const DOCK_HEIGHT = { upright: 108, sideways: 62 };
+// Where there is height to spare, the round table begins in view.
+const MOST_OF_HEIGHT = 0.64;
+const LEAST_HEIGHT_FOR_TABLE = 700;
+const LEAST_TOTAL_SIZE = 36;
+const WORD_SIZES = { least: 15, most: 32 };
+const WORDS_ACROSS = { stack: 9.4, split: 9.4, wide: 17 };
 
-// For each shape: how many words' sizes fill a card's width, and the total's share of that width.
-const SHAPES = {
-  wide: { wordsAcross: 15, totalShare: 1 },
-  narrow: { wordsAcross: 10, totalShare: 1 },
-  row: { wordsAcross: 24, totalShare: 0.42 },
-};
+const mostOf = (cards, countOf) => Math.max(...cards.map(countOf));
 
-const type = (size, leading = 1.25) => ({
-  fontSize: Math.floor(size),
-  lineHeight: Math.round(size * leading),
-});
-
-function shapeOf({ isSideways }, sideCount) {
-  if (isSideways) return sideCount === 2 ? 'wide' : 'narrow';
-  return sideCount === 2 ? 'narrow' : 'row';
+function gridOf({ isSideways }, sideCount) {
+  if (isSideways) return { shape: sideCount === 2 ? 'wide' : 'stack', across: sideCount };
+  return sideCount === 3 ? { shape: 'split', across: 1 } : { shape: 'stack', across: 2 };
 }
 
-/** `cards` has each side's `name`, `partners` and `total`, as text. */
-export default function boardLayout(room, cards) {
-  const shape = shapeOf(room, cards.length);
-  const { wordsAcross, totalShare } = SHAPES[shape];
-  const across = shape === 'row' ? 1 : cards.length;
-  const width =
-    (room.width - 2 * FULL_PAGE_MARGIN + CARD_GAP) / across - CARD_GAP - 2 * (CARD_PADDING + 1);
-  const words = Math.max(
-    WORD_SIZES.least,
-    Math.min(width / wordsAcross, room.height / 17.5, WORD_SIZES.most),
+/** The height that one card may take, inside its border and padding. */
+function heightFor(room, down) {
+  const dock = DOCK_HEIGHT[room.isSideways ? 'sideways' : 'upright'] * zoomFor(room);
+  const page = room.height - TITLE_HEIGHT - dock - space.sm;
+  const share = room.height >= LEAST_HEIGHT_FOR_TABLE && down === 1 ? MOST_OF_HEIGHT : 1;
+  return (page * share) / down - CARD_GAP - 2 * (space.xs + 3);
+}
+
+/** `cards` are from `sideCardsOf`. The sizes include the system's `textScale`. */
+export default function boardLayout(room, cards, textScale = 1) {
+  const { shape, across } = gridOf(room, cards.length);
+  const isWide = shape === 'wide';
+  const cardWidth = Math.floor((room.width - 2 * FULL_PAGE_MARGIN + CARD_GAP) / across - CARD_GAP);
+  const inner = cardWidth - 2 * (CARD_PADDING + 1);
+  const width = shape === 'split' ? (inner - space.lg) / 2 : inner;
+  const height = heightFor(room, cards.length / across);
+
+  const size = Math.min(width / WORDS_ACROSS[shape], height / (shape === 'split' ? 7 : 11.5));
+  const plain = Math.min(WORD_SIZES.most, Math.max(WORD_SIZES.least, size));
+  const words = typeOf(plain * textScale);
+  const detail = typeOf(Math.max(13, plain * (isWide ? 0.68 : 0.8)) * textScale);
+  const figure = typeOf(plain * 1.56 * Math.min(textScale, 1.2), 1.15);
+
+  const handWidth = width + 2 * (HAND_OUTSET - HAND_PADDING.across);
+  const figureWidth = isWide ? handWidth * 0.52 : handWidth;
+  const noteWidthOf = ({ hand }) =>
+    isWide
+      ? handWidth - space.sm - Math.min(figureWidth, emsOf(hand.figure) * figure.fontSize)
+      : handWidth;
+  const splitsNotes = cards.some(
+    (card) => emsOf(card.hand.note) * detail.fontSize > noteWidthOf(card),
   );
-  // Besides its total, a card holds about four words' heights.
-  const height =
-    shape === 'row' ? room.height / (2.6 * cards.length) : room.height - FRAME_HEIGHT - 4 * words;
-  const figures = Math.max(LEAST_FIGURES, ...cards.map(({ total }) => total.length));
-  const needsTwoLines = ({ name, partners }) =>
-    partners || name.length * words * LETTER_WIDTH > width;
+  const noteLines = mostOf(
+    cards,
+    ({ hand }) => Math.min(hand.noteLines.length, splitsNotes ? 2 : 1) + (hand.stake ? 1 : 0),
+  );
+  const notesHeight = Math.max(1, noteLines) * detail.lineHeight;
+  const handHeight =
+    2 * HAND_PADDING.down +
+    (isWide
+      ? Math.max(figure.lineHeight, 2 * detail.lineHeight, notesHeight)
+      : figure.lineHeight + notesHeight);
+
+  // In a short card, only a warning is worth a line.
+  const isShort = !isWide && height < handHeight + (shape === 'split' ? 2.6 : 11) * plain;
+  const fitsBesideBags = ({ names, players }) =>
+    emsOf(names.join(' & ')) * words.fontSize + emsOf(players.join(' & ')) * detail.fontSize <
+    width * (1 - BAGS_SHARE) - space.lg;
+  const hasPlayers =
+    cards.some(({ players }) => players.length > 0) &&
+    (isWide ? cards.every(fitsBesideBags) : !isShort);
+  const hasBagCost = cards.some(({ bags }) => bags.cost && (bags.isNearLimit || !isShort));
+  const dangerLines = mostOf(cards, ({ dangers }) => dangers.length);
+  const barHeight = cards[0].percent === undefined ? 0 : BAR_HEIGHT;
+
+  const detailLines = 1 + dangerLines + (isWide ? 0 : Number(hasPlayers));
+  const bagsHeight = words.lineHeight + Number(hasBagCost) * detail.lineHeight;
+  const besideTotal =
+    words.lineHeight +
+    barHeight +
+    detailLines * detail.lineHeight +
+    { stack: bagsHeight + handHeight, split: 0, wide: handHeight }[shape] +
+    4 * ROW_GAP;
+  const totals = cards.map(({ total }) => total);
+  const total = Math.min(
+    totalSizeFor(totals, width),
+    Math.max(LEAST_TOTAL_SIZE, height - besideTotal),
+  );
+
   return {
     shape,
-    // Every card's head is as high as the highest, so that the totals share a baseline.
-    headLines: shape === 'narrow' && cards.some(needsTwoLines) ? 2 : 1,
-    // On a wide card they share a line with the name and the bags.
-    hasPartners:
-      shape !== 'wide' || cards.every(({ name }) => name.length <= MOST_LETTERS_BESIDE_PARTNERS),
-    total: type(
-      Math.min((width * totalShare) / (figures * FIGURE_WIDTH), Math.max(2 * words, height)),
-      1,
-    ),
-    words: type(words),
-    contract: type(words * (shape === 'wide' ? 1.45 : 1.32), 1.15),
-    detail: type(Math.max(13, words * 0.62)),
+    cardWidth,
+    width,
+    words,
+    detail,
+    total: typeOf(total, 1),
+    hasPlayers,
+    hasBagCost,
+    dangerLines,
+    hand: {
+      figure,
+      figureWidth,
+      width: handWidth,
+      height: handHeight,
+      splitsNotes,
+      isBare: noteLines === 0,
+    },
   };
 }

@@ -4,7 +4,9 @@
 
 import { bidsOfSide, contractOf, isNil, rowIdOf } from '../../scoring';
 import { openRoundOf } from '../gameState';
+import { hasTarget } from '../rules';
 import { sidesOf } from '../seating';
+import { isLastRound } from './lead';
 import { bidsProblem } from './roundChecks';
 import { outcomeAfter, previewRound } from './roundPreview';
 import { allowsRenege, tricksInRound } from './roundShape';
@@ -55,4 +57,32 @@ export function winsIfMade(game, side) {
     if (reneges.some((sideId) => isMadeInVain(tricks, sideId))) return false;
   }
   return true;
+}
+
+/** The rows whose counts bear on a side's score. A hand that bids itself has only the side. */
+const countedRowsOf = (side, round) =>
+  round.bids.length > 0 ? takersOf(side, round).map(rowIdOf) : [side.id];
+
+/** The ids of the sides that some fall of this hand's tricks would make the sole winner. */
+export function possibleWinnersOf(game) {
+  const round = openRoundOf(game);
+  const winnerIds = new Set();
+  if (!game.rules.validateTricks) return winnerIds;
+  const sets = setsOf(game);
+  const outcomesAmong = (rowIds) =>
+    [...waysToFall(rowIds, tricksInRound(game, round))].map((tricks) =>
+      outcomeAfter(game, previewRound(game, { ...round, tricks }), sets),
+    );
+  const rowsBySide = sidesOf(game).map((side) => countedRowsOf(side, round));
+  // Most hands cannot end the game, which each side's own counts show for far less work.
+  const mayEnd = ({ totals, status }) =>
+    status === 'finished' ||
+    (hasTarget(game.rules) && Math.max(...Object.values(totals)) >= game.rules.targetScore);
+  const isInReach = (rowIds) => outcomesAmong([...rowIds, 'the other sides']).some(mayEnd);
+  if (isLastRound(game) || rowsBySide.some(isInReach)) {
+    outcomesAmong(rowsBySide.flat())
+      .filter(({ winnerSideIds }) => winnerSideIds.length === 1)
+      .forEach(({ winnerSideIds }) => winnerIds.add(winnerSideIds[0]));
+  }
+  return winnerIds;
 }

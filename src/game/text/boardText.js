@@ -1,63 +1,66 @@
 /**
- * What the scoreboard says of each side. A line that does not apply is ''.
+ * What the scoreboard says of each side of the game in progress.
  */
 
-import { isActive, openRoundOf } from '../gameState';
-import { pointsBehind } from '../round/lead';
+import { leadDecides, leadMargin, pointsBehind } from '../round/lead';
 import { setsOf } from '../round/scoreSheet';
-import { hasTarget } from '../rules';
 import { sidesOf } from '../seating';
-import { countOf, inlineName, joinParts, totalText } from '../words';
-import { teamPlayersText } from './gameText';
-import { contractText, partnerBidsText } from './roundText';
+import { countOf, totalText } from '../words';
+import { namesOfSide } from './gameText';
+import handsOf from './handText';
 
 const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;
 
-/** Play goes on past the target or the round limit only while the lead is tied. */
-function toGoText({ rules, totals, rounds }, sideId) {
-  if (!hasTarget(rules)) return '';
-  const toGo = rules.targetScore - totals[sideId];
-  const isPastLimit = rules.roundLimit > 0 && rounds.length > rules.roundLimit;
-  if (toGo > 0 && !isPastLimit) return `${countOf(toGo, 'point')} to go`;
-  const behind = pointsBehind({ totals }, sideId);
-  return behind > 0 ? `${countOf(behind, 'point')} behind the lead` : 'Tie at the top: play on';
+function standingText(game, sideId) {
+  const behind = pointsBehind(game, sideId);
+  if (behind > 0) return `${countOf(behind, 'point')} behind`;
+  return leadMargin(game) > 0 ? `${countOf(leadMargin(game), 'point')} ahead` : 'Tie at the top';
 }
 
-function bagWarningText({ rules, bags }, sideId) {
-  const left = rules.bagLimit - bags[sideId];
-  if (!rules.bagPenaltyOn || left > BAG_WARNING_DISTANCE) return '';
-  return `${countOf(left, 'more bag')} ${left === 1 ? 'costs' : 'cost'} ${countOf(rules.bagPenaltyPoints, 'point')}`;
+/** There is a `percent` only while the target decides. */
+function distanceOf(game, sideId) {
+  if (leadDecides(game)) return { distance: standingText(game, sideId) };
+  const { targetScore } = game.rules;
+  return {
+    distance: `${countOf(targetScore - game.totals[sideId], 'point')} to go`,
+    percent: Math.max(0, (100 * game.totals[sideId]) / targetScore),
+  };
 }
 
-function dangerText(game, sideId, sets) {
-  const { losingScore, setLimit } = game.rules;
-  const isLow = losingScore && game.totals[sideId] - losingScore <= LOSING_WARNING_DISTANCE;
-  return joinParts([
+/** There is a `limit` only while bags can cost something. */
+function bagsOf({ rules, bags }, sideId) {
+  const held = bags[sideId];
+  const text = countOf(held, 'bag');
+  if (!rules.bagPenaltyOn) return { held, text };
+  const left = rules.bagLimit - held;
+  return {
+    held,
+    text,
+    limit: rules.bagLimit,
+    cost: `${left} more ${left === 1 ? 'costs' : 'cost'} ${rules.bagPenaltyPoints}`,
+    isNearLimit: left <= BAG_WARNING_DISTANCE,
+  };
+}
+
+function dangersOf({ rules: { losingScore, setLimit }, totals }, sideId, sets) {
+  const isLow = losingScore && totals[sideId] - losingScore <= LOSING_WARNING_DISTANCE;
+  return [
     isLow && `Out at ${totalText(losingScore)} points`,
     setLimit - sets[sideId] === 1 && `Out if set${setLimit > 1 ? ' again' : ''}`,
-  ]);
+  ].filter(Boolean);
 }
 
 export default function sideCardsOf(game) {
-  const round = isActive(game) && openRoundOf(game);
-  const sets = isActive(game) && setsOf(game);
-  return sidesOf(game).map((side) => {
-    const { id } = side;
-    const whileLive = (textOf) => (isActive(game) ? textOf(game, id, sets) : '');
-    return {
-      id,
-      name: inlineName(side.name),
-      partners: teamPlayersText(game, side),
-      total: totalText(game.totals[id]),
-      percent: Math.min(100, Math.max(0, (100 * game.totals[id]) / game.rules.targetScore)),
-      bags: countOf(game.bags[id], 'bag'),
-      toGo: whileLive(toGoText),
-      bagWarning: whileLive(bagWarningText),
-      danger: whileLive(dangerText),
-      contract: round ? contractText(side, round) : '',
-      partnerBids: round ? partnerBidsText(game, side, round) : '',
-      isWinner: game.winnerSideIds.includes(id),
-    };
-  });
+  const sets = setsOf(game);
+  const hands = handsOf(game);
+  return sidesOf(game).map((side, index) => ({
+    id: side.id,
+    ...namesOfSide(game, side),
+    total: totalText(game.totals[side.id]),
+    ...distanceOf(game, side.id),
+    bags: bagsOf(game, side.id),
+    dangers: dangersOf(game, side.id, sets),
+    hand: hands[index],
+  }));
 }

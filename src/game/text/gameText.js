@@ -2,24 +2,39 @@
  * A game's standing and outcome in words.
  */
 
-import { findEnding, leadersAmong, PROGRESSIVE_ROUNDS } from '../../scoring';
+import { findEnding, leadersAmong, leadersOf } from '../../scoring';
+import { lastRoundOf, leadMargin } from '../round/lead';
 import { setsOf } from '../round/scoreSheet';
-import { finalizedRoundsOf, openRoundOf } from '../gameState';
-import { hasTarget } from '../rules';
+import { finalizedRoundsOf, hasScores, openRoundOf } from '../gameState';
 import { playerById, sideById, sidesOf } from '../seating';
-import { countOf, nameWith, joinParts, listNames, listSides, sideDoes, totalText } from '../words';
+import { countOf, nameWith, joinParts, inlineName, listSides, sideDoes, totalText } from '../words';
 
 export function roundTitle(game) {
   const index = openRoundOf(game)?.index ?? game.rounds.length;
-  const last = hasTarget(game.rules) ? game.rules.roundLimit : PROGRESSIVE_ROUNDS;
+  const last = lastRoundOf(game.rules);
   return index <= last ? `Round ${index} of ${last}` : `Round ${index}`;
 }
 
-const playersOf = (game, side) => side.playerIds.map((id) => playerById(game, id));
+/** The one or two `names` that a side goes by, and its `players` unless those say them already. */
+export function namesOfSide(game, side) {
+  const players = side.playerIds.map((id) => playerById(game, id).name);
+  if (game.mode !== 'teams' || side.isNamedByPlayers) return { names: players, players: [] };
+  return { names: [side.name], players };
+}
 
-/** A team's players, unless its name says them already. */
 export const teamPlayersText = (game, side) =>
-  game.mode === 'teams' && !side.isNamedByPlayers ? listNames(playersOf(game, side)) : '';
+  namesOfSide(game, side).players.map(inlineName).join(' & ');
+
+export function leadText(game) {
+  if (!hasScores(game)) return 'No score yet';
+  const leaders = leadersOf(game);
+  const best = totalText(game.totals[leaders[0]]);
+  if (leaders.length === 1)
+    return `${sideDoes(sideById(game, leaders[0]), 'leads', 'lead', 'ahead')} by ${leadMargin(game)}`;
+  return leaders.length === sidesOf(game).length
+    ? `Tied at ${best}`
+    : `The lead is tied at ${best}`;
+}
 
 export function outcomeText(game) {
   if (game.status === 'ended') return 'Ended early';

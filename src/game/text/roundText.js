@@ -2,11 +2,10 @@
  * The open round in words: its bids and its dealer.
  */
 
-import { bidsOfSide, contractOf, isBlind, isNil, rowIdOf } from '../../scoring';
-import { dealerOf, hasEntries, rowsOf, stepOf, tricksInRound } from '../round/roundShape';
+import { bidsOfSide, contractOf, isBlind, isNil } from '../../scoring';
+import { dealerOf, emptyRowsOf, hasEntries, stepOf, tricksInRound } from '../round/roundShape';
 import { hasRisingDeal } from '../rules';
-import { playerById } from '../seating';
-import { bidText, countOf, inlineName, joinParts, nameWith, sideDoes } from '../words';
+import { bidText, countOf, inlineName, joinParts, verbFor } from '../words';
 
 /** "Bid 5 + Nil", or '' before the side has bid. */
 export function contractText(side, round) {
@@ -16,31 +15,35 @@ export function contractText(side, round) {
   return joinParts([contract, ...bids.filter(isNil).map(bidText)], ' + ');
 }
 
-/** Each partner's own bid. A side that is one row has none. */
-export function partnerBidsText(game, side, round) {
-  const bids = bidsOfSide(side, round.bids).filter((bid) => rowIdOf(bid) !== side.id);
-  return bids
-    .map((bid) => nameWith(playerById(game, bid.playerId).name, 'bid', bidText(bid)))
-    .join(', ');
-}
-
 /** Without validation a table may deal any number, so no count is "of" anything. */
 const outOfDeal = (game, round, count) =>
   game.rules.validateTricks ? `${count} of ${tricksInRound(game, round)}` : `${count}`;
 
-export const dealerText = (game, round) =>
-  `${inlineName(dealerOf(game, round).name)} ${hasEntries(round) ? 'dealt' : 'deals'}`;
+/** A line of the dock is a `name`, which may be cut short, and the `rest`. */
+export const dealerLine = (game, round) => ({
+  name: inlineName(dealerOf(game, round).name),
+  rest: hasEntries(round) ? 'dealt' : 'deals',
+});
 
-const firstBidderText = (row) =>
-  row.isTeam
-    ? sideDoes(row, 'bids first', 'bid first', 'to bid first')
-    : `${inlineName(row.name)} bids first`;
+function biddingLine(game, round) {
+  if (stepOf(round) === 'tricks') {
+    const bid = outOfDeal(game, round, contractOf(round.bids));
+    return { rest: round.bids.length > 0 ? `${bid} bid` : 'No bids this round' };
+  }
+  const [row] = emptyRowsOf(game, round);
+  if (!row) return { rest: 'Bids not saved' };
+  return {
+    name: inlineName(row.name),
+    rest:
+      round.bids.length > 0 ? 'to bid' : verbFor(row, 'bids first', 'bid first', 'to bid first'),
+  };
+}
 
-export function dealText(game, round) {
-  if (stepOf(round) === 'tricks' && round.bids.length > 0)
-    return `${outOfDeal(game, round, contractOf(round.bids))} bid`;
-  return joinParts([
-    hasRisingDeal(game.rules) && `Deal ${countOf(tricksInRound(game, round), 'card')}`,
-    stepOf(round) === 'bids' ? firstBidderText(rowsOf(game, round)[0]) : 'No bids this round',
-  ]);
+/** What is to be dealt, and who is to bid or what was bid. */
+export function dealLines(game, round) {
+  const isDealing = hasRisingDeal(game.rules) && round.bids.length === 0;
+  return [
+    isDealing && { rest: `Deal ${countOf(tricksInRound(game, round), 'card')}` },
+    biddingLine(game, round),
+  ].filter(Boolean);
 }

@@ -2,30 +2,25 @@
  * A past game's result as a chat message. Nothing is set in columns, which a chat would not keep.
  */
 
-import { sheetOf } from '../round/scoreSheet';
-import { sidesOf } from '../seating';
-import { endReasonText, outcomeText, teamPlayersText, totalsText } from './gameText';
+import { dayText } from '../../utils/dates';
+import { finishingOrderOf } from '../round/lead';
+import { nightOf } from '../stats/nights';
 import { inlineName, joinParts, totalText } from '../words';
-
-const MOST_LINES = 20;
+import { endReasonText, outcomeText, teamPlayersText } from './gameText';
+import highlightLinesOf from './highlightText';
 
 function sideLine(game, side) {
-  const partners = teamPlayersText(game, side);
-  return `${inlineName(side.name)}${partners && ` (${partners})`}: ${totalText(game.totals[side.id])}`;
+  const players = teamPlayersText(game, side);
+  return `${inlineName(side.name)}${players && ` (${players})`}: ${totalText(game.totals[side.id])}`;
 }
 
-export function resultMessage(game) {
-  const highestFirst = [...sidesOf(game)].sort((a, b) => game.totals[b.id] - game.totals[a.id]);
+export function resultMessage(game, series) {
   const result = [
     `Spades: ${outcomeText(game)}`,
-    ...highestFirst.map((side) => sideLine(game, side)),
+    ...finishingOrderOf(game).map((side) => sideLine(game, side)),
     endReasonText(game),
+    dayText(nightOf(game.playedAt)),
+    series,
   ];
-  const rounds = sheetOf(game)
-    .slice(-MOST_LINES)
-    .map(
-      ({ round, totals }) =>
-        `${round ? `After round ${round.index}` : 'After an adjustment'}: ${totalsText({ ...game, totals }, highestFirst)}`,
-    );
-  return joinParts([result.join('\n'), rounds.join('\n')], '\n\n');
+  return joinParts([joinParts(result, '\n'), highlightLinesOf(game).join('\n')], '\n\n');
 }

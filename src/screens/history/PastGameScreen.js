@@ -3,50 +3,55 @@
  */
 
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRoute } from '@react-navigation/native';
 import RoundBreakdown from '../../components/roundTable/RoundBreakdown';
 import RoundTable from '../../components/roundTable/RoundTable';
-import Scoreboard from '../../components/scoreboard/Scoreboard';
 import ScoreChart from '../../components/chart/ScoreChart';
-import Screen from '../../components/Screen';
+import GameResult from '../../components/result/GameResult';
 import ShareButton from '../../components/ShareButton';
+import TableScreen from '../../components/TableScreen';
 import AppText from '../../design-system/components/AppText';
-import Panel from '../../design-system/components/Panel';
+import SplitRow from '../../design-system/components/SplitRow';
+import { space } from '../../design-system/tokens';
 import { isActive } from '../../game/gameState';
-import { endReasonText } from '../../game/text/gameText';
 import { resultMessage } from '../../game/text/shareText';
+import { MODE_LABELS } from '../../game/words';
 import { gameById } from '../../store/slices/gameSlice';
 import { useAppState } from '../../store/StoreContext';
-import PastGameHeading from './PastGameHeading';
+import { playedText } from '../../utils/dates';
+import useSeriesText from '../live/useSeriesText';
 import PastGameMenu from './PastGameMenu';
+
+const styles = StyleSheet.create({ when: { paddingHorizontal: space.xs } });
 
 export default function PastGameScreen() {
   const { gameId } = useRoute().params;
   const game = useAppState((state) => gameById(state, gameId));
+  const series = useSeriesText(game);
   const [opened, setOpened] = useState(null);
   // It has been resumed, and this screen is leaving.
   if (isActive(game)) return null;
   return (
-    <Screen
+    <TableScreen
       title="Past Game"
+      subtitle={series}
       action={
         <>
-          <ShareButton messageOf={() => resultMessage(game)} />
+          <ShareButton messageOf={() => resultMessage(game, series)} />
           <PastGameMenu game={game} />
         </>
       }
-      isFull
     >
-      <Panel>
-        <PastGameHeading game={game} />
-        <AppText preset="caption" tone="muted">
-          {endReasonText(game)}
+      <SplitRow label={playedText(game)} style={styles.when}>
+        <AppText preset="detail" tone="muted">
+          {MODE_LABELS[game.mode]}
         </AppText>
-      </Panel>
-      <Scoreboard game={game} />
+      </SplitRow>
+      <GameResult game={game} />
       <ScoreChart game={game} />
       <RoundTable game={game} onOpen={setOpened} />
       {opened && <RoundBreakdown game={game} entry={opened} onClosed={() => setOpened(null)} />}
-    </Screen>
+    </TableScreen>
   );
 }

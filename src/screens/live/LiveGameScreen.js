@@ -8,21 +8,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import Scoreboard from '../../components/scoreboard/Scoreboard';
-import Screen from '../../components/Screen';
+import TableScreen from '../../components/TableScreen';
 import ActionDock from '../../design-system/components/ActionDock';
 import AppText from '../../design-system/components/AppText';
-import IconButton from '../../design-system/components/IconButton';
 import PushButton from '../../design-system/components/PushButton';
 import { GAME_FULL } from '../../game/moves/entry';
 import { endGame } from '../../game/moves/lifecycle';
 import { openRoundOf } from '../../game/gameState';
 import { roundTitle } from '../../game/text/gameText';
-import useShownGame from '../../hooks/useShownGame';
+import useRouteGame from '../../hooks/useRouteGame';
 import { useAppState } from '../../store/StoreContext';
 import { showGame, TABS_ALONE } from '../gameRoutes';
 import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
+import LeadLine from './LeadLine';
 import RoundStatus from './RoundStatus';
+import ShownAfterChange from './ShownAfterChange';
 import useSeriesText from './useSeriesText';
 
 const styles = StyleSheet.create({ adjust: { alignSelf: 'flex-start' } });
@@ -33,12 +34,11 @@ export default function LiveGameScreen() {
   const navigation = useNavigation();
   const play = useAppState((state) => state.play);
   const showNews = useAppState((state) => state.showNews);
-  const game = useShownGame();
+  const game = useRouteGame();
   const series = useSeriesText(game);
   const round = openRoundOf(game);
-  const [overlay, setOverlay] = useState(null);
-  const closeOverlay = () => setOverlay(null);
-  const askToEnd = () => setOverlay('end');
+  const [isEnding, setIsEnding] = useState(false);
+  const askToEnd = () => setIsEnding(true);
 
   const end = () => {
     if (!play(endGame)) return;
@@ -54,17 +54,10 @@ export default function LiveGameScreen() {
     : { label: 'End Game', kind: 'danger', onPress: askToEnd };
 
   return (
-    <Screen
+    <TableScreen
       title={roundTitle(game)}
       subtitle={series}
-      action={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="Game menu"
-          testID="game-menu"
-          onPress={() => setOverlay('menu')}
-        />
-      }
+      action={<GameMenu game={game} onEndGame={askToEnd} />}
       dock={
         <ActionDock actions={[mainAction]}>
           {round ? (
@@ -74,9 +67,11 @@ export default function LiveGameScreen() {
           )}
         </ActionDock>
       }
-      isFull
     >
-      <Scoreboard game={game} />
+      <ShownAfterChange changeKey={JSON.stringify([round?.id, round?.state, game.totals])}>
+        <Scoreboard game={game} />
+      </ShownAfterChange>
+      <LeadLine game={game} />
       <EditableRounds game={game} />
       <PushButton
         label="Adjust score"
@@ -84,15 +79,14 @@ export default function LiveGameScreen() {
         onPress={() => navigation.navigate('AdjustScore')}
         style={styles.adjust}
       />
-      {overlay === 'menu' && <GameMenu game={game} onEndGame={askToEnd} onClosed={closeOverlay} />}
-      {overlay === 'end' && (
+      {isEnding && (
         <EndGameDialog
           title="End this game?"
           onConfirm={end}
           onFinished={(finished) => showGame(navigation, finished)}
-          onClosed={closeOverlay}
+          onClosed={() => setIsEnding(false)}
         />
       )}
-    </Screen>
+    </TableScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { gameShape, roundShape } from '../../components/recordShapes';
+import NameLine from '../../components/scoreboard/NameLine';
 import AppText from '../../design-system/components/AppText';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import Glyph from '../../design-system/components/Glyph';
@@ -15,14 +16,13 @@ import Tappable from '../../design-system/components/Tappable';
 import { inRow, space } from '../../design-system/tokens';
 import { chooseDealer } from '../../game/moves/entry';
 import { dealerOf } from '../../game/round/roundShape';
-import { dealerText, dealText } from '../../game/text/roundText';
+import { dealerLine, dealLines } from '../../game/text/roundText';
 import { useAppState } from '../../store/StoreContext';
 
 const styles = StyleSheet.create({
   line: { ...inRow, gap: space.sm },
-  dealer: { ...inRow, flexShrink: 1 },
-  name: { flexShrink: 1 },
-  deal: { flex: 1, minWidth: 64 },
+  dealer: { ...inRow, maxWidth: '45%' },
+  deal: { flex: 1 },
 });
 
 export default function RoundStatus({ game, round }) {
@@ -41,14 +41,20 @@ export default function RoundStatus({ game, round }) {
           onPress={() => setIsChoosing(true)}
           style={styles.dealer}
         >
-          <AppText preset="label" tone="primary" style={styles.name}>
-            {dealerText(game, round)}
-          </AppText>
+          <NameLine {...dealerLine(game, round)} preset="label" tone="primary" />
           <Glyph name="chevron-forward" size={14} tone="primary" />
         </Tappable>
-        <AppText preset="detail" tone="muted" style={styles.deal}>
-          {dealText(game, round)}
-        </AppText>
+        <View style={styles.deal}>
+          {dealLines(game, round).map(({ name, rest }) =>
+            name ? (
+              <NameLine key={rest} name={name} rest={rest} preset="detail" tone="muted" />
+            ) : (
+              <AppText key={rest} preset="detail" tone="muted">
+                {rest}
+              </AppText>
+            ),
+          )}
+        </View>
       </CappedTextScale>
       {round.state === 'bidsEntered' && round.bids.length > 0 && (
         <PushButton label="Change bids" kind="link" onPress={changeBids} />
