@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FAFBFC" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#F5F6FA" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#121212" />
     <title>Spades Score</title>
     <link rel="icon" href="../assets/icon.svg" />

@@ -39,7 +39,7 @@ export default VitePWA({
     name: 'Spades Score',
     short_name: 'Spades Score',
     display: 'standalone',
-    theme_color: '#FAFBFC',
+    theme_color: '#F5F6FA',
     background_color: '#1D1D41',
     icons: [icon(192, 'any'), icon(512, 'any'), icon(512, 'maskable')],
   },
