@@ -37,6 +37,9 @@ export const recordsOn = (device, list) =>
       .map((key) => [key.slice(list.length + 1), device.record(key)]),
   );
 
+/** A record without what each change sets. */
+export const unstamped = ({ changedAt, editIds, ...record }) => record;
+
 export const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
 
 export async function phoneOn(device) {
@@ -54,7 +57,7 @@ export async function phoneOn(device) {
     backUp: (given) => backUp(store, work(given)),
     async rename(from, to, given) {
       const plan = await planRename(store, from, to, work());
-      return plan.sharedGame ? 'refused' : carryOutRename(store, plan, work(given));
+      return plan.sharedGame ? 'refused' : (await carryOutRename(store, plan, work(given))).outcome;
     },
     readPeriod: (key) => readPeriod(app.storage.games, work({ key, now: Date.now() })),
     async restore(text, { size, choose = () => [], ...given } = {}) {

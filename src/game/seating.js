@@ -26,8 +26,6 @@ export const playerById = ({ players }, playerId) => players.find(({ id }) => id
 
 export const defaultNameAt = (seat) => `Player ${seat + 1}`;
 
-export const isDefaultName = (name) => /^Player [1-6]$/.test(name);
-
 const APOSTROPHES = /[`´ʻʼ‘’‛′]/g;
 const UNSEEN = /[\u200B\u200E\u200F]|\uFE0F/g;
 
@@ -41,6 +39,8 @@ export const nameKeyOf = (name) =>
     .trim()
     .toUpperCase()
     .toLowerCase();
+
+export const isDefaultName = (name) => /^player [1-6]$/.test(nameKeyOf(name));
 
 export const teamLetter = (index) => 'ABC'[index];
 

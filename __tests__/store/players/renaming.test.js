@@ -8,16 +8,23 @@ import {
   template,
 } from '../../support/backups';
 import memoryDevice, { WRITES } from '../../support/memoryDevice';
+import { A_WINS, gameOf } from '../../support/players';
 import { killPointsOf } from '../../support/stores';
 
 const games = [activeGame(40), ...pastGames(15)];
 const templates = [template(1)];
-const renamed = (record) => JSON.parse(JSON.stringify(record).replace('"Ann"', '"Anne"'));
+const renamed = (record) => ({
+  ...JSON.parse(JSON.stringify(record).replace('"Ann"', '"Anne"')),
+  changedAt: expect.not.stringMatching(record.changedAt),
+  editIds: [expect.any(String)],
+});
 
 async function expectWholeThenFinished(stored) {
   const phone = await phoneOn(memoryDevice(stored));
   const halfway = recordsOn(phone.device, 'games');
-  games.forEach((game) => expect([game, renamed(game)]).toContainEqual(halfway[game.id]));
+  games.forEach((game) =>
+    expect(halfway[game.id]).toEqual(halfway[game.id].editIds.length ? renamed(game) : game),
+  );
   const { summaries } = await phone.readPeriod();
   expect(summaries[0].playerNames.includes('Ann')).toBe(
     Object.values(stored).join().includes('"Ann"'),
@@ -44,3 +51,12 @@ test.each(['cancelled', 'full'])('so it is when %s', async (outcome) => {
   expect(await phone.rename('Ann', 'Anne', work)).toBe(outcome);
   await expectWholeThenFinished(phone.device.snapshot());
 });
+
+test.each(['player 1', 'PLAYER  1', 'Ｐｌａｙｅｒ １'])(
+  'a typed "%s" is no player',
+  async (name) => {
+    const typed = gameOf([name, 'Ben', 'Cy', 'Di'], [A_WINS]);
+    const { summaries } = await (await phoneWith([typed])).readPeriod('all');
+    expect(summaries[0].sides[0].people.map((one) => one.name)).toEqual(['Cy']);
+  },
+);

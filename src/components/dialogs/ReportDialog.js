@@ -1,5 +1,5 @@
 /**
- * How a backup or a restore ended. `children` are actions that follow from it.
+ * How long work ended. `children` are actions that follow from it.
  */
 
 import { ScrollView, StyleSheet } from 'react-native';
@@ -15,6 +15,7 @@ export default function ReportDialog({
   title,
   lines,
   closeLabel = 'Done',
+  onTryAgain = undefined,
   onClosed,
   children = null,
 }) {
@@ -28,7 +29,12 @@ export default function ReportDialog({
             ))}
           </ScrollView>
           {children}
-          <PushButton label={closeLabel} kind={children ? 'outline' : 'primary'} onPress={close} />
+          {onTryAgain && <PushButton label="Try again" onPress={() => close(onTryAgain)} />}
+          <PushButton
+            label={closeLabel}
+            kind={children || onTryAgain ? 'outline' : 'primary'}
+            onPress={() => close()}
+          />
         </>
       )}
     </Overlay>
@@ -39,6 +45,7 @@ ReportDialog.propTypes = {
   title: PropTypes.string.isRequired,
   lines: PropTypes.arrayOf(PropTypes.string).isRequired,
   closeLabel: PropTypes.string,
+  onTryAgain: PropTypes.func,
   onClosed: PropTypes.func.isRequired,
   children: PropTypes.node,
 };

@@ -4,7 +4,7 @@
 
 import { countOf, joinParts } from '../words';
 
-const recordsText = ({ games, templates }) =>
+export const recordsText = ({ games, templates }) =>
   joinParts(
     [games > 0 && countOf(games, 'game'), templates > 0 && countOf(templates, 'template')],
     ' and ',

@@ -5,6 +5,7 @@
 import { playedText } from '../../utils/dates';
 import { isActive } from '../gameState';
 import { countOf, inlineName } from '../words';
+import { recordsText } from './backupText';
 import { totalsText } from './gameText';
 
 const bothOf = ({ from, to }) => `${inlineName(from)} and ${inlineName(to)}`;
@@ -23,9 +24,28 @@ export const sharedGameReport = ({ sharedGame: game, ...plan }) => ({
   ],
 });
 
-export const unfinishedReport = (outcome) => ({
-  title: outcome === 'full' ? 'Storage is full' : 'Rename stopped',
-  lines: [
-    `Some games still have the old name. ${outcome === 'full' ? 'Make room, then rename' : 'Rename'} the player again to finish.`,
-  ],
-});
+export const renamedText = ({ games }) => `Renamed in ${countOf(games, 'game')}`;
+
+const STOPS = {
+  full: { title: 'Storage is full', advice: 'Make room, then rename' },
+  cancelled: { title: 'Rename stopped', advice: 'Rename' },
+};
+
+/** Nothing if every game and template was reached. */
+export function unfinishedReport({ outcome, renamed, missed }, { from, to }) {
+  const done = `${renamedText(renamed)}.`;
+  if (outcome !== 'done') {
+    const { title, advice } = STOPS[outcome];
+    const rest = `Some games still have the old name. ${advice} the player again to finish.`;
+    return { title, lines: [done, rest] };
+  }
+  if (recordsText(missed) === '') return undefined;
+  return {
+    title: 'Rename is not finished',
+    lines: [
+      done,
+      `${recordsText(missed)} could not be read, and may still have the old name.`,
+      `Try again now, or rename ${inlineName(from)} to ${inlineName(to)} again later.`,
+    ],
+  };
+}

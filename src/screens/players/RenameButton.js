@@ -10,8 +10,12 @@ import FieldDialog from '../../components/forms/FieldDialog';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import PushButton from '../../design-system/components/PushButton';
 import { playerNameSchema } from '../../game/moves/renamePlayer';
-import { combineQuestion, sharedGameReport, unfinishedReport } from '../../game/text/renameText';
-import { countOf } from '../../game/words';
+import {
+  combineQuestion,
+  renamedText,
+  sharedGameReport,
+  unfinishedReport,
+} from '../../game/text/renameText';
 import useQuestion from '../../hooks/useQuestion';
 import { carryOutRename, planRename } from '../../store/players/renaming';
 import { useStoreApi } from '../../store/StoreContext';
@@ -33,27 +37,31 @@ export default function RenameButton({ name, onRenamed }) {
       },
     });
 
-  const carryOut = (plan) =>
-    start(
-      'Renaming',
-      (work) => carryOutRename(store, plan, work),
-      (outcome) => {
-        if (outcome === 'done') {
-          onRenamed(plan.to);
-          store.getState().showNews(`Renamed in ${countOf(plan.ids.games.length, 'game')}`);
-        } else setReport(unfinishedReport(outcome));
-      },
-    );
+  function rename(from, to, { isAgreed = false } = {}) {
+    const carryOut = (plan) =>
+      start(
+        'Renaming',
+        (work) => carryOutRename(store, plan, work),
+        (result) => {
+          const isDone = result.outcome === 'done';
+          const unfinished = unfinishedReport(result, plan);
+          const again = () => rename(from, to, { isAgreed: true });
+          if (isDone) onRenamed(to);
+          if (unfinished) setReport({ ...unfinished, onTryAgain: isDone ? again : undefined });
+          else store.getState().showNews(renamedText(result.renamed));
+        },
+      );
 
-  const rename = (to) =>
     start(
       'Checking the games',
-      (work) => planRename(store, name, to, work),
+      (work) => planRename(store, from, to, work),
       (plan) => {
         if (plan?.sharedGame) setReport(sharedGameReport(plan));
-        else if (plan) ask(plan.isTaken && combineQuestion(plan), () => carryOut(plan));
+        else if (plan)
+          ask(plan.isTaken && !isAgreed && combineQuestion(plan), () => carryOut(plan));
       },
     );
+  }
 
   return (
     <>
@@ -65,7 +73,7 @@ export default function RenameButton({ name, onRenamed }) {
           testID="player-name"
           initial={name}
           schema={playerNameSchema}
-          onSave={rename}
+          onSave={(to) => rename(name, to)}
           onClosed={() => setIsTyping(false)}
         />
       )}

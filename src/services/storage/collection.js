@@ -118,9 +118,9 @@ export default async function openCollection(
     return readFirst(loaded.size);
   }
 
-  async function readAgain(skipped) {
-    const ids = [...skipped];
-    skipped.clear();
+  async function retrySkipped() {
+    const ids = [...damaged, ...unreadable];
+    [damaged, unreadable].forEach((some) => some.clear());
     await load(ids);
     await writeListAndReload();
   }
@@ -153,7 +153,7 @@ export default async function openCollection(
     writeList,
     writeListAndReload,
     remove,
-    retryUnreadable: () => readAgain(unreadable),
+    retrySkipped,
 
     save(record) {
       const [before, { time, mark }] = [list.get(record.id), listingOf(record)];
@@ -200,7 +200,7 @@ export default async function openCollection(
     /** Each is read once more first, in case it was only misread. */
     async removeDamaged() {
       const doomed = [...damaged];
-      await readAgain(damaged);
+      await retrySkipped();
       await remove(...doomed.filter((id) => damaged.has(id)));
     },
   };

@@ -4,18 +4,20 @@
 
 import renamePlayer from '../../game/moves/renamePlayer';
 import { nameKeyOf } from '../../game/seating';
-import { editStampAfter } from '../../game/stored/changes';
 import { isCounted } from '../../game/stats/playerFigures';
+import { editStampAfter } from '../../game/stored/changes';
+import { skippedIn } from '../slices/listActions';
 
 const spellingsIn = ({ playerNames }, name) =>
   playerNames.filter((one) => nameKeyOf(one) === nameKeyOf(name));
 
 async function allSummaries(collection, { signal, onProgress }) {
   const summaries = [];
+  await collection.retrySkipped();
   for await (const page of collection.scanSummaries()) {
     if (signal.aborted) break;
     summaries.push(...page);
-    onProgress('Looking for the name', summaries.length / collection.ids().length);
+    onProgress('Looking for the name', summaries.length / collection.entries().length);
   }
   return summaries;
 }
@@ -51,26 +53,24 @@ export async function planRename(store, from, to, work) {
   };
 }
 
-/** Resolves to 'done', 'cancelled' or 'full'. */
+/**
+ * Resolves to an `outcome` of 'done', 'cancelled' or 'full', and how many games and templates were
+ * `renamed`, and `missed` because they could not be read.
+ */
 export async function carryOutRename(store, { from, to, ids }, { signal, onProgress }) {
   const { storage } = store.getState();
   const total = ids.templates.length + ids.games.length;
-  let doneCount = 0;
+  const renamed = { games: 0, templates: 0 };
 
   async function renameAll() {
     for (const [list, listIds] of Object.entries(ids)) {
       for await (const page of storage[list].scan(listIds)) {
         for (const record of page) {
           if (signal.aborted) return 'cancelled';
-          if (
-            !(await storage[list].put({
-              ...renamePlayer(record, from, to),
-              ...editStampAfter(record),
-            }))
-          )
-            return 'full';
-          doneCount += 1;
-          onProgress('Changing the name', doneCount / total);
+          const changed = { ...renamePlayer(record, from, to), ...editStampAfter(record) };
+          if (!(await storage[list].put(changed))) return 'full';
+          renamed[list] += 1;
+          onProgress('Changing the name', (renamed.games + renamed.templates) / total);
         }
       }
     }
@@ -78,6 +78,10 @@ export async function carryOutRename(store, { from, to, ids }, { signal, onProgr
   }
 
   const outcome = await renameAll();
-  for (const list of Object.keys(ids)) await storage[list].writeListAndReload();
-  return outcome;
+  const missed = {};
+  for (const list of Object.keys(ids)) {
+    await storage[list].writeListAndReload();
+    missed[list] = skippedIn(storage[list].contents());
+  }
+  return { outcome, renamed, missed };
 }

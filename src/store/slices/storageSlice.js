@@ -12,13 +12,12 @@ import { parseStoredGame } from '../../game/stored/storedGame';
 import { isInProgressOrLast, listingOfGame } from '../../game/stats/gameList';
 import summariseGame from '../../game/stats/gameSummary';
 import openStorage from '../../services/storage/openStorage';
+import { skippedIn } from './listActions';
 
 const WRITE_RECOVERED = 'Saving failed, then worked on a second try. Nothing was lost.';
 const WRITE_FAILED = 'Could not save. Storage may be full.';
 
 const NOTHING = { items: [], hasMore: false, damagedCount: 0, unreadableCount: 0 };
-
-const skippedIn = (list) => list.damagedCount + list.unreadableCount;
 
 export default function storageSlice(set, get, device) {
   let opening = null;
