@@ -129,6 +129,7 @@ test('records that cannot be opened or stored are counted, and the rest come bac
     alreadyThere: { games: 1, templates: 0 },
     replaced: NONE,
     kept: NONE,
+    notCompared: NONE,
     newer: { games: 1, templates: 0 },
     unreadable: { games: 6, templates: 1 },
   });
@@ -161,10 +162,13 @@ test('only a record that is surely damaged is replaced', async () => {
   const phone = await phoneOn(device);
   expect(await phone.restore(fileOf(games))).toMatchObject({
     added: { games: 1 },
-    alreadyThere: { games: 4 },
+    alreadyThere: { games: 1 },
+    notCompared: { games: 3 },
   });
   expect(device.writtenKeys().filter((key) => key.includes('/'))).toEqual([damaged]);
   expect(phone.app.history.items.slice(0, 2)).toEqual(games.slice(0, 2));
+  device.unreadableKeys.clear();
+  expect((await phone.restore(fileOf(games))).notCompared.games).toBe(1);
 });
 
 describe('a game in progress in the file', () => {

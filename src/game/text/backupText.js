@@ -67,6 +67,7 @@ export function restoreReport({
   alreadyThere,
   replaced,
   kept,
+  notCompared,
   newer,
   unreadable,
   gameInProgress,
@@ -81,6 +82,10 @@ export function restoreReport({
       ...lineIfAny('Already there', alreadyThere),
       ...lineIfAny('Replaced by the backup’s copy', replaced),
       ...lineIfAny('Kept as on this device', kept),
+      ...lineIfAny(
+        'Could not be read on this device, so restore again later to compare',
+        notCompared,
+      ),
       ...lineIfAny('From a newer version, so update the app to restore', newer),
       ...lineIfAny('Unreadable', unreadable),
       ...(gameInProgress ? [GAME_IN_PROGRESS[gameInProgress]] : []),

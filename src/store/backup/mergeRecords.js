@@ -16,7 +16,7 @@ import listActions from '../slices/listActions';
 const LONG_GAME = 130000;
 const LIST_ENTRY = 66;
 
-const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'newer', 'unreadable'];
+const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'notCompared', 'newer', 'unreadable'];
 
 /** Only the first game can be in progress. One that could not be read may be. */
 async function isTableFreeFor({ id }, { game, storage: { games } }) {
@@ -57,8 +57,9 @@ export default async function mergeRecords(store, entries, firstWork) {
     const [mine] = theirs ? await storage[list].read([theirs.id]) : [];
     if (!theirs) report[isNewer ? 'newer' : 'unreadable'][list] += 1;
     else if (mine && !isSameOrEarlier(theirs, mine)) conflicts.push({ list, mine, theirs });
-    else if (mine || !(await storage[list].isVacant(theirs.id, isNewerFormat)))
-      report.alreadyThere[list] += 1;
+    else if (mine) report.alreadyThere[list] += 1;
+    else if (!(await storage[list].isVacant(theirs.id, isNewerFormat)))
+      report.notCompared[list] += 1;
     // The backup may hold the end of the game that is at the table now.
     else if (isActive(theirs) && isActive(store.getState().game))
       waitingForTable.push({ list, theirs });
@@ -95,6 +96,7 @@ export default async function mergeRecords(store, entries, firstWork) {
     return reportOf(await run([...pastFirst, ...waitingForTable], adopt, work));
   }
 
+  for (const list of LISTS) await storage[list].retrySkipped();
   const outcome = await run(entries, merge, firstWork);
   if (outcome !== 'done') return reportOf(outcome);
   return conflicts.length > 0 ? { conflicts, finish } : finish([], firstWork);
