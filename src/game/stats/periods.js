@@ -7,8 +7,6 @@ import moment from 'moment';
 import { countsInStandings, latestNightOf } from './gameList';
 import { firstNightOfYear, nightOf } from './nights';
 
-export { nightOf };
-
 export const LATEST_NIGHT = 'night';
 
 const ALL_TIME = { key: 'all', label: 'All time', name: 'All time', from: -Infinity, to: Infinity };
