@@ -132,6 +132,13 @@ describe('setup', () => {
     expect([valueOf('name-3'), valueOf('team-name-0')]).toEqual(['Di', 'Us']);
   });
 
+  test('keeps four names in order through 3 teams to Individual', async () => {
+    const names = ['Ann', 'Bob', 'Cy', 'Di'];
+    for (const [seat, name] of names.entries()) await type(`name-${seat}`, name);
+    await press('3 teams', 'Individual');
+    expect(seatNames()).toEqual(names);
+  });
+
   test('lets a screen reader move seats, and partners follow', async () => {
     moveByScreenReader(0, 'moveUp');
     moveByScreenReader(3, 'moveDown');

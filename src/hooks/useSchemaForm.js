@@ -50,12 +50,11 @@ export default function useSchemaForm({ initial, read = asTyped, schema, textPat
       fill: (path, text) =>
         methods.setValue(path, text, { shouldDirty: true, shouldValidate: true }),
 
-      /** Reorders a list of fields. An error moves with its text, and no new one appears. */
-      rearrange(path, arrange) {
-        const texts = methods.getValues(path);
+      /** Reorders a list of fields: `order` has each text's old place. An error moves with its text. */
+      rearrange(path, texts, order) {
         const paths = texts.map((_, index) => `${path}.${index}`);
-        const hasError = arrange(paths.map((one) => methods.getFieldState(one).invalid));
-        methods.setValue(path, arrange(texts), { shouldDirty: true });
+        const hasError = order.map((index) => methods.getFieldState(paths[index]).invalid);
+        methods.setValue(path, texts, { shouldDirty: true });
         methods.clearErrors(paths);
         methods.trigger(paths.filter((_, index) => hasError[index]));
       },

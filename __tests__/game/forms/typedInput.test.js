@@ -1,4 +1,5 @@
-import { rulesForm, moveSeat, readRules } from '../../../src/game/forms/formValues';
+import { rulesForm, readRules } from '../../../src/game/forms/formValues';
+import { moveSeat } from '../../../src/game/forms/reseating';
 import { nameSchema, templateNameSchema } from '../../../src/game/valueSchemas';
 import { DEFAULT_RULES, rulesSchema } from '../../../src/game/rules';
 import { inlineName } from '../../../src/game/words';

@@ -3,7 +3,7 @@
  */
 
 import { applies, DEFAULT_RULES, RULE_SCHEMAS, RULES } from '../rules';
-import { defaultNameAt, seatCount, seatedOnSide, SIDE_COUNTS, defaultTeamNameAt } from '../seating';
+import { defaultNameAt, seatCount, SIDE_COUNTS, defaultTeamNameAt } from '../seating';
 import readNumber from './typedNumber';
 
 const TYPED_RULES = RULES.filter((rule) => rule.range && !rule.isHouse);
@@ -56,40 +56,17 @@ export function setupForm({ name = '', mode, teamNames, playerNames, rules } = N
   };
 }
 
+export const shapeOf = ({ mode, sideCounts }) => ({ mode, sideCount: sideCounts[mode] });
+
 export function readSetup(form) {
-  const { name, mode } = form;
-  const sideCount = form.sideCounts[mode];
+  const { mode, sideCount } = shapeOf(form);
   return {
-    name,
+    name: form.name,
     mode,
     teamNames: mode === 'teams' ? form.teamNames.slice(0, sideCount) : [],
     playerNames: form.playerNames.slice(0, seatCount(mode, sideCount)),
     rules: readRules(form.rules),
   };
-}
-
-export function moveSeat(playerNames, from, to) {
-  const moved = playerNames.filter((_, seat) => seat !== from);
-  moved.splice(to, 0, playerNames[from]);
-  return moved;
-}
-
-/** Reseats the names so that teams keep their players. A name never typed takes its new number. */
-export function reseatForTeams(playerNames, fromCount, toCount) {
-  const seatsByTeam = (teamCount) => {
-    const seats = [...playerNames.keys()];
-    const used = seatCount('teams', teamCount);
-    const teams = Array.from({ length: teamCount }, (_, team) =>
-      seatedOnSide(seats.slice(0, used), team, teamCount),
-    );
-    return [...teams.flat(), ...seats.slice(used)];
-  };
-  const [from, to] = [fromCount, toCount].map(seatsByTeam);
-  return playerNames.map((_, seat) => {
-    const oldSeat = from[to.indexOf(seat)];
-    const name = playerNames[oldSeat];
-    return name === defaultNameAt(oldSeat) ? defaultNameAt(seat) : name;
-  });
 }
 
 /** The paths of a form's text fields, from top to bottom. */

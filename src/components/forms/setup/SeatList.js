@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { space, TOUCH_SIZE } from '../../../design-system/tokens';
 import { announce } from '../../../design-system/useAnnouncement';
-import { moveSeat } from '../../../game/forms/formValues';
+import { moveSeat } from '../../../game/forms/reseating';
 import { seatMovedText } from '../../../game/text/setupText';
 import useKnownNames from '../../../hooks/useKnownNames';
 import { tick } from '../../../services/haptics';
@@ -47,7 +47,8 @@ export default function SeatList({ form, seatCount, teamCount }) {
   const move = (from, to) => {
     if (to === from || !seats.includes(to)) return;
     announce(seatMovedText(form.getValues(`playerNames.${from}`), to));
-    form.rearrange('playerNames', (names) => moveSeat(names, from, to));
+    const names = form.getValues('playerNames');
+    form.rearrange('playerNames', moveSeat(names, from, to), moveSeat([...names.keys()], from, to));
     naming.follow(moveSeat(seats, from, to));
   };
 

@@ -5,7 +5,7 @@
 import PropTypes from 'prop-types';
 import { useWatch } from 'react-hook-form';
 import AppText from '../../../design-system/components/AppText';
-import { moveSeat } from '../../../game/forms/formValues';
+import { moveSeat } from '../../../game/forms/reseating';
 import { sharedNames } from '../../../game/forms/seatNames';
 import { partnersText, seatingHint, sharedNameText } from '../../../game/text/setupText';
 import { formShape } from '../../recordShapes';

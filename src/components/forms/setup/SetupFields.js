@@ -4,6 +4,7 @@
 
 import { useWatch } from 'react-hook-form';
 import Section from '../../../design-system/components/Section';
+import { shapeOf } from '../../../game/forms/formValues';
 import { seatCount } from '../../../game/seating';
 import { formShape } from '../../recordShapes';
 import HouseRulesRow from './HouseRulesRow';
@@ -15,10 +16,7 @@ import TeamNameFields from '../TeamNameFields';
 const isOnTheForm = (rule) => !rule.isHouse;
 
 export default function SetupFields({ form }) {
-  const { mode, sideCount } = useWatch({
-    control: form.control,
-    compute: (typed) => ({ mode: typed.mode, sideCount: typed.sideCounts[typed.mode] }),
-  });
+  const { mode, sideCount } = useWatch({ control: form.control, compute: shapeOf });
   const teamCount = mode === 'teams' ? sideCount : 0;
   return (
     <>

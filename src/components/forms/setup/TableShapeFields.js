@@ -7,7 +7,8 @@ import { useWatch } from 'react-hook-form';
 import AppText from '../../../design-system/components/AppText';
 import Segments from '../../../design-system/components/Segments';
 import { space, wrapping } from '../../../design-system/tokens';
-import { readSetup, reseatForTeams } from '../../../game/forms/formValues';
+import { readSetup, shapeOf } from '../../../game/forms/formValues';
+import { reseated, seatOrderFor } from '../../../game/forms/reseating';
 import { choosesDeal } from '../../../game/forms/tableDeal';
 import { THREE_SIDED_DEALS } from '../../../game/round/roundPreview';
 import { USUAL_TRICKS } from '../../../game/rules';
@@ -27,18 +28,18 @@ export default function TableShapeFields({ form }) {
   const { mode, sideCount, deal } = useWatch({
     control: form.control,
     compute: (typed) => ({
-      mode: typed.mode,
-      sideCount: typed.sideCounts[typed.mode],
+      ...shapeOf(typed),
       deal: choosesDeal(readSetup(typed)) ? typed.rules.tricksPerRound : null,
     }),
   });
   const sideNoun = mode === 'teams' ? 'teams' : 'players';
 
-  const changeCount = (count) => {
-    const before = form.getValues(`sideCounts.${mode}`);
-    form.change(`sideCounts.${mode}`, count);
-    if (mode === 'teams')
-      form.rearrange('playerNames', (names) => reseatForTeams(names, before, count));
+  const change = (path, value) => {
+    const before = shapeOf(form.getValues());
+    form.change(path, value);
+    const names = form.getValues('playerNames');
+    const order = seatOrderFor(names, before, shapeOf(form.getValues()));
+    if (order) form.rearrange('playerNames', reseated(names, order), order);
   };
 
   return (
@@ -48,14 +49,14 @@ export default function TableShapeFields({ form }) {
           label="Mode"
           options={MODES}
           value={mode}
-          onChange={(next) => form.change('mode', next)}
+          onChange={(next) => change('mode', next)}
           style={styles.grow}
         />
         <Segments
           label={`Number of ${sideNoun}`}
           options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}
           value={sideCount}
-          onChange={changeCount}
+          onChange={(count) => change(`sideCounts.${mode}`, count)}
           style={styles.grow}
         />
       </View>
