@@ -7,6 +7,8 @@ import { useWatch } from 'react-hook-form';
 import AppText from '../../../design-system/components/AppText';
 import Segments from '../../../design-system/components/Segments';
 import { space, wrapping } from '../../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../../design-system/typography';
+import useTextScale from '../../../design-system/useTextScale';
 import { readSetup, shapeOf } from '../../../game/forms/formValues';
 import { reseated, seatOrderFor } from '../../../game/forms/reseating';
 import { choosesDeal } from '../../../game/forms/tableDeal';
@@ -19,10 +21,10 @@ import { formShape } from '../../recordShapes';
 const MODES = Object.entries(MODE_LABELS);
 const DEALS = [USUAL_TRICKS, ...THREE_SIDED_DEALS].map((count) => [`${count}`, `${count}`]);
 
-const styles = StyleSheet.create({
-  line: { ...wrapping, gap: space.sm },
-  grow: { flexGrow: 1, maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ line: { ...wrapping, gap: space.sm } });
+
+// The room that one option's words need. Sized by its content, a choice fills a phone's whole line.
+const OPTION_WIDTHS = { modes: 80, teams: 80, individual: 90, deals: 48 };
 
 export default function TableShapeFields({ form }) {
   const { mode, sideCount, deal } = useWatch({
@@ -31,6 +33,12 @@ export default function TableShapeFields({ form }) {
       ...shapeOf(typed),
       deal: choosesDeal(readSetup(typed)) ? typed.rules.tricksPerRound : null,
     }),
+  });
+  const textScale = Math.min(useTextScale(), MAX_FONT_SCALE.slot);
+  const roomFor = (kind, options) => ({
+    flexBasis: OPTION_WIDTHS[kind] * options.length * textScale,
+    flexGrow: 1,
+    flexShrink: 1,
   });
   const sideNoun = mode === 'teams' ? 'teams' : 'players';
 
@@ -50,14 +58,14 @@ export default function TableShapeFields({ form }) {
           options={MODES}
           value={mode}
           onChange={(next) => change('mode', next)}
-          style={styles.grow}
+          style={roomFor('modes', MODES)}
         />
         <Segments
           label={`Number of ${sideNoun}`}
           options={SIDE_COUNTS[mode].map((count) => [count, `${count} ${sideNoun}`])}
           value={sideCount}
           onChange={(count) => change(`sideCounts.${mode}`, count)}
-          style={styles.grow}
+          style={roomFor(mode, SIDE_COUNTS[mode])}
         />
       </View>
       {deal !== null && (
@@ -68,7 +76,7 @@ export default function TableShapeFields({ form }) {
             options={DEALS}
             value={deal}
             onChange={(count) => form.change('rules.tricksPerRound', count)}
-            style={styles.grow}
+            style={roomFor('deals', DEALS)}
           />
         </View>
       )}
