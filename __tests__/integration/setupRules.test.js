@@ -17,6 +17,15 @@ test.each([
   expect(isShown('Target score')).toBe(false);
 });
 
+test('both round styles are explained, whichever is chosen', async () => {
+  await launch();
+  await press('New Game');
+  const both = /^Fixed Target: play until a side reaches the target.\sProgressive: play 13 rounds/;
+  expect(isShown(both)).toBe(true);
+  await press('Progressive');
+  expect(isShown(both)).toBe(true);
+});
+
 describe('a deal that the table cannot be dealt', () => {
   const isFlagged = () => isShown(/do not fit/);
 

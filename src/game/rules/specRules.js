@@ -9,8 +9,6 @@ import { hasRisingDeal, hasTarget, USUAL_TRICKS } from './ruleQueries';
 
 const POINT_VALUES = [1, 1000];
 
-const PROGRESSIVE_ENDING = `The game ends after round ${PROGRESSIVE_ROUNDS}. The highest total wins, and ties are shared.`;
-
 const ROUND_STYLES = { fixed: 'Fixed Target', progressive: 'Progressive' };
 
 const nilRules = (name, meaning, allowKey, valueKey, initial) => [
@@ -53,7 +51,8 @@ export default [
     initial: 'fixed',
     options: Object.entries(ROUND_STYLES),
     isUpdatable: true,
-    explain: (rules) => (hasTarget(rules) ? '' : PROGRESSIVE_ENDING),
+    explain: () =>
+      `Fixed Target: play until a side reaches the target.\nProgressive: play ${PROGRESSIVE_ROUNDS} rounds, and the highest total wins.`,
     view: (rules) => [
       { label: 'Round style', value: ROUND_STYLES[rules.roundStyle] },
       hasTarget(rules)
@@ -66,7 +65,7 @@ export default [
         : {
             label: 'End condition',
             value: countOf(PROGRESSIVE_ROUNDS, 'round'),
-            detail: PROGRESSIVE_ENDING,
+            detail: `The game ends after round ${PROGRESSIVE_ROUNDS}. The highest total wins, and ties are shared.`,
           },
       {
         label: 'Contract',
