@@ -2,7 +2,8 @@ import { chooseDealer } from '../../../src/game/moves/entry';
 import { createGame } from '../../../src/game/moves/lifecycle';
 import { newPartners, sameTable, winnersStay } from '../../../src/game/moves/rematch';
 import { dealerOf } from '../../../src/game/round/roundShape';
-import { partnersText } from '../../../src/game/text/gameText';
+import { sidesOf } from '../../../src/game/seating';
+import { teamPlayersText } from '../../../src/game/text/gameText';
 import { BIG_HAND, newGame, play, setupOf } from '../../support/games';
 
 const start = ({ setup, carried }) => createGame(setup, carried);
@@ -21,10 +22,18 @@ test.each([
   const pairs = new Set();
   let game = newGame({}, shape);
   for (let played = 0; played < count; played += 1) {
-    for (const team of game.teams) pairs.add(partnersText(game, team).split(' & ').sort().join());
+    for (const team of game.teams)
+      pairs.add(teamPlayersText(game, team).split(' & ').sort().join());
     game = start(newPartners(game));
   }
   expect(pairs.size).toBe(pairCount);
+});
+
+test('a team’s own name goes with the same pair, and not to new partners', () => {
+  const game = createGame({ ...setupOf(), teamNames: ['The Smiths', 'Team B'] });
+  const namesAfter = (rematch) => sidesOf(start(rematch(game))).map(({ name }) => name);
+  expect(namesAfter(sameTable)).toEqual(['The Smiths', 'Ben & Di']);
+  expect(namesAfter(newPartners)).toEqual(['Ann & Di', 'Cy & Ben']);
 });
 
 test('the winners keep their team’s name, and the newcomers do not get the losers’', () => {

@@ -26,10 +26,15 @@ export const sameTable = (game) => ({
   },
 });
 
+/** No pair stays together, so no team keeps a name of its own. */
 export function newPartners(game) {
   const setup = setupOfGame(game);
   return {
-    setup: { ...setup, playerNames: nextPairing(setup.playerNames) },
+    setup: {
+      ...setup,
+      teamNames: game.teams.map((_, index) => defaultTeamNameAt(index)),
+      playerNames: nextPairing(setup.playerNames),
+    },
     carried: { byTeam: game.byTeam },
   };
 }
