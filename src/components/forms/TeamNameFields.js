@@ -1,36 +1,20 @@
 /**
- * A name field for each team, side by side.
+ * A name field for each team.
  */
 
-import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
-import { sideTone } from '../../design-system/palettes';
-import { space } from '../../design-system/tokens';
-import { teamLetter } from '../../game/seating';
+import Section from '../../design-system/components/Section';
 import { formShape } from '../recordShapes';
-import LabelledField from './LabelledField';
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  field: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
-});
+import TeamNameField from './TeamNameField';
 
 export default function TeamNameFields({ form, teamCount }) {
   return (
     teamCount > 0 && (
-      <View style={styles.line}>
+      <Section title="Team names">
         {Array.from({ length: teamCount }, (_, index) => (
-          <LabelledField
-            key={index}
-            form={form}
-            path={`teamNames.${index}`}
-            label={`Name of team ${teamLetter(index)}`}
-            tone={sideTone(index)}
-            testID={`team-name-${index}`}
-            style={styles.field}
-          />
+          <TeamNameField key={index} form={form} index={index} teamCount={teamCount} />
         ))}
-      </View>
+      </Section>
     )
   );
 }

@@ -2,7 +2,14 @@
  * Questions about the names in a form's seats.
  */
 
-import { isDefaultName, nameKeyOf } from '../seating';
+import {
+  defaultTeamNameAt,
+  goesByPlayers,
+  isDefaultName,
+  nameKeyOf,
+  seatCount,
+  seatedOnSide,
+} from '../seating';
 
 const isEmpty = (name) => name.trim() === '';
 
@@ -15,6 +22,21 @@ export function sharedNames(seatedNames) {
   return keys
     .map((key, index) => ({ name: names[index], count: keys.filter((one) => one === key).length }))
     .filter(({ count }, index) => count > 1 && keys.indexOf(keys[index]) === index);
+}
+
+/** What the game will call a team that keeps its default name. */
+export function usualTeamName(playerNames, index, teamCount) {
+  const seated = playerNames.slice(0, seatCount('teams', teamCount));
+  const names = seatedOnSide(seated, index, teamCount).map((name) => name.trim());
+  const teamName = defaultTeamNameAt(index);
+  const isByPlayers =
+    !names.some(isEmpty) &&
+    goesByPlayers(
+      teamName,
+      index,
+      names.map((name) => ({ name })),
+    );
+  return isByPlayers ? names.join(' & ') : teamName;
 }
 
 export const firstEmptySeat = (names) =>

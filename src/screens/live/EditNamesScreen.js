@@ -34,8 +34,8 @@ export default function EditNamesScreen() {
         {game.players.map(({ id, seat }) => (
           <PlayerNameField key={id} form={form} seat={seat} teamCount={teamCount} />
         ))}
-        <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
+      <TeamNameFields form={form} teamCount={teamCount} />
     </FormScreen>
   );
 }

@@ -23,8 +23,8 @@ export default function SetupFields({ form }) {
       <TableShapeFields form={form} />
       <Section>
         <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
-        <TeamNameFields form={form} teamCount={teamCount} />
       </Section>
+      <TeamNameFields form={form} teamCount={teamCount} />
       <RulesFields form={form} isOffered={isOnTheForm}>
         <HouseRulesRow form={form} />
       </RulesFields>
