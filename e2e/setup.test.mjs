@@ -6,7 +6,8 @@ import touchscreenOf from './support/touchscreen.mjs';
 
 const { endGame } = await importSource('src/game/moves/lifecycle.js');
 
-const AFTER_A_GAME = holding(endGame(games.newGame()));
+const afterAGame = (rules) =>
+  holding(endGame(games.play(games.newGame(rules), { side: 0, points: 10 })));
 
 const seatNumbers = (me) =>
   me.page
@@ -29,7 +30,7 @@ for (const [where, namingSeat, from, to, order] of [
 ]) {
   phoneTest(
     `a dragged row stays under the finger, with recent names ${where}`,
-    AFTER_A_GAME,
+    afterAGame(),
     async (me) => {
       await me.press('New Game');
       const pitch = (await middleOfHandle(me, 1)).y - (await middleOfHandle(me, 0)).y;
@@ -91,10 +92,10 @@ for (const viewport of [
 
 phoneTest(
   'setup with every note showing passes the audit',
-  holding(endGame(games.newGame({ tricksPerRound: 17, minimumBid: 4 }, '3 players'))),
+  afterAGame({ tricksPerRound: 17, minimumBid: 4 }),
   async (me) => {
     await me.press('New Game');
-    await me.press('Use last game’s rules');
+    await me.tap('last-rules');
     for (const seat of [0, 1]) await me.byId(`name-${seat}`).fill('Maximiliana Wolfgang');
     await me.tap('name-2');
     for (const testId of ['usual-deal', 'shared-names', 'recent-names'])

@@ -28,3 +28,9 @@ export function choosesDeal(setup) {
     sideCount === 3 || (THREE_SIDED_DEALS.includes(rules.tricksPerRound) && !dealShortfall(setup))
   );
 }
+
+/** A game's rules for this setup. They have its deal only if as many players sit down. */
+export function rulesToPassOn({ rules, players }, { playerNames }) {
+  const { tricksPerRound, ...others } = rules;
+  return players.length === playerNames.length ? rules : others;
+}

@@ -46,8 +46,6 @@ export const replaceTemplateQuestion = ({ name }) => ({
 export const templateLineText = ({ name }, isChanged) =>
   `Template “${inlineName(name)}”${isChanged ? ', with changes' : ''}`;
 
-export const lastRulesLabel = (isTaken) => `${isTaken ? 'Using' : 'Use'} last game’s rules`;
-
 /** How these rules differ from the defaults, or '' if they do not. */
 export function unusualRulesText(rules) {
   const parts = differingRules(rules, DEFAULT_RULES).map(

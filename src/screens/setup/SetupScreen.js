@@ -31,6 +31,7 @@ export default function SetupScreen() {
   });
   // A rematch comes as a template too, but not as a stored one.
   const [loaded, setLoaded] = useState(template?.id ? template : undefined);
+  const [lastGame] = useState(store.getState().game);
   const [pending, setPending] = useState(null);
 
   const askToStart = (setup, leave) => {
@@ -54,8 +55,9 @@ export default function SetupScreen() {
     >
       <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
       {loaded && <TemplateLine form={form} template={loaded} />}
-      {!template && !loaded && <LastRulesOffer form={form} />}
-      <SetupFields form={form} />
+      <SetupFields form={form}>
+        {lastGame && !template && !loaded && <LastRulesOffer form={form} lastGame={lastGame} />}
+      </SetupFields>
       {pending && (
         <EndGameDialog
           title="End the current game first?"

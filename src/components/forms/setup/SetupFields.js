@@ -1,7 +1,9 @@
 /**
  * The form of setup and the template editor: the table, its names, and every rule.
+ * `children` follow the table's shape, so that one which depends on it moves no control in use.
  */
 
+import PropTypes from 'prop-types';
 import { useWatch } from 'react-hook-form';
 import Section from '../../../design-system/components/Section';
 import { shapeOf } from '../../../game/forms/formValues';
@@ -15,12 +17,13 @@ import TeamNameFields from '../TeamNameFields';
 
 const isOnTheForm = (rule) => !rule.isHouse;
 
-export default function SetupFields({ form }) {
+export default function SetupFields({ form, children = null }) {
   const { mode, sideCount } = useWatch({ control: form.control, compute: shapeOf });
   const teamCount = mode === 'teams' ? sideCount : 0;
   return (
     <>
       <TableShapeFields form={form} />
+      {children}
       <Section>
         <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
       </Section>
@@ -32,4 +35,4 @@ export default function SetupFields({ form }) {
   );
 }
 
-SetupFields.propTypes = { form: formShape.isRequired };
+SetupFields.propTypes = { form: formShape.isRequired, children: PropTypes.node };
