@@ -4,6 +4,7 @@
 
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import LowRoomNotice from '../../components/LowRoomNotice';
 import { gameShape } from '../../components/recordShapes';
 import MenuSheet from '../../design-system/components/MenuSheet';
 import { newPartners, sameTable, setupOfGame, winnersStay } from '../../game/moves/rematch';
@@ -46,7 +47,14 @@ export default function RematchSheet({ game, onClosed }) {
     },
     { label: 'Change setup', icon: 'options-outline', onPress: opensSetup(setupOfGame(game)) },
   ];
-  return <MenuSheet title="Rematch" items={items.filter(Boolean)} onClosed={onClosed} />;
+  return (
+    <MenuSheet
+      title="Rematch"
+      header={<LowRoomNotice />}
+      items={items.filter(Boolean)}
+      onClosed={onClosed}
+    />
+  );
 }
 
 RematchSheet.propTypes = { game: gameShape.isRequired, onClosed: PropTypes.func.isRequired };

@@ -9,6 +9,7 @@ import EndGameDialog from '../../components/dialogs/EndGameDialog';
 import DealNotice from '../../components/forms/setup/DealNotice';
 import FormScreen from '../../components/forms/FormScreen';
 import SetupFields from '../../components/forms/setup/SetupFields';
+import LowRoomNotice from '../../components/LowRoomNotice';
 import { readSetup, setupForm, setupPaths } from '../../game/forms/formValues';
 import { isActive } from '../../game/gameState';
 import { setupSchema } from '../../game/stored/setupSchemas';
@@ -53,6 +54,7 @@ export default function SetupScreen() {
       onSave={askToStart}
       preview={<DealNotice form={form} />}
     >
+      <LowRoomNotice />
       <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
       {loaded && <TemplateLine form={form} template={loaded} />}
       <SetupFields form={form}>
