@@ -1,12 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/moves/lifecycle';
-import { BIG_HAND, newGame, play } from '../support/games';
+import { toTemplate } from '../../src/game/stored/storedTemplate';
+import { BIG_HAND, newGame, play, setupOf, storedWith } from '../support/games';
+import memoryDevice from '../support/memoryDevice';
 import {
   isShown,
+  launch,
   launchWith,
   playHand,
   press,
   relaunch,
+  settle,
   shownTotals,
   tap,
   textOf,
@@ -126,4 +130,42 @@ test('Winners stay empties the losers’ seats, with recent names at hand', asyn
   expect([0, 1, 2, 3].map((seat) => valueOf(`name-${seat}`))).toEqual(['Ann', '', 'Cy', '']);
   await press('Ed', 'Flo', 'Start');
   expect([isShown('Ann & Cy'), isShown('Ed & Flo'), textsOf('subtitle')]).toEqual([true, true, []]);
+});
+
+describe('after a long evening, Winners stay', () => {
+  const at = (day, minutes) => new Date(2026, 5, day, 23, minutes).toISOString();
+  const against = (one, other, time) => gameOf(['Ann', one, 'Cy', other], [BIG_HAND], time);
+  // More than a page of games, which run past midnight.
+  const evening = [
+    against('Ben', 'Di', at(2, 90)),
+    ...Array.from({ length: 12 }, (_, age) => against('Ed', 'Gus', at(2, 80 - age))),
+    against('Ed', 'Flo', at(2, 20)),
+    against('Hal', 'di', at(2, 10)),
+    against('Ivy', 'Jo', at(1, 0)),
+  ];
+
+  test('offers those who have waited longest first, and the pair that just lost last', async () => {
+    await launchWith(...evening);
+    await press('Rematch', 'Winners stay');
+    expect(textOf('recent-names')).toBe('HalFloEdGusBenDi');
+  });
+
+  test('finds older names once a seat is typed in', async () => {
+    await launchWith(...evening);
+    await press('Rematch', 'Winners stay');
+    fireEvent(screen.getByTestId('name-1'), 'focus');
+    await settle();
+    expect(textOf('recent-names')).toBe('HalFloEdGusBenDiIvyJo');
+  });
+
+  test('with nobody waiting offers earlier nights and templates before the losers', async () => {
+    const club = toTemplate({
+      ...setupOf(),
+      name: 'Club',
+      playerNames: ['Kim', 'Ben', 'Cy', 'Di'],
+    });
+    await launch(memoryDevice(storedWith([evening[0], evening.at(-1)], [club])));
+    await press('Rematch', 'Winners stay');
+    expect(textOf('recent-names')).toBe('IvyJoKimBenDi');
+  });
 });

@@ -2,15 +2,17 @@
 
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
-import { endGame } from '../../src/game/moves/lifecycle';
 import HomeTabs from '../../src/navigation/HomeTabs';
-import { newGame, setupOf } from '../support/games';
-import { launchWith, press, settle, textOf, type } from '../support/phone';
+import { setupOf } from '../support/games';
+import { launch, press, settle, textOf, type } from '../support/phone';
 
 async function openSetupWith(playerNames, shape) {
-  const launched = await launchWith(endGame(newGame()), endGame(newGame({}, '3 teams')));
+  const launched = await launch();
   const { navigation } = screen.UNSAFE_getByType(HomeTabs).props;
-  act(() => navigation.navigate('Setup', { template: { ...setupOf({}, shape), playerNames } }));
+  const template = { ...setupOf({}, shape), playerNames };
+  act(() =>
+    navigation.navigate('Setup', { template, waitingNames: setupOf({}, '3 teams').playerNames }),
+  );
   await settle();
   TextInput.prototype.focus.mockClear();
   return launched;

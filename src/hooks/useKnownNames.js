@@ -29,13 +29,13 @@ function useNamesIn(collection, isWanted) {
 }
 
 /**
- * `{ name, key }` for everyone in a stored game or template, latest game first. Storage is read
- * only while they are wanted, and the list grows as it is.
+ * `{ name, key }` for the `first` names, then everyone in a stored game or template, latest game
+ * first. Storage is read only while they are wanted, and the list grows as it is.
  */
-export default function useKnownNames(isWanted) {
+export default function useKnownNames(isWanted, first = []) {
   const game = useAppState((state) => state.game);
   const { games, templates } = useAppState((state) => state.storage);
   const played = useNamesIn(games, isWanted);
   const saved = useNamesIn(templates, isWanted);
-  return distinctNames([...(game ? playerNamesIn(game) : []), ...played, ...saved]);
+  return distinctNames([...first, ...(game ? playerNamesIn(game) : []), ...played, ...saved]);
 }

@@ -3,6 +3,7 @@
  */
 
 import { isDefaultName, nameKeyOf } from '../seating';
+import { nightOf } from './nights';
 
 /** Of a game, or of a game's or template's summary. */
 export const playerNamesIn = (record) =>
@@ -15,6 +16,20 @@ export function distinctNames(names) {
     .filter((name) => !isDefaultName(name))
     .map((name) => ({ name, key: nameKeyOf(name) }))
     .filter(({ key }) => !seen.has(key) && seen.add(key));
+}
+
+/**
+ * The names in these summaries, latest first, for the seats that the `last` game's losers leave:
+ * those who have sat out longest tonight, then everyone else, and that game's own players last.
+ */
+export function longestWaitingFirst(last, summaries) {
+  const seen = new Set();
+  const lastSeenIn = (record) =>
+    playerNamesIn(record).filter((name) => !seen.has(nameKeyOf(name)) && seen.add(nameKeyOf(name)));
+  const isTonight = ({ playedAt }) => nightOf(playedAt) === nightOf(last.playedAt);
+  const justPlayed = lastSeenIn(last);
+  const waiting = summaries.filter(isTonight).map(lastSeenIn).reverse().flat();
+  return [...waiting, ...summaries.flatMap(lastSeenIn), ...justPlayed];
 }
 
 /** None that is seated already and, once something is typed, those with a word that begins so. */

@@ -10,21 +10,27 @@ import MenuSheet from '../../design-system/components/MenuSheet';
 import { newPartners, sameTable, setupOfGame, winnersStay } from '../../game/moves/rematch';
 import { setupSidesText } from '../../game/text/ruleText';
 import { inlineName } from '../../game/words';
-import { useAppState } from '../../store/StoreContext';
+import readWaitingNames from '../../store/players/readWaitingNames';
+import { useStoreApi } from '../../store/StoreContext';
 import { showGame } from '../gameRoutes';
 
 export default function RematchSheet({ game, onClosed }) {
   const navigation = useNavigation();
-  const startGame = useAppState((state) => state.startGame);
+  const store = useStoreApi();
 
   const starts =
     ({ setup, carried }) =>
     () => {
-      const next = startGame(setup, { carried });
+      const next = store.getState().startGame(setup, { carried });
       if (next) showGame(navigation, next);
     };
-  const opensSetup = (template) => () =>
-    navigation.navigate('Setup', { template, carried: { byTeam: game.byTeam } });
+  const openSetup = (params) =>
+    navigation.navigate('Setup', { ...params, carried: { byTeam: game.byTeam } });
+  // The names are read first, so that none moves under a finger.
+  const refillSeats = async () => {
+    const waitingNames = await readWaitingNames(store.getState().storage, game);
+    if (navigation.isFocused()) openSetup({ template: winnersStay(game), waitingNames });
+  };
 
   const items = [
     {
@@ -43,9 +49,13 @@ export default function RematchSheet({ game, onClosed }) {
       label: 'Winners stay',
       icon: 'trophy-outline',
       detail: 'Others take the losers’ seats',
-      onPress: opensSetup(winnersStay(game)),
+      onPress: refillSeats,
     },
-    { label: 'Change setup', icon: 'options-outline', onPress: opensSetup(setupOfGame(game)) },
+    {
+      label: 'Change setup',
+      icon: 'options-outline',
+      onPress: () => openSetup({ template: setupOfGame(game) }),
+    },
   ];
   return (
     <MenuSheet

@@ -1,5 +1,6 @@
 /**
  * New Game: from the defaults, or prefilled from the template or the last game in the route.
+ * Winners stay also hands over the `waitingNames` for its empty seats.
  */
 
 import { useState } from 'react';
@@ -22,7 +23,7 @@ import TemplateLine from './TemplateLine';
 
 export default function SetupScreen() {
   const navigation = useNavigation();
-  const { template, carried } = useRoute().params ?? {};
+  const { template, carried, waitingNames } = useRoute().params ?? {};
   const store = useStoreApi();
   const form = useSchemaForm({
     initial: setupForm(template),
@@ -57,7 +58,7 @@ export default function SetupScreen() {
       <LowRoomNotice />
       <TemplateActions form={form} loaded={loaded} onLoaded={setLoaded} />
       {loaded && <TemplateLine form={form} template={loaded} />}
-      <SetupFields form={form}>
+      <SetupFields form={form} waitingNames={waitingNames}>
         {lastGame && !template && !loaded && <LastRulesOffer form={form} lastGame={lastGame} />}
       </SetupFields>
       {pending && (

@@ -24,12 +24,12 @@ const ROW_GAP = space.sm;
 
 const styles = StyleSheet.create({ list: { gap: ROW_GAP, zIndex: 1 } });
 
-export default function SeatList({ form, seatCount, teamCount }) {
+export default function SeatList({ form, seatCount, teamCount, waitingNames = undefined }) {
   const seats = [...Array(seatCount).keys()];
   const [heights, setHeights] = useState({});
   const [drag, setDrag] = useState(null);
   const naming = useSeatNaming(form, seatCount);
-  const known = useKnownNames(naming.seat !== null);
+  const known = useKnownNames(naming.seat !== null && naming.isTyping, waitingNames);
   const heightOf = (seat) => heights[seat] ?? TOUCH_SIZE;
   const pitches = seats.map((seat) => heightOf(seat) + ROW_GAP);
 
@@ -101,4 +101,5 @@ SeatList.propTypes = {
   form: formShape.isRequired,
   seatCount: PropTypes.number.isRequired,
   teamCount: PropTypes.number.isRequired,
+  waitingNames: PropTypes.arrayOf(PropTypes.string),
 };

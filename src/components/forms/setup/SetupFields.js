@@ -17,7 +17,7 @@ import TeamNameFields from '../TeamNameFields';
 
 const isOnTheForm = (rule) => !rule.isHouse;
 
-export default function SetupFields({ form, children = null }) {
+export default function SetupFields({ form, waitingNames = undefined, children = null }) {
   const { mode, sideCount } = useWatch({ control: form.control, compute: shapeOf });
   const teamCount = mode === 'teams' ? sideCount : 0;
   return (
@@ -25,7 +25,12 @@ export default function SetupFields({ form, children = null }) {
       <TableShapeFields form={form} />
       {children}
       <Section>
-        <SeatList form={form} seatCount={seatCount(mode, sideCount)} teamCount={teamCount} />
+        <SeatList
+          form={form}
+          seatCount={seatCount(mode, sideCount)}
+          teamCount={teamCount}
+          waitingNames={waitingNames}
+        />
       </Section>
       <TeamNameFields form={form} teamCount={teamCount} />
       <RulesFields form={form} isOffered={isOnTheForm}>
@@ -35,4 +40,8 @@ export default function SetupFields({ form, children = null }) {
   );
 }
 
-SetupFields.propTypes = { form: formShape.isRequired, children: PropTypes.node };
+SetupFields.propTypes = {
+  form: formShape.isRequired,
+  waitingNames: PropTypes.arrayOf(PropTypes.string),
+  children: PropTypes.node,
+};
