@@ -347,7 +347,7 @@ test.each([
 test('View Rules, also on Game Over, states each rule and then its example', async () => {
   await launchWith(play(newGame({ tenBid: 'both' }), { side: 0, points: 500 }));
   await tap('last-game');
-  await press('View Rules');
+  await openMenuItem('View Rules');
   expect(textOf('group-Scoring')).toContain(
     'Ten for 200Made or setBid 10 or more, and it counts double.Bid 10, take 10: +200. Take 9: −200',
   );

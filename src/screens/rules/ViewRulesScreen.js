@@ -16,11 +16,11 @@ import RuleGroup from './RuleGroup';
 const styles = StyleSheet.create({ rule: { gap: space.xs } });
 
 export default function ViewRulesScreen() {
-  const { game, rules = game.rules } = useRoute().params;
-  const table = game ? tableOf(game.mode, sidesOf(game).length) : tableOf('teams', 2);
+  const { game } = useRoute().params;
+  const table = tableOf(game.mode, sidesOf(game).length);
   return (
     <Screen title="View Rules">
-      {describeRules(rules, table).map(({ title, members }) => (
+      {describeRules(game.rules, table).map(({ title, members }) => (
         <RuleGroup key={title} title={title}>
           {members.map(({ label, value, detail, example }) => (
             <View key={label} accessible tabIndex={0} style={styles.rule}>
