@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGame, endGame } from '../../src/game/moves/lifecycle';
 import { toTemplate } from '../../src/game/stored/storedTemplate';
-import { setupOf, storedWith, times } from '../support/games';
+import { play, setupOf, storedWith, times } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import { launch, launchWith, press, settle, textOf, textsOf, type } from '../support/phone';
 
-const gameOf = (...playerNames) => endGame(createGame({ ...setupOf(), playerNames }));
+const gameOf = (...playerNames) =>
+  endGame(play(createGame({ ...setupOf(), playerNames }), { side: 0, points: 10 }));
 const LAST_GAME = gameOf('Ann', 'Ben', 'Cy', 'Di');
 
 const seatNames = () => screen.getAllByTestId(/^name-/).map(({ props }) => props.value);
