@@ -38,7 +38,7 @@ test.each([
   ['Update Rules', 'a switch', () => flip('bagPenaltyOn')],
   ['Update Rules', 'a number', () => type('target-score', '400')],
   ['Edit Names', 'a name', () => type('name-0', 'Al')],
-  ['Adjust score', 'a number', () => type('adjust-points', '5')],
+  ['Adjust score', 'a number', () => type('adjust-points-0', '5')],
 ])('Back from %s asks once %s is changed, and not before', async (form, _, change) => {
   for (const isChanged of [false, true]) {
     await launch(memoryDevice(storedWith([newGame()], [friday])));

@@ -81,29 +81,3 @@ export const rulePaths = (rules, isOffered = () => true) =>
   );
 
 export const setupPaths = (setup) => [...namePaths(setup), ...rulePaths(setup.rules)];
-
-const signOf = (amount) => (amount < 0 ? -1 : 1);
-const sizeText = (amount) => (amount ? `${Math.abs(amount)}` : '');
-
-/** An amount is a direction and a size, since a number pad has no minus. */
-export const adjustmentForm = ({ sideId, points = 0, bags = 0, note = '' }) => ({
-  sideId,
-  signs: { points: signOf(points), bags: signOf(bags) },
-  points: sizeText(points),
-  bags: sizeText(bags),
-  note,
-});
-
-export function readAdjustment(form) {
-  const amountOf = (key) => {
-    const typed = form[key].trim() === '' ? 0 : readNumber(form[key]);
-    // A minus that was typed anyway is meant.
-    return typed <= 0 ? typed : typed * form.signs[key];
-  };
-  return {
-    sideId: form.sideId,
-    points: amountOf('points'),
-    bags: amountOf('bags'),
-    note: form.note,
-  };
-}

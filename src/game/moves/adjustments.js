@@ -8,7 +8,7 @@ import { finalizedRoundsOf, NO_GAME } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { NO_SUCH_SIDE } from '../round/roundChecks';
 import { sideById } from '../seating';
-import { adjustmentSchema, MAX_ADJUSTMENTS } from '../stored/adjustmentSchema';
+import { adjustmentSchema, MAX_ADJUSTMENTS, NOTHING_TO_ADJUST } from '../stored/adjustmentSchema';
 
 function requireAdjustment(game, adjustmentId) {
   refuseIf(!game && NO_GAME);
@@ -18,23 +18,29 @@ function requireAdjustment(game, adjustmentId) {
   );
 }
 
-/** The game, not yet rescored, with a new adjustment, or with the one of this `id` changed. */
+/**
+ * The game, not yet rescored, with these adjustments: one, or a list that is judged together.
+ * They are new, or take the place of the one of this `id`.
+ */
 export function withAdjustment(game, values, id) {
-  const fields = parseOrRefuse(adjustmentSchema, values);
+  const written = [values].flat().map((one) => parseOrRefuse(adjustmentSchema, one));
   if (id) requireAdjustment(game, id);
-  refuseIf(!sideById(game, fields.sideId) && NO_SUCH_SIDE);
-  if (id) {
-    const adjustments = game.adjustments.map((one) =>
-      one.id === id ? { ...one, ...fields } : one,
+  refuseIf(written.length === 0 && NOTHING_TO_ADJUST);
+  refuseIf(written.some(({ sideId }) => !sideById(game, sideId)) && NO_SUCH_SIDE);
+  const after = (afterRound) => written.map((one) => ({ ...one, afterRound }));
+  const replace = (old) => {
+    const heir = written.find(({ sideId }) => sideId === old.sideId) ?? written[0];
+    return after(old.afterRound).map((one) =>
+      one.sideId === heir.sideId ? { ...old, ...one } : one,
     );
-    return { ...game, adjustments };
-  }
+  };
+  const adjustments = id
+    ? game.adjustments.flatMap((one) => (one.id === id ? replace(one) : one))
+    : [...game.adjustments, ...after(finalizedRoundsOf(game).length)];
   refuseIf(
-    game.adjustments.length === MAX_ADJUSTMENTS &&
-      `A game holds at most ${MAX_ADJUSTMENTS} adjustments`,
+    adjustments.length > MAX_ADJUSTMENTS && `A game holds at most ${MAX_ADJUSTMENTS} adjustments`,
   );
-  const added = { ...fields, afterRound: finalizedRoundsOf(game).length };
-  return { ...game, adjustments: [...game.adjustments, added] };
+  return { ...game, adjustments };
 }
 
 export function adjustScore(game, values, id) {

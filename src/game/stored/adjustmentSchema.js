@@ -16,11 +16,10 @@ export const adjustmentFields = {
   note: noteSchema,
 };
 
+export const NOTHING_TO_ADJUST = 'Enter points, bags or both';
+
+export const changesScore = ({ points, bags }) => points !== 0 || bags !== 0;
+
 export const adjustmentSchema = z
   .object(adjustmentFields)
-  .check(
-    z.refine(({ points, bags }) => points !== 0 || bags !== 0, {
-      message: 'Enter points, bags or both',
-      path: ['points'],
-    }),
-  );
+  .check(z.refine(changesScore, NOTHING_TO_ADJUST));

@@ -1,61 +1,62 @@
 /**
- * Writes in points or bags for one side, or edits the adjustment in the route.
+ * Writes in points or bags for any of the sides, as new lines or in place of the one in the route.
  */
 
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import FormScreen from '../../components/forms/FormScreen';
 import LabelledField from '../../components/forms/LabelledField';
 import TotalsChange from '../../components/scoreboard/TotalsChange';
 import AppText from '../../design-system/components/AppText';
-import Chip from '../../design-system/components/Chip';
 import Section from '../../design-system/components/Section';
-import { space, wrapping } from '../../design-system/tokens';
+import { sideTone } from '../../design-system/palettes';
 import useAnnouncement from '../../design-system/useAnnouncement';
+import {
+  adjustmentForm,
+  adjustmentFormSchema,
+  adjustmentPaths,
+  adjustmentsIn,
+  readAdjustmentForm,
+} from '../../game/forms/adjustmentForm';
 import { adjustScore, withAdjustment } from '../../game/moves/adjustments';
-import { adjustmentSchema } from '../../game/stored/adjustmentSchema';
-import { adjustmentForm, readAdjustment } from '../../game/forms/formValues';
-import { judge } from '../../game/round/rescore';
 import { sidesOf } from '../../game/seating';
+import { adjustmentAdvice } from '../../game/text/adjustmentText';
 import { consequenceText } from '../../game/text/consequenceText';
+import useCorrection from '../../hooks/useCorrection';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import attempt from '../../store/attempt';
-import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
 import AmountLine from './AmountLine';
-
-const styles = StyleSheet.create({ sides: { ...wrapping, gap: space.xs } });
 
 export default function AdjustScoreScreen() {
   const navigation = useNavigation();
   const id = useRoute().params?.adjustmentId;
-  const [{ game, play }] = useState(useStoreApi().getState);
+  const { game, preview, apply } = useCorrection();
   const sides = sidesOf(game);
   const form = useSchemaForm({
     initial: adjustmentForm(
-      game.adjustments.find((one) => one.id === id) ?? { sideId: sides[0].id },
+      sides,
+      game.adjustments.find((one) => one.id === id),
     ),
-    read: readAdjustment,
-    schema: adjustmentSchema,
-    textPaths: () => ['points', 'bags', 'note'],
+    read: readAdjustmentForm,
+    schema: adjustmentFormSchema,
+    textPaths: adjustmentPaths,
   });
-  const values = useWatch({ control: form.control, compute: readAdjustment });
+  const values = useWatch({ control: form.control, compute: readAdjustmentForm });
   // The fields say what is wrong, so the preview only waits.
   const after = attempt(
-    () => judge(withAdjustment(game, values, id)),
+    () => preview(withAdjustment(game, adjustmentsIn(values), id)),
     () => {},
   );
   const consequence = after ? consequenceText(game, after) : '';
   useAnnouncement(consequence);
 
-  const save = (adjustment, leave) => {
-    const adjusted = play(adjustScore, adjustment, id);
+  const save = (checked, leave) => {
+    const adjusted = apply(adjustScore, adjustmentsIn(checked), id);
     if (adjusted) leave(() => leaveAfterMove(navigation, game, adjusted));
   };
 
-  const preview = (
+  const outcome = (
     <>
       <TotalsChange before={game} after={after} />
       {consequence !== '' && (
@@ -67,25 +68,20 @@ export default function AdjustScoreScreen() {
   );
 
   return (
-    <FormScreen title="Adjust score" form={form} onSave={save} preview={preview}>
-      <AppText preset="detail" tone="muted">
-        For a fine, a renege, or a game begun on paper.
+    <FormScreen title="Adjust score" form={form} onSave={save} preview={outcome}>
+      <AppText testID="adjust-advice" preset="detail" tone="muted">
+        {adjustmentAdvice(game.rules)}
       </AppText>
+      {sides.map(({ id: sideId, name }, index) => (
+        <Section key={sideId}>
+          <AppText preset="strong" tone={sideTone(index)} accessibilityRole="header">
+            {name}
+          </AppText>
+          <AmountLine form={form} index={index} sideName={name} unit="points" />
+          <AmountLine form={form} index={index} sideName={name} unit="bags" />
+        </Section>
+      ))}
       <Section>
-        <View accessibilityRole="radiogroup" accessibilityLabel="Side" style={styles.sides}>
-          {sides.map((side, index) => (
-            <Chip
-              key={side.id}
-              label={side.name}
-              testID={`adjust-side-${index}`}
-              accessibilityRole="radio"
-              isOn={side.id === values.sideId}
-              onPress={() => form.change('sideId', side.id)}
-            />
-          ))}
-        </View>
-        <AmountLine form={form} path="points" label="Points" />
-        <AmountLine form={form} path="bags" label="Bags" />
         <LabelledField
           form={form}
           path="note"

@@ -1,5 +1,5 @@
 /**
- * An adjustment's points or bags: up or down, and by how much.
+ * One side's points or bags in an adjustment: up or down, and by how much.
  */
 
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +11,7 @@ import { formShape } from '../../components/recordShapes';
 import AppText from '../../design-system/components/AppText';
 import Segments from '../../design-system/components/Segments';
 import { inRow, space } from '../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
 
 const DIRECTIONS = [
   [1, 'Add'],
@@ -18,42 +19,43 @@ const DIRECTIONS = [
 ];
 
 const styles = StyleSheet.create({
-  field: { gap: space.xs },
   line: { ...inRow, gap: space.sm },
-  grow: { flex: 1 },
+  direction: { flex: 1 },
+  unit: { width: 52 },
 });
 
-export default function AmountLine({ form, path, label }) {
-  const sign = useWatch({ control: form.control, name: `signs.${path}` });
+export default function AmountLine({ form, index, sideName, unit }) {
+  const signPath = `rows.${index}.signs.${unit}`;
+  const sign = useWatch({ control: form.control, name: signPath });
+  const field = { form, path: `rows.${index}.${unit}`, label: `${sideName}, ${unit}` };
   return (
-    <View testID={`amount-${path}`} style={styles.field}>
-      <AppText preset="detail" tone="muted">
-        {label}
-      </AppText>
+    <View testID={`amount-${unit}-${index}`}>
       <View style={styles.line}>
         <Segments
-          label={`${label}, up or down`}
+          label={`${field.label}, up or down`}
           options={DIRECTIONS}
           value={sign}
-          onChange={(next) => form.change(`signs.${path}`, next)}
-          style={styles.grow}
+          onChange={(next) => form.change(signPath, next)}
+          style={styles.direction}
         />
-        <BoundTextBox
-          form={form}
-          path={path}
-          label={label}
-          testID={`adjust-${path}`}
-          placeholder="0"
-          isNumber
-        />
+        <BoundTextBox testID={`adjust-${unit}-${index}`} placeholder="0" isNumber {...field} />
+        <AppText
+          preset="detail"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
+          aria-hidden
+          style={styles.unit}
+        >
+          {unit}
+        </AppText>
       </View>
-      <ErrorLine form={form} path={path} label={label} />
+      <ErrorLine {...field} />
     </View>
   );
 }
 
 AmountLine.propTypes = {
   form: formShape.isRequired,
-  path: PropTypes.string.isRequired,
-  label: PropTypes.string.isRequired,
+  index: PropTypes.number.isRequired,
+  sideName: PropTypes.string.isRequired,
+  unit: PropTypes.oneOf(['points', 'bags']).isRequired,
 };
