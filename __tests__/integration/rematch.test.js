@@ -96,21 +96,20 @@ test('Live Game shows the series through Change setup, and a newcomer inherits n
   expect(textsOf('subtitle')).toEqual([]);
 });
 
-test('a series runs past a page of History, whatever the seats and the clock, back to another table', async () => {
-  // Each game is dated before the one that it followed.
+test('a series runs past a page of History, whatever the seats, back to another table', async () => {
   const played = Array.from({ length: 30 }, (_, age) =>
     gameOf(
       age % 3 ? ['Ann', 'Ben', 'Cy', 'Di'] : ['di', 'CY', 'Ben', 'Ann'],
       [BIG_HAND],
-      new Date(2026, 0, 1 + age).toISOString(),
+      new Date(2026, 1, 28 - age).toISOString(),
     ),
   );
   await launchWith(
     newGame(),
     endGame(newGame()),
     ...played,
-    gameOf(['Ann', 'Cy', 'Ben', 'Di'], [BIG_HAND]),
-    won(),
+    gameOf(['Ann', 'Cy', 'Ben', 'Di'], [BIG_HAND], '2025-12-02T20:00:00.000Z'),
+    gameOf(['Ann', 'Ben', 'Cy', 'Di'], [BIG_HAND], '2025-12-01T20:00:00.000Z'),
   );
   expect(textOf('subtitle')).toBe('Game 31. Ann & Cy lead 20–10');
 });

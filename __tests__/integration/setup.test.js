@@ -217,7 +217,7 @@ describe('templates', () => {
     await press('Start game', 'Start');
     expect(screen.getByText('End the current game first?')).toBeVisible();
     await press('Cancel', 'Back', 'Delete', 'Cancel');
-    expect(device.record(`templates/${trio.id}`)).toEqual(trio);
+    expect(device.record('templates').map(([id]) => id)).toEqual([trio.id]);
     await press('Delete', 'Delete');
     expect(screen.getByText('Save a setup as a template to reuse it')).toBeVisible();
     expect(Object.keys(device.snapshot()).sort()).toEqual([

@@ -16,7 +16,7 @@ beforeEach(async () => {
 const stored = () =>
   device
     .record('templates')
-    .map((id) => device.record(`templates/${id}`))
+    .map(([id]) => device.record(`templates/${id}`))
     .map(({ name, rules }) => `${name} ${rules.targetScore}`);
 
 async function pressOnCard(index, label) {
