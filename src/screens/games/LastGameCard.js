@@ -13,16 +13,14 @@ import Panel from '../../design-system/components/Panel';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import Tappable from '../../design-system/components/Tappable';
-import deferred from '../../design-system/deferred';
 import { space, wrapping } from '../../design-system/tokens';
 import { wasStopped } from '../../game/gameState';
 import { outcomeText } from '../../game/text/gameText';
+import { useAppState } from '../../store/StoreContext';
+import { recentTimeText } from '../../utils/dates';
 import RematchSheet from '../nextGame/RematchSheet';
 import ResumeDialog from '../nextGame/ResumeDialog';
 import useResume from '../nextGame/useResume';
-
-// It brings the date library, which a launch does not wait for, and the card can do without.
-const RecentTime = deferred(() => import('./RecentTime').catch(() => ({ default: () => null })));
 
 const styles = StyleSheet.create({
   summary: { gap: space.xs },
@@ -32,6 +30,7 @@ const styles = StyleSheet.create({
 
 export default function LastGameCard({ game }) {
   const navigation = useNavigation();
+  const now = useAppState((state) => state.now);
   const { resume, question } = useResume(game);
   const [isChoosing, setIsChoosing] = useState(false);
   const rematch = () => setIsChoosing(true);
@@ -44,8 +43,10 @@ export default function LastGameCard({ game }) {
         onPress={() => navigation.navigate('GameOver')}
         style={styles.summary}
       >
-        <SplitRow label="Last game" preset="strong" tone="text">
-          <RecentTime time={game.playedAt} />
+        <SplitRow label="Last game" preset="label">
+          <AppText preset="detail" tone="muted">
+            {recentTimeText(game.playedAt, now)}
+          </AppText>
           <Glyph name="chevron-forward" size={14} tone="muted" />
         </SplitRow>
         <TotalsList game={game} />
