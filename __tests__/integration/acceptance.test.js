@@ -70,7 +70,7 @@ test('4. Failed blind nil', async () => {
 test('5. Bag penalty', async () => {
   await launchWith(play(newGame(), NINE_BAGS));
   expect(textOf('bags-0')).toBe('9 bags');
-  expect(textOf('score-0')).toContain('1 more bag costs 100 points');
+  expect(textOf('score-0')).toContain('1 more costs 100');
   await playHand([
     [2, 4, 2, 3],
     [3, 4, 3, 3],
@@ -99,7 +99,8 @@ test('7. Progressive end', async () => {
   await playHand(BIG_HAND);
   expect(screen.getByText('Game Over')).toBeVisible();
   await press('Back to Games', 'History');
-  expect(textOf('history-0')).toMatch(/Ann & Cy win.*Ann & Cy · Winner1560Ben & Di130/);
+  expect(textOf('history-0')).toMatch(/Ann & Cy.1560Ben & Di130/u);
+  expect(screen.getByTestId('won-0')).toHaveAccessibleName('Winner');
 });
 
 test('8. Fixed target end', async () => {
@@ -171,8 +172,8 @@ test('12. Resume after kill', async () => {
   const { store } = await relaunch(device);
   expect(store.getState().game.rounds[1].state).toBe('bidsEntered');
   expect(screen.getByText('Round 2')).toBeVisible();
-  expect(textOf('score-0')).toContain('Bid 7Player 1 bid 4, Player 3 bid 3');
-  expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2 bid Nil, Player 4 bid 5');
+  expect(textOf('score-0')).toContain('Bid 7Player 1 bid 4Player 3 bid 3');
+  expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2 bid NilPlayer 4 bid 5');
   expect(button('Enter Tricks')).toBeEnabled();
   await press('Back');
   expect(textOf('active-game')).toMatch(/Round 2.*Team A.*71Team B.*50/);

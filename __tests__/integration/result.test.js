@@ -1,8 +1,29 @@
 import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { createGame, endGame } from '../../src/game/moves/lifecycle';
-import { BIG_HAND, BOTH_SET, newGame, PLAIN_HAND, play, setupOf } from '../support/games';
-import { isShown, launchWith, press, tap, textsOf } from '../support/phone';
+import { palettes } from '../../src/design-system/palettes';
+import { createGame, endGame, finishGame } from '../../src/game/moves/lifecycle';
+import {
+  BIG_HAND,
+  BOTH_SET,
+  newGame,
+  PLAIN_HAND,
+  play,
+  setupOf,
+  withBids,
+  datedAt,
+} from '../support/games';
+import {
+  isShown,
+  launchWith,
+  openMenuItem,
+  press,
+  shownTotals,
+  tap,
+  testIdsOf,
+  textOf,
+  textsOf,
+  type,
+} from '../support/phone';
 
 const chartWords = () => screen.getByTestId('score-chart').props.accessibilityLabel;
 
@@ -10,6 +31,53 @@ async function openLast(game) {
   await launchWith(game);
   await tap('last-game');
 }
+
+const B_TAKES_ALL = [
+  ['nil', 6, 2, 6],
+  [0, 7, 0, 6],
+];
+const lineOf = (side) => screen.getByTestId(`chart-line-${side}`).props;
+
+describe('the result', () => {
+  test('fills the winner’s card with its own colour, and gives it the strong line', async () => {
+    await openLast(play(newGame({ targetScore: 100 }), B_TAKES_ALL));
+    expect(screen.getByTestId('winner-card')).toHaveStyle({
+      backgroundColor: palettes.light.side1,
+    });
+    expect([testIdsOf(/^total-/), shownTotals()]).toEqual([
+      ['total-1', 'total-0'],
+      ['80', '121'],
+    ]);
+    expect(textsOf('highlight')).toEqual(['Ann made Nil in round 1']);
+    expect([lineOf(1).strokeDasharray, lineOf(0).strokeDasharray]).toEqual([undefined, [7, 4]]);
+    expect(lineOf(1).strokeWidth).toBeGreaterThan(lineOf(0).strokeWidth);
+  });
+
+  test('fills a card for each side that shares the win, and none if it ended early', async () => {
+    const game = play(newGame({}, '4 players'), PLAIN_HAND);
+    await openLast(finishGame(game, [game.players[1].id, game.players[2].id]));
+    const fills = screen.getAllByTestId('winner-card');
+    expect(fills).toHaveLength(2);
+    expect(fills[0]).toHaveStyle({ backgroundColor: palettes.light.side2 });
+    expect(fills[1]).toHaveStyle({ backgroundColor: palettes.light.side1 });
+    expect(testIdsOf(/^total-/)).toEqual(['total-2', 'total-1', 'total-0', 'total-3']);
+    screen.unmount();
+    await openLast(endGame(game));
+    expect([textOf('winner'), testIdsOf('winner-card')]).toEqual(['Ended early', []]);
+    expect(shownTotals()).toEqual(['40', '20', '31', '30']);
+  });
+
+  test('guesses no verb for a team’s own name, which its ⋯ menu can change', async () => {
+    await openLast(play(newGame({ targetScore: 100 }), BIG_HAND));
+    await tap('game-menu');
+    expect(textsOf(/^menu-/)).toEqual(['Edit Names', 'View Rules'].map(expect.stringContaining));
+    await press('Close');
+    await openMenuItem('Edit Names');
+    await type('team-name-0', 'The Smiths');
+    await press('Save');
+    expect(textOf('winner')).toBe('The Smiths won');
+  });
+});
 
 describe('the score chart', () => {
   test('tells the game in words, on Game Over and in History', async () => {
@@ -39,7 +107,7 @@ describe('the score chart', () => {
   });
 
   test('is left out when nothing was scored', async () => {
-    await openLast(endGame(newGame()));
+    await openLast(endGame(withBids(newGame(), [3, 3, 3, 3])));
     expect([isShown('Game Over'), screen.queryByTestId('score-chart')]).toEqual([true, null]);
   });
 
@@ -55,32 +123,37 @@ describe('Share', () => {
   const sheet = jest.spyOn(Share, 'share');
   beforeEach(() => sheet.mockReset().mockResolvedValue({ action: Share.sharedAction }));
 
-  test('sends the winner, the sides with the highest first, and the rounds', async () => {
-    await openLast(
-      play(newGame({ targetScore: 100 }), [
-        [1, 6, 2, 6],
-        [0, 7, 0, 6],
-      ]),
+  const on = (hour, game) => datedAt(new Date(2026, 2, 14, hour).toISOString(), game);
+
+  test('sends the result, its date, the series and the highlights', async () => {
+    await launchWith(
+      ...[21, 20].map((hour) => on(hour, play(newGame({ targetScore: 100 }), B_TAKES_ALL))),
     );
+    await tap('last-game');
     await press('Share');
-    expect(sheet.mock.calls).toEqual([
-      [
-        {
-          message:
-            'Spades: Ben & Di win\nBen & Di: 121\nAnn & Cy: −30\nAfter 1 round · Reached 100 points\n\nAfter round 1: Ben & Di 121, Ann & Cy −30',
-        },
-      ],
+    expect(sheet.mock.lastCall[0].message.split('\n')).toEqual([
+      'Spades: Ben & Di win',
+      'Ben & Di: 121',
+      'Ann & Cy: 80',
+      'After 1 round · Reached 100 points',
+      'Saturday, Mar 14, 2026',
+      'Game 2. Ben & Di lead 2–0',
+      '',
+      'Ann made Nil in round 1',
     ]);
     expect(textsOf('toast')).toEqual([]);
   });
 
   test('sends a past game that was ended early, and says when it cannot', async () => {
     await launchWith(
-      endGame(
-        play(newGame({}, '2 players'), [
-          [6, 7],
-          [6, 7],
-        ]),
+      on(
+        20,
+        endGame(
+          play(newGame({}, '2 players'), [
+            [6, 7],
+            [6, 7],
+          ]),
+        ),
       ),
     );
     await press('History');
@@ -88,8 +161,7 @@ describe('Share', () => {
     sheet.mockRejectedValue(new Error('No activity'));
     await press('Share');
     expect(sheet).toHaveBeenCalledWith({
-      message:
-        'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\n\nAfter round 1: Ben 70, Ann 60',
+      message: 'Spades: Ended early\nBen: 70\nAnn: 60\nAfter 1 round\nSaturday, Mar 14, 2026',
     });
     expect(isShown('Could not share the result')).toBe(true);
   });

@@ -2,11 +2,13 @@
  * Each side's running total, round by round, with the target. With nothing scored there is none.
  */
 
+import { useContext } from 'react';
 import { G, Line, Svg } from 'react-native-svg';
 import { usePalette } from '../../design-system/appearance';
 import Panel from '../../design-system/components/Panel';
 import { FULL_PAGE_MARGIN, useRoom } from '../../design-system/room';
 import { space } from '../../design-system/tokens';
+import { ZoomContext } from '../../design-system/zoom';
 import { hasTarget } from '../../game/rules';
 import chartLinesOf from '../../game/stats/chartLines';
 import { chartText } from '../../game/text/chartText';
@@ -19,7 +21,8 @@ import ScoreChartLine from './ScoreChartLine';
 
 export default function ScoreChart({ game }) {
   const palette = usePalette();
-  const width = useRoom().width - 2 * (FULL_PAGE_MARGIN + space.md + 1);
+  const zoom = useContext(ZoomContext);
+  const width = (useRoom().width - 2 * (FULL_PAGE_MARGIN + space.md + 1)) / zoom;
   const lines = chartLinesOf(game);
   if (lines[0].points.length === 1) return null;
 
@@ -39,7 +42,7 @@ export default function ScoreChart({ game }) {
       accessibilityRole="image"
       accessibilityLabel={chartText(lines, target)}
     >
-      <Svg width="100%" height={CHART_HEIGHT} viewBox={`0 0 ${width} ${CHART_HEIGHT}`}>
+      <Svg width="100%" height={CHART_HEIGHT * zoom} viewBox={`0 0 ${width} ${CHART_HEIGHT}`}>
         {levels.map(({ total, y }) => (
           <G key={total}>
             <Line x1={left} x2={right} y1={y} y2={y} {...lookAt(total)} />

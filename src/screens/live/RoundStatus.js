@@ -21,8 +21,8 @@ import { useAppState } from '../../store/StoreContext';
 
 const styles = StyleSheet.create({
   line: { ...inRow, gap: space.sm },
-  dealer: { ...inRow, maxWidth: '45%' },
-  deal: { flex: 1 },
+  dealer: { ...inRow, flexShrink: 1, maxWidth: '45%' },
+  deal: { flexGrow: 1, flexBasis: 64, minWidth: 64 },
 });
 
 export default function RoundStatus({ game, round }) {
