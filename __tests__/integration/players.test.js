@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import { endGame } from '../../src/game/moves/lifecycle';
-import { storedWith } from '../support/games';
+import { PLAIN_HAND, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import {
   isShown,
@@ -43,21 +43,24 @@ test('Players shows this year or all time, and a player’s page adds the rounds
     ...copiesOf(gameOf(TABLE, [B_WINS], LONG_AGO), 2),
   );
   await press('History', 'Players');
-  expect(best()).toBe('Ann, 1 of 1, 100%, 1 of 2');
+  expect(best()).toBe('1=, Ann, 1 of 1, 100%, Won 1');
   expect(screen.getByTestId('record-0')).toHaveAccessibleName(
-    /\(games won, win rate, nils made\)$/,
+    /\(tied rank, games won, win rate, streak\)$/,
   );
   await tap('record-0');
   expect(
-    ['games', 'wins', 'win-rate', 'rounds', 'contracts', 'nils', 'bags'].map((id) =>
-      textOf(`player-${id}`),
+    ['games', 'wins', 'win-rate', 'streak', 'score', 'rounds', 'contracts', 'nils', 'bags'].map(
+      (id) => textOf(`player-${id}`),
     ),
-  ).toEqual(['1', '1', '100%', '3', '2 of 3', '1 of 2', '1.0']);
+  ).toEqual(['1', '1', '100%', '1 game', '120', '3', '2 of 3', '1 of 2', '1.0']);
   expect(rows(/^(partner|opponent)-/)).toEqual(
-    ['Cy', 'Ben', 'Di'].map((name) => `${name}, 1 of 1, 100%`),
+    ['Cy', 'Ben', 'Di'].map((name) => `${name}, 1 of 1, 100%, Won 1`),
   );
   await press('Back', 'All time');
-  expect(rows(/^partnership/)).toEqual(['Ben & Di, 2 of 3, 67%', 'Ann & Cy, 1 of 3, 33%']);
+  expect(rows(/^partnership/)).toEqual([
+    '1, Ben & Di, 2 of 3, 67%, Lost 1',
+    '2, Ann & Cy, 1 of 3, 33%, Won 1',
+  ]);
 });
 
 test('an empty Players says what to do', async () => {
@@ -71,25 +74,27 @@ test('Players follows a game played on another tab, and older games restored whi
   await press('History', 'Players');
   expect([screen.getByLabelText('2001').props.accessibilityState.checked, best()]).toEqual([
     true,
-    'Ann, 1 of 1, 100%, 0 of 0',
+    '1=, Ann, 1 of 1, 100%, Won 1',
   ]);
   await tap('tab-games');
   await press('Rematch', 'Same table');
   await playHand(B_WINS);
   await press('Back to Games', 'History');
   await press('Players', 'All time');
-  expect(best()).toBe('Ann, 1 of 2, 50%, 0 of 0');
+  expect(best()).toBe('1=, Ann, 1 of 2, 50%, Lost 1');
 
   const { games } = store.getState().storage;
   await act(() =>
-    games.adopt(gameOf(TABLE, [B_WINS], '2000-06-01T12:00:00.000Z')).then(games.tidy),
+    games.put(gameOf(TABLE, [B_WINS], '2000-06-01T12:00:00.000Z')).then(games.writeListAndReload),
   );
   await settle();
-  expect(best()).toBe('Ben, 2 of 3, 67%, 0 of 0');
+  expect(best()).toBe('1=, Ben, 2 of 3, 67%, Won 1');
 });
 
 test('a long count shows its progress, owns up to a game it could not read, and tries again', async () => {
-  const games = copiesOf(gameOf(TABLE, [A_WINS]), 100);
+  jest.setSystemTime(new Date(2027, 5, 9, 22));
+  const earlier = gameOf(TABLE, [A_WINS], new Date(2027, 5, 2, 22).toISOString());
+  const games = [gameOf(TABLE, [A_WINS]), ...copiesOf(earlier, 99)];
   const { device } = await launch(memoryDevice(storedWith(games)));
   await press('History');
   device.unreadableKeys.add(`games/${games[99].id}`);
@@ -103,12 +108,12 @@ test('a long count shows its progress, owns up to a game it could not read, and 
   device.beforeCall = () => {};
   await wait(1000);
   expect([best(), isShown('Not counted: 1 saved game that could not be read')]).toEqual([
-    'Ann, 99 of 99, 100%, 0 of 0',
+    '1=, Ann, 99 of 99, 100%, Won 99',
     true,
   ]);
   device.unreadableKeys.clear();
   await press('Try again');
-  expect([best(), isShown(/^Not counted/)]).toEqual(['Ann, 100 of 100, 100%, 0 of 0', false]);
+  expect([best(), isShown(/^Not counted/)]).toEqual(['1=, Ann, 100 of 100, 100%, Won 100', false]);
 });
 
 test('of hundreds of names, only the first rows are drawn', async () => {
@@ -121,7 +126,10 @@ test('of hundreds of names, only the first rows are drawn', async () => {
     ),
   );
   await press('History', 'Players');
-  expect([best(), textsOf(/^record-\d/).length < 60]).toEqual(['Ann0, 1 of 1, 100%, 0 of 0', true]);
+  expect([best(), textsOf(/^record-\d/).length < 60]).toEqual([
+    '1=, Ann0, 1 of 1, 100%, Won 1',
+    true,
+  ]);
 });
 
 test('the periods are tonight, each year with games, and all time; a night ends at 5 a.m.', async () => {
@@ -151,38 +159,49 @@ test('a guest with one win stands under Fewer games', async () => {
     ...copiesOf(gameOf(TABLE, [B_WINS]), 5),
   );
   await press('History', 'Players');
-  expect(rows(/^record-/).map((row) => row.split(',')[0])).toEqual([
-    'Ben',
-    'Di',
-    'Cy',
-    'Ann',
+  expect(rows(/^record-/).map((row) => row.split(/, \d+ of/)[0])).toEqual([
+    '1=, Ben',
+    '1=, Di',
+    '3, Cy',
+    '4, Ann',
     'Flo',
   ]);
   expect(textOf('records-list')).toMatch(/Ann.*Fewer games.*Flo.*Partners.*Fewer games.*Cy & Flo/);
 });
 
-test('Share sends the standings shown', async () => {
+test('a player with no finished game has no rank, and dashes for figures', async () => {
+  await launchWith(endGame(gameOf(TABLE, [PLAIN_HAND])));
+  expect(screen.queryByTestId('night-standings')).toBeNull();
+  await press('History', 'Players');
+  expect(best()).toBe('Ann, –, –, –');
+  await tap('record-0');
+  expect(textsOf(/^player-(streak|score|nils)/)).toEqual(['–', '–', '–']);
+});
+
+test('Share sends the standings shown, under their date, with each list named', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
+  jest.setSystemTime(new Date(2027, 0, 9, 23));
   await launchWith(
-    gameOf(TABLE, [
+    gameOf(
+      ['Flo', 'Ben', 'Cy', 'Di'],
       [
-        ['nil', 1, 9, 1],
-        [0, 2, 9, 2],
+        [
+          ['nil', 1, 9, 1],
+          [0, 2, 9, 2],
+        ],
       ],
-    ]),
-    gameOf(TABLE, [B_WINS], LONG_AGO),
+    ),
+    ...copiesOf(gameOf(TABLE, [B_WINS]), 5),
+    gameOf(TABLE, [A_WINS], LONG_AGO),
   );
   await press('History', 'Players', 'Tonight', 'Share');
-  expect(share.mock.lastCall[0].message.split('\n')).toEqual([
-    'Spades standings: Tonight',
-    '',
-    'Ann: won 1 of 1 (100%), nils made 1 of 1',
-    'Cy: won 1 of 1 (100%)',
-    'Ben: won 0 of 1 (0%)',
-    'Di: won 0 of 1 (0%)',
-    '',
-    'Partners',
-    'Ann & Cy: won 1 of 1 (100%)',
-    'Ben & Di: won 0 of 1 (0%)',
+  expect(share.mock.lastCall[0].message.split('\n\n')).toEqual([
+    'Spades standings: Saturday, Jan 9, 2027',
+    '1= Ben: won 5 of 6 (83%)\n1= Di: won 5 of 6 (83%)\n3. Cy: won 1 of 6 (17%)\n4. Ann: won 0 of 5 (0%)',
+    'Players with fewer games\nFlo: won 1 of 1 (100%), nils made 1 of 1',
+    'Partners\n1. Ben & Di: won 5 of 6 (83%)\n2. Ann & Cy: won 0 of 5 (0%)',
+    'Partners with fewer games\nCy & Flo: won 1 of 1 (100%)',
   ]);
+  await press('This year', 'Share');
+  expect(share.mock.lastCall[0].message).toMatch(/^Spades standings: 2027\n/);
 });

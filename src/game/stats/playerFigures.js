@@ -12,11 +12,9 @@ const inCodeOrder = (a, b) => Number(a > b) - Number(a < b);
 
 const winRateOf = ({ wins, games }) => (games > 0 ? wins / games : 0);
 
-const bestFirst = (a, b) =>
-  winRateOf(b) - winRateOf(a) ||
-  b.wins - a.wins ||
-  b.games - a.games ||
-  inCodeOrder(a.owner, b.owner);
+const byRecord = (a, b) => winRateOf(b) - winRateOf(a) || b.wins - a.wins;
+
+const bestFirst = (a, b) => byRecord(a, b) || b.games - a.games || inCodeOrder(a.owner, b.owner);
 
 const seats = (side, key) => side.people.some((person) => person.key === key);
 
@@ -29,6 +27,19 @@ const winnersFirst = ({ sides }) => [
 const resultFor = ({ isFinished }, side) => ({
   games: Number(isFinished),
   wins: Number(side.hasWon),
+  points: isFinished ? side.total : 0,
+});
+
+/** `runs` are wins in a row, and below 0 losses in a row, latest first. */
+function extendRuns(runs, hasWon) {
+  const step = hasWon ? 1 : -1;
+  runs.push(Math.sign(runs.at(-1)) === step ? runs.pop() + step : step);
+}
+
+const withStreaks = ({ runs, ...figures }) => ({
+  ...figures,
+  streak: runs[0] ?? 0,
+  longestStreak: Math.max(0, ...runs),
 });
 
 /** `entriesOf(game)` gives `[people, counts]` pairs. In one game, the same people count once. */
@@ -40,14 +51,16 @@ function sumUp(summaries, entriesOf) {
       const owner = people.map(({ key }) => key).join('\n');
       if (counted.has(owner)) return;
       counted.add(owner);
-      if (!sums.has(owner)) sums.set(owner, { owner, names: people.map(({ name }) => name) });
+      if (!sums.has(owner))
+        sums.set(owner, { owner, names: people.map(({ name }) => name), runs: [] });
       const sum = sums.get(owner);
+      if (counts.games > 0) extendRuns(sum.runs, counts.wins > 0);
       Object.keys(counts).forEach((count) => {
         sum[count] = (sum[count] ?? 0) + counts[count];
       });
     });
   });
-  return [...sums.values()].sort(bestFirst);
+  return [...sums.values()].map(withStreaks).sort(bestFirst);
 }
 
 export const isCounted = (game) => game.isFinished || game.sides[0].counts.rounds > 0;
@@ -77,16 +90,28 @@ const pairsIn = (game) =>
       resultFor(game, side),
     ]);
 
+/** Equal records share a `rank`, and the next rank is skipped. Without a finished game there is none. */
+function withRanks(sorted) {
+  const isLevel = (a, b) => b?.games > 0 && byRecord(a, b) === 0;
+  let rank;
+  return sorted.map((figures, at) => {
+    if (figures.games === 0) return figures;
+    const tiesAbove = isLevel(figures, sorted[at - 1]);
+    if (!tiesAbove) rank = at + 1;
+    return { ...figures, rank, isTied: tiesAbove || isLevel(figures, sorted[at + 1]) };
+  });
+}
+
 function withFewerApart(ranked) {
   const most = Math.max(0, ...ranked.map(({ games }) => games));
   const least = Math.min(most * SHARE_OF_GAMES_TO_RANK, MOST_GAMES_TO_RANK);
   return {
-    regular: ranked.filter(({ games }) => games >= least),
+    regular: withRanks(ranked.filter(({ games }) => games >= least)),
     fewer: ranked.filter(({ games }) => games < least),
   };
 }
 
-/** The `players` and the `pairs`, by win rate and then wins: the `regular`, and those with `fewer` games. */
+/** The `players` and the `pairs`, by win rate and then wins: the `regular`, ranked, and those with `fewer` games. */
 export const standingsOf = (summaries) => ({
   players: withFewerApart(sumUp(summaries, playersIn)),
   pairs: withFewerApart(sumUp(summaries, pairsIn)),

@@ -4,34 +4,27 @@
 
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import FiguresCell from './FiguresCell';
-import { useFiguresTableStyles } from './figuresTable';
+import AppText from '../../design-system/components/AppText';
+import { HEADINGS, useFiguresTableStyles, widthsShape } from './figuresTable';
 
 const HEADING = { preset: 'smallLabel', tone: 'muted' };
 
-export default function FiguresHead({ title, hasNils = false }) {
+export default function FiguresHead({ title, widths }) {
   const styles = useFiguresTableStyles();
   return (
-    <View style={[styles.row, styles.head]}>
-      <FiguresCell {...HEADING} accessibilityRole="header" style={styles.name}>
+    <View style={[styles.frame, styles.first, styles.row]}>
+      {widths.rank.width > 0 && <View style={widths.rank} />}
+      <AppText {...HEADING} accessibilityRole="header" style={styles.name}>
         {title}
-      </FiguresCell>
-      <View style={hasNils ? styles.playerFigures : styles.partnerFigures}>
-        <FiguresCell {...HEADING} style={styles.count}>
-          Won
-        </FiguresCell>
-        <FiguresCell {...HEADING} style={styles.rate}>
-          Win rate
-        </FiguresCell>
-        {hasNils && (
-          <FiguresCell {...HEADING} style={styles.count}>
-            Nils made
-          </FiguresCell>
-        )}
-        {hasNils && <View style={styles.chevron} />}
-      </View>
+      </AppText>
+      {['won', 'rate', 'streak'].map((column) => (
+        <AppText key={column} {...HEADING} style={[styles.figure, widths[column]]}>
+          {HEADINGS[column]}
+        </AppText>
+      ))}
+      <View style={styles.chevron} />
     </View>
   );
 }
 
-FiguresHead.propTypes = { title: PropTypes.string.isRequired, hasNils: PropTypes.bool };
+FiguresHead.propTypes = { title: PropTypes.string.isRequired, widths: widthsShape.isRequired };

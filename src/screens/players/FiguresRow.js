@@ -1,37 +1,44 @@
 /**
- * A partnership's row, or a player's, which adds nils and opens their page.
+ * A partnership's row, or a player's, which opens their page.
  */
 
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
+import PairedNames from '../../components/scoreboard/PairedNames';
+import AppText from '../../design-system/components/AppText';
 import Glyph from '../../design-system/components/Glyph';
 import Tappable from '../../design-system/components/Tappable';
-import { figureCells, ownerName, figuresSummary } from '../../game/text/figuresText';
-import FiguresCell from './FiguresCell';
-import { CHEVRON_SIZE, figuresShape, useFiguresTableStyles } from './figuresTable';
+import { figureCells, figuresSummary } from '../../game/text/figuresText';
+import { CHEVRON_SIZE, figuresShape, useFiguresTableStyles, widthsShape } from './figuresTable';
+import RankMark from './RankMark';
 
-export default function FiguresRow({ figures, isLast, testID, onOpen = undefined }) {
+export default function FiguresRow({ figures, widths, isLast, testID, onOpen = undefined }) {
   const styles = useFiguresTableStyles();
-  const { won, winRate, nils } = figureCells(figures);
+  const { won, rate, streak } = figureCells(figures);
   const row = {
     testID,
     accessibilityLabel: figuresSummary(figures),
-    style: [styles.row, styles.body, isLast && styles.last],
+    style: [styles.frame, isLast && styles.last],
   };
   const cells = (
-    <>
-      <FiguresCell preset="label" style={styles.name}>
-        {ownerName(figures)}
-      </FiguresCell>
-      <View style={nils ? styles.playerFigures : styles.partnerFigures}>
-        <FiguresCell style={styles.count}>{won}</FiguresCell>
-        <FiguresCell preset="tinyFigure" style={styles.rate}>
-          {winRate}
-        </FiguresCell>
-        {nils && <FiguresCell style={styles.count}>{nils}</FiguresCell>}
+    <View style={[styles.row, styles.body]}>
+      {widths.rank.width > 0 && <RankMark figures={figures} style={widths.rank} />}
+      <View style={styles.name}>
+        <PairedNames names={figures.names} preset="label" />
+      </View>
+      <AppText preset="detail" style={[styles.figure, widths.won]}>
+        {won}
+      </AppText>
+      <AppText preset="detail" style={[styles.figure, widths.rate]}>
+        {rate}
+      </AppText>
+      <AppText preset="detail" tone="muted" style={[styles.figure, widths.streak]}>
+        {streak}
+      </AppText>
+      <View style={styles.chevron}>
         {onOpen && <Glyph name="chevron-forward" size={CHEVRON_SIZE} tone="muted" />}
       </View>
-    </>
+    </View>
   );
   return onOpen ? (
     <Tappable accessibilityHint="Shows more figures" onPress={() => onOpen(figures)} {...row}>
@@ -46,6 +53,7 @@ export default function FiguresRow({ figures, isLast, testID, onOpen = undefined
 
 FiguresRow.propTypes = {
   figures: figuresShape.isRequired,
+  widths: widthsShape.isRequired,
   isLast: PropTypes.bool.isRequired,
   testID: PropTypes.string.isRequired,
   onOpen: PropTypes.func,

@@ -4,28 +4,31 @@
 
 import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
+import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { pageColumn, space } from '../../design-system/tokens';
+import { MAX_FONT_SCALE } from '../../design-system/typography';
+import useTextScale from '../../design-system/useTextScale';
 import FiguresHead from './FiguresHead';
 import FiguresRow from './FiguresRow';
-import { tablesShape } from './figuresTable';
+import { columnWidthsOf, tablesShape } from './figuresTable';
 
 const styles = StyleSheet.create({
-  column: { ...pageColumn, flexGrow: 1, paddingVertical: space.sm },
+  column: { ...pageColumn, flexGrow: 1, paddingBottom: space.sm },
   header: { gap: space.sm, paddingBottom: space.sm },
 });
 
 /** Rows of one `kind` are numbered on from table to table. */
 function itemsOf(tables) {
   const counts = {};
-  return tables.flatMap(({ title, kind, rows, hasNils }) => {
+  return tables.flatMap(({ title, kind, rows }) => {
     const first = counts[kind] ?? 0;
     counts[kind] = first + rows.length;
     return [
-      { key: kind + title, title, hasNils },
+      { key: kind + title, title },
       ...rows.map((figures, at) => ({
         key: `${kind}-${first + at}`,
         figures,
-        hasNils,
+        isPlayer: kind === 'record',
         isLast: at === rows.length - 1,
       })),
     ];
@@ -33,17 +36,25 @@ function itemsOf(tables) {
 }
 
 export default function FiguresTables({ tables, header = null, empty = null, onOpen = undefined }) {
-  const renderItem = ({ item: { key, title, figures, hasNils, isLast } }) =>
-    figures ? (
-      <FiguresRow
-        figures={figures}
-        isLast={isLast}
-        testID={key}
-        onOpen={hasNils ? onOpen : undefined}
-      />
-    ) : (
-      <FiguresHead title={title} hasNils={hasNils} />
-    );
+  const widths = columnWidthsOf(
+    tables.flatMap(({ rows }) => rows),
+    Math.min(useTextScale(), MAX_FONT_SCALE.slot),
+  );
+  const renderItem = ({ item: { key, title, figures, isPlayer, isLast } }) => (
+    <CappedTextScale cap="slot">
+      {figures ? (
+        <FiguresRow
+          figures={figures}
+          widths={widths}
+          isLast={isLast}
+          testID={key}
+          onOpen={isPlayer ? onOpen : undefined}
+        />
+      ) : (
+        <FiguresHead title={title} widths={widths} />
+      )}
+    </CappedTextScale>
+  );
   return (
     <FlatList
       testID="records-list"

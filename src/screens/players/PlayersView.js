@@ -19,14 +19,10 @@ import { tablesShape } from './figuresTable';
 
 const styles = StyleSheet.create({ periods: { ...wrapping, gap: space.xs } });
 
-function emptyNotice({ summaries, progress, period }, hasGames) {
+function emptyNotice({ summaries, progress }, hasGames) {
   if (!summaries) return progress === undefined ? null : <CountingNotice progress={progress} />;
   return hasGames && summaries.length === 0 ? (
-    <Notice
-      icon="people"
-      title={`No games ${period.label.toLowerCase()}`}
-      detail="Choose another period."
-    />
+    <Notice icon="people" title="No games in this period" detail="Choose another period." />
   ) : (
     <Notice
       icon="people"

@@ -1,10 +1,27 @@
 import PropTypes from 'prop-types';
+import { emsOf } from '../../components/scoreboard/textFit';
 import { themedStyles } from '../../design-system/appearance';
-import { inRow, RADIUS, space, TOUCH_SIZE, wrapping } from '../../design-system/tokens';
+import { inRow, RADIUS, space, TOUCH_SIZE } from '../../design-system/tokens';
+import { textPresets } from '../../design-system/typography';
+import { figureCells } from '../../game/text/figuresText';
 
-export const CHEVRON_SIZE = 14;
+export const CHEVRON_SIZE = 12;
 
-const FIGURES = { ...inRow, gap: space.xs, marginLeft: 'auto' };
+export const HEADINGS = { rank: '', won: 'Won', rate: 'Rate', streak: 'Streak' };
+
+/** Each column is as wide as its longest cell, and the names take the rest. */
+export function columnWidthsOf(rows, textScale) {
+  const lines = [HEADINGS, ...rows.map(figureCells)];
+  const widthOf = (column) =>
+    Math.max(...[...new Set(lines.map((cells) => cells[column]))].map(emsOf)) *
+    textPresets.detail.fontSize *
+    textScale;
+  return Object.fromEntries(
+    Object.keys(HEADINGS).map((column) => [column, { width: Math.ceil(widthOf(column)) }]),
+  );
+}
+
+export const widthsShape = PropTypes.objectOf(PropTypes.shape({ width: PropTypes.number }));
 
 export const figuresShape = PropTypes.shape({
   names: PropTypes.arrayOf(PropTypes.string),
@@ -18,26 +35,24 @@ export const tablesShape = PropTypes.arrayOf(
 
 /** A table is drawn a row at a time, so that a list can leave out those that are off the screen. */
 export const useFiguresTableStyles = themedStyles((palette) => ({
-  row: {
-    ...wrapping,
-    alignContent: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
+  frame: {
     paddingLeft: space.md,
-    paddingRight: space.sm,
-    borderWidth: 1,
-    borderTopWidth: 0,
+    paddingRight: space.xs,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  head: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
-  body: { minHeight: TOUCH_SIZE },
-  last: { marginBottom: space.sm, borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
-  // A name too long for its column takes the line, and the figures go below it.
-  name: { flexGrow: 1, maxWidth: '100%', textAlign: 'left' },
-  playerFigures: { ...FIGURES, width: '76%' },
-  partnerFigures: { ...FIGURES, width: '48%' },
-  count: { flex: 4, textAlign: 'right' },
-  rate: { flex: 3, textAlign: 'right' },
-  chevron: { width: CHEVRON_SIZE },
+  first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: {
+    marginBottom: space.sm,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS,
+    borderBottomRightRadius: RADIUS,
+  },
+  row: { ...inRow, gap: space.sm, paddingVertical: space.sm },
+  body: { minHeight: TOUCH_SIZE + 1, borderTopWidth: 1, borderColor: palette.line },
+  name: { flex: 1 },
+  figure: { textAlign: 'right' },
+  chevron: { width: CHEVRON_SIZE, marginLeft: -space.xs - 1 },
 }));
