@@ -10,6 +10,7 @@ import Glyph from '../../design-system/components/Glyph';
 import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { sidesOf } from '../../game/seating';
+import { outcomeText } from '../../game/text/gameText';
 import { totalText } from '../../game/words';
 import { gameShape } from '../recordShapes';
 import SideNames from './SideNames';
@@ -21,7 +22,7 @@ const styles = StyleSheet.create({
 });
 
 export default function TotalsList({ game, isLarge = false }) {
-  return sidesOf(game).map((side, index) => {
+  const rows = sidesOf(game).map((side, index) => {
     const isWinner = game.winnerSideIds.includes(side.id);
     const hasLost = game.status === 'finished' && !isWinner;
     const preset = hasLost ? 'body' : 'strong';
@@ -48,6 +49,16 @@ export default function TotalsList({ game, isLarge = false }) {
       </View>
     );
   });
+  return (
+    <>
+      {rows}
+      {game.status === 'ended' && (
+        <AppText preset="smallLabel" tone="muted">
+          {outcomeText(game)}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 TotalsList.propTypes = { game: gameShape.isRequired, isLarge: PropTypes.bool };

@@ -15,7 +15,6 @@ import SplitRow from '../../design-system/components/SplitRow';
 import Tappable from '../../design-system/components/Tappable';
 import { space, wrapping } from '../../design-system/tokens';
 import { wasStopped } from '../../game/gameState';
-import { outcomeText } from '../../game/text/gameText';
 import { useAppState } from '../../store/StoreContext';
 import { recentTimeText } from '../../utils/dates';
 import RematchSheet from '../nextGame/RematchSheet';
@@ -34,7 +33,6 @@ export default function LastGameCard({ game }) {
   const { resume, question } = useResume(game);
   const [isChoosing, setIsChoosing] = useState(false);
   const rematch = () => setIsChoosing(true);
-  const isEnded = game.status === 'ended';
   return (
     <Panel>
       <Tappable
@@ -50,11 +48,6 @@ export default function LastGameCard({ game }) {
           <Glyph name="chevron-forward" size={14} tone="muted" />
         </SplitRow>
         <TotalsList game={game} />
-        {isEnded && (
-          <AppText preset="detail" tone="muted">
-            {outcomeText(game)}
-          </AppText>
-        )}
       </Tappable>
       <View style={styles.actions}>
         {wasStopped(game) && (

@@ -21,11 +21,15 @@ const styles = StyleSheet.create({
   button: { flex: 1 },
 });
 
-export default function HistoryRow({ game, testID, onDelete }) {
+export default function HistoryRow({ game, testID, onSwipe, onDelete }) {
   const navigation = useNavigation();
   const swipeable = useRef(null);
   const [isSwiped, setIsSwiped] = useState(false);
 
+  const open = () => {
+    onSwipe(swipeable);
+    setIsSwiped(true);
+  };
   const askToDelete = () => {
     swipeable.current.close();
     onDelete(game);
@@ -43,9 +47,9 @@ export default function HistoryRow({ game, testID, onDelete }) {
       ref={swipeable}
       renderRightActions={renderDrawer}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={open}
       // A short swipe's spring can end, and report a close, in the middle of the next swipe.
-      onSwipeableWillOpen={() => setIsSwiped(true)}
+      onSwipeableWillOpen={open}
       onSwipeableClose={() => setIsSwiped(false)}
     >
       <PanelButton
@@ -65,5 +69,6 @@ export default function HistoryRow({ game, testID, onDelete }) {
 HistoryRow.propTypes = {
   game: gameShape.isRequired,
   testID: PropTypes.string.isRequired,
+  onSwipe: PropTypes.func.isRequired,
   onDelete: PropTypes.func.isRequired,
 };

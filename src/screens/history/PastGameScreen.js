@@ -3,7 +3,7 @@
  */
 
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRoute } from '@react-navigation/native';
 import RoundBreakdown from '../../components/roundTable/RoundBreakdown';
 import RoundTable from '../../components/roundTable/RoundTable';
@@ -11,16 +11,13 @@ import ScoreChart from '../../components/chart/ScoreChart';
 import GameResult from '../../components/result/GameResult';
 import ShareButton from '../../components/ShareButton';
 import TableScreen from '../../components/TableScreen';
-import AppText from '../../design-system/components/AppText';
-import SplitRow from '../../design-system/components/SplitRow';
 import { space } from '../../design-system/tokens';
 import { isActive } from '../../game/gameState';
 import { resultMessage } from '../../game/text/shareText';
-import { MODE_LABELS } from '../../game/words';
 import { gameById } from '../../store/slices/gameSlice';
 import { useAppState } from '../../store/StoreContext';
-import { playedText } from '../../utils/dates';
 import useSeriesText from '../live/useSeriesText';
+import PastGameHeading from './PastGameHeading';
 import PastGameMenu from './PastGameMenu';
 
 const styles = StyleSheet.create({ when: { paddingHorizontal: space.xs } });
@@ -43,11 +40,9 @@ export default function PastGameScreen() {
         </>
       }
     >
-      <SplitRow label={playedText(game)} style={styles.when}>
-        <AppText preset="detail" tone="muted">
-          {MODE_LABELS[game.mode]}
-        </AppText>
-      </SplitRow>
+      <View style={styles.when}>
+        <PastGameHeading game={game} />
+      </View>
       <GameResult game={game} />
       <ScoreChart game={game} />
       <RoundTable game={game} onOpen={setOpened} />
