@@ -25,3 +25,5 @@ export const recentTimeText = (time, now) =>
 export const dayText = (time) => moment(time).format('dddd, ll');
 
 export const startedText = ({ createdAt }) => moment(createdAt).format('lll');
+
+export const shortDayText = (time) => moment(time).format('ddd, MMM D');
