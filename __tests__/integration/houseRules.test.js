@@ -88,7 +88,7 @@ describe('in setup', () => {
       firstHandBidsItself: true,
     });
     await openMenuItem('View Rules');
-    expect(textOf('group-Ending')).toContain('Losing score−250Fall this low, and you lose.');
+    expect(textOf('group-Ending')).toContain('Losing score−250 pointsFall this low, and you lose.');
     expect(['Help partner', 'Ten for 200', 'Minimum bid'].map(isShown)).toEqual([
       true,
       true,
@@ -118,7 +118,7 @@ describe('in setup', () => {
     await press('Back');
     expect(
       isShown(
-        'Blind only when behind takes a whole number from 1 to 1000, so it stays as it was: 100.',
+        'Blind only when behind takes a whole number from 1 to 1000, so it stays as it was: 100 points.',
       ),
     ).toBe(true);
     await press('Cancel');

@@ -20,10 +20,13 @@ test.each([
 test('both round styles are explained, whichever is chosen', async () => {
   await launch();
   await press('New Game');
-  const both = /^Fixed Target: play until a side reaches the target.\sProgressive: play 13 rounds/;
-  expect(isShown(both)).toBe(true);
+  const both = [
+    'The first side to the target score wins',
+    'The highest total after 13 rounds wins',
+  ];
+  expect(both.map(isShown)).toEqual([true, true]);
   await press('Progressive');
-  expect(isShown(both)).toBe(true);
+  expect(both.map(isShown)).toEqual([true, true]);
 });
 
 describe('a deal that the table cannot be dealt', () => {

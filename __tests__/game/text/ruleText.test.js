@@ -50,7 +50,7 @@ test.each([
     'Blind only when behind',
     { blindDeficit: 100 },
     '2 teams',
-    'Against 250 points, you must have 150 or less',
+    'Against 250 points, you may bid blind on 150, but not on 151',
   ],
   ['Flat points for ten', FLAT, '2 teams', 'Bid 11, take 11: +250. Take 10: −110'],
   ['Flat points for ten', { ...FLAT, tricksPerRound: 10 }, '2 teams', ''],
@@ -142,6 +142,15 @@ test.each([
   ['Losing score', { losingScore: -200 }, '3 players', /the highest total among the others wins/],
 ])('%s, with %j and %s, says %s', (label, rules, shape, words) => {
   expect(rowOf(label, rules, shape).detail).toMatch(words);
+});
+
+test('a number says what it counts', () => {
+  const rules = { roundLimit: 1, losingScore: -200, blindDeficit: 50 };
+  expect(
+    ['Round limit', 'Losing score', 'Blind only when behind'].map(
+      (label) => rowOf(label, rules).value,
+    ),
+  ).toEqual(['1 round', '−200 points', '50 points']);
 });
 
 test('under any rules, every line is true of this table', () => {

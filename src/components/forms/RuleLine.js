@@ -15,6 +15,8 @@ import ErrorLine from './ErrorLine';
 const styles = StyleSheet.create({
   line: { ...inRow, minHeight: TOUCH_SIZE, gap: space.sm },
   grow: { flex: 1 },
+  captions: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs },
+  caption: { flex: 1, textAlign: 'center' },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });
 
@@ -57,6 +59,15 @@ export default function RuleLine({ form, rule, number = undefined, value = undef
           />
         )}
       </View>
+      {rule.captions && (
+        <View style={styles.captions}>
+          {rule.captions.map((caption) => (
+            <AppText key={caption} preset="caption" tone="muted" style={styles.caption}>
+              {caption}
+            </AppText>
+          ))}
+        </View>
+      )}
       {typed && <ErrorLine {...typedField} />}
       {note !== '' && (
         <AppText preset="detail" tone="muted">

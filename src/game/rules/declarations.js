@@ -5,10 +5,11 @@
  * key, label, initial  its name in a record and on screen, and its default
  * group                its heading, one of GROUPS; Scoring if it has none
  * options              `[value, label]` pairs, for a choice
+ * captions             on the main form, a few words beneath each option
  * optionsAt()          the pairs to show instead, where some make no sense
  * range                `[least, most]`, for a number. With neither, the rule is a switch
  * suggestion           for a number whose default means off: what to offer when it is turned on
- * numberLabel          the label of such a number's field
+ * numberLabel, unit    the label of such a number's field, and what it counts
  * isLoss               a number that people type with or without a minus
  * beside               the rule whose line this number shares
  * testID               of its control, where that is not `rule-<key>`

@@ -51,8 +51,10 @@ export default [
     initial: 'fixed',
     options: Object.entries(ROUND_STYLES),
     isUpdatable: true,
-    explain: () =>
-      `Fixed Target: play until a side reaches the target.\nProgressive: play ${PROGRESSIVE_ROUNDS} rounds, and the highest total wins.`,
+    captions: [
+      'The first side to the target score wins',
+      `The highest total after ${PROGRESSIVE_ROUNDS} rounds wins`,
+    ],
     view: (rules) => [
       { label: 'Round style', value: ROUND_STYLES[rules.roundStyle] },
       hasTarget(rules)

@@ -14,7 +14,8 @@ export function ruleValueText(rule, rules, table = USUAL_TABLE) {
   const value = rules[rule.key];
   if (rule.options) return optionsAt(rule, rules, table).find(([option]) => option === value)[1];
   if (!rule.range) return onOrOff(value);
-  return rule.suggestion && value === rule.initial ? 'Off' : totalText(value);
+  if (rule.suggestion && value === rule.initial) return 'Off';
+  return joinParts([totalText(value), rule.unit && `${rule.unit}${value === 1 ? '' : 's'}`], ' ');
 }
 
 export const ruleConflictText = (rule, rules) => Object.values(rule.conflict?.(rules) ?? {})[0];

@@ -67,12 +67,14 @@ export default [
     range: [1, 1000],
     suggestion: 100,
     numberLabel: 'Points behind',
+    unit: 'point',
     isLoss: true,
     applies: (rules) => rules.allowBlindNil || rules.blindBid !== 'off',
     explain: (rules) => `${deficitSubject(rules)} only for a side that trails the leader.`,
     example({ blindDeficit, targetScore }) {
       const lead = Math.floor(targetScore / 2);
-      return `Against ${lead} points, you must have ${totalText(lead - blindDeficit)} or less`;
+      const most = lead - blindDeficit;
+      return `Against ${lead} points, you may bid blind on ${totalText(most)}, but not on ${totalText(most + 1)}`;
     },
   },
   {

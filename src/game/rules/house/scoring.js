@@ -66,7 +66,7 @@ export default [
     ...raising('tenBid', 'Ten for 200', TEN_BID),
     label: 'Ten for 200',
     explain: ({ tenBidPoints }) =>
-      `Bid ${TEN_BID} or more, and it counts ${tenBidPoints ? `a flat ${tenBidPoints} points` : 'double'}.`,
+      `Bid ${TEN_BID} or more, ${tenBidPoints ? `for a flat ${tenBidPoints} points` : 'and it counts double'}.`,
     example: (rules) => madeAndSetExample(rules, TEN_BID),
   },
   {
@@ -76,8 +76,9 @@ export default [
     range: [100, 1000],
     suggestion: 200,
     numberLabel: 'Flat points',
+    unit: 'point',
     applies: ({ tenBid }) => tenBid !== 'off',
-    explain: () => `Every bid of ${TEN_BID} or more is worth the same.`,
+    explain: () => `Bids of ${TEN_BID} or more all score the same.`,
     example: (rules) => largestDeal(rules) > TEN_BID && madeAndSetExample(rules, TEN_BID + 1),
   },
   {
@@ -88,7 +89,7 @@ export default [
       ['bid', `${POINTS_PER_BID_TRICK} a trick`],
       ['nothing', 'Nothing'],
     ],
-    explain: () => 'You are set if you take fewer tricks than you bid.',
+    explain: () => 'A set is falling short of your bid.',
     note: (rules) => allowsNils(rules) && 'A failed nil still loses its points.',
     example: (rules) => madeAndSetExample(rules, commonBid(rules)),
   },
@@ -100,7 +101,7 @@ export default [
       [true, '1 each'],
       [false, 'Nothing'],
     ],
-    explain: () => 'A trick over your bid is an overtrick, and a bag.',
+    explain: () => 'Each trick over your bid is still a bag.',
     example: (rules) =>
       commonBid(rules) < largestDeal(rules) && madeExample(rules, commonBid(rules), { over: 2 }),
   },
@@ -112,7 +113,7 @@ export default [
     optionsAt: ({ failedNilTricks }, { hasPartners }) =>
       !hasPartners && without(FAILED_NIL_OPTIONS, 'help', failedNilTricks),
     applies: allowsNils,
-    explain: () => 'What becomes of the tricks that a nil bidder takes.',
+    explain: () => 'How a nil bidder’s tricks count.',
     note: failedNilNote,
     example: failedNilExample,
     isAlwaysViewed: true,
@@ -124,7 +125,7 @@ export default [
     options: RENEGE_OPTIONS,
     optionsAt: ({ renege }, { sideCount }) =>
       sideCount > 2 && without(RENEGE_OPTIONS, 'tricks', renege),
-    explain: () => 'The penalty for not following suit when you could.',
+    explain: () => 'The penalty for failing to follow suit.',
     note: renegeNote,
     example: renegeExample,
   },
