@@ -41,6 +41,14 @@ test('two taps fill the empty seats, with no error and no keyboard', async () =>
   expect(store.getState().game.players.map(({ name }) => name)).toEqual(['Ann', 'Ed', 'Cy', 'Flo']);
 });
 
+test('a picked name is a change to the form, which Back asks about', async () => {
+  await openSetupWith(['Ann', '', 'Cy', '']);
+  await press('Ed', 'Back');
+  expect(screen.getByText('Discard changes?')).toBeVisible();
+  await press('Cancel');
+  expect(seatNames()).toEqual(['Ann', 'Ed', 'Cy', '']);
+});
+
 test('a pick passes over winners who never typed their names', async () => {
   await openSetupWith(['', 'Player 2', '', 'Player 4']);
   await press('Ed', 'Flo');
