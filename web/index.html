@@ -14,6 +14,7 @@
     <link rel="apple-touch-icon" href="/icon-180.png" />
     <link rel="preload" as="font" crossorigin href="./generated/Inter-Regular-latin.woff2" />
     <link rel="preload" as="font" crossorigin href="./generated/Inter-Bold-latin.woff2" />
+    <link rel="preload" as="font" crossorigin href="./generated/Ionicons.woff2" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
