@@ -27,11 +27,11 @@ const share = (files) =>
  */
 export async function saveTextFile(fileName, pieces) {
   const parts = [];
-  // One blob of all the text at once would hold up the screen.
-  for await (const piece of pieces) parts.push(new Blob([piece]));
+  // Encoding all the text at once would hold up the screen.
+  for await (const piece of pieces) parts.push(new TextEncoder().encode(piece));
   const file = new File(parts, fileName, { type: 'application/json' });
   // Chromium refuses to share JSON, whatever `canShare` says.
-  const files = [new File(parts, fileName.replace(/json$/, 'txt'), { type: 'text/plain' })];
+  const files = [new File([file], fileName.replace(/json$/, 'txt'), { type: 'text/plain' })];
   if (!navigator.canShare?.({ files })) return { outcome: download(file) };
   return { outcome: 'ready', ways: { share: () => share(files), download: () => download(file) } };
 }
