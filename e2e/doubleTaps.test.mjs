@@ -124,6 +124,7 @@ phoneTest('a tap elsewhere counts at once', holding(newGame()), async (me) => {
   // Once beforehand, since a screen that has not arrived yet needs the clock.
   await me.press('Enter Bids');
   await me.press('Back');
+  await me.byId('dock-shield').waitFor({ state: 'detached' });
   await me.page.clock.pauseAt(await me.page.evaluate(() => Date.now() + 1000));
   await me.press('Enter Bids');
   await me.fillRows([10, 'nil', 10, 10]);

@@ -37,12 +37,15 @@ test.each(TABLES)('with %s, no tap changes another row', async (name, game) => {
     const at = rowPick % rows.length;
     const controls = within(rows[at]).getAllByTestId(CONTROLS);
     const control = controls[controlPick % controls.length];
-    const { testID, 'aria-disabled': isDisabled } = control.props;
+    const { testID, accessibilityState } = control.props;
     const expected = shownValues();
     fireEvent.press(control);
+    const asks = isShown('Clear these bids?');
+    expect(asks).toBe(testID.startsWith('nil-team') && expected[at] !== '');
+    if (asks) await press('Clear');
     await wait(pauseMs);
 
-    const isLiveKey = testID.startsWith('key-') && !isDisabled;
+    const isLiveKey = testID.startsWith('key-') && !accessibilityState.disabled;
     const own = isLiveKey ? testID.split('-').at(-1) : expect.any(String);
     expected.splice(at, 1, ...(testID.startsWith('nil-team') ? ['', ''] : [own]));
     expect(shownValues()).toEqual(expected);

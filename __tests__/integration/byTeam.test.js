@@ -58,6 +58,38 @@ test('a nil opens its team for that round only, and the breakdown invents no spl
   expect(rowIds()).toEqual(['team-1', 'team-0']);
 });
 
+test('a stray touch on Nil… loses nothing', async () => {
+  await press('By team');
+  await tap('key-team-0-7', 'nil-team-0');
+  expect(isShown(/^The bids entered for Ann & Cy/)).toBe(true);
+  await press('Cancel');
+  expect([shownValues(), isShown('Bid as one')]).toEqual([['7', ''], false]);
+});
+
+test('Bid as one is the way back from Nil…, for as long as the team has no nil', async () => {
+  await press('By team');
+  await tap('nil-team-0');
+  await tap('nil-0');
+  expect(isShown('Bid as one')).toBe(false);
+  await tap('key-0-4', 'key-2-3');
+  await press('Bid as one');
+  expect([rowIds(), shownValues(), isShown('Bid as one')]).toEqual([
+    ['team-0', 'team-1'],
+    ['7', ''],
+    false,
+  ]);
+});
+
+test('Bid as one asks before it drops half a team’s bid', async () => {
+  await press('By team');
+  await tap('key-team-0-7', 'nil-team-1');
+  await tap('key-1-4');
+  await press('Bid as one', 'Cancel');
+  expect(shownValues()).toEqual(['7', '4', '']);
+  await press('Bid as one', 'Clear');
+  expect(shownValues()).toEqual(['7', '']);
+});
+
 test('tricks can be counted by team after bids by player', async () => {
   await fillRows([4, 2, 3, 3]);
   await press('Save bids', 'Enter Tricks', 'By team');

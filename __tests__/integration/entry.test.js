@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import keepAwake from '@sayem314/react-native-keep-awake/NativeKCKeepAwake';
 import { AccessibilityInfo } from 'react-native';
 import haptics from 'react-native-haptic-feedback';
+import { palettes } from '../../src/design-system/palettes';
 import { BOTH_SET, newGame, PLAIN_HAND, play, times, withBids } from '../support/games';
 import {
   burst,
@@ -34,7 +35,7 @@ describe('bid entry', () => {
     expect(values()).toEqual(['4', '', '3', '']);
     expect(textOf('entry-hint')).toBe('Ben to bid. 7 bid so far.');
     await tap('key-3-1');
-    expect(textOf('stake-1')).toBe('Ben & Di: 0, 0 bagsDi bid 1');
+    expect(textOf('stake-1')).toBe('Ben & Di00 bagsDi: 1Ben to bid');
     expect(button('Save bids')).toBeDisabled();
     await tap('key-1-2');
     expect(textOf('entry-hint')).toBe('10 of 13 tricks bid');
@@ -75,13 +76,32 @@ describe('bid entry', () => {
   test('shows each contract, and allows one past 13 with a word', async () => {
     await fillRows([9, 'nil', 7, 4]);
     expect(textOf('entry-hint')).toBe('Ann & Cy bid more than 13 tricks');
-    expect(textOf('stake-1')).toBe('Ben & Di: 0, 0 bagsBid 4 + Nil: 140 if made');
+    expect(textOf('stake-1')).toBe('Ben & Di00 bagsBid 4 + Nil140 if made exactly');
     expect(button('Save bids')).toBeEnabled();
   });
 
   test('tells a screen reader whose key it is', async () => {
     await press('3 for Cy', 'Nil for Di');
     expect(values()).toEqual(['', '', '3', 'Nil']);
+  });
+
+  test('fills a chosen key in its side’s colour, and tells a screen reader which it is', async () => {
+    await tap('key-0-4', 'key-1-2', 'nil-3');
+    const chosen = screen.getAllByRole('radio', { name: / for /, checked: true });
+    expect(chosen.map(({ props }) => props.testID)).toEqual(['key-0-4', 'key-1-2']);
+    expect(chosen[0]).toHaveStyle({ backgroundColor: palettes.light.side0 });
+    expect(chosen[1]).toHaveStyle({ backgroundColor: palettes.light.side1 });
+    expect(screen.getByTestId('nil-3')).toHaveStyle({ backgroundColor: palettes.light.side1 });
+  });
+
+  test('dims a key while a finger is on it', () => {
+    const key = screen.getByTestId('key-0-4');
+    fireEvent(key, 'responderGrant', {
+      persist() {},
+      nativeEvent: {},
+      currentTarget: { measure() {} },
+    });
+    expect(key).toHaveStyle({ opacity: 0.6 });
   });
 
   test('has steppers that a screen reader can adjust', async () => {
@@ -105,7 +125,7 @@ test.each([
   expect(screen.queryAllByTestId(/^(nil|blind)-0/).map(({ props }) => props.testID)).toEqual(
     toggles,
   );
-  expect(textOf('entry-0').includes('0 is not Nil')).toBe(toggles.length > 0);
+  expect(textOf('entry-0').includes('0 is not Nil')).toBe(toggles.includes('nil-0'));
 });
 
 test('rows follow the bidding order, dealer last', async () => {
@@ -129,10 +149,10 @@ describe('trick entry', () => {
     await fillRows([0, 2, 5]);
     expect(screen.queryByText(/Nil made|Nil failed/)).toBeNull();
     await tap('key-3-6');
-    expect(textOf('side-0')).toContain('Nil made');
-    expect(textOf('side-1')).toContain('Blind Nil failed');
-    expect(textsOf('line-points')).toEqual(['+40', '+1', '+100', '+60', '−200', '0']);
-    expect(textsOf('delta')).toEqual(['+141', '−140']);
+    expect(textOf('side-0')).toBe('Made 4, 1 over+41Ann: Nil made+100');
+    expect(textOf('side-1')).toBe('Made 6+60Ben: Blind Nil failed, 2 bags−200');
+    expect(textsOf('line-points')).toEqual(['+41', '+100', '+60', '−200']);
+    expect(textsOf(/^new-total-/)).toEqual(['141', '−140']);
   });
 
   test('rings the number that makes 13 on the last count, without entering it', async () => {
@@ -153,7 +173,7 @@ describe('trick entry', () => {
     await press('Save bids');
     expect(values()).toEqual(['0', '2', '', '']);
     expect(textOf('entry-2')).toContain('Bid 5');
-    expect(textOf('entry-tally')).toBe('2 counted');
+    expect(textOf('entry-tally')).toBe('11 left');
   });
 
   test('announces the result, with its nils', async () => {

@@ -74,14 +74,16 @@ describe('on a fresh round', () => {
     expect(textOf('value-0')).toBe('Blind Nil');
   });
 
-  test('from an empty row + gives 1 and − gives 0, which is warned of; and nothing scrolls', async () => {
+  test('from an empty row + gives 1 and − gives 0, which gets a muted note; and nothing scrolls', async () => {
     await tap('minus-0', 'plus-1', 'plus-3', 'plus-3');
     expect(shownValues()).toEqual(['0', '1', '', '2']);
-    expectHint('Ann bid 0, not Nil: no bonus', 'warning');
+    expect(screen.getByText('0 is not Nil')).toHaveStyle({ color: palettes.light.muted });
+    expectHint('Cy to bid. 3 bid so far.', 'muted');
     expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
   });
 
-  test('Clear asks first', async () => {
+  test('Clear is disabled until there is something to clear, and then asks first', async () => {
+    expect(button('Clear')).toBeDisabled();
     await tap('key-0-4', 'nil-1');
     await press('Clear', 'Cancel');
     expect(shownValues()).toEqual(['4', 'Nil', '', '']);
@@ -224,6 +226,7 @@ describe('with validation off', () => {
   test('Finalize names who has no count, and asks before scoring them as 0', async () => {
     await fillRows({ 1: 3, 2: 4, 3: 3 });
     expect(isShown(/Nil made|of 13/)).toBe(false);
+    expectHint('10 tricks counted. Ann took none so far', 'muted');
     await press('Finalize');
     expect(isShown('No tricks were entered for Ann.')).toBe(true);
     await press('Cancel', 'Clear', 'Clear', 'Finalize');
@@ -241,18 +244,15 @@ describe('with validation off', () => {
 test('tricks counted as they are won show no score, and no warning, until they are all in', async () => {
   await launchWith(withBids(play(newGame(), PLAIN_HAND), [4, 2, 3, 3]));
   await press('Enter Tricks');
-  expectHint('Tricks must total 13', 'muted');
+  expectHint('Tricks must total 13', 'text');
   await fillRows([1, 1, 1]);
-  expectHint('Tricks must total 13', 'muted');
+  expectHint('Tricks must total 13', 'text');
   await fillRows({ 3: 3 });
   expectHint('Tricks must total 13', 'warning');
-  expect([isShown(/Set/), textOf('stake-1')]).toEqual([false, 'Ben & Di: 50, 0 bagsBid 5']);
+  expect([isShown(/Set/), textOf('stake-1')]).toEqual([false, 'Ben & Di500 bagsBid 5Took 4']);
   await fillRows({ 0: 5, 2: 4 });
   expectHint('All 13 tricks counted', 'muted');
-  expect([textOf('side-1'), textOf('stake-1')]).toEqual([
-    'Ben & DiSet: took 4 of 5−50',
-    'Ben & Di: 50, 0 bags−50 makes 0',
-  ]);
+  expect(textOf('stake-1')).toBe('Ben & Di500 bagsSet: took 4 of 5−50New total0');
 });
 
 test('too many tricks are warned of while a row is still empty', async () => {
@@ -263,16 +263,16 @@ test('too many tricks are warned of while a row is still empty', async () => {
 });
 
 test.each([
-  [{ points: 449, bags: 9 }, '449, 9 bagsBid 6: 509 if made'],
-  [{ points: 449, bags: 2 }, '449, 2 bagsBid 6: wins if made'],
+  [{ points: 449, bags: 9 }, '4499 bagsBid 6509 if made exactly'],
+  [{ points: 449, bags: 2 }, '4492 bagsBid 6Wins if made'],
 ])('from %j the bids read "%s"', async (standing, stake) => {
   await launchWith(play(newGame(), { side: 0, ...standing }, { side: 1, points: 342 }));
   await press('Enter Bids');
   await fillRows([3, 'nil', 3]);
-  expect(isShown(/wins/)).toBe(false);
+  expect(isShown(/wins/i)).toBe(false);
   await fillRows({ 3: 3 });
   expect(textsOf(/^stake-/)).toEqual([
-    `Ann & Cy: ${stake}`,
-    'Ben & Di: 342, 0 bagsBid 3 + Nil: 472 if made',
+    `Ann & Cy${stake}`,
+    'Ben & Di3420 bagsBid 3 + Nil472 if made exactly',
   ]);
 });

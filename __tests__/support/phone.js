@@ -3,7 +3,7 @@
  */
 
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Dimensions, Modal } from 'react-native';
 import App from '../../App';
 import createAppStore from '../../src/store/createAppStore';
 import { storedWith } from './games';
@@ -12,6 +12,13 @@ import memoryDevice from './memoryDevice';
 import rowTaps from './rowTaps';
 
 jest.useFakeTimers();
+
+export function resize(width, height, fontScale = 1) {
+  const window = { width, height, fontScale, scale: 3 };
+  act(() => Dimensions.set({ window, screen: window }));
+}
+
+beforeEach(() => resize(390, 844));
 
 export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 

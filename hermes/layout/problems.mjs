@@ -9,8 +9,8 @@ const TOUCH_SIZE = 44;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'adjustable'];
 const KEY = /^key-/;
 const LEAST_LETTERS_OF_A_NAME = 2;
-// A longer word, such as an address, may have to be broken.
-const ORDINARY_WORD = /^[^ \n-]{1,13}(?=$|[ \n-])/;
+// A longer word, such as an address, may have to be broken, and one with "…" is a name.
+const ORDINARY_WORD = /^[^ \n…-]{1,13}(?=$|[ \n-])/;
 const PIXEL = 0.34;
 
 const isControl = (view) =>

@@ -1,6 +1,7 @@
 /**
  * The frame of every screen: title bar, body and dock, clear of system bars and the keyboard.
- * One that `isFull` takes the whole width, and not a centred column.
+ * One that `isFull` takes the whole width, and not a centred column. One that `isList` does its
+ * own scrolling, and one that `placesNotices` draws them itself.
  */
 
 import { KeyboardAvoidingView, View } from 'react-native';
@@ -10,8 +11,7 @@ import { themedStyles } from '../design-system/appearance';
 import ScrollBody from '../design-system/components/ScrollBody';
 import TitleBar from '../design-system/components/TitleBar';
 import { FullPageContext } from '../design-system/room';
-import NotSavedNotice from './NotSavedNotice';
-import ToastStack from './ToastStack';
+import Notices from './Notices';
 
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, backgroundColor: palette.card },
@@ -24,6 +24,7 @@ export default function Screen({
   isTab = false,
   isList = false,
   isFull = false,
+  placesNotices = false,
   action = null,
   dock = null,
   children,
@@ -39,8 +40,7 @@ export default function Screen({
           <TitleBar title={title} subtitle={subtitle} hasBack={!isTab} action={action} />
           <View style={styles.body}>
             {isList ? children : <ScrollBody>{children}</ScrollBody>}
-            <ToastStack />
-            <NotSavedNotice />
+            {!placesNotices && <Notices />}
           </View>
           {dock}
         </FullPageContext.Provider>
@@ -55,6 +55,7 @@ Screen.propTypes = {
   isTab: PropTypes.bool,
   isList: PropTypes.bool,
   isFull: PropTypes.bool,
+  placesNotices: PropTypes.bool,
   action: PropTypes.node,
   dock: PropTypes.node,
   children: PropTypes.node.isRequired,

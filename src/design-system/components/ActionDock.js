@@ -11,11 +11,20 @@ import { shieldDock } from '../tapShield';
 import { inRow, space } from '../tokens';
 import CappedTextScale from './CappedTextScale';
 import DockShield from './DockShield';
-import PushButton from './PushButton';
+import PushButton, { BOX_HEIGHT } from './PushButton';
+
+const PADDING = space.xs + 2;
+const GAP = 2;
+
+/** For a screen that shares out its height before it is drawn. */
+export const dockHeightFor = (wordsHeight, { isSideways, zoom }) =>
+  1 +
+  2 * PADDING +
+  (isSideways ? Math.max(wordsHeight, BOX_HEIGHT * zoom) : wordsHeight + GAP + BOX_HEIGHT * zoom);
 
 const useStyles = themedStyles((palette) => ({
   dock: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.line },
-  column: { gap: 2, paddingVertical: space.xs + 2 },
+  column: { gap: GAP, paddingVertical: PADDING },
   line: { ...inRow, justifyContent: 'flex-end', gap: space.lg },
   words: { paddingHorizontal: space.xs, gap: 2 },
   wordsBeside: { flex: 1 },

@@ -12,7 +12,7 @@ import AppText from './AppText';
 import Tappable from './Tappable';
 import CappedTextScale from './CappedTextScale';
 
-const BOX_HEIGHT = 48;
+export const BOX_HEIGHT = 48;
 
 const LABEL_TONES = {
   primary: 'onPrimary',

@@ -22,8 +22,9 @@ const useStyles = themedStyles((palette) => ({
     borderWidth: 3,
     borderColor: palette.key,
   },
+  snug: { paddingHorizontal: space.xs + 2 },
   sharing: { flexGrow: 1, flexShrink: 1 },
-  chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.muted}` },
+  chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.muted}55` },
   label: { textAlign: 'center' },
 }));
 
@@ -46,10 +47,14 @@ export default function Segments({
           accessibilityLabel={optionLabel}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, !isSnug && styles.sharing, option === value && styles.chosen]}
+          style={[
+            styles.segment,
+            isSnug ? styles.snug : styles.sharing,
+            option === value && styles.chosen,
+          ]}
         >
           <AppText
-            preset="label"
+            preset={isSnug ? 'smallLabel' : 'label'}
             tone={option === value ? 'text' : 'muted'}
             maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
             style={styles.label}

@@ -13,9 +13,11 @@ import AppText from './AppText';
 import IconButton from './IconButton';
 import CappedTextScale from './CappedTextScale';
 
+export const TITLE_BAR_HEIGHT = 51;
+
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.line },
-  row: { ...inRow, minHeight: 50, paddingHorizontal: space.xs },
+  row: { ...inRow, minHeight: TITLE_BAR_HEIGHT - 1, paddingHorizontal: space.xs },
   words: { maxWidth: '100%' },
   titles: {
     ...wrapping,

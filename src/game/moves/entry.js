@@ -20,7 +20,7 @@ import { bidOf, bidsItself, rowIdsOf, stepOf } from '../round/roundShape';
 import { rangeOfRow } from '../round/rowKeys';
 import { MAX_ROUNDS } from '../rules';
 import { playerById } from '../seating';
-import { arrangeRows, partTeam } from '../round/teamRows';
+import { arrangeRows, openedTeamsOf, partTeam } from '../round/teamRows';
 
 export const GAME_FULL = `A game holds at most ${MAX_ROUNDS} rounds`;
 
@@ -117,10 +117,19 @@ export function enterByTeam(game, isByTeam) {
 
 /** Opens a team's row into its two players for this round, so that one of them can bid nil. */
 export function openTeam(game, teamId) {
-  const round = roundWithRow(game, 'bidding', teamId);
+  const round = roundAt(game, 'bidding');
   const team = game.teams.find(({ id }) => id === teamId);
   refuseIf(!team && NO_SUCH_ROW);
   return replaceRound(game, partTeam(round, 'bids', team));
+}
+
+/** Takes `openTeam` back. Partners' bids that do not sum to a team's are dropped. */
+export function rejoinTeams(game) {
+  const summed = arrangeRows(game, roundAt(game, 'bidding'), 'bids');
+  const apart = openedTeamsOf(game, summed).flatMap(({ playerIds }) => playerIds);
+  const bids = summed.bids.filter(({ playerId }) => !apart.includes(playerId));
+  const joined = arrangeRows(game, { ...summed, bids }, 'bids');
+  return withBids(game, joined, joined.bids);
 }
 
 export function saveBids(game) {

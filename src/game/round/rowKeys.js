@@ -9,9 +9,7 @@ import { blindProblem, tricksCounted } from './roundChecks';
 import { bidOf, emptyRowsOf, sideOfRow, stepOf, tricksInRound } from './roundShape';
 
 export const KEYS_A_LINE = 7;
-
 const MOST_PLAYERS_WITH_TWO_LINES = 3;
-const LEAST_CENTRED_BID = 5;
 
 /** The special bids that a row is `offered`, and why any is `withheld` this round. */
 export function specialBidsOf(game, round, rowId) {
@@ -23,22 +21,21 @@ export function specialBidsOf(game, round, rowId) {
   return { offered: allowed.filter((_, at) => !problems[at]), withheld: problems.find(Boolean) };
 }
 
-/** The kinds of bid that take a row's first keys. A team has one key for both kinds of nil. */
-export function togglesOf(game, round, rowId) {
-  if (stepOf(round) === 'tricks') return [];
-  const { offered } = specialBidsOf(game, round, rowId);
-  const sharesNilKey = !playerById(game, rowId) && offered.includes('nil');
-  return offered.filter((kind) => !(sharesNilKey && kind === 'blindNil'));
-}
+/** A row that often holds more than 6 has 0–13, and so has any row where there is room. */
+export const keyLinesOf = (game, { isTeam }, hasRoom) =>
+  hasRoom || isTeam || game.players.length <= MOST_PLAYERS_WITH_TWO_LINES ? 2 : 1;
 
-/** The numbers on the keys that follow a row's `toggles`. */
-export function numberKeysOf(game, round, rowId, toggles) {
-  const isOneLine = playerById(game, rowId) && game.players.length > MOST_PLAYERS_WITH_TWO_LINES;
-  const bid = stepOf(round) === 'tricks' && bidOf(round, rowId)?.amount;
-  const isCentred = isOneLine && bid >= LEAST_CENTRED_BID;
-  const first = isCentred ? bid - (KEYS_A_LINE - 1) / 2 : Math.min(1, toggles.length);
-  const length = KEYS_A_LINE * (isOneLine ? 1 : 2) - toggles.length;
-  return Array.from({ length }, (_, at) => first + at);
+/**
+ * Whether Nil takes the place of 0, and the kinds of bid that stand `besideName`. A team has one key
+ * for both kinds of nil.
+ */
+export function togglesOf(game, round, rowId) {
+  const { offered } =
+    stepOf(round) === 'bids' ? specialBidsOf(game, round, rowId) : { offered: [] };
+  const hasNilKey = offered.includes('nil');
+  const isOnNilKey = (kind) =>
+    kind === 'nil' || (kind === 'blindNil' && hasNilKey && !playerById(game, rowId));
+  return { hasNilKey, besideName: offered.filter((kind) => !isOnNilKey(kind)) };
 }
 
 /** The least and the most that a key or a stepper can give this row. */

@@ -61,6 +61,15 @@ export function arrangeRows(game, round, step) {
   }, round);
 }
 
+/** The teams that bid as two rows at a table that bids by team, though neither holds a nil. */
+export const openedTeamsOf = ({ teams, byTeam }, round) =>
+  teams.filter(
+    (team) =>
+      byTeam.bids &&
+      !round.joined.bids.includes(team.id) &&
+      !bidsOfSide(team, round.bids).some(isNil),
+  );
+
 /** The sides that hold a number of this step `before` its rows are arranged, and none `after`. */
 export function sidesEmptied(game, step, before, after) {
   const holdsAny = (round, { id, playerIds }) =>

@@ -16,31 +16,36 @@ import {
 } from '../round/roundShape';
 import { specialBidsOf } from '../round/rowKeys';
 import { sidesEmptied } from '../round/teamRows';
-import { allowedNilKinds } from '../rules';
-import { playerById, sideById, sidesOf } from '../seating';
+import { playerById, sidesOf } from '../seating';
 import { bidText, countOf, inlineName, joinParts, listSides } from '../words';
 import { contractText } from './roundText';
+import { shortName } from './shortNames';
+
+const LETTERS_FOR_A_LIST = 30;
 
 /** A plain 0 where a nil could have been bid is most often a slip, and costs the bonus. */
 const isPlainZero = (game, bid) =>
-  bid?.kind === 'normal' && bid.amount === 0 && allowedNilKinds(game.rules).length > 0;
+  game.rules.allowNil && bid?.kind === 'normal' && bid.amount === 0;
 
 /** The words beside a row's name. */
 export function rowTagOf(game, round, rowId) {
   const bid = bidOf(round, rowId);
+  const side = sideOfRow(game, rowId);
   if (stepOf(round) === 'tricks') {
-    if (!playerById(game, rowId)) return { tag: contractText(sideOfRow(game, rowId), round) };
-    return { tag: bid ? `Bid ${bidText(bid)}` : '' };
+    const own = playerById(game, rowId) ? bid && `Bid ${bidText(bid)}` : contractText(side, round);
+    return joinParts([own, side.id === round.renegedSideId && 'reneged'], ', ');
   }
-  if (isPlainZero(game, bid)) return { tag: '0 is not Nil', isWarning: true };
+  if (isPlainZero(game, bid)) return '0 is not Nil';
   const dealer = dealerOf(game, round);
-  const isDealer = [dealer.id, dealer.teamId].includes(rowId);
-  return { tag: isDealer ? 'Dealer' : '' };
+  return [dealer.id, dealer.teamId].includes(rowId) ? 'Dealer' : '';
 }
 
-function plainZeroText(game, round) {
-  const rows = rowsOf(game, round).filter(({ id }) => isPlainZero(game, bidOf(round, id)));
-  return rows.length > 0 && `${listSides(rows)} bid 0, not Nil: no bonus`;
+/** "Ann, Ben and Cy": an "&" would make a team of them. */
+function listRows(rows) {
+  const names = rows.map(({ name }) =>
+    inlineName(shortName(name, Math.floor(LETTERS_FOR_A_LIST / rows.length))),
+  );
+  return joinParts([names.slice(0, -1).join(', '), names.at(-1)], ' and ');
 }
 
 function overbidText(game, round) {
@@ -50,8 +55,7 @@ function overbidText(game, round) {
 }
 
 function bidsStatus(game, round) {
-  const wrong =
-    minimumProblem(game, round) ?? overbidText(game, round) ?? plainZeroText(game, round);
+  const wrong = minimumProblem(game, round) ?? overbidText(game, round);
   if (wrong) return { text: wrong, isWrong: true };
   const bid = contractOf(round.bids);
   const [next] = emptyRowsOf(game, round);
@@ -65,21 +69,28 @@ function bidsStatus(game, round) {
   return { text: `${tricks} bid` };
 }
 
+const hasCounts = ({ tricks }) => Object.keys(tricks).length > 0;
+
+/** Names the empty rows, where Finalize would count them as 0. */
+export function tookNoneText(game, round) {
+  const empty = emptyRowsOf(game, round);
+  return empty.length > 0 ? `${listRows(empty)} took none` : '';
+}
+
 function tricksStatus(game, round) {
   const counted = tricksCounted(round);
-  const empty = emptyRowsOf(game, round);
+  const left = tricksInRound(game, round) - counted;
   const problem = tricksProblem(game, round);
-  const tally = `${counted} counted`;
-  if (problem)
-    return {
-      text: problem,
-      tally,
-      isWrong: empty.length === 0 || counted > tricksInRound(game, round),
-    };
-  if (!game.rules.validateTricks && empty.length > 0)
-    return { text: `Waiting for ${listSides(empty)}`, tally };
+  const tookNone = tookNoneText(game, round);
+  if (problem) {
+    const tally = left > 0 ? `${left} left` : `${-left} too many`;
+    return { text: problem, tally, isWrong: !tookNone || left < 0 };
+  }
+  const { validateTricks } = game.rules;
+  if (!hasCounts(round)) return { text: 'No tricks counted yet' };
+  const sum = `${validateTricks && counted > 1 ? 'All ' : ''}${countOf(counted, 'trick')} counted`;
   return {
-    text: `${game.rules.validateTricks && counted > 1 ? 'All ' : ''}${countOf(counted, 'trick')} counted`,
+    text: joinParts([sum, tookNone && `${tookNone}${validateTricks ? '' : ' so far'}`], '. '),
   };
 }
 
@@ -87,30 +98,37 @@ function tricksStatus(game, round) {
 export const statusOf = (game, round) =>
   (stepOf(round) === 'bids' ? bidsStatus : tricksStatus)(game, round);
 
+export const outOfViewText = (above, below) =>
+  joinParts([
+    above > 0 && `↑ ${countOf(above, 'more row')} above`,
+    below > 0 && `↓ ${countOf(below, 'more row')} below`,
+  ]);
+
 /** Why a row has no key for a blind bid that the rules allow. */
 export function blindNoteOf(game, round) {
   if (stepOf(round) === 'tricks') return '';
   const isByPlayer = game.mode === 'teams' && game.rules.blindBid !== 'off' && !game.byTeam.bids;
-  return joinParts(
-    [
-      isByPlayer && 'A team bids blind as one: choose By team',
-      rowsOf(game, round)
-        .map(({ id }) => specialBidsOf(game, round, id).withheld)
-        .find(Boolean),
-    ],
-    '\n',
-  );
+  const withheld = rowsOf(game, round)
+    .map(({ id }) => specialBidsOf(game, round, id).withheld)
+    .find(Boolean);
+  return withheld ?? (isByPlayer ? 'A team bids blind as one: choose By team' : '');
 }
 
-export const renegeNoteOf = (game, { renegedSideId }) =>
-  renegedSideId && `${inlineName(sideById(game, renegedSideId).name)} reneged`;
-
+/** What to ask before Clear, or undefined if there is nothing to clear. */
 export function clearQuestion(round) {
   const step = stepOf(round);
-  const hasTricksToo = step === 'bids' && Object.keys(round.tricks).length > 0;
+  const clearsBids = step === 'bids' && round.bids.length > 0;
+  if (!clearsBids && !hasCounts(round) && !round.renegedSideId) return undefined;
   return {
-    title: `Clear the ${hasTricksToo ? 'bids and tricks' : step}?`,
-    message: `Every row of round ${round.index} is emptied.${step === 'tricks' && round.bids.length > 0 ? ' The bids stay.' : ''}`,
+    title: `Clear the ${step === 'bids' && hasCounts(round) ? 'bids and tricks' : step}?`,
+    message: joinParts(
+      [
+        `Every row of round ${round.index} is emptied.`,
+        round.renegedSideId && 'The renege mark goes too.',
+        step === 'tricks' && round.bids.length > 0 && 'The bids stay.',
+      ],
+      ' ',
+    ),
     confirmLabel: 'Clear',
   };
 }

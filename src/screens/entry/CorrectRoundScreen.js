@@ -6,7 +6,6 @@ import { useState } from 'react';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import DiscardDialog from '../../components/dialogs/DiscardDialog';
-import TotalsChange from '../../components/scoreboard/TotalsChange';
 import { openRoundOf } from '../../game/gameState';
 import {
   changesRound,
@@ -14,7 +13,6 @@ import {
   draftCorrection,
   withCorrection,
 } from '../../game/moves/correction';
-import { consequenceText } from '../../game/text/consequenceText';
 import useCorrection from '../../hooks/useCorrection';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import createRoundEntryStore from '../../store/entry/createRoundEntryStore';
@@ -22,9 +20,6 @@ import { useStoreApi } from '../../store/StoreContext';
 import { leaveAfterMove } from '../gameRoutes';
 import EntryDock from './dock/EntryDock';
 import EntryLayout from './EntryLayout';
-import EntryStatus from './dock/EntryStatus';
-
-const CONSEQUENCE_LINES = 3;
 
 const titleOf = (round) => `Correct round ${round.index}`;
 
@@ -33,15 +28,14 @@ export default function CorrectRoundScreen() {
   const { roundId } = useRoute().params;
   const store = useStoreApi();
   const { game, preview, apply } = useCorrection();
-  const [entry] = useState(() =>
-    createRoundEntryStore(store, {
+  const [entry] = useState(() => ({
+    corrected: game,
+    ...createRoundEntryStore(store, {
       correction: draftCorrection(game, roundId),
       afterOf: (draft) => preview(withCorrection(game, openRoundOf(draft))),
     }),
-  );
-  const draft = useStore(entry);
-  const guard = useDiscardGuard(changesRound(game, draft.round));
-  const { after } = draft;
+  }));
+  const guard = useDiscardGuard(useStore(entry, ({ round }) => changesRound(game, round)));
 
   const save = () => {
     const { round } = entry.getState();
@@ -53,15 +47,7 @@ export default function CorrectRoundScreen() {
     store.getState().showNews(isChanged ? `Round ${round.index} corrected` : 'Nothing was changed');
   };
 
-  const dock = (
-    <EntryDock finishLabel="Save correction" onFinish={save}>
-      <TotalsChange before={game} after={after} />
-      <EntryStatus
-        endingOf={() => after && consequenceText(game, after)}
-        lines={CONSEQUENCE_LINES}
-      />
-    </EntryDock>
-  );
+  const dock = <EntryDock finishLabel="Save correction" onFinish={save} />;
   return (
     <EntryLayout entry={entry} titleOf={titleOf} dock={dock}>
       {guard.question && <DiscardDialog {...guard.question} />}

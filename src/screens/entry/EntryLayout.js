@@ -1,43 +1,37 @@
 /**
- * Bids or tricks, live or correcting. Each part follows the `entry` by itself, so this frame does
- * not render for a tap. Whatever comes and goes lies last, so that no control moves.
+ * Bids or tricks, live or correcting: the sides' cards, over the rows, over the dock. Each part
+ * follows the `entry` by itself, so this frame does not render for a tap.
  */
 
-import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { useStore } from 'zustand';
-import { storeShape } from '../../components/recordShapes';
 import Screen from '../../components/Screen';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
-import NeverShrinks from '../../design-system/components/NeverShrinks';
-import { stepOf } from '../../game/round/roundShape';
-import { LOCK_NOTICE } from '../../game/text/ruleText';
-import DealOffer from './dock/DealOffer';
-import EntryRows from './rows/EntryRows';
-import EntryTools from './EntryTools';
-import SideScores from './SideScores';
+import { useRoom } from '../../design-system/room';
+import { ZoomContext } from '../../design-system/zoom';
+import EntryBody from './EntryBody';
+import { dockZoomFor } from './entryMeasures';
 import TeamSwitch from './TeamSwitch';
 import { EntryContext } from './useEntry';
 
-export default function EntryLayout({ entry, titleOf, dock, locksRules = false, children = null }) {
+export default function EntryLayout({ entry, titleOf, dock, children = null }) {
   const title = useStore(entry, ({ round }) => titleOf(round));
-  const isCounting = useStore(entry, ({ round }) => stepOf(round) === 'tricks');
   const hasTeams = useStore(entry, ({ game }) => game.mode === 'teams');
-  const isLastChance = isCounting && locksRules;
+  const zoomedDock = (
+    <ZoomContext.Provider value={dockZoomFor(useRoom())}>{dock}</ZoomContext.Provider>
+  );
   return (
     <EntryContext.Provider value={entry}>
-      <CappedTextScale>
-        <Screen title={title} action={hasTeams && <TeamSwitch />} dock={dock} isFull>
-          <View>
-            <EntryRows />
-            <EntryTools note={isLastChance ? LOCK_NOTICE : ''} />
-          </View>
-          {isCounting && (
-            <NeverShrinks>
-              {isLastChance && <DealOffer />}
-              <SideScores />
-            </NeverShrinks>
-          )}
+      <CappedTextScale cap="slot">
+        <Screen
+          title={title}
+          action={hasTeams && <TeamSwitch />}
+          dock={zoomedDock}
+          isFull
+          isList
+          placesNotices
+        >
+          <EntryBody />
           {children}
         </Screen>
       </CappedTextScale>
@@ -46,9 +40,8 @@ export default function EntryLayout({ entry, titleOf, dock, locksRules = false, 
 }
 
 EntryLayout.propTypes = {
-  entry: storeShape.isRequired,
+  entry: PropTypes.shape({ getState: PropTypes.func }).isRequired,
   titleOf: PropTypes.func.isRequired,
   dock: PropTypes.node.isRequired,
-  locksRules: PropTypes.bool,
   children: PropTypes.node,
 };

@@ -15,5 +15,5 @@ export default function useEntry(pick = whole) {
   return useStore(useContext(EntryContext), useShallow(pick));
 }
 
-/** For a tap, which goes by `getState()` and `actions`. */
+/** For a tap, which goes by `getState()` and `actions`. A correction has the `corrected` game too. */
 export const useEntryApi = () => useContext(EntryContext);

@@ -3,18 +3,18 @@ import useQuestion from '../../hooks/useQuestion';
 import attempt from '../../store/attempt';
 import { useEntryApi } from './useEntry';
 
-/** As `useQuestion`, and `askIfItDrops(move, onConfirm)` asks if that move would drop a number. */
+/** As `useQuestion`, and `rearrange(move, make)` first asks if that move would drop a number. */
 export default function useRearranging() {
-  const { getState } = useEntryApi();
+  const { getState, actions } = useEntryApi();
   const { ask, question } = useQuestion();
-  const askIfItDrops = (move, onConfirm) => {
+  const rearrange = (move, make = actions.play) => {
     const { game } = getState();
     // A move that is refused says so when it is made.
     const next = attempt(
       () => move(game),
       () => {},
     );
-    ask(next && rearrangingQuestion(game, next), onConfirm);
+    ask(next && rearrangingQuestion(game, next), () => make(move));
   };
-  return { ask, askIfItDrops, question };
+  return { ask, rearrange, question };
 }

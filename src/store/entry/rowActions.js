@@ -3,7 +3,7 @@
  */
 
 import { openRoundOf } from '../../game/gameState';
-import { openTeam, setBid, setNumber, stepNumber } from '../../game/moves/entry';
+import { setBid, setNumber, stepNumber } from '../../game/moves/entry';
 import { bidOf } from '../../game/round/roundShape';
 import { LEAST_BLIND_BID } from '../../game/rules';
 import { isNil } from '../../scoring';
@@ -30,7 +30,6 @@ export default function rowActions(rowId, playMove) {
   return {
     setNumber: (count) => play(setNumber, count),
     stepNumber: (by) => play(stepNumber, by),
-    openTeam: () => play(openTeam),
 
     toggle(kind) {
       const at = Date.now();

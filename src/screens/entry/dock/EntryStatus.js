@@ -1,37 +1,49 @@
 /**
- * The words above the buttons: how far the step has come, what is wrong, or what finishing it
- * would do to the game. They keep one height, and are spoken.
+ * The dock's words: how far the step has come, what is wrong, or what finishing it would do to the
+ * game. They are spoken too.
  */
 
 import { StyleSheet, View } from 'react-native';
-import PropTypes from 'prop-types';
 import AppText from '../../../design-system/components/AppText';
-import { inRow, space } from '../../../design-system/tokens';
-import { textPresets } from '../../../design-system/typography';
+import { space, wrapping } from '../../../design-system/tokens';
 import useAnnouncement from '../../../design-system/useAnnouncement';
-import useTextScale from '../../../design-system/useTextScale';
-import { statusOf } from '../../../game/text/entryText';
+import { consequenceText, endingText } from '../../../game/text/consequenceText';
+import { statusOf, tookNoneText } from '../../../game/text/entryText';
+import withShortNames from '../../../game/text/shortNames';
 import { joinParts } from '../../../game/words';
-import useEntry from '../useEntry';
+import useEntry, { useEntryApi } from '../useEntry';
 
-const styles = StyleSheet.create({ line: { ...inRow, gap: space.sm }, words: { flex: 1 } });
+const NAME_LETTERS = 12;
+// More than this may need a third line.
+const LETTERS_IN_TWO_LINES = 56;
 
-/** `endingOf(view)` is asked once the hand can be scored. */
-export default function EntryStatus({ endingOf, lines = 1 }) {
-  const endingPreset = lines > 1 ? 'smallLabel' : 'label';
-  const minHeight = lines * textPresets[endingPreset].lineHeight * useTextScale();
-  const { text, tally, isWrong, isEnding } = useEntry((view) => {
-    const ending = view.results && endingOf(view);
-    return ending ? { text: ending, isEnding: true } : statusOf(view.game, view.round);
-  });
+const styles = StyleSheet.create({
+  line: { ...wrapping, flex: 1, columnGap: space.sm },
+  words: { maxWidth: '100%' },
+});
+
+const shorten = (game) => withShortNames(game, NAME_LETTERS);
+
+function wordsOf({ game, round, after }, corrected) {
+  const textOf = corrected ? consequenceText : endingText;
+  const ending = after && textOf(shorten(corrected ?? game), shorten(after));
+  return ending
+    ? { text: joinParts([tookNoneText(game, round), ending], '. '), isEnding: true }
+    : statusOf(shorten(game), round);
+}
+
+export default function EntryStatus() {
+  const { text, tally, isWrong, isEnding } = wordsOf(useEntry(), useEntryApi().corrected);
   useAnnouncement(joinParts([tally, text], '. '));
+  const isStrong = Boolean(isWrong || isEnding || tally);
+  const preset = isStrong ? 'label' : 'detail';
+
   return (
-    <View role="status" style={[styles.line, { minHeight }]}>
+    <View role="status" style={styles.line}>
       <AppText
         testID="entry-hint"
-        preset={(isEnding && endingPreset) || (isWrong ? 'label' : 'detail')}
-        tone={(isWrong && 'warning') || (isEnding ? 'text' : 'muted')}
-        numberOfLines={lines}
+        preset={text.length > LETTERS_IN_TWO_LINES ? 'dense' : preset}
+        tone={(isWrong && 'warning') || (isStrong ? 'text' : 'muted')}
         style={styles.words}
       >
         {text}
@@ -44,5 +56,3 @@ export default function EntryStatus({ endingOf, lines = 1 }) {
     </View>
   );
 }
-
-EntryStatus.propTypes = { endingOf: PropTypes.func.isRequired, lines: PropTypes.number };

@@ -5,36 +5,30 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
-import { themedStyles, usePalette } from '../../../design-system/appearance';
-import AppText from '../../../design-system/components/AppText';
+import { themedStyles } from '../../../design-system/appearance';
 import { panelLook } from '../../../design-system/components/Panel';
 import { sideTone } from '../../../design-system/palettes';
-import { inRow, space, wrapping } from '../../../design-system/tokens';
-import useTextScale from '../../../design-system/useTextScale';
-import { bidOf, rowsOf, tricksInRound } from '../../../game/round/roundShape';
+import { inRow, space } from '../../../design-system/tokens';
+import { bidOf, rowsOf } from '../../../game/round/roundShape';
+import { rangeOfRow, togglesOf, tricksLeftFor } from '../../../game/round/rowKeys';
 import { rowTagOf } from '../../../game/text/entryText';
 import { BID_LABELS } from '../../../game/words';
 import { isNil } from '../../../scoring';
-import RowKeys from './RowKeys';
-import { COLUMN_SHARE, KEY_GAP, KEYS_WIDTH } from './rowLayout';
-import Stepper from './Stepper';
+import { KEY_GAP, KEYS_WIDTH } from '../entryMeasures';
 import useEntry, { useEntryApi } from '../useEntry';
-
-// Room for the tag to go under a long name, so that a warning never changes the row's height.
-const NAME_AND_TAG_HEIGHT = 40;
+import { measuresShape } from './rowShapes';
+import RowKeys from './RowKeys';
+import RowName from './RowName';
+import SpecialBid from './SpecialBid';
+import Stepper from './Stepper';
 
 const useStyles = themedStyles((palette) => ({
-  row: { ...panelLook(palette), gap: KEY_GAP, padding: KEY_GAP, paddingTop: 1 },
-  half: { width: `${100 * COLUMN_SHARE}%` },
-  flat: { flexDirection: 'row', gap: space.sm, paddingTop: KEY_GAP },
-  keysBeside: { width: KEYS_WIDTH },
-  keys: { gap: KEY_GAP },
-  tallHead: { paddingVertical: space.sm },
+  row: { ...panelLook(palette), gap: 0, padding: KEY_GAP, paddingTop: 0 },
+  flat: { flexDirection: 'row', gap: space.xs, paddingTop: KEY_GAP },
+  head: inRow,
   headBeside: { flex: 1 },
-  head: { ...inRow, gap: space.sm, paddingLeft: space.sm },
-  about: { ...wrapping, flex: 1, alignContent: 'center', columnGap: space.sm },
-  words: { maxWidth: '100%' },
-  dot: { width: 10, height: 10, borderRadius: 5 },
+  keys: { gap: KEY_GAP },
+  keysBeside: { width: KEYS_WIDTH },
 }));
 
 function valueOf(round, step, rowId) {
@@ -43,65 +37,62 @@ function valueOf(round, step, rowId) {
   return isNil({ kind }) ? { kind, word: BID_LABELS[kind] } : { kind, count: amount };
 }
 
-export default function EntryRow({ step, rowId, isTwoColumns, isFlat, isTall }) {
+/** What stays the same for as long as the row is there, so that no key ever moves. */
+function describeRow({ getState, actions }, step, rowId) {
+  const { game, round } = getState();
+  const { name, seat, sideIndex, isTeam } = rowsOf(game, round).find(({ id }) => id === rowId);
+  return {
+    id: rowId,
+    name,
+    isTeam,
+    slug: isTeam ? `team-${sideIndex}` : `${seat}`,
+    tone: sideTone(sideIndex),
+    ...togglesOf(game, round, rowId),
+    actions: actions.forRow(step, rowId),
+  };
+}
+
+export default function EntryRow({ step, rowId, lineCount, measures }) {
   const styles = useStyles();
-  const minHeight = NAME_AND_TAG_HEIGHT * useTextScale();
   const entry = useEntryApi();
-  const [{ name, seat, sideIndex, isTeam, actions }] = useState(() => {
-    const { game, round } = entry.getState();
-    return {
-      ...rowsOf(game, round).find(({ id }) => id === rowId),
-      actions: entry.actions.forRow(step, rowId),
-    };
-  });
-  const slug = isTeam ? `team-${sideIndex}` : `${seat}`;
-  const backgroundColor = usePalette()[sideTone(sideIndex)];
-  const { count, kind, word, tag, isWarning, most } = useEntry(({ game, round }) => ({
+  const [row] = useState(() => describeRow(entry, step, rowId));
+  const { isFlat, rowWidth, headHeight } = measures;
+  const { count, kind, word, tag, least, most, ringed } = useEntry(({ game, round }) => ({
     ...valueOf(round, step, rowId),
-    ...rowTagOf(game, round, rowId),
-    most: tricksInRound(game, round),
+    ...rangeOfRow(game, round, rowId),
+    tag: rowTagOf(game, round, rowId),
+    ringed: tricksLeftFor(game, round, rowId),
   }));
+
   return (
     <View
-      testID={`entry-${slug}`}
-      style={[styles.row, isTwoColumns && styles.half, isFlat && styles.flat]}
+      testID={`entry-${row.slug}`}
+      style={[styles.row, isFlat && styles.flat, { width: rowWidth }]}
     >
-      <View style={[styles.head, isTall && styles.tallHead, isFlat && styles.headBeside]}>
-        <View style={[styles.dot, { backgroundColor }]} />
-        <View style={[styles.about, { minHeight }]}>
-          <AppText preset="strong" numberOfLines={1} style={styles.words}>
-            {name}
-          </AppText>
-          {tag !== '' && (
-            <AppText
-              preset={isWarning ? 'label' : 'detail'}
-              tone={isWarning ? 'warning' : 'muted'}
-              numberOfLines={1}
-              style={styles.words}
-            >
-              {tag}
-            </AppText>
-          )}
-        </View>
+      <View style={[styles.head, isFlat ? styles.headBeside : { height: headHeight }]}>
+        <RowName name={row.name} tone={row.tone} tag={tag} isTight={isFlat} />
+        {row.besideName.map((special) => (
+          <SpecialBid key={special} row={row} kind={special} isOn={kind === special} most={most} />
+        ))}
         <Stepper
-          slug={slug}
-          label={`${step === 'bids' ? 'Bid' : 'Tricks'} of ${name}`}
+          slug={row.slug}
+          label={`${step === 'bids' ? 'Bid' : 'Tricks'} of ${row.name}`}
           count={count}
           word={word}
           most={most}
-          onStep={actions.stepNumber}
+          onStep={row.actions.stepNumber}
         />
       </View>
       <View style={[styles.keys, isFlat && styles.keysBeside]}>
         <RowKeys
-          rowId={rowId}
-          slug={slug}
-          name={name}
-          isTeam={isTeam}
+          row={row}
+          lineCount={lineCount}
+          measures={measures}
           count={count}
-          kind={kind}
-          isTall={isTall}
-          actions={actions}
+          isNil={kind === 'nil'}
+          least={least}
+          most={most}
+          ringed={ringed}
         />
       </View>
     </View>
@@ -109,9 +100,8 @@ export default function EntryRow({ step, rowId, isTwoColumns, isFlat, isTall }) 
 }
 
 EntryRow.propTypes = {
-  step: PropTypes.string.isRequired,
+  step: PropTypes.oneOf(['bids', 'tricks']).isRequired,
   rowId: PropTypes.string.isRequired,
-  isTwoColumns: PropTypes.bool.isRequired,
-  isFlat: PropTypes.bool.isRequired,
-  isTall: PropTypes.bool.isRequired,
+  lineCount: PropTypes.number.isRequired,
+  measures: measuresShape.isRequired,
 };

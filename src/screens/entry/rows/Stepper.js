@@ -2,25 +2,34 @@
  * − and + around a count, or around an empty slot. To a screen reader it is one adjustable control.
  */
 
+import { useContext } from 'react';
 import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles } from '../../../design-system/appearance';
 import AppText from '../../../design-system/components/AppText';
 import IconButton from '../../../design-system/components/IconButton';
 import { centred, inRow, space, TOUCH_SIZE } from '../../../design-system/tokens';
-import { MAX_FONT_SCALE } from '../../../design-system/typography';
+import { ZoomContext } from '../../../design-system/zoom';
+import { BID_LABELS } from '../../../game/words';
 
 const STEPS = { increment: 1, decrement: -1 };
 const STEP_ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 
+const PRESETS = { [BID_LABELS.nil]: 'figure', [BID_LABELS.blindNil]: 'smallLabel' };
+
 const useStyles = themedStyles((palette) => ({
   stepper: inRow,
-  key: { borderRadius: TOUCH_SIZE / 2, borderWidth: 1, borderColor: palette.line },
-  value: { ...centred, width: 50, height: TOUCH_SIZE },
-  word: { textAlign: 'center', lineHeight: 18 },
+  key: {
+    borderRadius: TOUCH_SIZE / 2,
+    borderWidth: 3,
+    borderColor: palette.card,
+    backgroundColor: palette.key,
+  },
+  value: { ...centred, height: TOUCH_SIZE },
+  word: { textAlign: 'center' },
   slot: {
-    width: 26,
-    height: 30,
+    width: 24,
+    height: 28,
     borderRadius: space.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',
@@ -37,6 +46,7 @@ export default function Stepper({
   onStep,
 }) {
   const styles = useStyles();
+  const width = TOUCH_SIZE * useContext(ZoomContext);
   const value = word ?? count;
   return (
     <View style={styles.stepper}>
@@ -59,15 +69,15 @@ export default function Stepper({
         aria-valuetext={`${value ?? 'Not entered'}`}
         accessibilityActions={STEP_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => onStep(STEPS[nativeEvent.actionName])}
-        style={styles.value}
+        style={[styles.value, { width }]}
       >
         {value === undefined ? (
           <View style={styles.slot} />
         ) : (
           <AppText
-            preset={word ? 'smallFigure' : 'bigFigure'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.slot}
-            style={word && styles.word}
+            preset={PRESETS[word] ?? 'bigFigure'}
+            allowFontScaling={false}
+            style={styles.word}
           >
             {value}
           </AppText>

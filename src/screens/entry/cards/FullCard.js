@@ -1,0 +1,75 @@
+/**
+ * A side's name, total and bags, over its bid and stake, or over its score once the hand adds up.
+ */
+
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Panel from '../../../design-system/components/Panel';
+import { sideTone } from '../../../design-system/palettes';
+import { inRow, space } from '../../../design-system/tokens';
+import { CARD_PADDING } from './cardMeasures';
+import { cardMeasuresShape, stakeCardShape } from './cardShapes';
+import CardText from './CardText';
+import ItemisedScore from './ItemisedScore';
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    gap: 0,
+    paddingHorizontal: CARD_PADDING.x,
+    paddingVertical: CARD_PADDING.y,
+    overflow: 'hidden',
+  },
+  oneLine: { ...inRow, gap: space.xs + 2, paddingBottom: 2 },
+  shrinking: { flex: 1 },
+  standing: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+});
+
+export default function FullCard({ card, measures: { full } }) {
+  const { index, name, total, bags, isNearPenalty, bid, stake, score } = card;
+  const { isShort, hasBagsBeside, detail } = full;
+  return (
+    <Panel testID={`stake-${index}`} style={styles.card}>
+      <View style={isShort && styles.oneLine}>
+        <CardText
+          preset="strong"
+          tone={sideTone(index)}
+          numberOfLines={1}
+          style={[full.name, isShort && styles.shrinking]}
+        >
+          {name}
+        </CardText>
+        <View style={hasBagsBeside && styles.standing}>
+          <CardText preset="bigFigure" style={full.total}>
+            {total}
+          </CardText>
+          <CardText
+            preset={isNearPenalty ? 'label' : 'detail'}
+            tone={isNearPenalty ? 'warning' : 'muted'}
+            style={detail}
+          >
+            {bags}
+          </CardText>
+        </View>
+      </View>
+      {score ? (
+        <ItemisedScore index={index} score={score} type={detail} />
+      ) : (
+        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+          <CardText preset="strong" style={[full.bid, { minHeight: full.bid.lineHeight }]}>
+            {bid}
+          </CardText>
+          <CardText tone="muted" style={detail}>
+            {stake}
+          </CardText>
+        </ScrollView>
+      )}
+    </Panel>
+  );
+}
+
+FullCard.propTypes = { card: stakeCardShape.isRequired, measures: cardMeasuresShape.isRequired };

@@ -1,0 +1,39 @@
+/**
+ * A card for each side: where it stands, and what this round holds for it.
+ */
+
+import { StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
+import { FULL_PAGE_MARGIN } from '../../../design-system/room';
+import useTextScale from '../../../design-system/useTextScale';
+import { stakeCardsOf } from '../../../game/text/stakeText';
+import useEntry, { useEntryApi } from '../useEntry';
+import BriefCard from './BriefCard';
+import cardMeasures, { CARD_GAP } from './cardMeasures';
+import FullCard from './FullCard';
+
+const styles = StyleSheet.create({
+  line: { flex: 1, flexDirection: 'row', gap: CARD_GAP, paddingHorizontal: FULL_PAGE_MARGIN },
+  spaced: { paddingTop: CARD_GAP },
+});
+
+export default function StakeCards({ width, height }) {
+  const cards = stakeCardsOf(useEntry(), useEntryApi().corrected);
+  const sideCount = cards.length;
+  const figures = Math.max(...cards.map(({ total }) => total.length));
+  const measures = cardMeasures({ width, height }, { sideCount, figures, scale: useTextScale() });
+  const { perLine, full } = measures;
+  const Card = full ? FullCard : BriefCard;
+
+  return [0, perLine]
+    .filter((first) => first < sideCount)
+    .map((first) => (
+      <View key={first} style={[styles.line, full && styles.spaced]}>
+        {cards.slice(first, first + perLine).map((card) => (
+          <Card key={card.index} card={card} measures={measures} />
+        ))}
+      </View>
+    ));
+}
+
+StakeCards.propTypes = { width: PropTypes.number.isRequired, height: PropTypes.number.isRequired };
