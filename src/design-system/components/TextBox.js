@@ -43,6 +43,7 @@ export default function TextBox({
   error = undefined,
   isNumber = false,
   onFocus = undefined,
+  onBlur = undefined,
   style = undefined,
   focusRef,
   ...inputProps
@@ -84,7 +85,10 @@ export default function TextBox({
         setFocusCount((count) => count + 1);
         onFocus?.();
       }}
-      onBlur={() => setFocusCount(0)}
+      onBlur={() => {
+        setFocusCount(0);
+        onBlur?.();
+      }}
       style={[
         styles.input,
         isNumber && styles.number,
@@ -102,6 +106,7 @@ TextBox.propTypes = {
   error: PropTypes.string,
   isNumber: PropTypes.bool,
   onFocus: PropTypes.func,
+  onBlur: PropTypes.func,
   style: styleShape,
   focusRef: PropTypes.func.isRequired,
 };
