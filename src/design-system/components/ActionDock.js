@@ -30,6 +30,7 @@ const useStyles = themedStyles((palette) => ({
   wordsBeside: { flex: 1 },
   // On a phone, `flex` would add its share to this least width.
   buttonsBeside: { width: '40%', minWidth: 280 },
+  buttonsAlone: { width: '60%', minWidth: 380 },
   buttons: { flexDirection: 'row', gap: space.sm },
   button: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 }));
@@ -51,7 +52,12 @@ export default function ActionDock({ actions, children = null }) {
             <CappedTextScale cap="slot">{children}</CappedTextScale>
           </View>
         )}
-        <View style={[styles.buttons, isSideways && styles.buttonsBeside]}>
+        <View
+          style={[
+            styles.buttons,
+            isSideways && (children ? styles.buttonsBeside : styles.buttonsAlone),
+          ]}
+        >
           {actions.map(({ label, kind, disabled, onPress }) => (
             <PushButton
               key={label}
