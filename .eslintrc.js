@@ -45,6 +45,7 @@ module.exports = {
       'error',
       {
         ignore: [
+          '^fontkit$',
           '^uuid$',
           '^vite$',
           '^virtual:',
