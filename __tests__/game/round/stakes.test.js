@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { setBid } from '../../../src/game/moves/entry';
-import { totalIfMade, winsIfMade } from '../../../src/game/round/stakes';
+import { possibleWinnersOf, totalIfMade, winsIfMade } from '../../../src/game/round/stakes';
 import { sidesOf } from '../../../src/game/seating';
 import attempt from '../../../src/store/attempt';
 import { anyRules, anyShape, SEEDED, sideCountOf } from '../../support/arbitraries';
@@ -45,6 +45,14 @@ test('a progressive game can be won only in its last round', () => {
   ]);
 });
 
+test('in the last round of a limit, a side far from the target can win', () => {
+  const game = withBids(newGame({ roundLimit: 1 }), [3, 3, 3, 3]);
+  expect([...possibleWinnersOf(game)]).toEqual(game.teams.map(({ id }) => id));
+  expect(possibleWinnersOf({ ...game, rules: { ...game.rules, validateTricks: false } }).size).toBe(
+    0,
+  );
+});
+
 test.each([
   [{}, true],
   // The others could take 9, renege, and tie on 500 with no penalty.
@@ -64,7 +72,7 @@ const fallsOf = (seats, count) =>
         fallsOf(seats - 1, count - taken).map((rest) => [taken, ...rest]),
       ).flat();
 
-test('"wins if made" is said exactly when no fall of the hand makes it false', () => {
+test('"wins if made" is said exactly when no fall makes it false, and "can win" when one wins', () => {
   const six = (one) => fc.array(one, { minLength: 6, maxLength: 6 });
   const anyBids = six(fc.constantFrom(0, 1, 1, 2, 2, 3, 4, 5, 'nil', 'nil', 'blindNil'));
   const anyGaps = six(
@@ -97,6 +105,7 @@ test('"wins if made" is said exactly when no fall of the hand makes it false', (
       );
       fc.pre(Boolean(game));
 
+      const possibleWinners = possibleWinnersOf(game);
       sidesOf(game).forEach((side, index) => {
         const reneges = [undefined, ...(rules.renege === 'off' ? [] : standing.keys())];
         const made = fallsOf(bids.length, tricksPerRound)
@@ -110,6 +119,10 @@ test('"wins if made" is said exactly when no fall of the hand makes it false', (
           .filter((table) => keepSheet(table).misses[index] === 0);
         const winsAlone = (table) => `${paperWinners(table)}` === `${index}`;
         said.push(winsIfMade(game, side));
+        const canWin = fallsOf(bids.length, tricksPerRound).some((tricks) =>
+          winsAlone({ sideCount, rules, hands: [...standing, [bids, tricks]] }),
+        );
+        expect(possibleWinners.has(side.id)).toBe(canWin);
         expect(said.at(-1)).toBe(made.length > 0 && made.every(winsAlone));
       });
     }),

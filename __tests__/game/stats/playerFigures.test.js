@@ -4,11 +4,12 @@ import summariseGame from '../../../src/game/stats/gameSummary';
 import { standingsOf } from '../../../src/game/stats/playerFigures';
 import { anyAdjustment, anyShape, SEEDED } from '../../support/arbitraries';
 import { play, setupOf, SHAPES } from '../../support/games';
+import { keepSheet, paperWinners } from '../../support/paperSheet';
 import countOnPaper, { bookOf } from '../../support/paperBook';
 import { A_WINS, B_WINS, copiesOf, gameOf } from '../../support/players';
 
 function ranked(...games) {
-  const latestFirst = games.toSorted((a, b) => b.endedAt.localeCompare(a.endedAt));
+  const latestFirst = games.toSorted((a, b) => b.playedAt.localeCompare(a.playedAt));
   const { players, pairs } = standingsOf(latestFirst.map(summariseGame));
   return { players: Object.values(players).flat(), partnerships: Object.values(pairs).flat() };
 }
@@ -134,6 +135,60 @@ describe('over random histories', () => {
         expect(bookOf([...players, ...partnerships], PEOPLE)).toEqual(expected);
       }),
       SEEDED,
+    );
+  });
+
+  test('ranks, streaks and final scores equal a plain recount', () => {
+    const seen = new Set();
+    const anySeats = fc.shuffledSubarray([...'ABCDEFG'], { minLength: 6 });
+    const anySeason = fc.array(fc.tuple(anyEvening, anySeats), { maxLength: 14, size: 'max' });
+    fc.assert(
+      fc.property(anySeason, (drawn) => {
+        const latestFirst = drawn.map(([evening, names]) => playOut({ ...evening, names }));
+        const { regular, fewer } = standingsOf(
+          latestFirst.map(({ game }) => summariseGame(game)),
+        ).players;
+        const recountOf = ({ names: [name] }) => {
+          const own = latestFirst
+            .filter(({ seats, table }) => seats.includes(name) && paperWinners(table).length > 0)
+            .map(({ seats, table }) => ({ table, side: seats.indexOf(name) % table.sideCount }));
+          const form = own
+            .map(({ table, side }) => (paperWinners(table).includes(side) ? 'W' : 'L'))
+            .join('');
+          const wins = form.replaceAll('L', '').length;
+          return {
+            standing: form && (1000 * wins) / form.length + wins / 1000,
+            streak: /^W*/.exec(form)[0].length - /^L*/.exec(form)[0].length,
+            longestStreak: Math.max(...form.split('L').map(({ length }) => length)),
+            points: own.reduce((sum, { table, side }) => sum + keepSheet(table).totals[side], 0),
+          };
+        };
+        const standings = regular.map((row) => recountOf(row).standing).filter((one) => one !== '');
+        [...regular, ...fewer].forEach((row) => {
+          const { standing, ...figures } = recountOf(row);
+          const isRanked = regular.includes(row) && standing !== '';
+          expect(row).toMatchObject(figures);
+          expect([row.rank, row.isTied]).toEqual(
+            isRanked
+              ? [
+                  1 + standings.filter((other) => other > standing).length,
+                  standings.filter((other) => other === standing).length > 1,
+                ]
+              : [undefined, undefined],
+          );
+          seen.add(`tied ${row.isTied}`).add(`streak ${row.streak}`);
+        });
+      }),
+      { ...SEEDED, numRuns: 60 },
+    );
+    expect([...seen]).toEqual(
+      expect.arrayContaining([
+        'tied true',
+        'tied false',
+        'tied undefined',
+        'streak 2',
+        'streak -2',
+      ]),
     );
   });
 });
