@@ -173,6 +173,8 @@ test('two devices, with kills, failed calls and wrong clocks, count as on paper 
         await app.historyActions.retryUnreadable();
         if (killAt !== null)
           phones[at] = await phoneOn(memoryDevice(points[killAt % points.length]));
+        // If a write failed and a kill came before its retry, only a read can mend the list.
+        if (killAt !== null && failure[0] === WRITES) await readAll(phones[at].app, 'history');
         await settled();
         await expectPlainCounts(phones[at], met);
         await settled();
