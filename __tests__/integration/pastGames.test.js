@@ -163,15 +163,15 @@ test('with the clock set back, a game shows its own Game Over, and is the last g
 });
 
 test.each([
-  ['Ann & Cy', '-30', 'The game is no longer over: play goes on', ['90', '10'], 'Round 2'],
-  ['Ben & Di', '200', 'This changes the result: Ben & Di win', ['120', '210'], 'Ben & Di win'],
+  [0, '-30', 'The game is no longer over: play goes on', ['90', '10'], 'Round 2'],
+  [1, '200', 'This changes the result: Ben & Di win', ['120', '210'], 'Ben & Di win'],
 ])(
-  'on Game Over, adjusting %s by %s says what it does, and does it',
+  'on Game Over, adjusting side %i by %s says what it does, and does it',
   async (side, points, said, totals, shown) => {
     await launchWith(won());
     await tap('last-game');
-    await press('Adjust score', side);
-    await type('adjust-points', points);
+    await press('Adjust score');
+    await type(`adjust-points-${side}`, points);
     expect(textOf('consequence')).toBe(said);
     await press('Save');
     expect([shownTotals(), isShown(shown)]).toEqual([totals, true]);

@@ -110,8 +110,8 @@ describe('Adjust score', () => {
   test('begins a game from paper, as its own line, and leaves the rules unlocked', async () => {
     await launchWith(newGame());
     await press('Adjust score');
-    await type('adjust-points', '337');
-    await type('adjust-bags', '7');
+    await type('adjust-points-0', '337');
+    await type('adjust-bags-0', '7');
     await type('adjust-note', ' From paper ');
     expect(textsOf(/^change-\d/)).toEqual(['0 → 337', '0 → 0']);
     await press('Save');
@@ -128,14 +128,14 @@ describe('Adjust score', () => {
 
   test('takes points away without a minus key, is edited, shows in History, and is deleted', async () => {
     await launchWith(play(newGame(), PLAIN_HAND));
-    await press('Adjust score', 'Ben & Di');
-    await subtract('points');
-    await type('adjust-points', '30');
+    await press('Adjust score');
+    await subtract('points-1');
+    await type('adjust-points-1', '30');
     await press('Save');
     expect(shownTotals()).toEqual(['71', '20']);
     await tap('adjustment-1');
     await press('Edit');
-    await type('adjust-points', '-60');
+    await type('adjust-points-1', '-60');
     await press('Save', 'Game menu', 'End Game', 'End Game', 'History');
     await tap('history-0');
     await tap('adjustment-1');
@@ -155,9 +155,9 @@ describe('Adjust score', () => {
     await launchWith(withBids(newGame(), [1, 2, 3, 4]));
     await press('Adjust score', 'Save');
     expect(isShown('Enter points, bags or both')).toBe(true);
-    await type('adjust-points', '1001');
+    await type('adjust-points-0', '1001');
     expect(isShown('Enter a whole number from 0 to 1000')).toBe(true);
-    await type('adjust-points', '500');
+    await type('adjust-points-0', '500');
     expect(textOf('consequence')).toBe('This ends the game: Ann & Cy win');
     await press('Save');
     expect([textOf('winner'), isShown('Correct round')]).toEqual(['Ann & Cy win', false]);

@@ -37,11 +37,5 @@ export const refusedFor = (error) => ({
 
 /** `file` is from `pickTextFile`. Resolves as `mergeRecords` does, or 'refused' with a `reason`. */
 export default function restore(store, file, work) {
-  return entriesOf(file, work)
-    .then((entries) => mergeRecords(store, entries, work), refusedFor)
-    .then(async (result) =>
-      result.conflicts && work.choose
-        ? result.finish(await work.choose(result.conflicts), work)
-        : result,
-    );
+  return entriesOf(file, work).then((entries) => mergeRecords(store, entries, work), refusedFor);
 }
