@@ -12,7 +12,7 @@ import { finalizedRoundsOf, isActive } from '../gameState';
 import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
 import { bidsItself, rowIdsOf } from '../round/roundShape';
 import { MAX_ROUNDS, rulesSchema } from '../rules';
-import { isTableShape, seatedOnSide, sideIndexOfSeat, sidesOf } from '../seating';
+import { isTableShape, seatedOnSide, sideIndexOfSeat, storedSidesOf } from '../seating';
 import { modeSchema } from './setupSchemas';
 import { idSchema, nameSchema, timestampSchema } from '../valueSchemas';
 
@@ -21,8 +21,18 @@ const count = z.int().check(z.gte(0));
 const reference = z.string();
 const ids = z.array(reference);
 const forEachStep = (schema) => z.object({ bids: schema, tricks: schema });
-const sideDelta = z.object({ points: z.int(), bagsAdded: z.int(), penalty: count });
-const sideDeltas = z.record(reference, sideDelta);
+const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
+
+// These three are most of a game. A schema for each of their numbers would double the time to read
+// it, and `isSound` checks the rows and ranges of bids and tricks anyway.
+const BID_KINDS = ['normal', 'nil', 'blindNil', 'blind'];
+const isBid = (bid) => BID_KINDS.includes(bid?.kind);
+const isSideDelta = (delta) =>
+  [delta?.points, delta?.bagsAdded, delta?.penalty].every(Number.isSafeInteger) &&
+  delta.penalty >= 0;
+const bids = z.custom((value) => Array.isArray(value) && value.every(isBid));
+const tricks = z.custom(isObject);
+const sideDeltas = z.custom((value) => isObject(value) && Object.values(value).every(isSideDelta));
 
 const roundSchema = z.object({
   id: idSchema,
@@ -30,15 +40,8 @@ const roundSchema = z.object({
   state: z.enum(['bidding', 'bidsEntered', 'finalized']),
   dealerSeat: z.nullable(count),
   joined: forEachStep(ids),
-  bids: z.array(
-    z.object({
-      playerId: z.optional(reference),
-      teamId: z.optional(reference),
-      amount: count,
-      kind: z.enum(['normal', 'nil', 'blindNil', 'blind']),
-    }),
-  ),
-  tricks: z.record(reference, count),
+  bids,
+  tricks,
   renegedSideId: z.nullable(reference),
   sideDeltas,
 });
@@ -68,9 +71,10 @@ const gameSchema = z.object({
 });
 
 const idsOf = (items) => items.map(({ id }) => id);
-const areDistinct = (some) => new Set(some).size === some.length;
+const areDistinct = (some) => some.length < 2 || new Set(some).size === some.length;
 const areAmong = (some, known) => areDistinct(some) && some.every((id) => known.includes(id));
-const areAllOf = (some, known) => some.length === known.length && areAmong(some, known);
+const areAllOf = (some, known) =>
+  some.length === known.length && known.every((id) => some.includes(id));
 
 function isSeatingSound({ mode, players, teams }) {
   const teamIdAt = (seat) =>
@@ -114,7 +118,7 @@ function isResultSound(game, sideIds) {
 
 function isSound(game) {
   if (!isSeatingSound(game)) return false;
-  const sideIds = idsOf(sidesOf(game));
+  const sideIds = idsOf(storedSidesOf(game));
   const played = finalizedRoundsOf(game).length;
   return (
     areDistinct(idsOf([...game.rounds, ...game.adjustments])) &&
