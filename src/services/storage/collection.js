@@ -179,7 +179,8 @@ export default async function openCollection(
         if (!(await queue.tryWrite(name, others))) return false;
       }
       if (!(await queue.tryWrite(prefix + id, record))) return false;
-      [summaries, damaged].forEach((some) => some.delete(id));
+      damaged.delete(id);
+      if (summaries.has(id)) summaries.set(id, summarise(record));
       if (loaded.has(id)) loaded.set(id, record);
       relist(record);
       return true;
