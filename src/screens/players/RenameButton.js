@@ -1,5 +1,5 @@
 /**
- * Rename, and its dialogs in turn: the new name, the search, any question, and the work.
+ * Rename, and its dialogs in turn: the new name, the work, and any question or report.
  */
 
 import { useState } from 'react';
@@ -27,40 +27,28 @@ export default function RenameButton({ name, onRenamed }) {
   const [job, setJob] = useState(null);
   const [report, setReport] = useState(null);
 
-  const start = (title, run, then) =>
-    setJob({
-      title,
-      run,
-      onResult(result) {
-        setJob(null);
-        then(result);
-      },
-    });
-
   function rename(from, to, { isAgreed = false } = {}) {
-    const carryOut = (plan) =>
-      start(
-        'Renaming',
-        (work) => carryOutRename(store, plan, work),
-        (result) => {
-          const isDone = result.outcome === 'done';
-          const unfinished = unfinishedReport(result, plan);
-          const again = () => rename(from, to, { isAgreed: true });
-          if (isDone) onRenamed(to);
-          if (unfinished) setReport({ ...unfinished, onTryAgain: isDone ? again : undefined });
-          else store.getState().showNews(renamedText(result.renamed));
-        },
-      );
+    const asks = (plan) => plan.sharedGame || (plan.isTaken && !isAgreed);
+    const again = () => rename(from, to, { isAgreed: true });
 
-    start(
-      'Checking the games',
-      (work) => planRename(store, from, to, work),
-      (plan) => {
-        if (plan?.sharedGame) setReport(sharedGameReport(plan));
-        else if (plan)
-          ask(plan.isTaken && !isAgreed && combineQuestion(plan), () => carryOut(plan));
-      },
-    );
+    async function run(work) {
+      const plan = await planRename(store, from, to, work);
+      return { plan, result: plan && !asks(plan) && (await carryOutRename(store, plan, work)) };
+    }
+
+    function onResult({ plan, result }) {
+      setJob(null);
+      if (result) {
+        const isDone = result.outcome === 'done';
+        const unfinished = unfinishedReport(result, plan);
+        if (isDone) onRenamed(to);
+        if (unfinished) setReport({ ...unfinished, onTryAgain: isDone ? again : undefined });
+        else store.getState().showNews(renamedText(result.renamed));
+      } else if (plan?.sharedGame) setReport(sharedGameReport(plan));
+      else if (plan) ask(combineQuestion(plan), again);
+    }
+
+    setJob({ run, onResult });
   }
 
   return (
@@ -77,7 +65,7 @@ export default function RenameButton({ name, onRenamed }) {
           onClosed={() => setIsTyping(false)}
         />
       )}
-      {job && <ProgressDialog key={job.title} {...job} />}
+      {job && <ProgressDialog title="Renaming" {...job} />}
       {question && <ConfirmDialog {...question} />}
       {report && <ReportDialog {...report} onClosed={() => setReport(null)} />}
     </>
