@@ -2,8 +2,9 @@
  * Runs long work and shows its progress. It stays up until the work has stopped, so that nothing
  * else changes the games meanwhile: Cancel and Back only ask the work to stop.
  *
- * `run` gets `{ signal, onProgress(step, fraction), clearScreen }`. `clearScreen()` closes the
- * dialog early, and resolves once it has gone. `onResult` is called after both have ended.
+ * `run` gets `{ signal, onProgress(step, fraction), shown, clearScreen }`. `shown` resolves once the
+ * dialog is in view. `clearScreen()` closes it early, and resolves once it has gone. `onResult` is
+ * called after both have ended.
  */
 
 import { useEffect, useRef, useState } from 'react';
@@ -14,36 +15,54 @@ import ProgressBar from '../../design-system/components/ProgressBar';
 import PushButton from '../../design-system/components/PushButton';
 import SplitRow from '../../design-system/components/SplitRow';
 import { guardLongWork } from '../../services/longWork';
+import { nextTurn } from '../../utils/createPacer';
+
+// Drawing it more often would take as long as the work.
+const PROGRESS_EVERY_MS = 150;
+
+/** The work starts at once, though the dialog can close only when it has finished opening. */
+function startWork({ title, run, onResult }, onProgress) {
+  const controller = new AbortController();
+  let onShown;
+  let closing;
+  let drawnAt = 0;
+  const shown = new Promise((resolve) => {
+    onShown = resolve;
+  });
+  const work = {
+    signal: controller.signal,
+    shown,
+    onProgress(step, fraction) {
+      if (Math.abs(Date.now() - drawnAt) < PROGRESS_EVERY_MS) return;
+      drawnAt = Date.now();
+      onProgress({ step, percent: Math.floor(fraction * 100) });
+    },
+    clearScreen() {
+      closing ??= shown.then((close) => new Promise(close));
+      return closing;
+    },
+  };
+  guardLongWork(title, () => nextTurn().then(() => run(work))).then(async (result) => {
+    await work.clearScreen();
+    onResult(result);
+  });
+  return { onShown, abort: () => controller.abort() };
+}
 
 export default function ProgressDialog({ title, run, onResult }) {
-  const [controller] = useState(() => new AbortController());
-  const [step, setStep] = useState('Starting');
-  const [percent, setPercent] = useState(0);
+  const [job] = useState({ title, run, onResult });
+  const [{ step, percent }, setProgress] = useState({ step: 'Starting', percent: 0 });
   const [isStopping, setIsStopping] = useState(false);
   const [isGone, setIsGone] = useState(false);
-  const closing = useRef(null);
+  const started = useRef(null);
 
-  useEffect(() => () => controller.abort(), [controller]);
-
-  const onProgress = (nextStep, fraction) => {
-    setStep(nextStep);
-    setPercent(Math.floor(fraction * 100));
-  };
-
-  const start = async (close) => {
-    const clearScreen = () => {
-      if (!closing.current) closing.current = new Promise(close);
-      return closing.current;
-    };
-    const result = await guardLongWork(title, () =>
-      run({ signal: controller.signal, onProgress, clearScreen }),
-    );
-    await clearScreen();
-    onResult(result);
-  };
+  useEffect(() => {
+    started.current = startWork(job, setProgress);
+    return started.current.abort;
+  }, [job]);
 
   const stop = () => {
-    controller.abort();
+    started.current.abort();
     setIsStopping(true);
   };
 
@@ -53,7 +72,7 @@ export default function ProgressDialog({ title, run, onResult }) {
       kind="dialog"
       title={title}
       holdsInput
-      onShown={start}
+      onShown={(close) => started.current.onShown(close)}
       onLeave={stop}
       onClosed={() => setIsGone(true)}
     >

@@ -4,7 +4,6 @@
 
 import { readBackup, refuseUnread, requireReadableSize } from '../../game/stored/backupFile';
 import Refusal from '../../game/Refusal';
-import { nextTurn } from '../../utils/createPacer';
 import mergeRecords from './mergeRecords';
 
 const whenAborted = (signal) =>
@@ -14,7 +13,7 @@ const whenAborted = (signal) =>
   });
 
 /** The file's entries, or none if cancelled. */
-async function entriesOf(file, { signal, onProgress }) {
+async function entriesOf(file, { signal, onProgress, shown }) {
   let text;
   try {
     requireReadableSize(file.size);
@@ -24,8 +23,8 @@ async function entriesOf(file, { signal, onProgress }) {
   } finally {
     await file.release();
   }
-  // The parse holds the screen, so the dialog first gets a turn to say why.
-  await nextTurn();
+  // The parse holds the screen, so the dialog must be there to say why.
+  await shown;
   return signal.aborted ? [] : readBackup(text);
 }
 
