@@ -12,14 +12,16 @@ import { zoomFor } from '../../design-system/zoom';
 import { emsOf, totalSizeFor, typeOf } from './textFit';
 
 export const CARD_GAP = space.sm;
-export const CARD_PADDING = space.sm + 2;
+export const CARD_PADDING_DOWN = 6;
 export const ROW_GAP = 2;
-export const HAND_PADDING = { across: space.sm, down: space.xs };
-export const HAND_OUTSET = space.xs;
+export const HAND_PADDING_DOWN = space.xs;
 export const BAR_HEIGHT = 10;
 // Of a wide card's first line.
 export const BAGS_SHARE = 0.42;
 
+// Across: inside the card, from the card's edge to the hand's well, and inside that well.
+const MARGINS = { usual: { card: 11, well: 6, hand: 7 }, narrow: { card: 7, well: 4, hand: 6 } };
+const NARROW_CARD = 160;
 const TITLE_HEIGHT = 51;
 const DOCK_HEIGHT = { upright: 108, sideways: 62 };
 // Where there is height to spare, the round table begins in view.
@@ -41,15 +43,16 @@ function heightFor(room, down) {
   const dock = DOCK_HEIGHT[room.isSideways ? 'sideways' : 'upright'] * zoomFor(room);
   const page = room.height - TITLE_HEIGHT - dock - space.sm;
   const share = room.height >= LEAST_HEIGHT_FOR_TABLE && down === 1 ? MOST_OF_HEIGHT : 1;
-  return (page * share) / down - CARD_GAP - 2 * (space.xs + 3);
+  return (page * share) / down - CARD_GAP - 2 * (CARD_PADDING_DOWN + 1);
 }
 
-/** `cards` are from `sideCardsOf`. The sizes include the system's `textScale`. */
+/** `cards` are from `sideCardsOf`. The system's `textScale` raises the least size of words. */
 export default function boardLayout(room, cards, textScale = 1) {
   const { shape, across } = gridOf(room, cards.length);
   const isWide = shape === 'wide';
   const cardWidth = Math.floor((room.width - 2 * FULL_PAGE_MARGIN + CARD_GAP) / across - CARD_GAP);
-  const inner = cardWidth - 2 * (CARD_PADDING + 1);
+  const margins = MARGINS[cardWidth < NARROW_CARD ? 'narrow' : 'usual'];
+  const inner = cardWidth - 2 * (margins.card + 1);
   const width = shape === 'split' ? (inner - space.lg) / 2 : inner;
   const height = heightFor(room, cards.length / across);
 
@@ -59,8 +62,8 @@ export default function boardLayout(room, cards, textScale = 1) {
   const detail = typeOf(Math.max(13, plain * (isWide ? 0.68 : 0.8)) * textScale);
   const figure = typeOf(plain * 1.56 * Math.min(textScale, 1.2), 1.15);
 
-  const handWidth = width + 2 * (HAND_OUTSET - HAND_PADDING.across);
-  const figureWidth = isWide ? handWidth * 0.52 : handWidth;
+  const handWidth = width + 2 * (margins.card - margins.well - margins.hand);
+  const figureWidth = isWide ? handWidth / 2 : handWidth;
   const noteWidthOf = ({ hand }) =>
     isWide
       ? handWidth - space.sm - Math.min(figureWidth, emsOf(hand.figure) * figure.fontSize)
@@ -74,7 +77,7 @@ export default function boardLayout(room, cards, textScale = 1) {
   );
   const notesHeight = Math.max(1, noteLines) * detail.lineHeight;
   const handHeight =
-    2 * HAND_PADDING.down +
+    2 * HAND_PADDING_DOWN +
     (isWide
       ? Math.max(figure.lineHeight, 2 * detail.lineHeight, notesHeight)
       : figure.lineHeight + notesHeight);
@@ -108,6 +111,7 @@ export default function boardLayout(room, cards, textScale = 1) {
   return {
     shape,
     cardWidth,
+    margins,
     width,
     words,
     detail,
