@@ -25,8 +25,8 @@ test('the last game is no longer today’s when the app comes back three days on
 
 test('Players learns of the new year when the app comes back', async () => {
   await press('History', 'Players');
-  expect(isShown('No games this year')).toBe(false);
+  expect(isShown('No games in this period')).toBe(false);
   await comeToTheFront(new Date(2027, 0, 1, 12));
   await press('This year');
-  expect(isShown('No games this year')).toBe(true);
+  expect(isShown('No games in this period')).toBe(true);
 });

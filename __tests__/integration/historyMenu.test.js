@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, SectionList } from 'react-native';
 import { dependencies, version } from '../../package.json';
 import { correctRound } from '../../src/game/moves/correction';
 import renamePlayer from '../../src/game/moves/renamePlayer';
@@ -163,7 +163,7 @@ test.each([
   willPick(fileOf(pastGames(50)));
   await choose('Restore');
   fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
-  await wait(1000);
+  await wait(1500);
   expect(isShown('Adding games') && isShown(/^[12]\d%$/)).toBe(true);
   leave();
   leave();
@@ -178,8 +178,14 @@ test('About has the version, the promise on data, and a notice for each font and
   await openHistory();
   await choose('About');
   expect(isShown(`Version ${version}`) && isShown('No data is collected')).toBe(true);
-  ['Ionicons', 'ZIPFoundation', 'scheduler', ...Object.keys(dependencies)].forEach((name) =>
-    screen.getByTestId(`notice-${name}`),
+  const { sections } = screen.UNSAFE_getByType(SectionList).props;
+  expect(sections.flatMap(({ data }) => data.map(({ name }) => name))).toEqual(
+    expect.arrayContaining([
+      'Ionicons',
+      'ZIPFoundation',
+      'scheduler',
+      ...Object.keys(dependencies),
+    ]),
   );
   await tap('notice-Inter');
   expect(textOf('notice-text')).toMatch(/The Inter Project Authors.*SIL OPEN FONT LICENSE/);

@@ -44,6 +44,8 @@ export default async function openCollection(
   const allIds = () => idsOf(list.entries());
   const isSkipped = (id) => damaged.has(id) || unreadable.has(id);
   const isUnread = (id) => id !== undefined && !loaded.has(id) && !isSkipped(id);
+  const pinnedAmong = (...sets) =>
+    sets.flatMap((ids) => [...ids]).filter((id) => list.get(id).time === PINNED);
   const leadId = () => list.entries().find((one) => !isSkipped(one.id) && canLead(one))?.id;
 
   function relist(record, how) {
@@ -127,7 +129,7 @@ export default async function openCollection(
 
   function remove(...ids) {
     ids.forEach((id) => {
-      [list, loaded, summaries, damaged].forEach((some) => some.delete(id));
+      [list, loaded, summaries, damaged, unreadable].forEach((some) => some.delete(id));
       queue.remove(prefix + id);
     });
     onChange();
@@ -143,7 +145,7 @@ export default async function openCollection(
     ids: allIds,
     get: (id) => loaded.get(id),
     leadId,
-    isPinnedUnreadable: () => [...unreadable].some((id) => list.get(id).time === PINNED),
+    isPinnedUnreadable: () => pinnedAmong(unreadable).length > 0,
     read,
     /** Yields the readable records among `ids`, a page at a time, and keeps none of them. */
     scan: (ids = allIds()) => inPages(ids, read),
@@ -157,6 +159,9 @@ export default async function openCollection(
 
     save(record) {
       const [before, { time, mark }] = [list.get(record.id), listingOf(record)];
+      // One that cannot be opened has been overtaken, and need not hold up another launch.
+      if (time === PINNED)
+        pinnedAmong(damaged, unreadable).forEach((id) => list.set(id, { time: Date.now() }));
       loaded.set(record.id, record);
       summaries.delete(record.id);
       relist(record, { isLatest: before?.time !== time });
