@@ -3,13 +3,9 @@
  */
 
 import renamePlayer from '../../game/moves/renamePlayer';
-import { nameKeyOf } from '../../game/seating';
-import { isCounted } from '../../game/stats/playerFigures';
+import renamePlan from '../../game/stats/renamePlan';
 import { editStampAfter } from '../../game/stored/changes';
 import { skippedIn } from '../slices/listActions';
-
-const spellingsIn = ({ playerNames }, name) =>
-  playerNames.filter((one) => nameKeyOf(one) === nameKeyOf(name));
 
 async function allSummaries(collection, { signal, onProgress }) {
   const summaries = [];
@@ -22,35 +18,15 @@ async function allSummaries(collection, { signal, onProgress }) {
   return summaries;
 }
 
-/**
- * Resolves to the `ids` of the templates and games to change, whether `to` `isTaken` by another
- * player, and a `sharedGame` in which the two sat. Resolves to nothing if it was stopped.
- */
+/** Resolves to what `renamePlan` gives, with its `sharedGame` read, or to nothing if stopped. */
 export async function planRename(store, from, to, work) {
   const { storage } = store.getState();
   const templates = await allSummaries(storage.templates, work);
   const games = await allSummaries(storage.games, work);
   if (work.signal.aborted) return undefined;
-
-  const isSamePerson = nameKeyOf(from) === nameKeyOf(to);
-  const othersGames = games.filter((game) => !isSamePerson && spellingsIn(game, to).length > 0);
-  const shared = othersGames.find((game) => spellingsIn(game, from).length > 0);
-  const idsToChange = (summaries) =>
-    summaries
-      .filter((one) => spellingsIn(one, from).some((name) => name !== to))
-      .map(({ id }) => id);
-  // The latest counted game goes last, so that the old name stays in Players until all is done.
-  const inOrder = [
-    ...games.filter((game) => !isCounted(game)),
-    ...games.filter(isCounted).reverse(),
-  ];
-  return {
-    from,
-    to,
-    ids: { templates: idsToChange(templates), games: idsToChange(inOrder) },
-    isTaken: othersGames.length > 0,
-    sharedGame: shared && (await storage.games.read([shared.id]))[0],
-  };
+  const { sharedGameId, ...plan } = renamePlan({ templates, games }, from, to);
+  const [sharedGame] = sharedGameId ? await storage.games.read([sharedGameId]) : [];
+  return { ...plan, from, to, sharedGame };
 }
 
 /**
