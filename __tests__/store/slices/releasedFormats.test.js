@@ -8,13 +8,14 @@ import { DEFAULT_RULES } from '../../../src/game/rules';
 import format1 from '../../fixtures/format-1.json';
 import format2 from '../../fixtures/format-2.json';
 import format3 from '../../fixtures/format-3.json';
+import format4 from '../../fixtures/format-4.json';
 import { phoneWith } from '../../support/backups';
 import { bagsOf, totalsOf, winnersOf } from '../../support/games';
 import memoryDevice from '../../support/memoryDevice';
 import { launchStore, readAll, settled, toastsOf } from '../../support/stores';
 
 const recordsOf = (name, stored = format1) =>
-  JSON.parse(stored[name]).map((id) => JSON.parse(stored[`${name}/${id}`]));
+  JSON.parse(stored[name]).map((entry) => JSON.parse(stored[`${name}/${[entry].flat()[0]}`]));
 
 const REWRITTEN = {
   schemaVersion: `${FORMAT}`,
@@ -174,7 +175,63 @@ describe('storage of format 3', () => {
   });
 });
 
-test.each([format1, format2, format3])(
+describe('storage of format 4', () => {
+  test('opens whole, from one read and with no write', async () => {
+    const device = memoryDevice(format4);
+    const app = await launchStore(device);
+    expect(device.readKeys().filter((key) => key.includes('/'))).toHaveLength(1);
+    const games = [app.game, ...(await readAll(app, 'history'))];
+    expect(games).toMatchObject(recordsOf('games', format4).map(contentOf));
+    expect(await readAll(app, 'templates')).toMatchObject(
+      recordsOf('templates', format4).map(contentOf),
+    );
+    expect([toastsOf(app), device.writtenKeys()]).toEqual([[], []]);
+    expect(games.map((game) => [game.status, totalsOf(game), winnersOf(game)])).toEqual([
+      ['active', [71, 50], []],
+      ['ended', [0, 0], []],
+      ['ended', [0, 0], []],
+      ['finished', [0, 0, 0], ['Cy']],
+      ['finished', [71, 110], ['Team B']],
+      ['ended', [0, 52], []],
+    ]);
+  });
+
+  test('plays on: a renege that loses 3 tricks and gives none, and sets that cost nothing', async () => {
+    const app = await launchStore(memoryDevice(format4));
+    app.setTricks(app.game.players[3].id, 2);
+    expect(totalsOf(app.finalizeRound())).toEqual([71, 50]);
+  });
+});
+
+describe.each([format1, format2, format3])('the list of format $schemaVersion', (stored) => {
+  test('is dated by each game’s end, or else its start, and read in full only once', async () => {
+    const device = memoryDevice(stored);
+    const app = await launchStore(device);
+    const games = [app.game, ...(await readAll(app, 'history'))];
+    const old = recordsOf('games', stored);
+    expect(games.map(({ playedAt }) => playedAt)).toEqual(
+      old.map(({ endedAt, createdAt }) => endedAt ?? createdAt),
+    );
+    expect(device.record('games').map(([id, time]) => [id, time])).toEqual(
+      old.map(({ id, endedAt }) => [id, endedAt && Date.parse(endedAt)]),
+    );
+    device.calls.length = 0;
+    await launchStore(device);
+    expect(device.readKeys().filter((key) => key.includes('/'))).toHaveLength(1);
+  });
+
+  test('gets the date of a game that could not be read at the next launch', async () => {
+    const [whole, device] = [memoryDevice(stored), memoryDevice(stored)];
+    await launchStore(whole);
+    device.unreadableKeys.add(`games/${JSON.parse(stored.games).at(-1)}`);
+    expect((await launchStore(device)).launch).toBe('ready');
+    device.unreadableKeys.clear();
+    await launchStore(device);
+    expect(device.snapshot()).toEqual(whole.snapshot());
+  });
+});
+
+test.each([format1, format2, format3, format4])(
   'every game of format $schemaVersion scores as it did',
   async (stored) => {
     const games = await readAll(await launchStore(memoryDevice(stored)), 'history');
@@ -182,7 +239,7 @@ test.each([format1, format2, format3])(
   },
 );
 
-test.each([2, 3])('a backup of format %i restores whole', async (format) => {
+test.each([2, 3, 4])('a backup of format %i restores whole', async (format) => {
   const text = readFileSync(`__tests__/fixtures/backup-${format}.json`, 'utf8');
   const { games, templates } = JSON.parse(text);
   const phone = await phoneWith();
