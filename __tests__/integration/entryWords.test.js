@@ -81,6 +81,15 @@ test('the ending does not hide who took none', async () => {
   expect(textOf('entry-hint')).toBe('Di took none. This ends the game: Ann & Cy win');
 });
 
+test('default names stay whole in a long list of who took none', async () => {
+  const playerNames = [1, 2, 3, 4, 5, 6].map((number) => `Player ${number}`);
+  const game = renameAll(newGame({}, '3 teams'), { playerNames, teamNames: ['A', 'B', 'C'] });
+  await launchWith(withBids(game, [2, 2, 2, 2, 2, 2]));
+  await press('Enter Tricks');
+  await fillRows([7, 6]);
+  expect(textOf('entry-hint')).toContain('Player 3, Player 4, Player 5 and Player 6 took none');
+});
+
 test('a tablet has all of 0–13 on every row', async () => {
   resize(1180, 820);
   await launchWith(withBids(newGame(), PLAIN_HAND[0]));

@@ -22,6 +22,7 @@ import { contractText } from './roundText';
 import { shortName } from './shortNames';
 
 const LETTERS_FOR_A_LIST = 30;
+const LEAST_LETTERS = 'Player 1'.length;
 
 /** A plain 0 where a nil could have been bid is most often a slip, and costs the bonus. */
 const isPlainZero = (game, bid) =>
@@ -42,9 +43,8 @@ export function rowTagOf(game, round, rowId) {
 
 /** "Ann, Ben and Cy": an "&" would make a team of them. */
 function listRows(rows) {
-  const names = rows.map(({ name }) =>
-    inlineName(shortName(name, Math.floor(LETTERS_FOR_A_LIST / rows.length))),
-  );
+  const most = Math.max(LEAST_LETTERS, Math.floor(LETTERS_FOR_A_LIST / rows.length));
+  const names = rows.map(({ name }) => inlineName(shortName(name, most)));
   return joinParts([names.slice(0, -1).join(', '), names.at(-1)], ' and ');
 }
 

@@ -12,7 +12,7 @@ import { lineText } from './resultText';
 import { contractText } from './roundText';
 import withShortNames from './shortNames';
 
-const NAME_LETTERS = 8;
+const NAME_LETTERS = { twoTeams: 12, narrower: 8 };
 
 // A line that is told as a part of the one before it.
 const SEQUELS = {
@@ -56,11 +56,10 @@ function stakeOf(game, round, side, isCorrection) {
 /** A side's result in as few lines as tell it, each with a `label` and its `points`. */
 function itemsOf({ players, mode }, { lines }) {
   // An individual's card has their name already.
-  const labelOf = (line) =>
-    lineText(players, line).replace(
-      mode === 'individual' && line.type === 'nil' ? /^.*: / : '',
-      '',
-    );
+  const labelOf = (line) => {
+    const text = lineText(players, line);
+    return mode === 'individual' && line.type === 'nil' ? text.split(': ').at(-1) : text;
+  };
   const groups = [];
   lines.forEach((line) => {
     if (line.type in SEQUELS) groups.at(-1).push(line);
@@ -78,7 +77,10 @@ function itemsOf({ players, mode }, { lines }) {
  */
 export function stakeCardsOf({ game, round, results, after }, corrected) {
   const standing = corrected ?? game;
-  const shortNamed = withShortNames(game, NAME_LETTERS);
+  const shortNamed = withShortNames(
+    game,
+    NAME_LETTERS[game.teams.length === 2 ? 'twoTeams' : 'narrower'],
+  );
   return sidesOf(game).map((side, index) => {
     const { id } = side;
     const total = totalText(standing.totals[id]);
