@@ -31,6 +31,7 @@ export default function LicenceNotices({ header }) {
         sections={SECTIONS}
         keyExtractor={({ name }) => name}
         initialNumToRender={FIRST_ROWS}
+        windowSize={5}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.column}
         ListHeaderComponent={header}
