@@ -88,6 +88,6 @@ phoneTest('About opens a licence notice', async (phone) => {
   await phone.tap('tab-history');
   await choose(phone, 'About');
   await phone.sees('No data is collected');
-  await phone.tap('notice-zustand');
+  await phone.tap('notice-@babel/runtime');
   await phone.sees('Permission is hereby granted');
 });

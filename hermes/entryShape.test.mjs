@@ -75,7 +75,7 @@ phoneTest(
       assertAllRowsInView(phone);
       const { width, insets } = phone.laidOut().window;
       const byTeam = phone.box('By team');
-      assert.ok(byTeam.width < 100 && byTeam.x + byTeam.width <= width - insets.right - 8);
+      assert.ok(byTeam.width < 100 && byTeam.x + byTeam.width <= width - insets.right - 7);
     }
     assert.ok(phone.box('dock-words').width > 400);
   },

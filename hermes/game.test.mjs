@@ -61,18 +61,24 @@ async function win(phone) {
   await fillRows(phone, [6, 1, 0, 6]);
   await phone.tap('Finalize');
   await phone.sees('Game Over');
-  assert.match(await phone.read('winner'), /Zoë & Al win/);
+  assert.match(await phone.read('winner'), /Zoë & Al won/);
   await seesNumbers(phone, 'total', [313, -39]);
 }
 
-phoneTest('a teams game is played to Game Over', async (phone) => {
-  await startTo300(phone);
-  await makeANil(phone);
-  await relaunchWhileCountingTricks(phone);
-  await thinkBetterOfEnding(phone);
-  await payABagPenalty(phone);
-  await win(phone);
-});
+for (const window of ['large', 'largeSideways']) {
+  phoneTest(
+    `a teams game is played to Game Over in the ${window} window`,
+    async (phone) => {
+      await startTo300(phone);
+      await makeANil(phone);
+      await relaunchWhileCountingTricks(phone);
+      await thinkBetterOfEnding(phone);
+      await payABagPenalty(phone);
+      await win(phone);
+    },
+    { window },
+  );
+}
 
 phoneTest('a game ended from its menu is in History after a relaunch', async (phone) => {
   await startTo300(phone);

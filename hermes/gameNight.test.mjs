@@ -7,13 +7,13 @@ import phoneTest from './support/phoneTest.mjs';
 import { playRound } from './support/table.mjs';
 
 const MESSAGE =
-  'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nZOE\u0308 & Al: 43\nAfter 1 round · Reached 100 points\n\nAfter round 1: Team A 142, ZOE\u0308 & Al 43';
+  'Spades: Team A wins\nTeam A (Zoë & Player 3): 142\nZOE\u0308 & Al: 43\nAfter 1 round · Reached 100 points\nFriday, Jan 9, 2026\n\nZoë made Nil in round 1';
 
 async function seesRecords(phone) {
   await phone.tap('tab-history');
   await phone.tap('Players');
-  assert.match(await phone.read('record-0'), /^Zoë\n1 of 1\n100%\n1 of 1/);
-  assert.match(await phone.read('record-1'), /^Al\n0 of 1\n0%/);
+  assert.match(await phone.read('record-0'), /^1\nZoë\n1 of 1\n100%\nWon 1/);
+  assert.match(await phone.read('record-1'), /^2\nAl\n0 of 1\n0%/);
   assert.equal(await phone.has('record-2'), false);
 }
 

@@ -30,22 +30,15 @@ phoneTest(
     await phone.type('name-0', 'The Rodriguezes👨‍👩‍👧‍👦');
     await phone.type('target-score', '٣٠٠');
     await phone.flip('rule-allowBlindNil');
-    await tapEach(
-      phone,
-      'House rules',
-      'rule-tenBid',
-      'Double if made',
-      'Back',
-      'Start',
-      'dealer',
-      'Player 2',
-    );
+    await phone.tap('House rules');
+    await phone.tap('If made', { within: 'rule-tenBid' });
+    await tapEach(phone, 'Back', 'Start', 'dealer', 'Player 2');
     await phone.sees('Player 2 deals');
 
     await playByTeam(phone, [10, 2], [10, 3]);
     await seesNumbers(phone, 'total', [200, 21]);
     await phone.tap('Adjust score');
-    await phone.type('adjust-points', '100');
+    await phone.type('adjust-points-0', '100');
     await phone.tap('Save');
     await phone.sees('Game Over');
 
@@ -88,7 +81,7 @@ phoneTest(
     await phone.sees('Game 3. The series is tied 1–1');
     await tapEach(phone, 'Enter Tricks', 'key-team-1-4', 'Finalize');
     await seesNumbers(phone, 'total', [-18, 91]);
-    await tapEach(phone, 'game-menu', 'End Game', 'Finish now', 'Finish');
+    await tapEach(phone, 'game-menu', 'End Game', 'Pick a winner', 'Finish');
     assert.equal(await phone.read('subtitle'), 'Game 3. Ben & Di lead 2–1');
 
     await tapEach(

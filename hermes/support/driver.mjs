@@ -60,16 +60,16 @@ export default function driver(platform, windowName = 'large') {
     }
   }
 
-  function find(name) {
-    const found = viewsNamed(tree, name);
+  function find(name, within) {
+    const found = viewsNamed(within ? find(within) : tree, name);
     if (found.length !== 1)
       assert.fail(`${found.length} views are named "${name}" on:\n${screenText()}`);
     return found[0];
   }
 
   /** Scrolls to the named view, or to the one inside it that `isWanted`, and gives its middle. */
-  async function scrollTo(name, isWanted = () => true) {
-    const view = viewsIn(find(name)).find(isWanted);
+  async function scrollTo(name, isWanted = () => true, within = undefined) {
+    const view = viewsIn(find(name, within)).find(isWanted);
     const { problem, scrolls, point } = reach(view, window);
     assert.ok(!problem, `"${name}" ${problem} in the ${window.name} window`);
     for (const [{ tag, offset: now = { x: 0, y: 0 } }, offset] of scrolls) {
@@ -140,8 +140,8 @@ export default function driver(platform, windowName = 'large') {
     tapAt,
 
     /** Gives the point that it touched. */
-    async tap(name, timing) {
-      const { point } = await scrollTo(name);
+    async tap(name, { within, ...timing } = {}) {
+      const { point } = await scrollTo(name, undefined, within);
       await tapAt(point, timing);
       return point;
     },
