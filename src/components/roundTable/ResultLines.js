@@ -10,10 +10,10 @@ import { lineText } from '../../game/text/resultText';
 import { deltaText } from '../../game/words';
 import { resultShape } from '../recordShapes';
 
-export default function ResultLines({ players, result, preset = 'detail' }) {
+export default function ResultLines({ players, result }) {
   return result.lines.map((line, position) => (
     // eslint-disable-next-line react/no-array-index-key -- two penalties are alike
-    <SplitRow key={position} label={lineText(players, line)} preset={preset}>
+    <SplitRow key={position} label={lineText(players, line)}>
       <AppText testID="line-points" preset="tinyFigure" tone={pointsTone(line.points)}>
         {deltaText(line.points)}
       </AppText>
@@ -24,5 +24,4 @@ export default function ResultLines({ players, result, preset = 'detail' }) {
 ResultLines.propTypes = {
   players: PropTypes.arrayOf(PropTypes.shape({ name: PropTypes.string })).isRequired,
   result: resultShape.isRequired,
-  preset: PropTypes.string,
 };

@@ -26,20 +26,20 @@ export default function PairedNames({ names, style = undefined, ...textProps }) 
       </AppText>
     );
   }
-  const [first, second] = shown.map((name) => (
+  const [first, second] = shown.map((name, at) => (
     <AppText
       numberOfLines={1}
       {...textProps}
       style={[style, name.length > SHORT_NAME ? styles.cut : styles.whole]}
     >
-      {name}
+      {at === 0 ? name : `\u00A0${name}`}
     </AppText>
   ));
   return (
     <View accessible style={styles.line}>
       {first}
       <AppText {...textProps} style={[style, styles.whole]}>
-        {'\u00A0&\u00A0'}
+        {'\u00A0&'}
       </AppText>
       {second}
     </View>

@@ -10,13 +10,13 @@ import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { boardLayoutShape, sideCardShape } from '../recordShapes';
 import BagCount from './BagCount';
-import { BAGS_SHARE, BAR_HEIGHT, CARD_PADDING, ROW_GAP } from './boardLayout';
+import { BAGS_SHARE, BAR_HEIGHT, CARD_PADDING_DOWN, ROW_GAP } from './boardLayout';
 import BoardText from './BoardText';
 import PairedNames from './PairedNames';
 import SideHand from './SideHand';
 
 const styles = StyleSheet.create({
-  card: { gap: ROW_GAP, paddingHorizontal: CARD_PADDING, paddingVertical: space.xs + 2 },
+  card: { gap: ROW_GAP, paddingVertical: CARD_PADDING_DOWN },
   split: { flexDirection: 'row', gap: space.lg },
   half: { flex: 1, justifyContent: 'space-between', gap: ROW_GAP },
   part: { gap: ROW_GAP },
@@ -77,7 +77,7 @@ export default function SideCard({ card, index, layout }) {
     </BoardText>
   );
   const dangers = Array.from({ length: layout.dangerLines }, (_, line) => (
-    <BoardText key={line} {...small} preset="strong" tone="bad">
+    <BoardText key={line} {...small} tone="bad">
       {card.dangers[line]}
     </BoardText>
   ));
@@ -86,7 +86,10 @@ export default function SideCard({ card, index, layout }) {
       {card.bags.cost}
     </BoardText>
   );
-  const frame = { testID: `score-${index}`, style: [styles.card, { width: layout.cardWidth }] };
+  const frame = {
+    testID: `score-${index}`,
+    style: [styles.card, { width: layout.cardWidth, paddingHorizontal: layout.margins.card }],
+  };
 
   if (isWide) {
     return (

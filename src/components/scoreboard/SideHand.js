@@ -8,15 +8,13 @@ import { themedStyles } from '../../design-system/appearance';
 import { pointsTone, sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { boardLayoutShape, sideCardShape } from '../recordShapes';
-import { HAND_OUTSET, HAND_PADDING } from './boardLayout';
+import { HAND_PADDING_DOWN } from './boardLayout';
 import BoardText from './BoardText';
 import NameLine from './NameLine';
 
 const useStyles = themedStyles((palette) => ({
   well: {
-    marginHorizontal: -HAND_OUTSET,
-    paddingHorizontal: HAND_PADDING.across,
-    paddingVertical: HAND_PADDING.down,
+    paddingVertical: HAND_PADDING_DOWN,
     borderRadius: space.sm,
     backgroundColor: palette.key,
   },
@@ -29,16 +27,22 @@ const useStyles = themedStyles((palette) => ({
 
 export default function SideHand({ card: { hand }, index, layout }) {
   const styles = useStyles();
-  const { figure, figureWidth, width, height, splitsNotes, isBare } = layout.hand;
+  const { figure, figureWidth, noteWidths, height, splitsNotes, isBare } = layout.hand;
   const isWide = layout.shape === 'wide';
   const tone = { contract: 'text', waiting: 'muted', last: pointsTone(hand.points) }[hand.kind];
   const lines = splitsNotes || !hand.note ? hand.noteLines : [{ rest: hand.note }];
-  const small = { type: layout.detail, width, tone: 'muted' };
+  const small = { type: layout.detail, width: noteWidths[index], tone: 'muted' };
+  const { margins } = layout;
+  const frame = {
+    height,
+    marginHorizontal: margins.well - margins.card,
+    paddingHorizontal: margins.hand,
+  };
   return (
     <View
       testID={`${hand.kind === 'last' ? 'last' : 'hand'}-${index}`}
       accessible
-      style={[styles.well, isWide && styles.beside, isBare && !isWide && styles.bare, { height }]}
+      style={[styles.well, isWide && styles.beside, isBare && !isWide && styles.bare, frame]}
     >
       <BoardText
         testID={hand.kind === 'contract' ? `contract-${index}` : undefined}

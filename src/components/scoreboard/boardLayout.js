@@ -9,7 +9,7 @@
 import { FULL_PAGE_MARGIN } from '../../design-system/room';
 import { space } from '../../design-system/tokens';
 import { zoomFor } from '../../design-system/zoom';
-import { emsOf, totalSizeFor, typeOf } from './textFit';
+import { emsOf, LEAST_SIZE, totalSizeFor, typeOf } from './textFit';
 
 export const CARD_GAP = space.sm;
 export const CARD_PADDING_DOWN = 6;
@@ -58,9 +58,9 @@ export default function boardLayout(room, cards, textScale = 1) {
 
   const size = Math.min(width / WORDS_ACROSS[shape], height / (shape === 'split' ? 7 : 11.5));
   const plain = Math.min(WORD_SIZES.most, Math.max(WORD_SIZES.least, size));
-  const words = typeOf(plain * textScale);
-  const detail = typeOf(Math.max(13, plain * (isWide ? 0.68 : 0.8)) * textScale);
-  const figure = typeOf(plain * 1.56 * Math.min(textScale, 1.2), 1.15);
+  const words = typeOf(Math.max(plain, WORD_SIZES.least * textScale));
+  const detail = typeOf(Math.max(plain * (isWide ? 0.68 : 0.8), LEAST_SIZE * textScale));
+  const figure = typeOf(plain * 1.56, 1.15);
 
   const handWidth = width + 2 * (margins.card - margins.well - margins.hand);
   const figureWidth = isWide ? handWidth / 2 : handWidth;
@@ -122,7 +122,7 @@ export default function boardLayout(room, cards, textScale = 1) {
     hand: {
       figure,
       figureWidth,
-      width: handWidth,
+      noteWidths: cards.map(noteWidthOf),
       height: handHeight,
       splitsNotes,
       isBare: noteLines === 0,

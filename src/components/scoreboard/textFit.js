@@ -12,7 +12,8 @@ const WIDTHS = [
   [/[A-LN-VX-Y]/, 0.76],
 ];
 const WIDEST = 1;
-const LEAST_SIZE = 13;
+
+export const LEAST_SIZE = 13;
 
 export const emsOf = (text) =>
   [...text].reduce(

@@ -2,6 +2,7 @@
  * What the scoreboard says of each side of the game in progress.
  */
 
+import { isNearBagPenalty } from '../round/bagWarning';
 import { leadDecides, leadMargin, pointsBehind } from '../round/lead';
 import { setsOf } from '../round/scoreSheet';
 import { sidesOf } from '../seating';
@@ -9,7 +10,6 @@ import { countOf, totalText } from '../words';
 import { namesOfSide } from './gameText';
 import handsOf from './handText';
 
-const BAG_WARNING_DISTANCE = 2;
 const LOSING_WARNING_DISTANCE = 100;
 
 function standingText(game, sideId) {
@@ -39,7 +39,7 @@ function bagsOf({ rules, bags }, sideId) {
     text,
     limit: rules.bagLimit,
     cost: `${left} more ${left === 1 ? 'costs' : 'cost'} ${rules.bagPenaltyPoints}`,
-    isNearLimit: left <= BAG_WARNING_DISTANCE,
+    isNearLimit: isNearBagPenalty({ rules, bags }, sideId),
   };
 }
 

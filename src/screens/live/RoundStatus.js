@@ -13,7 +13,7 @@ import Glyph from '../../design-system/components/Glyph';
 import MenuSheet from '../../design-system/components/MenuSheet';
 import PushButton from '../../design-system/components/PushButton';
 import Tappable from '../../design-system/components/Tappable';
-import { inRow, space } from '../../design-system/tokens';
+import { inRow, space, wrapping } from '../../design-system/tokens';
 import { chooseDealer } from '../../game/moves/entry';
 import { dealerOf } from '../../game/round/roundShape';
 import { dealerLine, dealLines } from '../../game/text/roundText';
@@ -21,8 +21,8 @@ import { useAppState } from '../../store/StoreContext';
 
 const styles = StyleSheet.create({
   line: { ...inRow, gap: space.sm },
-  dealer: { ...inRow, flexShrink: 1, maxWidth: '45%' },
-  deal: { flexGrow: 1, flexBasis: 64, minWidth: 64 },
+  words: { ...wrapping, flex: 1, alignContent: 'center', columnGap: space.sm },
+  dealer: { ...inRow, maxWidth: '100%' },
 });
 
 export default function RoundStatus({ game, round }) {
@@ -39,12 +39,12 @@ export default function RoundStatus({ game, round }) {
           testID="dealer"
           accessibilityHint="Chooses the dealer"
           onPress={() => setIsChoosing(true)}
-          style={styles.dealer}
+          style={styles.words}
         >
-          <NameLine {...dealerLine(game, round)} preset="label" tone="primary" />
-          <Glyph name="chevron-forward" size={14} tone="primary" />
-        </Tappable>
-        <View style={styles.deal}>
+          <View style={styles.dealer}>
+            <NameLine {...dealerLine(game, round)} preset="label" tone="primary" />
+            <Glyph name="chevron-forward" size={14} tone="primary" />
+          </View>
           {dealLines(game, round).map(({ name, rest }) =>
             name ? (
               <NameLine key={rest} name={name} rest={rest} preset="detail" tone="muted" />
@@ -54,7 +54,7 @@ export default function RoundStatus({ game, round }) {
               </AppText>
             ),
           )}
-        </View>
+        </Tappable>
       </CappedTextScale>
       {round.state === 'bidsEntered' && round.bids.length > 0 && (
         <PushButton label="Change bids" kind="link" onPress={changeBids} />
