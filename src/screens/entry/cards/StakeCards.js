@@ -19,14 +19,13 @@ const styles = StyleSheet.create({
 
 export default function StakeCards({ width, height }) {
   const cards = stakeCardsOf(useEntry(), useEntryApi().corrected);
-  const sideCount = cards.length;
-  const figures = Math.max(...cards.map(({ total }) => total.length));
-  const measures = cardMeasures({ width, height }, { sideCount, figures, scale: useTextScale() });
+  const totals = cards.map(({ total }) => total);
+  const measures = cardMeasures({ width, height }, totals, useTextScale());
   const { perLine, full } = measures;
   const Card = full ? FullCard : BriefCard;
 
   return [0, perLine]
-    .filter((first) => first < sideCount)
+    .filter((first) => first < cards.length)
     .map((first) => (
       <View key={first} style={[styles.line, full && styles.spaced]}>
         {cards.slice(first, first + perLine).map((card) => (

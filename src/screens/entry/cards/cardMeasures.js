@@ -2,6 +2,7 @@
  * How the sides' cards share the room above the rows, and the type that fills them.
  */
 
+import { emsOf, LEAST_SIZE, totalSizeFor, typeOf } from '../../../components/scoreboard/textFit';
 import { FULL_PAGE_MARGIN } from '../../../design-system/room';
 import { space } from '../../../design-system/tokens';
 import { BRIEF_CARD_HEIGHT } from '../entryMeasures';
@@ -13,51 +14,41 @@ const LEAST_WIDE_CARD = 150;
 const LEAST_FULL_HEIGHT = { wide: 92, narrow: 128 };
 const LEAST_HEIGHT_FOR_A_NAME_LINE = 100;
 const LEAST_NAME_WIDTH = 50;
-const LEAST_TYPE = 13;
-// In ems: one of Inter Bold's tabular figures, and "10 bags" with a space before it.
-const FIGURE_WIDTH = 0.66;
-const BAGS_WIDTH = 4.4;
+const BAGS_EMS = emsOf(' 10 bags');
 // Kept for the score: three items and the new total, which take more lines where they wrap.
 const LINES_BENEATH = { wide: 4.6, narrow: 6.4 };
 // The widths that a brief card's longest lines take.
 const BRIEF_WIDTH = { wide: 132, narrow: 80 };
 
-const type = (size, leading = 1.28) => ({
-  fontSize: Math.floor(size),
-  lineHeight: Math.round(Math.floor(size) * leading),
-});
-
 /** A card that `isShort` has its name, total and bags on one line. Undefined if they do not fit. */
-function fullType({ width, height }, shape, figures, scale) {
+function fullType({ width, height }, shape, totals, scale) {
   const isShort = height < LEAST_HEIGHT_FOR_A_NAME_LINE;
   const canScale = shape === 'wide' && height >= LEAST_HEIGHT_FOR_A_NAME_LINE * scale;
-  const least = LEAST_TYPE * (canScale ? scale : 1);
-  const detail = type(Math.max(least, Math.min(width / 11, height / 10, 26)));
-  const name = type(detail.fontSize * 1.12);
-  const besideBags = width - BAGS_WIDTH * detail.fontSize;
+  const least = LEAST_SIZE * (canScale ? scale : 1);
+  const detail = typeOf(Math.max(least, Math.min(width / 11, height / 10, 26)));
+  const name = typeOf(detail.fontSize * 1.12);
+  const besideBags = width - BAGS_EMS * detail.fontSize;
 
   const spare = height - name.lineHeight - LINES_BENEATH[shape] * detail.lineHeight;
   const sizeIn = (across, down) =>
-    Math.min(across / (figures * FIGURE_WIDTH), Math.max(26, down / 1.1), 150);
+    Math.min(totalSizeFor(totals, across), Math.max(26, down / 1.1), 150);
   const beside = isShort ? 1.3 * detail.fontSize : sizeIn(besideBags, spare);
   const above = sizeIn(width, spare - detail.lineHeight);
   const hasBagsBeside = isShort || 1.3 * beside >= above;
-  const total = type(hasBagsBeside ? beside : above, 1.1);
-  if (isShort && besideBags - figures * FIGURE_WIDTH * total.fontSize < LEAST_NAME_WIDTH)
+  const total = typeOf(hasBagsBeside ? beside : above, 1.1);
+  if (isShort && totalSizeFor(totals, besideBags - LEAST_NAME_WIDTH) < total.fontSize)
     return undefined;
 
   // A bid with a nil may take two lines.
   const left =
     height - name.lineHeight - total.lineHeight - (hasBagsBeside ? 1 : 2) * detail.lineHeight;
-  const bid = type(Math.max(1.25 * detail.fontSize, Math.min(left / 2.7, width / 5.2, 60)), 1.25);
+  const bid = typeOf(Math.max(1.25 * detail.fontSize, Math.min(left / 2.7, width / 5.2, 60)), 1.25);
   return { isShort, hasBagsBeside, detail, name, total, bid };
 }
 
-/**
- * `figures` is the length of the longest total. A card has the `full` type, or else three lines
- * that grow by `briefZoom`.
- */
-export default function cardMeasures({ width, height }, { sideCount, figures, scale }) {
+/** For the sides' `totals`, as text. A card has the `full` type, or three lines that grow by `briefZoom`. */
+export default function cardMeasures({ width, height }, totals, scale) {
+  const sideCount = totals.length;
   const widthIn = (columns) =>
     Math.floor((width - 2 * FULL_PAGE_MARGIN - (columns - 1) * CARD_GAP) / columns);
   const isSquare =
@@ -77,8 +68,7 @@ export default function cardMeasures({ width, height }, { sideCount, figures, sc
   return {
     perLine: sideCount / lines,
     isNarrow: shape === 'narrow',
-    // Three figures at least, so that a total keeps its size as a game goes into the hundreds.
-    full: hasRoom ? fullType(inner, shape, Math.max(3, figures), scale) : undefined,
+    full: hasRoom ? fullType(inner, shape, totals, scale) : undefined,
     briefZoom: Math.max(1, briefRoom),
   };
 }
