@@ -33,7 +33,7 @@ phoneTest(
     await phone.tap('House rules');
     await phone.tap('If made', { within: 'rule-tenBid' });
     await tapEach(phone, 'Back', 'Start', 'dealer', 'Player 2');
-    await phone.sees('Player 2 deals');
+    assert.match(await phone.read('dealer'), /^Player 2\s+deals/);
 
     await playByTeam(phone, [10, 2], [10, 3]);
     await seesNumbers(phone, 'total', [200, 21]);
@@ -98,9 +98,12 @@ phoneTest(
     await phone.settle();
     await phone.sees('Renamed in 4 games');
     await phone.relaunch();
-    await tapEach(phone, 'tab-history', 'history-1', 'past-menu', 'Resume');
+    await tapEach(phone, 'tab-history', 'history-1', 'past-menu', 'Resume', 'Resume');
     await phone.sees('D’Andre & Di');
     await seesNumbers(phone, 'contract', [4, 6]);
   },
-  { stored: JSON.parse(readFileSync('__tests__/fixtures/format-3.json', 'utf8')) },
+  {
+    stored: JSON.parse(readFileSync('__tests__/fixtures/format-3.json', 'utf8')),
+    time: Date.UTC(2027, 0, 10),
+  },
 );
