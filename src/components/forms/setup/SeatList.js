@@ -3,7 +3,7 @@
  * changes height during a drag, which would move the dragged one from under the finger.
  */
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PropTypes from 'prop-types';
 import { space, TOUCH_SIZE } from '../../../design-system/tokens';
@@ -26,22 +26,22 @@ const styles = StyleSheet.create({ list: { gap: ROW_GAP, zIndex: 1 } });
 
 export default function SeatList({ form, seatCount, teamCount, waitingNames = undefined }) {
   const seats = [...Array(seatCount).keys()];
-  const [heights, setHeights] = useState({});
+  const heights = useRef({});
   const [drag, setDrag] = useState(null);
   const naming = useSeatNaming(form, seatCount);
   const known = useKnownNames(naming.seat !== null && naming.isTyping, waitingNames);
-  const heightOf = (seat) => heights[seat] ?? TOUCH_SIZE;
-  const pitches = seats.map((seat) => heightOf(seat) + ROW_GAP);
+  const pitchesNow = () => seats.map((seat) => (heights.current[seat] ?? TOUCH_SIZE) + ROW_GAP);
 
   const measure = (seat, height) => {
-    if (height !== heightOf(seat)) setHeights((others) => ({ ...others, [seat]: height }));
+    heights.current[seat] = height;
   };
 
   const hover = (from, offset) => {
+    const pitches = pitchesNow();
     const to = seatUnder(pitches, from, offset);
     if (drag?.to === to) return;
     tick();
-    setDrag({ from, to });
+    setDrag({ from, to, pitches });
   };
 
   const move = (from, to) => {
@@ -60,12 +60,12 @@ export default function SeatList({ form, seatCount, teamCount, waitingNames = un
           seat={seat}
           staysInSight={naming.seat === seat && !naming.isTyping}
           isLifted={drag?.from === seat}
-          shift={drag ? shiftOf(pitches, seat, drag) : 0}
+          shift={drag ? shiftOf(seat, drag) : 0}
           onMeasured={(height) => measure(seat, height)}
           onDrag={(offset) => hover(seat, offset)}
           onDrop={(offset) => {
             setDrag(null);
-            move(seat, seatUnder(pitches, seat, offset));
+            move(seat, seatUnder(pitchesNow(), seat, offset));
           }}
           onStep={(step) => move(seat, seat + step)}
         >

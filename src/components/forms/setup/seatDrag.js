@@ -14,7 +14,7 @@ export function seatUnder(pitches, from, offset) {
 }
 
 /** How far a row steps aside while another is dragged past it. */
-export function shiftOf(pitches, seat, { from, to }) {
+export function shiftOf(seat, { from, to, pitches }) {
   if (seat > from && seat <= to) return -pitches[from];
   return seat < from && seat >= to ? pitches[from] : 0;
 }
