@@ -8,7 +8,7 @@ const asTyped = (typed) => typed;
 
 /**
  * A form that a zod schema checks as it is typed. `read` turns what was typed into the values to
- * check, and `textPaths` lists their text fields in the order of Next.
+ * check. `textPaths`, also given what was typed, lists the text fields in the order of Next.
  * What it gives never changes: components follow the form with `useWatch` and `useFormState`.
  */
 export default function useSchemaForm({ initial, read = asTyped, schema, textPaths }) {
@@ -21,9 +21,8 @@ export default function useSchemaForm({ initial, read = asTyped, schema, textPat
   });
 
   const [form] = useState(() => {
-    const pathsIn = (typed) => textPaths(read(typed));
     const focusFirstError = () => {
-      const path = pathsIn(methods.getValues()).find((one) => methods.getFieldState(one).invalid);
+      const path = textPaths(methods.getValues()).find((one) => methods.getFieldState(one).invalid);
       if (path) methods.setFocus(path);
     };
     return {
@@ -31,7 +30,7 @@ export default function useSchemaForm({ initial, read = asTyped, schema, textPat
       getValues: methods.getValues,
       reset: methods.reset,
       setFocus: methods.setFocus,
-      pathsIn,
+      textPaths,
 
       /** Calls back with what is typed after each change, until the result is called. */
       subscribe: (onChange) =>

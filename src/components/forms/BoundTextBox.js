@@ -13,7 +13,7 @@ export default function BoundTextBox({ form, path, ...boxProps }) {
   const next = useWatch({
     control,
     compute(typed) {
-      const paths = form.pathsIn(typed);
+      const paths = form.textPaths(typed);
       return paths[paths.indexOf(path) + 1] ?? '';
     },
   });

@@ -58,16 +58,20 @@ export function setupForm({ name = '', mode, teamNames, playerNames, rules } = N
 
 export const shapeOf = ({ mode, sideCounts }) => ({ mode, sideCount: sideCounts[mode] });
 
-export function readSetup(form) {
+function seatedNames(form) {
   const { mode, sideCount } = shapeOf(form);
   return {
-    name: form.name,
-    mode,
     teamNames: mode === 'teams' ? form.teamNames.slice(0, sideCount) : [],
     playerNames: form.playerNames.slice(0, seatCount(mode, sideCount)),
-    rules: readRules(form.rules),
   };
 }
+
+export const readSetup = (form) => ({
+  name: form.name,
+  mode: form.mode,
+  ...seatedNames(form),
+  rules: readRules(form.rules),
+});
 
 /** The paths of a form's text fields, from top to bottom. */
 export const namePaths = ({ teamNames, playerNames }) => [
@@ -80,4 +84,4 @@ export const rulePaths = (rules, isOffered = () => true) =>
     ({ key }) => `rules.${key}`,
   );
 
-export const setupPaths = (setup) => [...namePaths(setup), ...rulePaths(setup.rules)];
+export const setupPaths = (form) => [...namePaths(seatedNames(form)), ...rulePaths(form.rules)];

@@ -27,6 +27,8 @@ export function houseRulesForm(rules) {
 const shownNumbers = (typed) =>
   NUMBERS.filter((rule) => typed.isOn[rule.key] && applies(rule, typed));
 
+export const houseNumberPaths = ({ rules }) => shownNumbers(rules).map(({ key }) => `rules.${key}`);
+
 /** The numbers whose fields are shown, for `houseNumbersSchema`. */
 export const readHouseNumbers = ({ rules: typed }) => ({
   rules: byKey(shownNumbers(typed), (rule) => readRuleNumber(rule, typed[rule.key])),

@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import {
   HOUSE_RULES,
+  houseNumberPaths,
   houseNumbersSchema,
   houseRulesForm,
   mistypedRules,
@@ -29,7 +30,7 @@ export default function HouseRulesScreen() {
     initial: houseRulesForm(before),
     read: readHouseNumbers,
     schema: houseNumbersSchema,
-    textPaths: (numbers) => Object.keys(numbers.rules).map((key) => `rules.${key}`),
+    textPaths: houseNumberPaths,
   });
   const typed = useWatch({ control: form.control, name: 'rules' });
   const rules = { ...before, ...readHouseRules(typed, before) };

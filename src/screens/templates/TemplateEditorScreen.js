@@ -24,7 +24,7 @@ export default function TemplateEditorScreen() {
     initial: setupForm(template),
     read: readSetup,
     schema: namedSetupSchema,
-    textPaths: (setup) => ['name', ...setupPaths(setup)],
+    textPaths: (typed) => ['name', ...setupPaths(typed)],
   });
   const [clash, setClash] = useState(null);
 
