@@ -282,11 +282,11 @@ describe('a blind bid', () => {
     expect(textOf('contract-0')).toBe('Bid blind 8');
     await press('Enter Tricks');
     await tap('key-team-0-9', 'key-team-1-4');
-    expect(textOf('side-0')).toBe('Ann & CyMade 8, blind, doubled+1601 overtrick+1');
+    expect(textOf('side-0')).toBe('Made 8, blind, doubled, 1 over+161');
   });
 
   test('is pointed to when the table bids by player', async () => {
-    await launchWith(behind);
+    await launchWith(newGame({ blindBid: 'made' }));
     await press('Enter Bids');
     expect(isShown(/choose By team/)).toBe(false);
     await press('By player');

@@ -46,7 +46,7 @@ test('a round limit and flat points are chosen in setup, shown, and scored', asy
 
 test('a tie at the round limit plays on', async () => {
   await launchWith(play(newGame({ roundLimit: 1 }), { side: 1, points: 21 }, PLAIN_HAND));
-  expect([isShown('Round 2'), isShown('Tie at the top: play on')]).toEqual([true, true]);
+  expect([isShown('Round 2'), isShown('Tie at the top')]).toEqual([true, true]);
 });
 
 test.each([
@@ -88,8 +88,9 @@ test.each([
     const { device } = await launchWith(withBids(newGame({ renege }), bids));
     await press('Enter Tricks', 'Renege', 'Ann & Cy');
     await relaunch(device);
+    expect([0, 1].map((side) => textOf(`hand-${side}`).includes('Reneged'))).toEqual([true, false]);
     await press('Enter Tricks');
-    expect(isShown('Ann & Cy reneged')).toBe(true);
+    expect(textOf('entry-0')).toContain('reneged');
     await fillRows(tricks);
     await press('Finalize');
     expect([shownTotals(), shownBags()]).toEqual([totals, bags]);

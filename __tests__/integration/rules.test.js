@@ -119,13 +119,13 @@ describe('Update Rules, before the lock', () => {
     await launchWith(newGame({}, '3 players'));
     await enterHand([
       [5, 6, 4],
-      [6, 6, 5],
+      [6, 6, 4],
     ]);
     expect(screen.getByText(LOCK_NOTICE)).toBeVisible();
     await press('Update Rules');
     await flip('validateTricks');
     await press('Save', 'Finalize');
-    expect(shownTotals()).toEqual(['51', '60', '41']);
+    expect(shownTotals()).toEqual(['51', '60', '40']);
   });
 });
 
