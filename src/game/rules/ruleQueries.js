@@ -10,11 +10,6 @@ export const hasTarget = (rules) => rules.roundStyle === 'fixed';
 
 export const hasRisingDeal = (rules) => !hasTarget(rules) && rules.risingDeal;
 
-export const allowedNilKinds = (rules) => [
-  ...(rules.allowNil ? ['nil'] : []),
-  ...(rules.allowBlindNil ? ['blindNil'] : []),
-];
-
 export const allowsNils = (rules) => rules.allowNil || rules.allowBlindNil;
 
 export const allowsBid = (rules, { kind }) =>
