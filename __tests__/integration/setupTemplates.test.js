@@ -44,7 +44,7 @@ describe('the editor', () => {
     await press('Templates', 'New template');
     await type('template-name', ' CLUB ');
     await press('Save');
-    expect(screen.getByText('Replace “Club”?')).toBeVisible();
+    expect(screen.getByText(/^A template is named “Club” already/)).toBeVisible();
     await press('Cancel');
     expect([valueOf('template-name'), device.writtenKeys()]).toEqual([' CLUB ', []]);
     await press('Save', 'Replace');

@@ -38,8 +38,8 @@ export const shortfallText = ({ tricks, players, cardsNeeded }) =>
   `${tricks} tricks do not fit ${players} players: that takes ${cardsNeeded} cards.`;
 
 export const replaceTemplateQuestion = ({ name }) => ({
-  title: `Replace “${inlineName(name)}”?`,
-  message: 'A template has that name already. To keep both, cancel and save under another name.',
+  title: 'Replace the template?',
+  message: `A template is named “${inlineName(name)}” already. To keep both, cancel and save under another name.`,
   confirmLabel: 'Replace',
 });
 

@@ -74,7 +74,12 @@ export default function AdjustScoreScreen() {
       </AppText>
       {sides.map(({ id: sideId, name }, index) => (
         <Section key={sideId}>
-          <AppText preset="strong" tone={sideTone(index)} accessibilityRole="header">
+          <AppText
+            preset="strong"
+            tone={sideTone(index)}
+            accessibilityRole="header"
+            numberOfLines={1}
+          >
             {name}
           </AppText>
           <AmountLine form={form} index={index} sideName={name} unit="points" />

@@ -30,7 +30,8 @@ export default function HouseRule({ form, rule, rules, table, isOn, isMistyped }
   const conflict = ruleConflictText(rule, rules);
   const isInForce = isInUse(rule, rules) && !conflict && !isMistyped;
   const { note = '', example = '' } = isInForce ? ruleInForceText(rule, rules, table) : {};
-  const hasSwitch = !rule.options && (!rule.range || Boolean(rule.suggestion));
+  const options = optionsAt(rule, rules, table);
+  const hasSwitch = !options && (!rule.range || Boolean(rule.suggestion));
   const change = (value) => form.change(rule.range ? `rules.isOn.${key}` : `rules.${key}`, value);
   const field = { form, path: `rules.${key}`, label: rule.numberLabel ?? label };
   const words = (
@@ -60,11 +61,12 @@ export default function HouseRule({ form, rule, rules, table, isOn, isMistyped }
       ) : (
         <View>{words}</View>
       )}
-      {rule.options && (
+      {options && (
         <Segments
           label={label}
-          options={optionsAt(rule, rules, table)}
+          options={options}
           value={rules[key]}
+          isGrid={options.length === 4}
           onChange={change}
           style={styles.options}
         />

@@ -38,7 +38,7 @@ export default function TableShapeFields({ form }) {
   const roomFor = (kind, options) => ({
     flexBasis: OPTION_WIDTHS[kind] * options.length * textScale,
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
   });
   const sideNoun = mode === 'teams' ? 'teams' : 'players';
 
