@@ -56,7 +56,7 @@ export default function boardLayout(room, cards, textScale = 1) {
   const width = shape === 'split' ? (inner - space.lg) / 2 : inner;
   const height = heightFor(room, cards.length / across);
 
-  const size = Math.min(width / WORDS_ACROSS[shape], height / (shape === 'split' ? 7 : 11.5));
+  const size = Math.min(width / WORDS_ACROSS[shape], height / (shape === 'split' ? 7 : 11.2));
   const plain = Math.min(WORD_SIZES.most, Math.max(WORD_SIZES.least, size));
   const words = typeOf(Math.max(plain, WORD_SIZES.least * textScale));
   const detail = typeOf(Math.max(plain * (isWide ? 0.68 : 0.8), LEAST_SIZE * textScale));
@@ -101,7 +101,7 @@ export default function boardLayout(room, cards, textScale = 1) {
     barHeight +
     detailLines * detail.lineHeight +
     { stack: bagsHeight + handHeight, split: 0, wide: handHeight }[shape] +
-    4 * ROW_GAP;
+    { stack: 3, split: 1, wide: 3 }[shape] * ROW_GAP;
   const totals = cards.map(({ total }) => total);
   const total = Math.min(
     totalSizeFor(totals, width),

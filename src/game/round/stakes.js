@@ -65,24 +65,32 @@ const countedRowsOf = (side, round) =>
 
 /** The ids of the sides that some fall of this hand's tricks would make the sole winner. */
 export function possibleWinnersOf(game) {
+  const { rules } = game;
+  if (!rules.validateTricks) return [];
   const round = openRoundOf(game);
-  const winnerIds = new Set();
-  if (!game.rules.validateTricks) return winnerIds;
   const sets = setsOf(game);
-  const outcomesAmong = (rowIds) =>
-    [...waysToFall(rowIds, tricksInRound(game, round))].map((tricks) =>
-      outcomeAfter(game, previewRound(game, { ...round, tricks }), sets),
-    );
-  const rowsBySide = sidesOf(game).map((side) => countedRowsOf(side, round));
-  // Most hands cannot end the game, which each side's own counts show for far less work.
-  const mayEnd = ({ totals, status }) =>
-    status === 'finished' ||
-    (hasTarget(game.rules) && Math.max(...Object.values(totals)) >= game.rules.targetScore);
-  const isInReach = (rowIds) => outcomesAmong([...rowIds, 'the other sides']).some(mayEnd);
-  if (isLastRound(game) || rowsBySide.some(isInReach)) {
-    outcomesAmong(rowsBySide.flat())
-      .filter(({ winnerSideIds }) => winnerSideIds.length === 1)
-      .forEach(({ winnerSideIds }) => winnerIds.add(winnerSideIds[0]));
+  const fallsAmong = (rowIds) => waysToFall(rowIds, tricksInRound(game, round));
+  const outcomeOf = (tricks) => outcomeAfter(game, previewRound(game, { ...round, tricks }), sets);
+
+  // A side's own counts bound its total, which rules most sides out for far less work.
+  const sides = sidesOf(game).map((side) => {
+    const rowIds = countedRowsOf(side, round);
+    const outcomes = [...fallsAmong([...rowIds, 'the other sides'])].map(outcomeOf);
+    const totals = outcomes.map((outcome) => outcome.totals[side.id]);
+    const mayEnd = outcomes.some(({ status }) => status === 'finished');
+    return { id: side.id, rowIds, mayEnd, best: Math.max(...totals), worst: Math.min(...totals) };
+  });
+  const mayOneGoOut = (rules.losingScore || rules.setLimit) && sides.some(({ mayEnd }) => mayEnd);
+
+  function canWin(side) {
+    const others = sides.filter((other) => other !== side);
+    const mayFinish = isLastRound(game) || (hasTarget(rules) && side.best >= rules.targetScore);
+    const mayLead = others.every(({ worst }) => side.best > worst);
+    if (!mayOneGoOut && !(mayFinish && mayLead)) return false;
+    for (const tricks of fallsAmong([side, ...others].flatMap(({ rowIds }) => rowIds))) {
+      if (`${outcomeOf(tricks).winnerSideIds}` === side.id) return true;
+    }
+    return false;
   }
-  return winnerIds;
+  return sides.filter(canWin).map(({ id }) => id);
 }

@@ -32,7 +32,7 @@ function handsInPlay(game, round) {
   const possibleWinners = possibleWinnersOf(game);
   const stakeOf = (side) => {
     if (round.renegedSideId === side.id) return { stake: 'Reneged', hasReneged: true };
-    if (!possibleWinners.has(side.id)) return {};
+    if (!possibleWinners.includes(side.id)) return {};
     return { stake: hasBids && winsIfMade(game, side) ? 'Wins if made' : 'Can win this hand' };
   };
   return sidesOf(game).map((side) => ({
