@@ -1,7 +1,7 @@
 /**
  * One choice among a few, side by side. `options` holds `[value, label]` pairs.
  * The choices share the width that they are given. Where none is, say `isSnug`: on a phone, choices
- * that grow would take all the room of their parent.
+ * that grow would take all the room of their parent. With `isGrid` they stand two to a line.
  */
 
 import { View } from 'react-native';
@@ -23,6 +23,8 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.key,
   },
   snug: { paddingHorizontal: space.xs + 2 },
+  grid: { flexWrap: 'wrap' },
+  half: { width: '50%' },
   sharing: { flexGrow: 1, flexShrink: 1 },
   chosen: { backgroundColor: palette.card, boxShadow: `inset 0 0 0 1px ${palette.muted}55` },
   label: { textAlign: 'center' },
@@ -34,11 +36,17 @@ export default function Segments({
   value,
   onChange,
   isSnug = false,
+  isGrid = false,
   style = undefined,
 }) {
   const styles = useStyles();
+  const width = (isGrid && styles.half) || (isSnug ? styles.snug : styles.sharing);
   return (
-    <View accessibilityRole="radiogroup" accessibilityLabel={label} style={[styles.group, style]}>
+    <View
+      accessibilityRole="radiogroup"
+      accessibilityLabel={label}
+      style={[styles.group, isGrid && styles.grid, style]}
+    >
       {options.map(([option, optionLabel]) => (
         <Tappable
           key={option}
@@ -47,11 +55,7 @@ export default function Segments({
           accessibilityLabel={optionLabel}
           aria-checked={option === value}
           onPress={() => onChange(option)}
-          style={[
-            styles.segment,
-            isSnug ? styles.snug : styles.sharing,
-            option === value && styles.chosen,
-          ]}
+          style={[styles.segment, width, option === value && styles.chosen]}
         >
           <AppText
             preset={isSnug ? 'smallLabel' : 'label'}
@@ -75,5 +79,6 @@ Segments.propTypes = {
   value: optionValue.isRequired,
   onChange: PropTypes.func.isRequired,
   isSnug: PropTypes.bool,
+  isGrid: PropTypes.bool,
   style: styleShape,
 };
