@@ -172,7 +172,7 @@ test('a second game asks to end the first, and Cancel keeps both', async () => {
   await press('Start', 'End Game');
   expect(shownTotals()).toEqual(['0', '0']);
   await press('Back', 'History');
-  expect(textOf('history-0')).toMatch(/Ended early.*Ann & Cy71.*Ben & Di50/);
+  expect(textOf('history-0')).toMatch(/Ann & Cy71.*Ben & Di50.*Ended early/);
 });
 
 describe('templates', () => {
