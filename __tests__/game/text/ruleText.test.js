@@ -88,13 +88,10 @@ test.each([
 test.each([
   [{}, 'for double points.'],
   [{ tenBid: 'both' }, 'for double points. A blind bid of 10 or more is doubled only once.'],
-  [
-    FLAT,
-    'for 20 points a trick. If made, a blind bid of 10 or more is worth just the flat 250 points.',
-  ],
+  [FLAT, 'for 20 points a trick. A blind bid of 10 or more wins just the flat 250 points.'],
   [
     { ...FLAT, tenBid: 'both' },
-    'for 20 points a trick. Made or set, a blind bid of 10 or more is worth just the flat 250 points.',
+    'for 20 points a trick. A blind bid of 10 or more wins or loses just the flat 250 points.',
   ],
 ])('with %j, a blind bid is "%s"', (rules, words) => {
   expect(rowOf('Blind bids', { ...rules, blindBid: 'made' }).detail).toBe(
@@ -172,7 +169,7 @@ test('under any rules, every line is true of this table', () => {
         expect(words).not.toMatch(/partner/i);
       if (rules.tenBid !== 'off' && rules.tenBidPoints) expect(words).not.toMatch(/doubl/i);
       if (rules.setCosts === 'nothing')
-        expect(words).not.toMatch(/Take \d+: −|renege: −|or set|lose as much/);
+        expect(words).not.toMatch(/Take \d+: −|renege: −|or set|or loses|each costs/);
     }),
     SEEDED,
   );

@@ -73,7 +73,7 @@ export default [
         label: 'Contract',
         group: 'Scoring',
         value: `${POINTS_PER_BID_TRICK} points a trick`,
-        detail: `Take what you bid, and you win that for each trick bid. Take fewer, and you ${rules.setCosts === 'nothing' ? 'score nothing for it' : 'lose as much'}. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
+        detail: `Make your bid, and each trick bid scores ${POINTS_PER_BID_TRICK}. Fall short, and ${rules.setCosts === 'nothing' ? 'the bid scores nothing' : `each costs ${POINTS_PER_BID_TRICK}`}. Each overtrick is ${rules.overtricksScore ? `${countOf(POINTS_PER_OVERTRICK, 'point')} and ` : ''}a bag.`,
         example: madeAndSetExample(rules, commonBid(rules), { over: 1 }),
       },
     ],

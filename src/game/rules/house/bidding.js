@@ -31,7 +31,7 @@ function blindTenNote(rules) {
   const blindTen = `blind bid of ${TEN_BID} or more`;
   if (!tenBidPoints) return `A ${blindTen} is doubled only once.`;
   const holdsIfSet = tenBid === 'both' && rules.setCosts === 'bid';
-  return `${holdsIfSet ? 'Made or set' : 'If made'}, a ${blindTen} is worth just the flat ${tenBidPoints} points.`;
+  return `A ${blindTen} ${holdsIfSet ? 'wins or loses' : 'wins'} just the flat ${tenBidPoints} points.`;
 }
 
 function deficitSubject({ allowBlindNil, blindBid }) {

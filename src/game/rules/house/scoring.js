@@ -78,7 +78,7 @@ export default [
     numberLabel: 'Flat points',
     unit: 'point',
     applies: ({ tenBid }) => tenBid !== 'off',
-    explain: () => `Bids of ${TEN_BID} or more all score the same.`,
+    explain: () => `Bids of ${TEN_BID} or more all win the same.`,
     example: (rules) => largestDeal(rules) > TEN_BID && madeAndSetExample(rules, TEN_BID + 1),
   },
   {
@@ -89,7 +89,7 @@ export default [
       ['bid', `${POINTS_PER_BID_TRICK} a trick`],
       ['nothing', 'Nothing'],
     ],
-    explain: () => 'A set is falling short of your bid.',
+    explain: () => 'You are set if you fall short of your bid.',
     note: (rules) => allowsNils(rules) && 'A failed nil still loses its points.',
     example: (rules) => madeAndSetExample(rules, commonBid(rules)),
   },
