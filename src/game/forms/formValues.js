@@ -2,7 +2,7 @@
  * A form holds what was typed, as typed. Reading it gives the values to validate.
  */
 
-import { applies, DEFAULT_RULES, RULE_SCHEMAS, RULES } from '../rules';
+import { applies, byKey, DEFAULT_RULES, RULE_SCHEMAS, RULES } from '../rules';
 import { defaultNameAt, seatCount, SIDE_COUNTS, defaultTeamNameAt } from '../seating';
 import readNumber from './typedNumber';
 
@@ -14,10 +14,7 @@ export function readRuleNumber({ isLoss, range }, typed) {
   return isLoss ? Math.abs(number) * Math.sign(range[0]) : number;
 }
 
-const mapTyped = (rules, convert) => ({
-  ...rules,
-  ...Object.fromEntries(TYPED_RULES.map((rule) => [rule.key, convert(rule)])),
-});
+const mapTyped = (rules, convert) => ({ ...rules, ...byKey(TYPED_RULES, convert) });
 
 export const rulesForm = (rules) => ({
   ...mapTyped(rules, ({ key }) => String(rules[key])),

@@ -3,16 +3,13 @@
  */
 
 import * as z from 'zod/mini';
-import { applies, RULES } from '../rules';
+import { applies, byKey, RULES } from '../rules';
 import { wholeNumber } from '../valueSchemas';
 import { totalText } from '../words';
 import { readRuleNumber } from './formValues';
 
 export const HOUSE_RULES = RULES.filter((rule) => rule.isHouse);
 const NUMBERS = HOUSE_RULES.filter((rule) => rule.range);
-
-const byKey = (rules, valueOf) =>
-  Object.fromEntries(rules.map((rule) => [rule.key, valueOf(rule)]));
 
 const NUMBER_SCHEMAS = byKey(NUMBERS, ({ range }) => wholeNumber(...range));
 

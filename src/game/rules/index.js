@@ -9,9 +9,10 @@ import RULES, { GROUPS } from './declarations';
 export * from './ruleQueries';
 export { RULES };
 
-const byKey = (valueOf) => Object.fromEntries(RULES.map((rule) => [rule.key, valueOf(rule)]));
+export const byKey = (rules, valueOf) =>
+  Object.fromEntries(rules.map((rule) => [rule.key, valueOf(rule)]));
 
-export const DEFAULT_RULES = byKey((rule) => rule.initial);
+export const DEFAULT_RULES = byKey(RULES, (rule) => rule.initial);
 
 export const applies = (rule, rules) => rule.applies?.(rules) ?? true;
 
@@ -38,7 +39,7 @@ function schemaOf({ options, range, suggestion, initial }) {
   return suggestion ? z.union([wholeNumber(...range), z.literal(initial)]) : wholeNumber(...range);
 }
 
-export const RULE_SCHEMAS = byKey(schemaOf);
+export const RULE_SCHEMAS = byKey(RULES, schemaOf);
 
 /** `[key, message]` for each pair of rules that cannot work together. */
 const conflictsIn = (rules) =>

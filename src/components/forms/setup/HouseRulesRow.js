@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import LinkRow from '../../../design-system/components/LinkRow';
-import { readRules } from '../../../game/forms/formValues';
+import { readRules, shapeOf } from '../../../game/forms/formValues';
 import { houseRulesInUse, tableOf } from '../../../game/rules';
 import { formShape } from '../../recordShapes';
 
@@ -26,12 +26,12 @@ export default function HouseRulesRow({ form }) {
 
   const open = () => {
     Keyboard.dismiss();
-    const { mode, sideCounts, rules } = form.getValues();
+    const { mode, sideCount } = shapeOf(form.getValues());
     // The examples need numbers, so one that is half typed gives way to its starting value.
     navigation.navigate('HouseRules', {
       formKey,
-      rules: readRules(rules, () => false),
-      table: tableOf(mode, sideCounts[mode]),
+      rules: readRules(form.getValues('rules'), () => false),
+      table: tableOf(mode, sideCount),
     });
   };
   return (
