@@ -15,9 +15,15 @@ export const unfinishedWork = () => sessionStorage.getItem(KEY);
 
 export const forgetUnfinishedWork = () => sessionStorage.removeItem(KEY);
 
-export function guardLongWork(title, work) {
+/** Also for a question between two steps, which no other tab need wait for. Gives its undoing. */
+export function noteLongWork(title) {
   sessionStorage.setItem(KEY, title);
-  return withLock({ mode: 'shared' }, work).finally(forgetUnfinishedWork);
+  return forgetUnfinishedWork;
+}
+
+export function guardLongWork(title, work) {
+  const forget = noteLongWork(title);
+  return withLock({ mode: 'shared' }, work).finally(forget);
 }
 
 /** Resolves once no tab is at long work. `onWait` is called if one is now. */
