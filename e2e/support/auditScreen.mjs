@@ -18,9 +18,20 @@ const VIEWS = [
   { name: 'phone', isAxed: true, viewport: PHONE },
 ];
 
+/** Runs in the page, and ends after three frames in a row that changed nothing. */
+async function comeToRest() {
+  let stillFrames = 0;
+  const observer = new MutationObserver(() => {
+    stillFrames = 0;
+  });
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  for (; stillFrames < 3; stillFrames += 1) await new Promise(requestAnimationFrame);
+  observer.disconnect();
+}
+
 async function showIn(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(60);
+  await page.evaluate(comeToRest);
 }
 
 async function keepScreenshots(page, name) {
@@ -41,17 +52,17 @@ async function axeProblems(page, options) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 160)}`);
 }
 
-export default async function auditScreen(page, screen) {
+/** A screen that `isRepeat` was audited at another table, so axe-core sees it in one size only. */
+export default async function auditScreen(page, screen, { isRepeat = false } = {}) {
   const problems = [];
   const report = (where, found) =>
     problems.push(...found.map((problem) => `${screen}, ${where}: ${problem}`));
-  await page.waitForTimeout(200);
   for (const { name, viewport, isAxed } of VIEWS) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(60);
+    await page.evaluate(comeToRest);
     report(name, await page.evaluate(layoutProblems));
     await keepScreenshots(page, `${screen}-${name}`);
-    if (isAxed) report(name, await axeProblems(page));
+    if (isRepeat ? viewport === PHONE : isAxed) report(name, await axeProblems(page));
   }
   await showIn(page, 'dark');
   report('dark', await axeProblems(page, { runOnly: ['color-contrast'] }));
