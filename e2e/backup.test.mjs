@@ -5,44 +5,9 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import auditScreen from './support/auditScreen.mjs';
-import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import { backUp, choose, dismiss, restore, SAMPLE, sampleWithGames } from './support/backups.mjs';
+import { games, holding, pastGames, phoneTest } from './support/phoneTest.mjs';
 import writtenToday, { undated } from './support/writtenToday.mjs';
-
-const SAMPLE = await readFile('__tests__/fixtures/backup-2.json', 'utf8');
-
-async function choose(me, item) {
-  await me.tap('history-menu');
-  await me.press(item);
-}
-
-async function restore(me, text) {
-  const [chooser] = await Promise.all([me.page.waitForEvent('filechooser'), choose(me, 'Restore')]);
-  await chooser.setFiles({
-    name: 'copy (1).txt',
-    mimeType: 'text/plain',
-    buffer: Buffer.from(text),
-  });
-}
-
-async function backUp(me) {
-  const [download] = await Promise.all([me.page.waitForEvent('download'), choose(me, 'Back up')]);
-  assert.match(download.suggestedFilename(), /^spades-score-[\d-]+\.json$/);
-  return readFile(await download.path(), 'utf8');
-}
-
-async function dismiss(me, words) {
-  await me.sees(words);
-  await me.answer('Done');
-}
-
-function sampleWithGames(count) {
-  const file = JSON.parse(SAMPLE);
-  const copies = Array.from({ length: count }, (_, index) => ({
-    ...file.games[0],
-    id: `copy-${index}`,
-  }));
-  return JSON.stringify({ ...file, games: copies });
-}
 
 phoneTest(
   'the sample that the phones also open is restored once, and written back the same',
@@ -141,6 +106,22 @@ phoneTest(
   },
 );
 
+phoneTest(
+  'a backup that waits for the share sheet counts only once it has gone',
+  holding(games.newGame(), ...pastGames(10)),
+  async (me) => {
+    await backUpWithShareSheet(me, 'AbortError');
+    await me.press('Share');
+    await me.answer('Cancel');
+    await me.sees('10 games are not in a backup');
+    assert.deepEqual(await auditScreen(me.page, 'backup-reminder'), []);
+    await me.tap('back-up-now');
+    await me.press('Share');
+    await dismiss(me, 'Backup shared');
+    assert.equal(await me.byId('back-up-now').count(), 0);
+  },
+);
+
 phoneTest('the browser’s Back cancels a restore', {}, async (me) => {
   await me.openTab('History');
   await me.page.evaluate(() => {
@@ -212,7 +193,7 @@ phoneTest(
       return [...history, await me.read('records-list')];
     }
     const before = await shown();
-    assert.match(await me.read('record-0'), /^Ben\s+2 of 3\s+67%/);
+    assert.match(await me.read('record-0'), /^1=\s+Ben\s+2 of 3\s+67%/);
     const file = await backUp(me);
 
     await me.page.evaluate(() => localStorage.clear());

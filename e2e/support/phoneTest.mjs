@@ -31,3 +31,8 @@ export function phoneTest(name, options, run) {
 }
 
 export const holding = (...stored) => ({ stored: games.storedWith(stored) });
+
+export const pastGames = (count) =>
+  Array.from({ length: count }, () =>
+    games.play(games.newGame({ targetScore: 100 }), games.BIG_HAND),
+  );
