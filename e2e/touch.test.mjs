@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import { SMALL_PHONE } from './support/browser.mjs';
-import { games, holding, phoneTest } from './support/phoneTest.mjs';
+import { games, holding, pastGames, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
 
-const { BIG_HAND, PLAIN_HAND, newGame, play, setupOf, times } = games;
+const { PLAIN_HAND, newGame, play, setupOf, times } = games;
 const { createGame } = await importSource('src/game/moves/lifecycle.js');
-
-const wonGames = (count) =>
-  Array.from({ length: count }, () => play(newGame({ targetScore: 100 }), BIG_HAND));
 
 const seatNames = (me) =>
   me.page
@@ -95,7 +92,7 @@ phoneTest(
 
 phoneTest(
   'a swipe offers Delete, and does not open the game',
-  holding(...wonGames(2)),
+  holding(...pastGames(2)),
   async (me) => {
     await me.openTab('History');
     await me.drag('history-0', { dx: -150 });
@@ -117,7 +114,7 @@ phoneTest(
 
 phoneTest(
   'a full swipe straight after a short one shows Delete',
-  holding(...wonGames(1)),
+  holding(...pastGames(1)),
   async (me) => {
     await me.openTab('History');
     await me.tap('tab-history');
@@ -141,7 +138,7 @@ phoneTest(
 
 phoneTest(
   'History scrolls by touch through every page, and draws only a part',
-  holding(...wonGames(50)),
+  holding(...pastGames(50)),
   async (me) => {
     await me.openTab('History');
     for (let flicks = 0; flicks < 60 && (await me.byId('history-49').count()) === 0; flicks += 1) {
@@ -195,7 +192,12 @@ phoneTest(
   async (me) => {
     await me.tap('round-1');
     await me.answer('Correct round');
-    for (const side of [0, 1, 2]) await assertAboveDock(me, `change-${side}`, 'save-correction');
+    await me.fillRows([4, 5]);
+    // Each team bid 4, and a bag moves from the first to the second.
+    for (const [side, change] of [/41\s→\s40/, /40\s→\s41/, /40\s→\s40/].entries()) {
+      await assertAboveDock(me, `stake-${side}`, 'save-correction');
+      assert.match(await me.read(`stake-${side}`), change);
+    }
   },
 );
 

@@ -93,8 +93,8 @@ phoneTest('a table with team bids and four house rules plays to Game Over', {}, 
   await me.start({
     houseRules: [
       ['minimumBid', '4'],
-      ['tenBid', 'Double if made'],
-      ['firstHandBidsItself', 'On'],
+      ['tenBid', 'If made'],
+      ['firstHandBidsItself'],
       ['setLimit', '2'],
     ],
   });

@@ -54,16 +54,19 @@ export default function scorekeeper(page) {
       assert.deepEqual(await shown(), wanted);
     },
 
+    /** With no `option`, the rule is a switch. */
+    setHouseRule: (key, option) =>
+      option
+        ? byId(`rule-${key}`).getByRole('radio', { name: option, exact: true }).tap()
+        : me.tap(`switch-${key}`),
+
     async start({ choices = [], switches = [], fields = {}, houseRules = [] } = {}) {
       await me.press('New Game');
       for (const choice of choices) await me.choose(choice);
       for (const rule of switches) await me.tap(`rule-${rule}`);
       for (const [testId, value] of Object.entries(fields)) await byId(testId).fill(value);
       if (houseRules.length > 0) await me.press('House rules');
-      for (const [key, option] of houseRules) {
-        await me.tap(`rule-${key}`);
-        await me.pick(option);
-      }
+      for (const rule of houseRules) await me.setHouseRule(...rule);
       if (houseRules.length > 0) await me.press('Back');
       await me.press('Start');
       await byId('game-menu').waitFor();
