@@ -96,6 +96,18 @@ describe('in setup', () => {
     ]);
   });
 
+  test('a switch shows whether its rule is on, and a tap on its words turns it', async () => {
+    await press('House rules');
+    const switches = () => ['switch-firstHandBidsItself', 'switch-losingScore'].map(valueOf);
+    expect(switches()).toEqual([false, false]);
+    for (const isOn of [true, false]) {
+      for (const label of ['First hand bids itself', 'Losing score'])
+        fireEvent.press(screen.getByText(label));
+      await settle();
+      expect(switches()).toEqual([isOn, isOn]);
+    }
+  });
+
   test('a number keeps what was typed while it is off, and counts only while it is on', async () => {
     await press('House rules');
     await turn('roundLimit', true);
