@@ -2,11 +2,12 @@
  * Restore's dialogs in turn: the work, any question of two copies, the rest of it, and the report.
  */
 
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import PropTypes from 'prop-types';
 import ProgressDialog from '../../components/dialogs/ProgressDialog';
 import ReportDialog from '../../components/dialogs/ReportDialog';
 import { restoreReport } from '../../game/text/backupText';
+import { noteLongWork } from '../../services/longWork';
 import restore from '../../store/backup/restore';
 import { useStoreApi } from '../../store/StoreContext';
 import CopyChoices from './CopyChoices';
@@ -25,6 +26,8 @@ export default function RestoreJob({ file, onClosed }) {
     if (added.length > 0) await markBackedUp(added);
     return result;
   };
+
+  useEffect(() => (conflicts ? noteLongWork('Restoring') : undefined), [conflicts]);
 
   if (step) return <ProgressDialog title="Restoring" run={run} onResult={setStage} />;
   if (conflicts) {
