@@ -57,7 +57,7 @@ test('an older game is resumed once the one in progress is ended, and keeps its 
   await press('Back');
   await openPastMenu(1);
   await press('Resume');
-  expect(textOf('ending-totals')).toBe('Ann & Cy 29, Ben & Di 20');
+  expect(textOf('ending-totals')).toBe('Ann & Cy29Ben & Di20');
   await press('Cancel');
   expect(device.writtenKeys()).toEqual([]);
   await press('Past game menu', 'Resume', 'End Game');

@@ -37,7 +37,7 @@ test('a hand that was counted but not finalized is named, and no side starts cho
   await launchWith(withTricks(underWay, [0, 6, 1, 6]));
   await openMenuItem('End Game');
   const said = 'Round 2 is not scored, because it has not been finalized.';
-  expect([textOf('ending-totals'), isShown(said)]).toEqual(['Ann & Cy 71, Ben & Di 50', true]);
+  expect([textOf('ending-totals'), isShown(said)]).toEqual(['Ann & Cy71Ben & Di50', true]);
   await press('Pick a winner');
   expect([chosen(), isShown(said)]).toEqual([[false, false, false], true]);
 });

@@ -4,13 +4,14 @@
  */
 
 import { useState } from 'react';
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import ConfirmDialog from '../../design-system/components/ConfirmDialog';
 import { finishGame } from '../../game/moves/lifecycle';
 import { unscoredRoundText } from '../../game/text/consequenceText';
-import { totalsText } from '../../game/text/gameText';
 import { useStoreApi } from '../../store/StoreContext';
+import TotalsList from '../scoreboard/TotalsList';
 import WinnerSheet from './WinnerSheet';
 
 export default function EndGameDialog({ title, onConfirm, onFinished = onConfirm, onClosed }) {
@@ -34,10 +35,10 @@ export default function EndGameDialog({ title, onConfirm, onFinished = onConfirm
       onConfirm={onConfirm}
       onClosed={stage === 'chosen' ? () => setStage('picking') : onClosed}
     >
-      <AppText testID="ending-totals" preset="strong">
-        {totalsText(game)}
-      </AppText>
-      {unscored !== '' && <AppText testID="unscored-round">{unscored}</AppText>}
+      {unscored !== '' && <AppText preset="strong">{unscored}</AppText>}
+      <View testID="ending-totals">
+        <TotalsList game={game} />
+      </View>
     </ConfirmDialog>
   );
 }
