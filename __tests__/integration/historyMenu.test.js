@@ -126,10 +126,10 @@ test.each([
   await tap('tab-history');
   willPick(fileOf(renamed(games), renamed(templates)));
   await choose('Restore');
-  expect([isShown('Two copies of a template (1 of 31)'), textOf('copy-backup')]).toEqual([
-    true,
-    expect.stringContaining('Anne & Cy'),
-  ]);
+  expect([
+    isShown('Two copies of a template') && isShown(/^1 of 31\. It was made/),
+    textOf('copy-backup'),
+  ]).toEqual([true, expect.stringContaining('Anne & Cy')]);
   await press('Keep mine', answer);
   await settle();
   expect(textOf('work-report')).toBe(`Added: nothing${report}`);

@@ -9,7 +9,9 @@ import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
 import PushButton from '../../design-system/components/PushButton';
+import { useRoom } from '../../design-system/room';
 import { space, wrapping } from '../../design-system/tokens';
+import useTextScale from '../../design-system/useTextScale';
 import { isGame } from '../../game/stored/copies';
 import { differenceText, originText } from '../../game/text/copyText';
 import CopyPanel from './CopyPanel';
@@ -27,8 +29,10 @@ const styles = StyleSheet.create({
 
 export default function CopyChoices({ conflicts, onChosen }) {
   const [{ at, chosen, isOver }, setAnswers] = useState({ at: 0, chosen: [], isOver: false });
+  const { isSideways } = useRoom();
+  const isCramped = useTextScale() > 1 || isSideways;
   const { mine, theirs } = conflicts[at];
-  const place = conflicts.length > 1 ? ` (${at + 1} of ${conflicts.length})` : '';
+  const place = conflicts.length > 1 ? `${at + 1} of ${conflicts.length}. ` : '';
   const leftCount = conflicts.length - at;
 
   const answer = (usesBackup, count, close) => {
@@ -42,10 +46,27 @@ export default function CopyChoices({ conflicts, onChosen }) {
     if (isLast) close();
   };
 
+  const buttons = (close, count) => (
+    <View style={styles.buttons}>
+      {ANSWERS.map(([label, usesBackup]) => (
+        <PushButton
+          key={label}
+          label={count > 1 ? `${label} for all` : label}
+          hint={count > 1 ? `Answers the ${count} that are left` : undefined}
+          kind={count > 1 ? 'link' : 'outline'}
+          onPress={() => answer(usesBackup, count, close)}
+          style={styles.button}
+        />
+      ))}
+    </View>
+  );
+  const forAll = (close) => leftCount > 1 && buttons(close, leftCount);
+
+  // In a sheet, the buttons stay where they are from one question to the next.
   return (
     <Overlay
-      kind="dialog"
-      title={`Two copies of a ${isGame(mine) ? 'game' : 'template'}${place}`}
+      kind="sheet"
+      title={`Two copies of a ${isGame(mine) ? 'game' : 'template'}`}
       holdsInput
       onClosed={() => onChosen(chosen)}
     >
@@ -56,36 +77,14 @@ export default function CopyChoices({ conflicts, onChosen }) {
               {differenceText(mine, theirs)}
             </AppText>
             <AppText preset="detail" tone="muted">
-              {`${originText(mine)} Only one copy can stay.`}
+              {`${place}${originText(mine)} Only one copy can stay.`}
             </AppText>
             <CopyPanel testID="copy-mine" title="Mine, on this device" copy={mine} other={theirs} />
             <CopyPanel testID="copy-backup" title="In the backup" copy={theirs} other={mine} />
+            {isCramped && forAll(close)}
           </ScrollView>
-          <View style={styles.buttons}>
-            {ANSWERS.map(([label, usesBackup]) => (
-              <PushButton
-                key={label}
-                label={label}
-                kind="outline"
-                onPress={() => answer(usesBackup, 1, close)}
-                style={styles.button}
-              />
-            ))}
-          </View>
-          {leftCount > 1 && (
-            <View style={styles.buttons}>
-              {ANSWERS.map(([label, usesBackup]) => (
-                <PushButton
-                  key={label}
-                  label={`${label} for all`}
-                  hint={`Answers the ${leftCount} that are left`}
-                  kind="link"
-                  onPress={() => answer(usesBackup, leftCount, close)}
-                  style={styles.button}
-                />
-              ))}
-            </View>
-          )}
+          {!isCramped && forAll(close)}
+          {buttons(close, 1)}
         </>
       )}
     </Overlay>
