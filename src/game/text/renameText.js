@@ -11,7 +11,7 @@ import { totalsText } from './gameText';
 const bothOf = ({ from, to }) => `${inlineName(from)} and ${inlineName(to)}`;
 
 export const combineQuestion = (plan) => ({
-  title: `Combine ${bothOf(plan)}?`,
+  title: 'Combine two players?',
   message: `${inlineName(plan.to)} is a player already. ${inlineName(plan.from)} becomes ${inlineName(plan.to)} in ${countOf(plan.ids.games.length, 'game')}, and they count as one from then on. This cannot be undone.`,
   confirmLabel: 'Combine',
 });
