@@ -15,8 +15,8 @@ import ErrorLine from './ErrorLine';
 const styles = StyleSheet.create({
   line: { ...inRow, minHeight: TOUCH_SIZE, gap: space.sm },
   grow: { flex: 1 },
-  captions: { flexDirection: 'row', gap: space.sm, paddingTop: space.xs },
-  caption: { flex: 1, textAlign: 'center' },
+  captions: { flexDirection: 'row', paddingTop: space.xs },
+  caption: { flex: 1, paddingHorizontal: space.sm, textAlign: 'center' },
   label: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
 });
 
