@@ -56,7 +56,7 @@ test.each([
     [4, 2, 4, 3],
     ['−60', '60'],
     [0, 0],
-    'Reneged: lost 3 of 8 tricks0Set: took 5 of 6−60',
+    'Reneged: lost 3 of 8 tricks0Set: counted 5 of 6−60',
   ],
   [
     'lose',
@@ -64,7 +64,7 @@ test.each([
     [2, 4, 3, 4],
     ['−60', '62'],
     [0, 2],
-    'Reneged: lost 3 of 5 tricks0Set: took 2 of 6−60',
+    'Reneged: lost 3 of 5 tricks0Set: counted 2 of 6−60',
   ],
   [
     'tricks',
@@ -99,9 +99,16 @@ test.each([
   },
 );
 
+test('a side that is given tricks, and is still set, has them counted', async () => {
+  await launchWith(play(newGame({ renege: 'tricks' }), [[4, 6], [11, 2], 0]));
+  await tap('round-1');
+  expect(textOf('breakdown-1')).toContain('took 23 tricks from the renege0Set: counted 5 of 6−60');
+});
+
 test('a correction takes a renege back, and so does Clear', async () => {
   await launchWith(withBids(play(newGame({ renege: 'tricks' }), [[6, 6], [8, 5], 0]), [6, 6]));
-  expect(textOf('round-1')).toContain('Bid 6, took 6, 1 of them by the renege');
+  expect(textOf('round-1')).toContain('Reneged, set: bid 6, took 8, lost 3');
+  expect(textOf('round-1')).toContain('Bid 6, took 5, 1 trick from the renege');
   await tap('round-1');
   await press('Correct round', 'Renege', 'Nobody', 'Save correction');
   expect(shownTotals()).toEqual(['62', '−60']);

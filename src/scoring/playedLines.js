@@ -18,7 +18,8 @@ function raisingOf(bids, made, rules) {
   return isTenBid ? 'tenBid' : undefined;
 }
 
-function contractLine(bids, taken, made, rules) {
+/** The tricks `counted` differ from those `taken` only after a renege. */
+function contractLine(bids, { taken, counted, made }, rules) {
   const contract = contractOf(bids);
   const isFree = !made && rules.setCosts === 'nothing';
   const raisedBy = isFree ? undefined : raisingOf(bids, made, rules);
@@ -32,6 +33,7 @@ function contractLine(bids, taken, made, rules) {
     type: 'contract',
     contract,
     taken,
+    counted,
     made,
     isBlind: bids.some(isBlind),
     raisedBy,
@@ -94,7 +96,7 @@ export default function playedLines(side, round) {
   const made = over >= 0 && !isForfeit;
   return [
     renege && { ...renege, points: 0, bags: 0 },
-    !bids.every(isNil) && contractLine(bids, counted, made, rules),
+    !bids.every(isNil) && contractLine(bids, { taken, counted, made }, rules),
     made && over > 0 && { type: 'overtricks', points: overtrickPoints(over, rules), bags: over },
     ...bids.filter(isNil).flatMap((bid) => nilLines(bid, round, isForfeit)),
   ].filter(Boolean);

@@ -28,9 +28,13 @@ const nilOutcome = ({ kind, made }) => `${BID_LABELS[kind]} ${made ? 'made' : 'f
 
 const linesOfType = (result, type) => result.lines.filter((line) => line.type === type);
 
-// A side that reneged can be set though it took enough.
-const setText = ({ taken, contract }) =>
-  taken < contract ? `Set: took ${taken} of ${contract}` : `Set: bid ${contract}`;
+function setText({ taken, counted, contract }) {
+  // A side that reneged can be set though it took enough.
+  if (counted >= contract) return `Set: bid ${contract}`;
+  return `Set: ${counted === taken ? 'took' : 'counted'} ${counted} of ${contract}`;
+}
+
+const gainText = ({ gained }) => `${countOf(gained, 'trick')} from the renege`;
 
 export function lineText(players, line) {
   switch (line.type) {
@@ -51,7 +55,7 @@ export function lineText(players, line) {
         ': ',
       );
     case 'renegeGain':
-      return `${countOf(line.gained, 'trick')} from the renege`;
+      return gainText(line);
     case 'firstHand':
       return `First hand: ${countOf(line.taken, 'trick')}`;
     case 'adjustment':
@@ -85,7 +89,8 @@ export const resultSummary = (result) =>
       [
         ...upsetsOf(result),
         ...linesOfType(result, 'contract').map(contractSummary),
-        ...linesOfType(result, 'renegeGain').map(({ gained }) => `${gained} of them by the renege`),
+        ...linesOfType(result, 'renegeGain').map(gainText),
+        ...linesOfType(result, 'renege').map(({ lost }) => lost > 0 && `lost\u00A0${lost}`),
         ...linesOfType(result, 'firstHand').map(({ taken }) => `took\u00A0${taken}`),
         ...linesOfType(result, 'adjustment').map(({ bags }) => bags !== 0 && bagsAddedText(result)),
       ],
