@@ -5,11 +5,11 @@
 import PropTypes from 'prop-types';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import ScrollBody from '../../design-system/components/ScrollBody';
+import BarePage from './BarePage';
 
 export default function CrashScreen({ resetErrorBoundary }) {
   return (
-    <ScrollBody>
+    <BarePage>
       <Notice
         icon="warning"
         title="Something went wrong"
@@ -17,7 +17,7 @@ export default function CrashScreen({ resetErrorBoundary }) {
       >
         <PushButton label="Back to Games" onPress={resetErrorBoundary} />
       </Notice>
-    </ScrollBody>
+    </BarePage>
   );
 }
 

@@ -7,9 +7,9 @@ import { useState } from 'react';
 import PropTypes from 'prop-types';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import ScrollBody from '../../design-system/components/ScrollBody';
 import { canReachSite, reloadPage } from '../../services/browserPage';
 import { useAppState } from '../../store/StoreContext';
+import BarePage from './BarePage';
 
 const NOT_ARRIVED = 'The connection may have dropped, or the site may have been updated.';
 const TRYING = 'Looking for the site…';
@@ -30,7 +30,7 @@ export default function NotLoadedScreen({ resetErrorBoundary }) {
   };
 
   return (
-    <ScrollBody>
+    <BarePage>
       <Notice
         icon="warning"
         title="Part of the app did not load"
@@ -49,7 +49,7 @@ export default function NotLoadedScreen({ resetErrorBoundary }) {
           onPress={resetErrorBoundary}
         />
       </Notice>
-    </ScrollBody>
+    </BarePage>
   );
 }
 

@@ -6,13 +6,13 @@ import { useState } from 'react';
 import PropTypes from 'prop-types';
 import Notice from '../../design-system/components/Notice';
 import PushButton from '../../design-system/components/PushButton';
-import ScrollBody from '../../design-system/components/ScrollBody';
+import BarePage from './BarePage';
 
 export default function StorageProblemScreen({ problem, load }) {
   const [hasFailedAgain, setHasFailedAgain] = useState(false);
   const retry = () => load().then(() => setHasFailedAgain(true));
   return (
-    <ScrollBody>
+    <BarePage>
       {problem === 'newer' ? (
         <Notice
           icon="arrow-up-circle"
@@ -39,7 +39,7 @@ export default function StorageProblemScreen({ problem, load }) {
           )}
         </Notice>
       )}
-    </ScrollBody>
+    </BarePage>
   );
 }
 
