@@ -162,21 +162,33 @@ const EVEN_HAND = [
   [4, 3, 3, 3],
 ];
 
-for (const shape of ['2 teams', '4 players']) {
-  const longGame = play(newGame({ targetScore: 1000 }, shape), ...times(11, EVEN_HAND));
-  phoneTest(
-    `the newest round is in view on a small phone, with ${shape}`,
-    { ...holding(longGame), ...SMALL },
-    async (me) => {
-      await assertAboveDock(me, 'round-11', 'dealer');
-      await me.bid(EVEN_HAND[0]);
-      await assertAboveDock(me, 'round-11', 'dealer');
-      await me.count(EVEN_HAND[1]);
-      await me.press('Finalize');
-      await assertAboveDock(me, 'round-12', 'toast');
-    },
-  );
-}
+const longGame = (shape) => play(newGame({ targetScore: 1000 }, shape), ...times(11, EVEN_HAND));
+
+phoneTest(
+  'the newest round is in view on a small phone',
+  { ...holding(longGame('2 teams')), ...SMALL },
+  async (me) => {
+    await assertAboveDock(me, 'round-11', 'dealer');
+    await me.bid(EVEN_HAND[0]);
+    await assertAboveDock(me, 'round-11', 'dealer');
+    await me.count(EVEN_HAND[1]);
+    await me.press('Finalize');
+    await assertAboveDock(me, 'round-12', 'toast');
+  },
+);
+
+phoneTest(
+  'with four cards on a small phone, each one’s result and contract are in view',
+  { ...holding(longGame('4 players')), ...SMALL },
+  async (me) => {
+    await assertAboveDock(me, 'last-3', 'dealer');
+    await me.bid(EVEN_HAND[0]);
+    await assertAboveDock(me, 'contract-3', 'dealer');
+    await me.count(EVEN_HAND[1]);
+    await me.press('Finalize');
+    await assertAboveDock(me, 'last-3', 'toast');
+  },
+);
 
 phoneTest(
   'a correction’s totals stay above its buttons, with three teams',
