@@ -20,12 +20,13 @@ export default function layoutProblems() {
     }));
 
   const isCut = ({ element, box }) => {
-    const parent = element.parentElement.getBoundingClientRect();
+    const parent = (element.ownerSVGElement ?? element.parentElement).getBoundingClientRect();
     return (
       box.left < Math.max(0, parent.left) - 1 ||
       box.right > Math.min(window.innerWidth, parent.right) + 1 ||
       box.bottom > parent.bottom + 1 ||
-      (element.scrollWidth > element.clientWidth + 1 &&
+      (element instanceof HTMLElement &&
+        element.scrollWidth > element.clientWidth + 1 &&
         getComputedStyle(element).textOverflow !== 'ellipsis')
     );
   };
