@@ -38,7 +38,8 @@ export default function PagedRecordList({
       data={items}
       renderItem={renderItem}
       initialNumToRender={FIRST_ROWS}
-      windowSize={5}
+      maxToRenderPerBatch={FIRST_ROWS}
+      windowSize={3}
       onEndReached={() => hasMore && readMore()}
       onEndReachedThreshold={1}
       contentContainerStyle={[styles.column, contentStyle]}

@@ -71,6 +71,7 @@ export default function RoundTable({ game, onOpen }) {
                 names={namesOfSide(game, side).names}
                 preset="label"
                 tone={sideTone(index)}
+                allowFontScaling={sides.length === 2}
               />
             </View>
           ))}

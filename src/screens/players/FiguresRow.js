@@ -8,6 +8,7 @@ import PairedNames from '../../components/scoreboard/PairedNames';
 import AppText from '../../design-system/components/AppText';
 import Glyph from '../../design-system/components/Glyph';
 import Tappable from '../../design-system/components/Tappable';
+import useTextScale from '../../design-system/useTextScale';
 import { figureCells, figuresSummary } from '../../game/text/figuresText';
 import { CHEVRON_SIZE, figuresShape, useFiguresTableStyles, widthsShape } from './figuresTable';
 import RankMark from './RankMark';
@@ -15,6 +16,8 @@ import RankMark from './RankMark';
 export default function FiguresRow({ figures, widths, isLast, testID, onOpen = undefined }) {
   const styles = useFiguresTableStyles();
   const { won, rate, streak } = figureCells(figures);
+  // Large text leaves too little of a line for two names.
+  const nameLines = useTextScale() > 1 ? figures.names.map((name) => [name]) : [figures.names];
   const row = {
     testID,
     accessibilityLabel: figuresSummary(figures),
@@ -24,7 +27,9 @@ export default function FiguresRow({ figures, widths, isLast, testID, onOpen = u
     <View style={[styles.row, styles.body]}>
       {widths.rank.width > 0 && <RankMark figures={figures} style={widths.rank} />}
       <View style={styles.name}>
-        <PairedNames names={figures.names} preset="label" />
+        {nameLines.map((names) => (
+          <PairedNames key={names[0]} names={names} preset="label" />
+        ))}
       </View>
       <AppText preset="detail" style={[styles.figure, widths.won]}>
         {won}

@@ -50,9 +50,9 @@ export const useFiguresTableStyles = themedStyles((palette) => ({
     borderBottomLeftRadius: RADIUS,
     borderBottomRightRadius: RADIUS,
   },
-  row: { ...inRow, gap: space.sm, paddingVertical: space.sm },
+  row: { ...inRow, gap: space.xs + 2, paddingVertical: space.sm },
   body: { minHeight: TOUCH_SIZE + 1, borderTopWidth: 1, borderColor: palette.line },
   name: { flex: 1 },
   figure: { textAlign: 'right' },
-  chevron: { width: CHEVRON_SIZE, marginLeft: -space.xs - 1 },
+  chevron: { width: CHEVRON_SIZE, marginLeft: -space.xs + 1 },
 }));
