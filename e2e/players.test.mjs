@@ -19,9 +19,9 @@ const LONG_NAMES = [
   'דנה כהן',
 ];
 const TABLE = ['Ann', 'Ben', 'Cy', 'Di'];
-const WON = gameOf(TABLE, [A_WINS]);
+const WON = gameOf(TABLE, [A_WINS], new Date(2026, 2, 14, 20).toISOString());
 const MESSAGE =
-  'Spades: Ann & Cy win\nAnn & Cy: 120\nBen & Di: 10\nAfter 1 round · Reached 100 points\n\nAfter round 1: Ann & Cy 120, Ben & Di 10';
+  'Spades: Ann & Cy win\nAnn & Cy: 120\nBen & Di: 10\nAfter 1 round · Reached 100 points\nSaturday, Mar 14, 2026';
 
 async function openPlayers(me) {
   await me.openTab('History');
@@ -160,7 +160,7 @@ phoneTest(
       await me.byId('records-list').evaluate((list) => list.scrollBy(0, 1500));
       await me.page.waitForTimeout(80);
     }
-    assert.match(await me.read('partnership-149'), /^Ben 9 & Di 9\s+0 of 1\s+0%$/);
+    assert.match(await me.read('partnership-149'), /^76=\s+Ben 9 & Di 9\s+0 of 1\s+0%\s+Lost 1$/);
     assert.deepEqual(await other.evaluate(() => window.isSamePage), true);
   },
 );
