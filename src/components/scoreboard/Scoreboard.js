@@ -16,9 +16,10 @@ const styles = StyleSheet.create({
 });
 
 export default function Scoreboard({ game }) {
-  const cards = sideCardsOf(game);
+  const room = useRoom();
   const textScale = Math.max(1, Math.min(useTextScale(), MAX_FONT_SCALE.tight));
-  const layout = boardLayout(useRoom(), cards, textScale);
+  const cards = sideCardsOf(game);
+  const layout = boardLayout(room, cards, textScale);
   return (
     <View style={styles.cards}>
       {cards.map((card, index) => (

@@ -69,26 +69,32 @@ export function possibleWinnersOf(game) {
   if (!rules.validateTricks) return [];
   const round = openRoundOf(game);
   const sets = setsOf(game);
-  const fallsAmong = (rowIds) => waysToFall(rowIds, tricksInRound(game, round));
   const outcomeOf = (tricks) => outcomeAfter(game, previewRound(game, { ...round, tricks }), sets);
 
-  // A side's own counts bound its total, which rules most sides out for far less work.
+  // A side's total follows from its own counts, which rule most falls out for far less work.
   const sides = sidesOf(game).map((side) => {
     const rowIds = countedRowsOf(side, round);
-    const outcomes = [...fallsAmong([...rowIds, 'the other sides'])].map(outcomeOf);
-    const totals = outcomes.map((outcome) => outcome.totals[side.id]);
-    const mayEnd = outcomes.some(({ status }) => status === 'finished');
-    return { id: side.id, rowIds, mayEnd, best: Math.max(...totals), worst: Math.min(...totals) };
+    const shares = [...waysToFall([...rowIds, 'left'], tricksInRound(game, round))].map(
+      ({ left, ...tricks }) => ({ left, tricks, ...outcomeOf(tricks) }),
+    );
+    const worst = Math.min(...shares.map(({ totals }) => totals[side.id]));
+    return { id: side.id, rowIds, shares, worst };
   });
-  const mayOneGoOut = (rules.losingScore || rules.setLimit) && sides.some(({ mayEnd }) => mayEnd);
+  const mayOneGoOut =
+    (rules.losingScore || rules.setLimit) &&
+    sides.some(({ shares }) => shares.some(({ status }) => status === 'finished'));
 
-  function canWin(side) {
-    const others = sides.filter((other) => other !== side);
-    const mayFinish = isLastRound(game) || (hasTarget(rules) && side.best >= rules.targetScore);
-    const mayLead = others.every(({ worst }) => side.best > worst);
-    if (!mayOneGoOut && !(mayFinish && mayLead)) return false;
-    for (const tricks of fallsAmong([side, ...others].flatMap(({ rowIds }) => rowIds))) {
-      if (`${outcomeOf(tricks).winnerSideIds}` === side.id) return true;
+  function canWin({ id, shares }) {
+    const others = sides.filter((other) => other.id !== id);
+    const isEnough = (total) =>
+      (isLastRound(game) || (hasTarget(rules) && total >= rules.targetScore)) &&
+      others.every(({ worst }) => total > worst);
+    const otherRowIds = others.flatMap(({ rowIds }) => rowIds);
+    for (const { left, tricks, totals } of shares) {
+      const falls = mayOneGoOut || isEnough(totals[id]) ? waysToFall(otherRowIds, left) : [];
+      for (const rest of falls) {
+        if (`${outcomeOf({ ...tricks, ...rest }).winnerSideIds}` === id) return true;
+      }
     }
     return false;
   }
