@@ -106,3 +106,11 @@ test('a full device still backs up, with no error', async () => {
   await backUpFromLine();
   expect([isShown('Backup saved'), isShown('Not saved'), line()]).toEqual([true, false, null]);
 });
+
+test('History’s menu cannot start a second job while a backup waits', async () => {
+  const device = await historyOf(pastGames(30));
+  device.beforeCall = () => new Promise(() => {});
+  await press('History menu');
+  await tap('menu-0');
+  expect(screen.getByTestId('history-menu', { includeHiddenElements: true })).toBeDisabled();
+});
