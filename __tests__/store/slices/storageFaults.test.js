@@ -327,8 +327,10 @@ test('with more history than one Android value can hold, a launch reads one game
   const device = memoryDevice(storedWith([active, ...many]));
   const gamesRead = () => device.readKeys().filter((key) => key.startsWith('games/'));
   const app = await launchStore(device);
+  const entries = app.storage.games.entries();
   app.setTricks(active.players[0].id, 1);
   await settled();
+  expect(app.storage.games.entries() === entries).toBe(true);
   expect(gamesRead()).toEqual([`games/${active.id}`]);
   expect(device.writtenKeys()).toEqual([`games/${active.id}`]);
 
