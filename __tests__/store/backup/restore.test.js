@@ -324,3 +324,16 @@ test('older and newer games come to stand in order among the device’s, also af
     ).toEqual([]);
   }
 });
+
+test('a new record costs one write and no read, and one that is there one read', async () => {
+  const games = pastGames(40);
+  const phone = await phoneWith(games.slice(0, 30));
+  phone.device.calls.length = 0;
+  await phone.restore(fileOf(games.slice(20)));
+  const keys = games.slice(20).map(({ id }) => `games/${id}`);
+  const amongThese = (some) => some.filter((key) => keys.includes(key));
+  expect([phone.device.readKeys(), phone.device.writtenKeys()].map(amongThese)).toEqual([
+    keys.slice(0, 10),
+    keys.slice(10),
+  ]);
+});

@@ -43,7 +43,7 @@ export default async function openCollection(
 
   const allIds = () => idsOf(list.entries());
   const isSkipped = (id) => damaged.has(id) || unreadable.has(id);
-  const isUnread = (id) => id !== undefined && !loaded.has(id) && !isSkipped(id);
+  const isUnread = (id) => Boolean(list.get(id)) && !loaded.has(id) && !isSkipped(id);
   const pinnedAmong = (...sets) =>
     sets.flatMap((ids) => [...ids]).filter((id) => list.get(id).time === PINNED);
   const leadId = () => list.entries().find((one) => !isSkipped(one.id) && canLead(one))?.id;
