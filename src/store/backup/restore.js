@@ -24,7 +24,7 @@ async function entriesOf(file, { signal, onProgress, shown }) {
     await file.release();
   }
   // The parse holds the screen, so the dialog must be there to say why.
-  await shown;
+  await Promise.race([shown, whenAborted(signal)]);
   return signal.aborted ? [] : readBackup(text);
 }
 
