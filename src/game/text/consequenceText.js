@@ -53,7 +53,7 @@ function passedEndingText(game, next) {
   );
 }
 
-/** As `endingText`, for a change to the past. A smaller deal also costs the open round its numbers. */
+/** As `endingText`, for a change to the past. A smaller deal drops the open round's numbers. */
 export function consequenceText(game, next) {
   const [before, after] = [game, next].map(openRoundOf);
   const isDropped = before && hasEntries(before) && !(after && hasEntries(after));

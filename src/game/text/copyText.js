@@ -5,6 +5,7 @@
 import isEqual from 'fast-deep-equal';
 import moment from 'moment';
 import { isFinalized, rowIdOf } from '../../scoring';
+import { startedText } from '../../utils/dates';
 import { finalizedRoundsOf, isActive } from '../gameState';
 import { namesOf } from '../moves/lifecycle';
 import { RULES } from '../rules';
@@ -15,8 +16,6 @@ import { outcomeText, totalsText } from './gameText';
 import { ruleValueText } from './ruleText';
 
 const MOST_ROUNDS_NAMED = 3;
-
-const timeText = (time) => moment(time).format('lll');
 
 const inWords = (parts) => joinParts([parts.slice(0, -1).join(', '), parts.at(-1)], ' and ');
 
@@ -58,7 +57,7 @@ export function differenceText(mine, theirs) {
 }
 
 export const originText = (record) =>
-  `It ${isGame(record) ? 'began' : 'was made'} on ${timeText(record.createdAt)}.`;
+  `It ${isGame(record) ? 'began' : 'was made'} on ${startedText(record)}.`;
 
 function roundLines(game, index) {
   const round = game.rounds[index - 1];
@@ -106,7 +105,7 @@ const playLines = (game, other) => [
 export const changedText = (copy, other) =>
   copy.changedAt === other.changedAt
     ? ''
-    : `Changed ${timeText(copy.changedAt)}${isOlder(other, copy) ? ' (later)' : ''}`;
+    : `Changed ${moment(copy.changedAt).format('lll')}${isOlder(other, copy) ? ' (later)' : ''}`;
 
 /** How a copy stands, and what it has that the `other` does not. Of rounds, the first to differ. */
 export const copyLines = (copy, other) =>

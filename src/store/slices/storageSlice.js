@@ -83,7 +83,7 @@ export default function storageSlice(set, get, device) {
     launch: 'loading',
     storage: null,
     hasUnsaved: false,
-    // The game in progress, or else the Last game: the latest that is neither empty nor in the future.
+    // The game in progress, or else the Last game, which is neither empty nor in the future.
     game: null,
     history: NOTHING,
     templates: NOTHING,
