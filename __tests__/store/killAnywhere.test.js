@@ -1,8 +1,19 @@
 import fc from 'fast-check';
-import { finishGame, resumeGame } from '../../src/game/moves/lifecycle';
+import { adjustScore } from '../../src/game/moves/adjustments';
+import { deleteRound } from '../../src/game/moves/correction';
+import { endGame, finishGame, resumeGame } from '../../src/game/moves/lifecycle';
+import { isCounted } from '../../src/game/stats/playerFigures';
 import { anyHand, anyShape, SEEDED } from '../support/arbitraries';
-import { activeGame, byId, pastGames } from '../support/backups';
-import { roundAs, setupOf, storedWith, toAdjustment } from '../support/games';
+import {
+  activeGame,
+  byId,
+  onDay,
+  pastGame,
+  pastGames,
+  phoneOn,
+  phoneWith,
+} from '../support/backups';
+import { newGame, roundAs, setupOf, storedWith, toAdjustment } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import { killPointsOf, launchStore, readAll, stepsOfHand } from '../support/stores';
 
@@ -122,4 +133,32 @@ test('killed at any call while an older game is resumed, every game is whole and
   }
   expect((await launchStore(device)).game).toEqual(resumed);
   expect(resumed.rounds).toEqual(older.rounds);
+});
+
+test.each([
+  ['an older game is ended', activeGame(1), (app) => app.endGame()],
+  ['an older game is resumed', pastGame(1), (app, { id }) => app.playOn(id, resumeGame)],
+  [
+    'an empty game is adjusted to a win',
+    onDay(1, endGame(newGame())),
+    (app, game) => app.correct(game.id, adjustScore, toAdjustment(game, { side: 0, points: 500 })),
+  ],
+  [
+    'a game loses its only round',
+    pastGame(1),
+    (app, { id, rounds }) => app.correct(id, deleteRound, rounds[0].id),
+  ],
+])('killed at any call while %s, the list hides nothing', async (_, game, action) => {
+  const { app, device } = await phoneWith([pastGame(9), game]);
+  await readAll(app, 'history');
+  const { points } = await killPointsOf(device, () => action(app, game));
+  expect(points).toHaveLength(3);
+  for (const point of points) {
+    const phone = await phoneOn(memoryDevice(point));
+    const { status, rounds } = phone.device.record(`games/${game.id}`);
+    expect(phone.app.game.id === game.id).toBe(status === 'active');
+    const isPlayed = status === 'finished' || (status === 'ended' && rounds.length > 1);
+    const { summaries } = await phone.readPeriod('all');
+    expect(summaries.filter(isCounted)).toHaveLength(isPlayed ? 2 : 1);
+  }
 });
