@@ -20,8 +20,8 @@ const styles = StyleSheet.create({
   rule: { gap: space.sm },
   head: { ...inRow, minHeight: TOUCH_SIZE, gap: space.md },
   words: { flex: 1 },
-  // Seven options of 44 points need this much of a phone that is 360 wide.
-  options: { marginHorizontal: -space.xs },
+  // Seven options, at the largest text, need this much of a phone that is 360 wide.
+  options: { marginHorizontal: -6 },
   inForce: { gap: space.xs },
 });
 
