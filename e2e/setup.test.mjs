@@ -97,7 +97,9 @@ phoneTest(
     await me.press('New Game');
     await me.tap('last-rules');
     for (const seat of [0, 1]) await me.byId(`name-${seat}`).fill('Maximiliana Wolfgang');
-    await me.tap('name-2');
+    await me.byId('name-2').fill('W'.repeat(20));
+    await me.byId('team-name-0').fill('Sharks');
+    await me.tap('name-3');
     for (const testId of ['usual-deal', 'shared-names', 'recent-names'])
       await me.byId(testId).waitFor();
     assert.deepEqual(await auditScreen(me.page, 'setup-notes'), []);

@@ -15,7 +15,10 @@ import { inlineName } from '../../game/words';
 import { formShape } from '../recordShapes';
 import NameLine from './NameLine';
 
-const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginLeft: space.xl } });
+const styles = StyleSheet.create({
+  line: { alignItems: 'flex-start', paddingLeft: space.xl },
+  link: { maxWidth: '100%' },
+});
 
 export default function TeamNameField({ form, index, teamCount }) {
   const path = `teamNames.${index}`;
@@ -53,13 +56,15 @@ export default function TeamNameField({ form, index, teamCount }) {
         onBlur={() => setIsTyping(false)}
       />
       {!isDefault && (
-        <PushButton
-          label={`Use “${inlineName(usual)}”`}
-          testID={`usual-team-name-${index}`}
-          kind="link"
-          onPress={restore}
-          style={styles.link}
-        />
+        <View style={styles.line}>
+          <PushButton
+            label={`Use “${inlineName(usual)}”`}
+            testID={`usual-team-name-${index}`}
+            kind="link"
+            onPress={restore}
+            style={styles.link}
+          />
+        </View>
       )}
     </View>
   );
