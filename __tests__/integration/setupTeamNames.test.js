@@ -24,7 +24,7 @@ async function setUpFour() {
 
 test('a team’s field shows the name that the game will use, and follows its players', async () => {
   const { store } = await setUpFour();
-  expect([teamNames(), isShown(/^Use “/)]).toEqual([['Ann & Cy', 'Ben & Di'], false]);
+  expect([teamNames(), isShown(/^Use /)]).toEqual([['Ann & Cy', 'Ben & Di'], false]);
   for (const unnamed of ['', 'Player 4']) {
     await type('name-3', unnamed);
     expect(teamNames()).toEqual(['Ann & Cy', 'Team B']);
@@ -40,8 +40,9 @@ test('typed over, or emptied with the spec’s error, it has a way back', async 
   await type('team-name-0', 'Sharks');
   await type('team-name-1', '');
   expect([teamNames(), isShown('Name cannot be empty')]).toEqual([['Sharks', ''], true]);
-  await press('Use “Ann & Cy”', 'Use “Ben & Di”');
-  expect([teamNames(), isShown('Name cannot be empty')]).toEqual([['Ann & Cy', 'Ben & Di'], false]);
+  await type('name-3', 'Player 4');
+  await press('Use the players’ names', 'Use “Team B”');
+  expect([teamNames(), isShown('Name cannot be empty')]).toEqual([['Ann & Cy', 'Team B'], false]);
 });
 
 test('"Team A" stays in the field while it may yet become "Team Awesome"', async () => {
@@ -58,6 +59,6 @@ test('Edit Names has the same way back', async () => {
   expect(teamNames()).toEqual(['Sharks', 'Ben & Di']);
   await type('team-name-0', ' ');
   expect(button('Save')).toBeDisabled();
-  await press('Use “Ann & Cy”', 'Save');
+  await press('Use the players’ names', 'Save');
   expect([isShown('Ann & Cy'), isShown('Sharks')]).toEqual([true, false]);
 });

@@ -11,14 +11,10 @@ import PushButton from '../../design-system/components/PushButton';
 import { space } from '../../design-system/tokens';
 import { usualTeamName } from '../../game/forms/seatNames';
 import { defaultTeamNameAt, teamLetter } from '../../game/seating';
-import { inlineName } from '../../game/words';
 import { formShape } from '../recordShapes';
 import NameLine from './NameLine';
 
-const styles = StyleSheet.create({
-  line: { alignItems: 'flex-start', paddingLeft: space.xl },
-  link: { maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginLeft: space.xl } });
 
 export default function TeamNameField({ form, index, teamCount }) {
   const path = `teamNames.${index}`;
@@ -56,15 +52,14 @@ export default function TeamNameField({ form, index, teamCount }) {
         onBlur={() => setIsTyping(false)}
       />
       {!isDefault && (
-        <View style={styles.line}>
-          <PushButton
-            label={`Use “${inlineName(usual)}”`}
-            testID={`usual-team-name-${index}`}
-            kind="link"
-            onPress={restore}
-            style={styles.link}
-          />
-        </View>
+        <PushButton
+          label={usual === defaultTeamNameAt(index) ? `Use “${usual}”` : 'Use the players’ names'}
+          hint={usual}
+          testID={`usual-team-name-${index}`}
+          kind="link"
+          onPress={restore}
+          style={styles.link}
+        />
       )}
     </View>
   );
