@@ -13,7 +13,7 @@ import CardText from './CardText';
 const useStyles = themedStyles((palette) => ({
   line: { flexDirection: 'row', columnGap: space.xs },
   label: { flexShrink: 1 },
-  value: { marginLeft: 'auto' },
+  value: { marginLeft: 'auto', maxWidth: '100%', textAlign: 'right' },
   sum: { flexWrap: 'wrap', paddingTop: 2, borderTopWidth: 1, borderColor: palette.line },
 }));
 
