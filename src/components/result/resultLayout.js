@@ -14,8 +14,8 @@ const FRAME_HEIGHT = { upright: 204, sideways: 168 };
 // The winner's card without its total.
 const HEADLINE_HEIGHT = 96;
 const HIGHLIGHT_HEIGHT = 36;
-const TOTAL_SIZES = { least: 44, most: 124 };
-const ROW_HEIGHTS = { least: 44, most: 64 };
+const TOTAL_SIZES = { least: 58, most: 124 };
+const ROW_HEIGHTS = { least: 40, most: 64 };
 
 const within = ({ least, most }, zoom, size) => Math.max(least, Math.min(most * zoom, size));
 

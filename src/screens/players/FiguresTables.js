@@ -5,6 +5,7 @@
 import { FlatList, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
+import { useRoom } from '../../design-system/room';
 import { pageColumn, space } from '../../design-system/tokens';
 import { MAX_FONT_SCALE } from '../../design-system/typography';
 import useTextScale from '../../design-system/useTextScale';
@@ -38,6 +39,7 @@ function itemsOf(tables) {
 export default function FiguresTables({ tables, header = null, empty = null, onOpen = undefined }) {
   const widths = columnWidthsOf(
     tables.flatMap(({ rows }) => rows),
+    useRoom().width,
     Math.min(useTextScale(), MAX_FONT_SCALE.slot),
   );
   const renderItem = ({ item: { key, title, figures, isPlayer, isLast } }) => (

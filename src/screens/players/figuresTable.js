@@ -4,20 +4,29 @@ import { themedStyles } from '../../design-system/appearance';
 import { inRow, RADIUS, space, TOUCH_SIZE } from '../../design-system/tokens';
 import { textPresets } from '../../design-system/typography';
 import { figureCells } from '../../game/text/figuresText';
+import { sumOf } from '../../scoring';
 
 export const CHEVRON_SIZE = 12;
 
 export const HEADINGS = { rank: '', won: 'Won', rate: 'Rate', streak: 'Streak' };
 
-/** Each column is as wide as its longest cell, and the names take the rest. */
-export function columnWidthsOf(rows, textScale) {
+// The page's margins, the frame, the gaps and the chevron.
+const FRAME_WIDTH = 84;
+const NAME_WIDTH = 110;
+const MOST_PADDING = 12;
+
+/** Each column is as wide as its longest cell, with padding if the names can spare it. */
+export function columnWidthsOf(rows, pageWidth, textScale) {
   const lines = [HEADINGS, ...rows.map(figureCells)];
-  const widthOf = (column) =>
-    Math.max(...[...new Set(lines.map((cells) => cells[column]))].map(emsOf)) *
-    textPresets.detail.fontSize *
-    textScale;
+  const columns = Object.keys(HEADINGS);
+  const widths = columns.map((column) => {
+    const cells = new Set(lines.map((line) => line[column]));
+    return Math.max(...[...cells].map(emsOf)) * textPresets.detail.fontSize * textScale;
+  });
+  const spare = pageWidth - FRAME_WIDTH - NAME_WIDTH * textScale - sumOf(widths);
+  const padding = Math.max(0, Math.min(MOST_PADDING, spare / columns.length));
   return Object.fromEntries(
-    Object.keys(HEADINGS).map((column) => [column, { width: Math.ceil(widthOf(column)) }]),
+    columns.map((column, at) => [column, { width: widths[at] && Math.ceil(widths[at] + padding) }]),
   );
 }
 
