@@ -10,16 +10,15 @@ import { sideTone } from '../../design-system/palettes';
 import { inRow, space } from '../../design-system/tokens';
 import { boardLayoutShape, sideCardShape } from '../recordShapes';
 import BagCount from './BagCount';
-import { BAGS_SHARE, BAR_HEIGHT, CARD_PADDING_DOWN, ROW_GAP } from './boardLayout';
+import { BAGS_SHARE, BAR_HEIGHT, CARD_PADDING_DOWN } from './boardLayout';
 import BoardText from './BoardText';
 import PairedNames from './PairedNames';
 import SideHand from './SideHand';
 
 const styles = StyleSheet.create({
-  card: { gap: ROW_GAP, paddingVertical: CARD_PADDING_DOWN },
+  card: { paddingVertical: CARD_PADDING_DOWN },
   split: { flexDirection: 'row', gap: space.lg },
-  half: { flex: 1, justifyContent: 'space-between', gap: ROW_GAP },
-  part: { gap: ROW_GAP },
+  half: { flex: 1, justifyContent: 'space-between' },
   line: { ...inRow, justifyContent: 'space-between', gap: space.sm },
   names: { ...inRow, flex: 1, gap: space.sm },
   name: { flexShrink: 1 },
@@ -88,7 +87,10 @@ export default function SideCard({ card, index, layout }) {
   );
   const frame = {
     testID: `score-${index}`,
-    style: [styles.card, { width: layout.cardWidth, paddingHorizontal: layout.margins.card }],
+    style: [
+      styles.card,
+      { width: layout.cardWidth, gap: layout.rowGap, paddingHorizontal: layout.margins.card },
+    ],
   };
 
   if (isWide) {
@@ -110,7 +112,7 @@ export default function SideCard({ card, index, layout }) {
       </Panel>
     );
   }
-  const half = shape === 'split' ? styles.half : styles.part;
+  const half = [{ gap: layout.rowGap }, shape === 'split' && styles.half];
   return (
     <Panel {...frame} style={[frame.style, shape === 'split' && styles.split]}>
       <View style={half}>

@@ -13,7 +13,6 @@ import { emsOf, LEAST_SIZE, totalSizeFor, typeOf } from './textFit';
 
 export const CARD_GAP = space.sm;
 export const CARD_PADDING_DOWN = 6;
-export const ROW_GAP = 2;
 export const HAND_PADDING_DOWN = space.xs;
 export const BAR_HEIGHT = 10;
 // Of a wide card's first line.
@@ -21,6 +20,7 @@ export const BAGS_SHARE = 0.42;
 
 // Across: inside the card, from the card's edge to the hand's well, and inside that well.
 const MARGINS = { usual: { card: 11, well: 6, hand: 7 }, narrow: { card: 7, well: 4, hand: 6 } };
+const ROW_GAPS = { tight: 2, roomy: 5 };
 const NARROW_CARD = 160;
 const TITLE_HEIGHT = 51;
 const DOCK_HEIGHT = { upright: 108, sideways: 62 };
@@ -90,6 +90,7 @@ export default function boardLayout(room, cards, textScale = 1) {
   const hasPlayers =
     cards.some(({ players }) => players.length > 0) &&
     (isWide ? cards.every(fitsBesideBags) : !isShort);
+  const rowGap = ROW_GAPS[isShort || shape !== 'stack' ? 'tight' : 'roomy'];
   const hasBagCost = cards.some(({ bags }) => bags.cost && (bags.isNearLimit || !isShort));
   const dangerLines = mostOf(cards, ({ dangers }) => dangers.length);
   const barHeight = cards[0].percent === undefined ? 0 : BAR_HEIGHT;
@@ -101,7 +102,7 @@ export default function boardLayout(room, cards, textScale = 1) {
     barHeight +
     detailLines * detail.lineHeight +
     { stack: bagsHeight + handHeight, split: 0, wide: handHeight }[shape] +
-    { stack: 3, split: 1, wide: 3 }[shape] * ROW_GAP;
+    { stack: 3, split: 1, wide: 3 }[shape] * rowGap;
   const totals = cards.map(({ total }) => total);
   const total = Math.min(
     totalSizeFor(totals, width),
@@ -112,6 +113,7 @@ export default function boardLayout(room, cards, textScale = 1) {
     shape,
     cardWidth,
     margins,
+    rowGap,
     width,
     words,
     detail,
