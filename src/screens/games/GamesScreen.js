@@ -38,7 +38,7 @@ export default function GamesScreen() {
     <ActionDock actions={[{ ...newGame, kind: 'outline' }, resume]} />
   ) : (
     <ActionDock actions={[newGame]}>
-      <AppText tone="muted" style={!isSideways && styles.noGame}>
+      <AppText tone="muted" accessibilityRole="header" style={!isSideways && styles.noGame}>
         {NO_GAME}
       </AppText>
     </ActionDock>
