@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { palettes } from '../../src/design-system/palettes';
 import { enterByTeam, markRenege } from '../../src/game/moves/entry';
 import { renameAll } from '../../src/game/moves/lifecycle';
@@ -11,6 +11,7 @@ import {
   press,
   fillRows,
   relaunch,
+  resize,
   tap,
   textOf,
   textsOf,
@@ -110,11 +111,9 @@ test.each([
 ])(
   'with large text, the table of %s grows as far as its columns allow',
   async (shape, hand, by) => {
-    const window = Dimensions.get('window');
-    act(() => Dimensions.set({ window: { ...window, width: 360, height: 640, fontScale: 2 } }));
+    resize(360, 640, 2);
     await launchWith(play(newGame({}, shape), hand));
     expect(screen.getAllByLabelText(/: total /)[0]).toHaveStyle({ fontSize: 16 * by });
-    act(() => Dimensions.set({ window }));
   },
 );
 

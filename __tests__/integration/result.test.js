@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
+import { Share, StyleSheet } from 'react-native';
 import { palettes } from '../../src/design-system/palettes';
 import { createGame, endGame, finishGame } from '../../src/game/moves/lifecycle';
 import {
@@ -17,6 +17,7 @@ import {
   launchWith,
   openMenuItem,
   press,
+  resize,
   shownTotals,
   tap,
   testIdsOf,
@@ -65,6 +66,28 @@ describe('the result', () => {
     await openLast(endGame(game));
     expect([textOf('winner'), testIdsOf('winner-card')]).toEqual(['Ended early', []]);
     expect(shownTotals()).toEqual(['40', '20', '31', '30']);
+  });
+
+  test('names a side in larger type only where its row has the height', async () => {
+    await openLast(endGame(play(newGame({}, '4 players'), PLAIN_HAND)));
+    const sizeOfName = () =>
+      StyleSheet.flatten(within(screen.getByTestId('result')).getByText('Ann').props.style)
+        .fontSize;
+    const upright = sizeOfName();
+    resize(640, 360);
+    expect([upright, sizeOfName()]).toEqual([19, 16]);
+  });
+
+  test('opened by Correct scores, puts the rounds straight under the totals', async () => {
+    await launchWith(play(newGame({ targetScore: 100 }), B_TAKES_ALL));
+    await press('History');
+    await tap('history-0');
+    const parts = () => testIdsOf(/^(highlight|score-chart|round-1)$/);
+    expect(parts()).toEqual(['highlight', 'score-chart', 'round-1']);
+    await press('Past game menu', 'Correct scores');
+    expect([parts(), isShown('Tap a round to correct it')]).toEqual([['round-1'], true]);
+    await press('Back to Games');
+    expect(isShown('No game in progress')).toBe(true);
   });
 
   test('guesses no verb for a team’s own name, which its ⋯ menu can change', async () => {

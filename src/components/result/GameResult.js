@@ -3,6 +3,7 @@
  */
 
 import { StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
 import { useRoom } from '../../design-system/room';
 import { space } from '../../design-system/tokens';
@@ -21,11 +22,11 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
 });
 
-export default function GameResult({ game }) {
+export default function GameResult({ game, hasHighlights = true }) {
   const sides = finishingOrderOf(game);
   const winner = game.winnerSideIds.length === 1 ? sides[0] : undefined;
   const rows = sides.filter((side) => side !== winner);
-  const lines = highlightLinesOf(game);
+  const lines = hasHighlights ? highlightLinesOf(game) : [];
   const layout = resultLayout(useRoom(), {
     total: winner ? totalText(game.totals[winner.id]) : '',
     rowCount: rows.length,
@@ -49,4 +50,4 @@ export default function GameResult({ game }) {
   );
 }
 
-GameResult.propTypes = { game: gameShape.isRequired };
+GameResult.propTypes = { game: gameShape.isRequired, hasHighlights: PropTypes.bool };

@@ -4,14 +4,15 @@
 
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import ScoreChart from '../../components/chart/ScoreChart';
 import GameResult from '../../components/result/GameResult';
 import ShareButton from '../../components/ShareButton';
 import TableScreen from '../../components/TableScreen';
 import ActionDock from '../../design-system/components/ActionDock';
+import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
-import { wrapping } from '../../design-system/tokens';
+import { space, wrapping } from '../../design-system/tokens';
 import { finalizedRoundsOf, isActive } from '../../game/gameState';
 import { resultMessage } from '../../game/text/shareText';
 import useRouteGame from '../../hooks/useRouteGame';
@@ -24,7 +25,10 @@ import EditableRounds from './EditableRounds';
 import GameMenu from './GameMenu';
 import useSeriesText from './useSeriesText';
 
-const styles = StyleSheet.create({ links: { ...wrapping, justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: space.xs },
+  links: { ...wrapping, justifyContent: 'space-between' },
+});
 
 export default function GameOverScreen() {
   const navigation = useNavigation();
@@ -36,9 +40,9 @@ export default function GameOverScreen() {
   const lastRound = finalizedRoundsOf(game).at(-1);
   const isEnded = game.status === 'ended';
   const isTableFree = useAppState((state) => !isActive(state.game));
-  // Correct scores opens this screen over a past game.
-  const backToGames = () =>
-    navigation.getState().index > 1 ? navigation.reset(TABS_ALONE) : navigation.goBack();
+  // Correct scores opens this screen over a past game, whose chart and highlights were just seen.
+  const isCorrecting = useNavigationState(({ routes }) => routes[1]?.name === 'PastGame');
+  const backToGames = () => (isCorrecting ? navigation.reset(TABS_ALONE) : navigation.goBack());
   const actions = [
     { label: 'Back to Games', kind: 'outline', onPress: backToGames },
     isEnded && { label: 'Resume', onPress: resume },
@@ -56,8 +60,14 @@ export default function GameOverScreen() {
       }
       dock={<ActionDock actions={actions} />}
     >
-      <GameResult game={game} />
-      <ScoreChart game={game} />
+      <GameResult game={game} hasHighlights={!isCorrecting} />
+      {isCorrecting ? (
+        <AppText preset="label" style={styles.hint}>
+          Tap a round to correct it
+        </AppText>
+      ) : (
+        <ScoreChart game={game} />
+      )}
       <EditableRounds game={game} />
       <View style={styles.links}>
         {lastRound && (
