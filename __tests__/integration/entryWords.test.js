@@ -88,6 +88,8 @@ test('default names stay whole in a long list of who took none', async () => {
   await press('Enter Tricks');
   await fillRows([7, 6]);
   expect(textOf('entry-hint')).toContain('Player 3, Player 4, Player 5 and Player 6 took none');
+  // So that three lines fit the height of two, and no row moves.
+  expect(screen.getByTestId('entry-hint')).toHaveStyle({ fontSize: 13, lineHeight: 15 });
 });
 
 test('a tablet has all of 0–13 on every row', async () => {
@@ -127,6 +129,7 @@ test('a long name is cut in the dock, and the reason is not', async () => {
   await press('Enter Bids');
   await fillRows({ 0: 1, 2: 1 });
   expect(textOf('entry-hint')).toBe('Maximiliana… & 👨‍👩‍👧‍👦 Featherby… must bid at least 4');
+  expect(screen.getByTestId('entry-hint')).toHaveStyle({ fontSize: 14 });
 });
 
 test('Clear says that a renege mark goes, even with no count in', async () => {
