@@ -167,7 +167,7 @@ test.each([
   expect(isShown('Adding games') && isShown(/^[12]\d%$/)).toBe(true);
   leave();
   leave();
-  await settle();
+  await wait(2000);
   await settle();
   const added = [...device.data.keys()].filter((key) => key.startsWith('games/')).length;
   expect(added).toBeLessThan(20);
