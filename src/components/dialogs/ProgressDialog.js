@@ -9,13 +9,12 @@
 
 import { useEffect, useRef, useState } from 'react';
 import PropTypes from 'prop-types';
-import AppText from '../../design-system/components/AppText';
+import { createStore } from 'zustand';
 import Overlay from '../../design-system/components/Overlay';
-import ProgressBar from '../../design-system/components/ProgressBar';
 import PushButton from '../../design-system/components/PushButton';
-import SplitRow from '../../design-system/components/SplitRow';
 import { guardLongWork } from '../../services/longWork';
 import { nextTurn } from '../../utils/createPacer';
+import WorkProgress from './WorkProgress';
 
 // Drawing it more often would take as long as the work.
 const PROGRESS_EVERY_MS = 150;
@@ -51,15 +50,15 @@ function startWork({ title, run, onResult }, onProgress) {
 
 export default function ProgressDialog({ title, run, onResult }) {
   const [job] = useState({ title, run, onResult });
-  const [{ step, percent }, setProgress] = useState({ step: 'Starting', percent: 0 });
+  const [progress] = useState(() => createStore(() => ({ step: 'Starting', percent: 0 })));
   const [isStopping, setIsStopping] = useState(false);
   const [isGone, setIsGone] = useState(false);
   const started = useRef(null);
 
   useEffect(() => {
-    started.current = startWork(job, setProgress);
+    started.current = startWork(job, progress.setState);
     return started.current.abort;
-  }, [job]);
+  }, [job, progress]);
 
   const stop = () => {
     started.current.abort();
@@ -78,10 +77,7 @@ export default function ProgressDialog({ title, run, onResult }) {
     >
       {() => (
         <>
-          <SplitRow label={isStopping ? 'Stopping' : step} preset="body">
-            <AppText preset="smallFigure">{`${percent}%`}</AppText>
-          </SplitRow>
-          <ProgressBar label={step} percent={percent} testID="work-progress" />
+          <WorkProgress progress={progress} isStopping={isStopping} />
           <PushButton label="Cancel" kind="outline" onPress={stop} />
         </>
       )}

@@ -16,6 +16,9 @@ import listActions from '../slices/listActions';
 const LONG_GAME = 130000;
 const LIST_ENTRY = 66;
 
+// Under the dialog only Cancel can be pressed, and this is soon enough for that.
+const TURN_MS = 50;
+
 const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'notCompared', 'newer', 'unreadable'];
 
 /** Only the first game can be in progress. One that could not be read may be. */
@@ -69,7 +72,7 @@ export default async function mergeRecords(store, entries, firstWork) {
 
   /** `step` resolves false if there was no room. */
   async function run(items, step, { signal, onProgress }) {
-    const pause = createPacer();
+    const pause = createPacer(TURN_MS);
     let hasRoom = true;
     for (let at = 0; at < items.length && hasRoom && !signal.aborted; at += 1) {
       hasRoom = await step(items[at]);
@@ -85,7 +88,7 @@ export default async function mergeRecords(store, entries, firstWork) {
 
   async function reportOf(outcome) {
     // A list that was short enough to show whole does not ask for more by itself.
-    for (const list of LISTS) await listActions(() => storage[list]).readMore();
+    for (const list of LISTS) await listActions(() => storage[list]).readMore(2);
     return { outcome, ...report };
   }
 
