@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { FORMAT } from '../../../src/game/stored/formats';
 import { endGame } from '../../../src/game/moves/lifecycle';
 import { toTemplate } from '../../../src/game/stored/storedTemplate';
@@ -93,6 +94,21 @@ describe('a damaged game', () => {
         sideDeltas,
         { [id]: harm && { ...sideDeltas[id], ...harm } },
       ]),
+    ]),
+    ['a null for a round', edited((game) => [game.rounds, [null]])],
+    ...[
+      { id: 7 },
+      { index: '2' },
+      { state: 'over' },
+      { dealerSeat: -1 },
+      { dealerSeat: undefined },
+      { joined: null },
+      { joined: { bids: [], tricks: [7] } },
+      { renegedSideId: undefined },
+      { sideDeltas: null },
+    ].map((harm) => [
+      `an open round with ${inspect(harm)}`,
+      edited((game) => [game.rounds[1], harm]),
     ]),
     ['no date', edited((game) => [game, { playedAt: 'last week' }])],
     ['a dealer with no seat', edited((game) => [game.rounds[0], { dealerSeat: 4 }])],

@@ -20,31 +20,29 @@ const count = z.int().check(z.gte(0));
 // `isSound` checks that it names one of the game's players or teams.
 const reference = z.string();
 const ids = z.array(reference);
-const forEachStep = (schema) => z.object({ bids: schema, tricks: schema });
+
 const isObject = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
-// These three are most of a game. A schema for each of their numbers would double the time to read
-// it, and `isSound` checks the rows and ranges of bids and tricks anyway.
+const STATES = ['bidding', 'bidsEntered', 'finalized'];
 const BID_KINDS = ['normal', 'nil', 'blindNil', 'blind'];
-const isBid = (bid) => BID_KINDS.includes(bid?.kind);
+const isCount = (value) => Number.isSafeInteger(value) && value >= 0;
 const isSideDelta = (delta) =>
-  [delta?.points, delta?.bagsAdded, delta?.penalty].every(Number.isSafeInteger) &&
-  delta.penalty >= 0;
-const bids = z.custom((value) => Array.isArray(value) && value.every(isBid));
-const tricks = z.custom(isObject);
-const sideDeltas = z.custom((value) => isObject(value) && Object.values(value).every(isSideDelta));
+  isCount(delta?.penalty) && [delta.points, delta.bagsAdded].every(Number.isSafeInteger);
 
-const roundSchema = z.object({
-  id: idSchema,
-  index: count,
-  state: z.enum(['bidding', 'bidsEntered', 'finalized']),
-  dealerSeat: z.nullable(count),
-  joined: forEachStep(ids),
-  bids,
-  tricks,
-  renegedSideId: z.nullable(reference),
-  sideDeltas,
-});
+// Rounds are most of a game, and a schema for each field would double the time to read it. This
+// checks only what `isRoundSound` does not: that has the index, the rows and their numbers.
+const roundSchema = z.custom(
+  (round) =>
+    typeof round?.id === 'string' &&
+    STATES.includes(round.state) &&
+    (round.dealerSeat === null || isCount(round.dealerSeat)) &&
+    [round.joined?.bids, round.joined?.tricks, round.bids].every(Array.isArray) &&
+    round.bids.every((bid) => BID_KINDS.includes(bid?.kind)) &&
+    [round.tricks, round.sideDeltas].every(isObject) &&
+    Object.values(round.sideDeltas).every(isSideDelta),
+);
+
+const sideDeltas = z.record(reference, z.custom(isSideDelta));
 
 const gameSchema = z.object({
   format: z.literal(FORMAT),
@@ -55,7 +53,7 @@ const gameSchema = z.object({
   ),
   teams: z.array(z.object({ id: idSchema, name: nameSchema, playerIds: ids })),
   rules: rulesSchema,
-  byTeam: forEachStep(z.boolean()),
+  byTeam: z.object({ bids: z.boolean(), tricks: z.boolean() }),
   rounds: z.array(roundSchema).check(z.maxLength(MAX_ROUNDS)),
   adjustments: z
     .array(z.object({ id: idSchema, ...adjustmentFields, afterRound: count, sideDeltas }))
@@ -101,7 +99,9 @@ function isRoundSound(game, round, position) {
   return (
     round.index === position + 1 &&
     (round.dealerSeat ?? 0) < game.players.length &&
-    Object.values(round.joined).every((teamIds) => areAmong(teamIds, idsOf(game.teams))) &&
+    [round.joined.bids, round.joined.tricks].every((teamIds) =>
+      areAmong(teamIds, idsOf(game.teams)),
+    ) &&
     !entriesProblem(game, round) &&
     (round.state === 'bidding' ? !hasNoBids : areBidsIn) &&
     (isFinalized(round) ? areTricksIn : mayBeOpen)
