@@ -40,7 +40,11 @@ export const nameKeyOf = (name) =>
     .toUpperCase()
     .toLowerCase();
 
-export const isDefaultName = (name) => /^player [1-6]$/.test(nameKeyOf(name));
+const DEFAULT_NAME = /^player [1-6]$/i;
+
+// Every tap asks this, so a key is made only for the rare name that needs one.
+export const isDefaultName = (name) =>
+  DEFAULT_NAME.test(name) || (/\p{N}/u.test(name) && DEFAULT_NAME.test(nameKeyOf(name)));
 
 export const teamLetter = (index) => 'ABC'[index];
 

@@ -5,7 +5,7 @@
 import { sumOf } from '../../scoring';
 import { isActive } from '../gameState';
 import { sheetOf } from '../round/scoreSheet';
-import { isDefaultName, nameKeyOf, playerById, sidesOf } from '../seating';
+import { isDefaultName, nameKeyOf, playerById, sidesOf, storedSidesOf } from '../seating';
 
 const madeAmong = (lines) => lines.filter(({ made }) => made).length;
 
@@ -15,44 +15,57 @@ function sideKeyOf(side, players) {
   return JSON.stringify([teamKey, players.map(({ name }) => nameKeyOf(name)).sort()]);
 }
 
-function summariseSide(game, side, results) {
-  const lines = results.flatMap((result) => result.lines);
-  const contracts = lines.filter(({ type }) => type === 'contract');
+/** For each side, its `counts` and each player's `nils`. This takes a replay of the game. */
+function talliesOf(game) {
+  const rounds = isActive(game) ? [] : sheetOf(game).filter(({ round }) => round);
+  return storedSidesOf(game).map((side) => {
+    const results = rounds.map((entry) => entry.results[side.id]);
+    const lines = results.flatMap((result) => result.lines);
+    const contracts = lines.filter(({ type }) => type === 'contract');
+    return {
+      counts: {
+        rounds: results.length,
+        contracts: contracts.length,
+        contractsMade: madeAmong(contracts),
+        bags: sumOf(results, ({ bagsAdded }) => bagsAdded),
+      },
+      nils: side.playerIds.map((id) => {
+        const nils = lines.filter(({ type, playerId }) => type === 'nil' && playerId === id);
+        return { nils: nils.length, nilsMade: madeAmong(nils) };
+      }),
+    };
+  });
+}
+
+function summariseSide(game, side, { counts, nils }) {
   const players = side.playerIds.map((id) => playerById(game, id));
   return {
     key: sideKeyOf(side, players),
     hasWon: game.winnerSideIds.includes(side.id),
     total: game.totals[side.id],
-    counts: {
-      rounds: results.length,
-      contracts: contracts.length,
-      contractsMade: madeAmong(contracts),
-      bags: sumOf(results, ({ bagsAdded }) => bagsAdded),
-    },
-    people: players
-      .filter(({ name }) => !isDefaultName(name))
-      .map(({ id, name }) => {
-        const nils = lines.filter(({ type, playerId }) => type === 'nil' && playerId === id);
-        return { name, key: nameKeyOf(name), nils: nils.length, nilsMade: madeAmong(nils) };
-      }),
+    counts,
+    nils,
+    people: players.flatMap(({ name }, at) =>
+      isDefaultName(name) ? [] : { name, key: nameKeyOf(name), ...nils[at] },
+    ),
   };
 }
 
 /** A side's `people` are its players who have names. */
-export default function summariseGame(game) {
-  const rounds = isActive(game) ? [] : sheetOf(game).filter(({ round }) => round);
+function summaryWith(tallies, game) {
   return {
     id: game.id,
     isFinished: game.status === 'finished',
     startedAt: Date.parse(game.createdAt),
     playedAt: Date.parse(game.playedAt),
     playerNames: game.players.map(({ name }) => name),
-    sides: sidesOf(game).map((side) =>
-      summariseSide(
-        game,
-        side,
-        rounds.map(({ results }) => results[side.id]),
-      ),
-    ),
+    sides: sidesOf(game).map((side, at) => summariseSide(game, side, tallies[at])),
   };
 }
+
+export default function summariseGame(game) {
+  return summaryWith(talliesOf(game), game);
+}
+
+/** From the summary that it had before its names changed, which saves the replay. */
+export const summariseRenamed = (game, before) => summaryWith(before.sides, game);

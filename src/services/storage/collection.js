@@ -122,6 +122,7 @@ export default async function openCollection(
 
   async function retrySkipped() {
     const ids = [...damaged, ...unreadable];
+    if (ids.length === 0) return;
     [damaged, unreadable].forEach((some) => some.clear());
     await load(ids);
     await writeListAndReload();
@@ -176,7 +177,7 @@ export default async function openCollection(
      * Stores one of many records without loading it, and resolves to whether there was room. Call
      * `writeListAndReload` after the last. Until then, the stored list lacks those that moved.
      */
-    async put(record) {
+    async put(record, summariseAgain = summarise) {
       const { id } = record;
       if (list.get(id) && !list.holds(id, listingOf(record))) {
         written = {};
@@ -185,7 +186,7 @@ export default async function openCollection(
       }
       if (!(await queue.tryWrite(prefix + id, record))) return false;
       damaged.delete(id);
-      if (summaries.has(id)) summaries.set(id, summarise(record));
+      if (summaries.has(id)) summaries.set(id, summariseAgain(record, summaries.get(id)));
       if (loaded.has(id)) loaded.set(id, record);
       relist(record);
       return true;

@@ -3,9 +3,12 @@
  */
 
 import renamePlayer from '../../game/moves/renamePlayer';
+import { summariseRenamed } from '../../game/stats/gameSummary';
 import renamePlan from '../../game/stats/renamePlan';
 import { editStampAfter } from '../../game/stored/changes';
 import { skippedIn } from '../slices/listActions';
+
+const SUMMARISERS = { games: summariseRenamed };
 
 async function allSummaries(collection, { signal, onProgress }) {
   const summaries = [];
@@ -44,7 +47,7 @@ export async function carryOutRename(store, { from, to, ids }, { signal, onProgr
         for (const record of page) {
           if (signal.aborted) return 'cancelled';
           const changed = { ...renamePlayer(record, from, to), ...editStampAfter(record) };
-          if (!(await storage[list].put(changed))) return 'full';
+          if (!(await storage[list].put(changed, SUMMARISERS[list]))) return 'full';
           renamed[list] += 1;
           onProgress('Changing the name', (renamed.games + renamed.templates) / total);
         }
