@@ -79,6 +79,7 @@ test('the ending does not hide who took none', async () => {
   await press('Enter Tricks');
   await fillRows([6, 1, 6]);
   expect(textOf('entry-hint')).toBe('Di took none. This ends the game: Ann & Cy win');
+  expect(screen.getByTestId('entry-hint')).toHaveStyle({ fontSize: 14 });
 });
 
 test('default names stay whole in a long list of who took none', async () => {
@@ -129,7 +130,6 @@ test('a long name is cut in the dock, and the reason is not', async () => {
   await press('Enter Bids');
   await fillRows({ 0: 1, 2: 1 });
   expect(textOf('entry-hint')).toBe('Maximiliana… & 👨‍👩‍👧‍👦 Featherby… must bid at least 4');
-  expect(screen.getByTestId('entry-hint')).toHaveStyle({ fontSize: 14 });
 });
 
 test('Clear says that a renege mark goes, even with no count in', async () => {
