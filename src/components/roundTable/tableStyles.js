@@ -4,7 +4,8 @@ import { panelLook } from '../../design-system/components/Panel';
 import { inRow, space } from '../../design-system/tokens';
 import { ZoomContext } from '../../design-system/zoom';
 
-const INDEX_WIDTH = 24;
+// Enough for round 488.
+const INDEX_WIDTH = 29;
 const CHEVRON_SIZE = 14;
 
 const useStyles = themedStyles((palette) => ({
@@ -32,7 +33,7 @@ export default function useTableStyles() {
   const zoom = useContext(ZoomContext);
   return {
     ...useStyles(),
-    index: { width: Math.round(INDEX_WIDTH * zoom) + 2 },
+    index: { width: Math.round(INDEX_WIDTH * zoom) },
     chevron: { width: Math.round(CHEVRON_SIZE * zoom) },
   };
 }
