@@ -7,14 +7,14 @@ import { useEntryApi } from './useEntry';
 export default function useRearranging() {
   const { getState, actions } = useEntryApi();
   const { ask, question } = useQuestion();
-  const rearrange = (move, make = actions.play) => {
+  const rearrange = (move, make) => {
     const { game } = getState();
     // A move that is refused says so when it is made.
     const next = attempt(
       () => move(game),
       () => {},
     );
-    ask(next && rearrangingQuestion(game, next), () => make(move));
+    ask(next && rearrangingQuestion(game, next), () => (make ?? actions.play)(move));
   };
   return { ask, rearrange, question };
 }

@@ -1,15 +1,17 @@
 /**
  * A side's name, total and bags, over its bid and stake, or over its score once the hand adds up.
+ * Lines with no room scroll.
  */
 
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Panel from '../../../design-system/components/Panel';
-import { sideTone } from '../../../design-system/palettes';
+import { pointsTone, sideTone } from '../../../design-system/palettes';
 import { inRow, space } from '../../../design-system/tokens';
+import { deltaText } from '../../../game/words';
 import { CARD_PADDING } from './cardMeasures';
 import { cardMeasuresShape, stakeCardShape } from './cardShapes';
 import CardText from './CardText';
-import ItemisedScore from './ItemisedScore';
+import ScoreLine from './ScoreLine';
 
 const styles = StyleSheet.create({
   card: {
@@ -56,17 +58,38 @@ export default function FullCard({ card, measures: { full } }) {
           </CardText>
         </View>
       </View>
-      {score ? (
-        <ItemisedScore index={index} score={score} type={detail} />
-      ) : (
-        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
-          <CardText preset="strong" style={[full.bid, { minHeight: full.bid.lineHeight }]}>
-            {bid}
-          </CardText>
-          <CardText tone="muted" style={detail}>
-            {stake}
-          </CardText>
-        </ScrollView>
+      <ScrollView testID={score && `side-${index}`} tabIndex={0} alwaysBounceVertical={false}>
+        {score ? (
+          score.items.map(({ label, points }, at) => (
+            // eslint-disable-next-line react/no-array-index-key -- two penalties are alike
+            <ScoreLine
+              key={at}
+              testID="line-points"
+              label={label}
+              value={deltaText(points)}
+              tone={pointsTone(points)}
+              type={detail}
+            />
+          ))
+        ) : (
+          <>
+            <CardText preset="strong" style={[full.bid, { minHeight: full.bid.lineHeight }]}>
+              {bid}
+            </CardText>
+            <CardText tone="muted" style={detail}>
+              {stake}
+            </CardText>
+          </>
+        )}
+      </ScrollView>
+      {score && (
+        <ScoreLine
+          testID={`${score.isChange ? 'change' : 'new-total'}-${index}`}
+          label={score.isChange ? 'Total' : 'New total'}
+          value={score.isChange ? score.words.join(' ') : score.total}
+          type={detail}
+          isSum
+        />
       )}
     </Panel>
   );

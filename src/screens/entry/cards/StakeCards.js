@@ -7,6 +7,7 @@ import PropTypes from 'prop-types';
 import { FULL_PAGE_MARGIN } from '../../../design-system/room';
 import useTextScale from '../../../design-system/useTextScale';
 import { stakeCardsOf } from '../../../game/text/stakeText';
+import { totalText } from '../../../game/words';
 import useEntry, { useEntryApi } from '../useEntry';
 import BriefCard from './BriefCard';
 import cardMeasures, { CARD_GAP } from './cardMeasures';
@@ -18,8 +19,10 @@ const styles = StyleSheet.create({
 });
 
 export default function StakeCards({ width, height }) {
-  const cards = stakeCardsOf(useEntry(), useEntryApi().corrected);
-  const totals = cards.map(({ total }) => total);
+  const { corrected } = useEntryApi();
+  const cards = stakeCardsOf(useEntry(), corrected);
+  // Apart from the cards, so that a tap leaves their measures, and what it does not change, alone.
+  const totals = useEntry(({ game }) => Object.values((corrected ?? game).totals).map(totalText));
   const measures = cardMeasures({ width, height }, totals, useTextScale());
   const { perLine, full } = measures;
   const Card = full ? FullCard : BriefCard;
