@@ -26,7 +26,7 @@ export default function ConfirmDialog({
     <Overlay kind="dialog" title={title} onClosed={onClosed}>
       {(close) => (
         <>
-          <ScrollView contentContainerStyle={styles.body}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
             <AppText tone="muted">{message}</AppText>
             {children}
           </ScrollView>
