@@ -141,7 +141,17 @@ test('an update that is not taken waits for the next launch', async (t) => {
   await scorekeeper(relaunched).seesEach('total', [142, 100]);
 });
 
-const reloadBy = (me, label) => Promise.all([me.page.waitForEvent('load'), me.press(label)]);
+// Chromium can leave a worker that was busy 30 s to fall idle.
+const reloadBy = (me, label) =>
+  Promise.all([me.page.waitForEvent('load', { timeout: 60000 }), me.press(label)]);
+
+// A worker gives way only when it is idle, and a launch goes on fetching screens.
+const allLoaded = (page) =>
+  page.waitForFunction(() => {
+    const fetched = performance.getEntriesByType('resource');
+    const isQuiet = fetched.every(({ responseEnd }) => performance.now() > responseEnd + 1500);
+    return isQuiet && fetched.some(({ name }) => name.includes('AppInfoScreen'));
+  });
 
 /** The old version's first visit, on Live Game, after a return from another app has found the next. */
 async function withUpdateWaiting(t) {
@@ -176,6 +186,7 @@ test('an update that one tab takes reloads no other, which can still take it', a
   await other.press('Back');
   await other.button('Update').waitFor();
   await markPage(other.page);
+  await allLoaded(other.page);
   await me.press('Back');
   await reloadBy(me, 'Update');
   await me.seesEach('total', [71, 50]);

@@ -192,15 +192,12 @@ phoneTest(
 
 phoneTest(
   'a correction’s totals stay above its buttons, with three teams',
-  {
-    ...holding(
-      play(newGame({}, '3 teams'), [
-        [4, 4, 4],
-        [5, 4, 4],
-      ]),
-    ),
-    ...SMALL,
-  },
+  holding(
+    play(newGame({}, '3 teams'), [
+      [4, 4, 4],
+      [5, 4, 4],
+    ]),
+  ),
   async (me) => {
     await me.tap('round-1');
     await me.answer('Correct round');
