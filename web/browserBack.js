@@ -44,13 +44,13 @@ function restingEntry() {
   return lastEntry;
 }
 
-function settle() {
+function realignEntries() {
   clearTimeout(timer);
   const wanted = restingEntry();
   destination = wanted === entry ? null : wanted;
   if (destination !== null) {
     history.go(destination - entry);
-    timer = setTimeout(settle, LOST_TRIP_MS);
+    timer = setTimeout(realignEntries, LOST_TRIP_MS);
   } else if (isLeaving) {
     isLeaving = false;
     if (entry === 0) history.back();
@@ -60,7 +60,7 @@ function settle() {
 function settleAfter(ms) {
   if (destination !== null) return;
   clearTimeout(timer);
-  timer = setTimeout(settle, ms);
+  timer = setTimeout(realignEntries, ms);
 }
 
 function settleSoon() {

@@ -127,7 +127,7 @@ test('9. Edit Names validation', async () => {
   expect(button('Save')).toBeDisabled();
   await type('name-0', '  Ann  ');
   await press('Save');
-  expect(store.getState().game.players[0].name).toBe('Ann');
+  expect(store.getState().currentOrLast.players[0].name).toBe('Ann');
   expect(screen.getByText('Ann & Player 3')).toBeVisible();
   expect(shownTotals()).toEqual(['71', '50']);
 });
@@ -170,7 +170,7 @@ test('12. Resume after kill', async () => {
   await enterBids([4, 'nil', 3, 5]);
 
   const { store } = await relaunch(device);
-  expect(store.getState().game.rounds[1].state).toBe('bidsEntered');
+  expect(store.getState().currentOrLast.rounds[1].state).toBe('bidsEntered');
   expect(screen.getByText('Round 2')).toBeVisible();
   expect(textOf('score-0')).toContain('Bid 7Player 1 bid 4Player 3 bid 3');
   expect(textOf('score-1')).toContain('Bid 5 + NilPlayer 2 bid NilPlayer 4 bid 5');

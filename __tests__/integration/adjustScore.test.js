@@ -64,7 +64,7 @@ test('one bad row saves none, and an empty row adds no line', async () => {
   await press('Save');
   expect([
     isShown('Enter a whole number from 0 to 1000'),
-    store.getState().game.adjustments,
+    store.getState().currentOrLast.adjustments,
   ]).toEqual([true, []]);
   await type('adjust-points-2', '100');
   await press('Save');
@@ -72,7 +72,7 @@ test('one bad row saves none, and an empty row adds no line', async () => {
     ['−40', '0', '100'],
     [3, 0, 0],
   ]);
-  expect(store.getState().game.adjustments).toHaveLength(2);
+  expect(store.getState().currentOrLast.adjustments).toHaveLength(2);
 });
 
 test('an edit keeps its place among the rounds, and can move to another side or gain one', async () => {
@@ -80,12 +80,14 @@ test('an edit keeps its place among the rounds, and can move to another side or 
   const [{ id }] = game.adjustments;
   const { store } = await launchWith(game);
   const edit = async (typed) => {
-    await tap(`adjustment-${store.getState().game.adjustments.length}`);
+    await tap(`adjustment-${store.getState().currentOrLast.adjustments.length}`);
     await press('Edit');
     for (const [testId, text] of Object.entries(typed)) await type(testId, text);
   };
   const lines = () =>
-    store.getState().game.adjustments.map((one) => [one.id === id, one.points, one.afterRound]);
+    store
+      .getState()
+      .currentOrLast.adjustments.map((one) => [one.id === id, one.points, one.afterRound]);
 
   await edit({ 'adjust-points-0': '5' });
   expect(valueOf('adjust-points-1')).toBe('30');

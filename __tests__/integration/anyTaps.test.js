@@ -51,5 +51,5 @@ test.each(TABLES)('with %s, no tap changes another row', async (name, game) => {
     expect(shownValues()).toEqual(expected);
   }
   expect(textsOf('toast')).toEqual([]);
-  expect(parseStoredGame(store.getState().game)).toEqual(store.getState().game);
+  expect(parseStoredGame(store.getState().currentOrLast)).toEqual(store.getState().currentOrLast);
 });

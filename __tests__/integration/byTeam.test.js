@@ -128,7 +128,7 @@ test('a correction opens as the round was entered, and leaves the game’s switc
   await tap('key-team-0-7', 'key-team-1-6');
   await press('Save correction');
   expect(shownTotals()).toEqual(['131', '111']);
-  expect(store.getState().game.byTeam.bids).toBe(false);
+  expect(store.getState().currentOrLast.byTeam.bids).toBe(false);
 });
 
 test('an individual game has no switch', async () => {

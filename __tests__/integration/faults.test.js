@@ -70,7 +70,7 @@ test('a failed write keeps the tap on screen, with a toast', async () => {
 
 test('a crash in a screen offers a way back, and the game is still there', async () => {
   const { store } = await launchWith(live);
-  const { game } = store.getState();
+  const game = store.getState().currentOrLast;
   await act(async () => store.getState().play(() => ({ ...game, bags: null })));
   expect(screen.getByText('Something went wrong')).toBeVisible();
   await act(async () => store.getState().play(() => game));

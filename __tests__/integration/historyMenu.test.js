@@ -92,7 +92,7 @@ describe('games that went on elsewhere', () => {
     await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
     await settle();
     await settle();
-    expect([isShown('Kept as on this device: 2 games'), store.getState().game]).toEqual([
+    expect([isShown('Kept as on this device: 2 games'), store.getState().currentOrLast]).toEqual([
       true,
       mine[0],
     ]);

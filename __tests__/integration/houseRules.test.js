@@ -79,7 +79,7 @@ describe('in setup', () => {
     await press('Back');
     expect(textOf('house-rules')).toContain('4 in use');
     await press('Start');
-    expect(store.getState().game.rules).toEqual({
+    expect(store.getState().currentOrLast.rules).toEqual({
       ...newGame().rules,
       nilValue: 50,
       failedNilTricks: 'help',
@@ -118,7 +118,7 @@ describe('in setup', () => {
     await type('number-roundLimit', '99');
     await turn('roundLimit', false);
     await press('Back', 'Start');
-    expect(store.getState().game.rules.roundLimit).toBe(0);
+    expect(store.getState().currentOrLast.rules.roundLimit).toBe(0);
   });
 
   test('Back asks about a mistyped number, whose rule then stays as it was', async () => {
@@ -136,7 +136,7 @@ describe('in setup', () => {
     await press('Cancel');
     expect(valueOf('number-blindDeficit')).toBe('2500');
     await press('Back', 'Discard', 'Start');
-    expect(store.getState().game.rules).toMatchObject({ blindDeficit: 100, setLimit: 2 });
+    expect(store.getState().currentOrLast.rules).toMatchObject({ blindDeficit: 100, setLimit: 2 });
   });
 
   test('the options and examples are this table’s', async () => {
@@ -179,7 +179,7 @@ describe('in setup', () => {
     await press('Back', 'Start');
     expect([
       isShown('Ten for 200 needs at least 10 tricks per round'),
-      store.getState().game,
+      store.getState().currentOrLast,
     ]).toEqual([true, null]);
     await type('rule-tricksPerRound', '10');
     await press('Start');

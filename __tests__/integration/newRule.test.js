@@ -49,13 +49,13 @@ test('a made-up house rule with a range and no suggestion is a field, at its def
   ]);
   await type('number-bostonBonus', '0');
   await press('Back', 'Start');
-  expect(store.getState().game.rules.bostonBonus).toBe(0);
+  expect(store.getState().currentOrLast.rules.bostonBonus).toBe(0);
 });
 
 test('a made-up rule is in every record of format 1', async () => {
   const app = await launchStore(memoryDevice(format1));
   const records = [
-    app.game,
+    app.currentOrLast,
     ...(await readAll(app, 'history')),
     ...(await readAll(app, 'templates')),
   ];

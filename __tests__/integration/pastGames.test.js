@@ -115,7 +115,7 @@ describe('a slip that ended the game, noticed after Rematch', () => {
   beforeEach(async () => {
     ({ store } = await launchWith(won()));
     await press('Rematch', 'Same table');
-    rematch = store.getState().game;
+    rematch = store.getState().currentOrLast;
     expect(textOf('subtitle')).toMatch(/Ann & Cy lead 1–0/);
     await press('Back');
     await openPastMenu(0);
@@ -126,7 +126,7 @@ describe('a slip that ended the game, noticed after Rematch', () => {
     await correctTo(B_WINS);
     expect(isShown('This changes the result: Ben & Di win')).toBe(true);
     await press('Save correction');
-    expect([textOf('winner'), store.getState().game]).toEqual(['Ben & Di win', rematch]);
+    expect([textOf('winner'), store.getState().currentOrLast]).toEqual(['Ben & Di win', rematch]);
     await press('Back', 'Back', 'Players');
     expect(textOf('record-0')).toContain('Ben1 of 1');
     await tap('tab-games');
@@ -138,7 +138,7 @@ describe('a slip that ended the game, noticed after Rematch', () => {
     await correctTo(PLAIN_HAND);
     expect(isShown(/^The game becomes undecided/)).toBe(true);
     await press('Save correction');
-    expect([textOf('winner'), store.getState().game]).toEqual(['Ended early', rematch]);
+    expect([textOf('winner'), store.getState().currentOrLast]).toEqual(['Ended early', rematch]);
     await press('Resume', 'End Game');
     expect([shownTotals(), isShown('Enter Bids')]).toEqual([['71', '50'], true]);
   });
@@ -148,7 +148,7 @@ describe('a slip that ended the game, noticed after Rematch', () => {
     await press('Delete round');
     expect(isShown(/The game becomes undecided/)).toBe(true);
     await press('Delete');
-    expect([textOf('winner'), store.getState().game]).toEqual(['Ended early', rematch]);
+    expect([textOf('winner'), store.getState().currentOrLast]).toEqual(['Ended early', rematch]);
   });
 });
 
@@ -158,7 +158,7 @@ test('with the clock set back, a game shows its own Game Over, and is the last g
   jest.setSystemTime(new Date(2026, 2, 14, 19));
   await playHand(BIG_HAND);
   expect(textOf('winner')).toBe('Ann & Cy win');
-  const { game } = (await relaunch(device)).store.getState();
+  const game = (await relaunch(device)).store.getState().currentOrLast;
   expect([totalsOf(game), game.endedAt]).toEqual([[120, 10], game.createdAt]);
 });
 

@@ -57,7 +57,7 @@ test('at a table of three, any two can share the win', async () => {
   expect(button('Finish')).toBeDisabled();
   await tap('sharer-0');
   await press('Finish');
-  expect(winnersOf(store.getState().game)).toEqual(['Ann', 'Cy']);
+  expect(winnersOf(store.getState().currentOrLast)).toEqual(['Ann', 'Cy']);
 });
 
 test('the leader starts chosen, a tap picks one side alone, and the win counts', async () => {
@@ -83,7 +83,7 @@ test('the leader starts chosen, a tap picks one side alone, and the win counts',
   await press('Resume');
   expect(isShown('This takes back the win that the table gave to Ben & Di.')).toBe(true);
   await press('Cancel');
-  expect(winnersOf(store.getState().game)).toEqual(['Team B']);
+  expect(winnersOf(store.getState().currentOrLast)).toEqual(['Team B']);
   await press('Resume', 'Resume');
   expect([shownTotals(), textsOf(/^contract-/)]).toEqual([
     ['71', '50'],
@@ -94,7 +94,7 @@ test('the leader starts chosen, a tap picks one side alone, and the win counts',
 test('closing the sheet finishes nothing', async () => {
   const { store } = await launchWith(underWay);
   await press('Game menu', 'End Game', 'Pick a winner', 'Close');
-  expect(store.getState().game).toEqual(underWay);
+  expect(store.getState().currentOrLast).toEqual(underWay);
 });
 
 test('a new game can finish the current one first, and a tie is shared', async () => {

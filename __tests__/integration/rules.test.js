@@ -143,7 +143,7 @@ describe('the lock', () => {
     });
     expect(textsOf('toast')).toEqual([LOCKED]);
     expect(screen.queryByTestId('target-score')).toBeNull();
-    expect(store.getState().game.rules.targetScore).toBe(500);
+    expect(store.getState().currentOrLast.rules.targetScore).toBe(500);
   });
 
   test('holds after a relaunch, and the next game starts unlocked', async () => {

@@ -85,7 +85,7 @@ describe('setup', () => {
     for (const [testId, text] of Object.entries(typed)) await type(testId, text);
     await flip('allowNil', 'validateTricks');
     await press('Start');
-    expect(store.getState().game.rules).toEqual({
+    expect(store.getState().currentOrLast.rules).toEqual({
       ...setupOf().rules,
       roundStyle: 'fixed',
       targetScore: 250,
@@ -108,7 +108,7 @@ describe('setup', () => {
     expect(screen.getByText('Enter a whole number from 1 to 1000')).toBeVisible();
     expect(valueOf('target-score')).toBe('5oo');
     expect(lastFocused()).toBe('target-score');
-    expect(store.getState().game).toBeNull();
+    expect(store.getState().currentOrLast).toBeNull();
   });
 
   test('moves to the next visible field with Next', async () => {
@@ -206,7 +206,7 @@ describe('templates', () => {
   test('are edited and deleted without touching a game started from them', async () => {
     const { device, store } = await launch(memoryDevice(storedWith([], [trio])));
     await press('Templates', 'Start game', 'Start');
-    const { game } = store.getState();
+    const game = store.getState().currentOrLast;
     await press('Back', 'Templates', 'Edit');
     await type('name-0', 'Zed');
     await press('Save');

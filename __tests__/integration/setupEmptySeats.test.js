@@ -38,7 +38,12 @@ test('two taps fill the empty seats, with no error and no keyboard', async () =>
   await press('Flo');
   expect([namingSeat(), focused()]).toEqual([-1, []]);
   await press('Start');
-  expect(store.getState().game.players.map(({ name }) => name)).toEqual(['Ann', 'Ed', 'Cy', 'Flo']);
+  expect(store.getState().currentOrLast.players.map(({ name }) => name)).toEqual([
+    'Ann',
+    'Ed',
+    'Cy',
+    'Flo',
+  ]);
 });
 
 test('a picked name is a change to the form, which Back asks about', async () => {

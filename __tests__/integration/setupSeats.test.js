@@ -101,7 +101,7 @@ test('seats that share a name get a note, which does not block Start', async () 
   await press('Individual', '3 players');
   expect(textsOf('shared-names')).toEqual([]);
   await press('4 players', 'Start');
-  expect(store.getState().game.players.map(({ name }) => name)).toEqual([
+  expect(store.getState().currentOrLast.players.map(({ name }) => name)).toEqual([
     'Sam',
     'Player 2',
     'Player 3',

@@ -31,7 +31,10 @@ test('a team’s field shows the name that the game will use, and follows its pl
   }
   await type('name-3', 'Maximiliana Wolfgang');
   await press('Start');
-  expect(store.getState().game.teams.map(({ name }) => name)).toEqual(['Team A', 'Team B']);
+  expect(store.getState().currentOrLast.teams.map(({ name }) => name)).toEqual([
+    'Team A',
+    'Team B',
+  ]);
   expect(isShown('Ben & Maximiliana Wolfgang')).toBe(true);
 });
 

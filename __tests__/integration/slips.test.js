@@ -104,7 +104,7 @@ describe('on a fresh round', () => {
     await burst(button('Save bids'), screen.getByTestId('key-0-1'));
     await settle();
     expect([textsOf(/^contract-/), textsOf('toast')]).toEqual([['Bid 7', 'Bid 5'], []]);
-    expect(store.getState().game.rounds[0].tricks).toEqual({});
+    expect(store.getState().currentOrLast.rounds[0].tricks).toEqual({});
   });
 });
 
@@ -128,7 +128,7 @@ describe('with the bids saved and the tricks counted', () => {
     await burst(button('Finalize'), screen.getByTestId('key-1-5'), screen.getByTestId('plus-2'));
     await settle();
     expect(shownTotals()).toEqual(['71', '50']);
-    expect(store.getState().game.rounds[1]).toMatchObject({ bids: [], state: 'bidding' });
+    expect(store.getState().currentOrLast.rounds[1]).toMatchObject({ bids: [], state: 'bidding' });
     expect(store.getState().toasts.map(({ tone }) => tone)).toEqual(['news']);
   });
 
@@ -143,7 +143,10 @@ describe('with the bids saved and the tricks counted', () => {
   test('a trick’s key just after Back to bids is no bid', async () => {
     await press('Enter Tricks');
     await burst(button('Back to bids'), screen.getByTestId('key-1-5'));
-    expect([shownValues(), store.getState().game]).toEqual([['4', '2', '3', '3'], counted]);
+    expect([shownValues(), store.getState().currentOrLast]).toEqual([
+      ['4', '2', '3', '3'],
+      counted,
+    ]);
   });
 
   test('clearing the bids clears the tricks too', async () => {
@@ -161,7 +164,7 @@ describe('with the bids saved and the tricks counted', () => {
     await press('Change bids');
     await tap('key-0-5', 'key-0-4');
     await press('Back');
-    expect(store.getState().game).toEqual(counted);
+    expect(store.getState().currentOrLast).toEqual(counted);
   });
 
   test.each([[['Change bids']], [['Enter Tricks', 'Back to bids']]])(

@@ -86,14 +86,14 @@ test('under any rules, the lock holds, and every game can take a next round or i
         rows.forEach(({ id }, row) => app.setTricks(id, tricks[row]));
         const isRenege = blamed < sideCount && rules.renege !== 'off' && bids.length > 0;
         if (blamed < sideCount)
-          expect(Boolean(app.markRenege(sideIdAt(app.game, blamed)))).toBe(isRenege);
+          expect(Boolean(app.markRenege(sideIdAt(app.currentOrLast, blamed)))).toBe(isRenege);
         expect(app.finalizeRound()).toBeDefined();
         hands.push([bids, tricks, isRenege ? blamed : undefined]);
         expect(app.updateRules({ validateTricks: !rules.validateTricks })).toBeUndefined();
 
         if (deletes === 0) {
           hands.pop();
-          app.deleteRound(app.game.rounds[hands.length].id);
+          app.deleteRound(app.currentOrLast.rounds[hands.length].id);
         }
         const { game } = app;
         expect(game.rules).toEqual(rules);

@@ -22,7 +22,7 @@ async function visibleState(app) {
   const history = await readAll(app, 'history');
   expect(history.filter(({ status }) => status === 'active')).toEqual([]);
   return {
-    active: app.game?.status === 'active' ? app.game : null,
+    active: app.currentOrLast?.status === 'active' ? app.currentOrLast : null,
     history: history.map((game) => ({ ...game, endedAt: '', changedAt: '', editIds: [] })),
     templates: await readAll(app, 'templates'),
   };
@@ -35,7 +35,7 @@ function eveningOfPlay(shape, [first, second, fix]) {
   const sweep = seats.map((seat) => (seat === 0 ? 13 : 0));
   const winning = [sweep, sweep];
   const allSet = [seats.map(() => 13), seats.map(() => 0)];
-  const correct = (hand) => (app) => app.correctRound(roundAs(app.game, 1, hand));
+  const correct = (hand) => (app) => app.correctRound(roundAs(app.currentOrLast, 1, hand));
   return [
     (app) => app.saveTemplate({ ...setup, name: 'One' }),
     (app) => app.saveTemplate({ ...longSetup, name: 'Two' }),
@@ -44,22 +44,25 @@ function eveningOfPlay(shape, [first, second, fix]) {
     ...stepsOfHand(second),
     correct(allSet),
     correct(fix),
-    (app) => app.chooseDealer(app.game.players[0].id),
-    (app) => app.adjustScore(toAdjustment(app.game, { side: 0, points: -50, bags: 2 })),
+    (app) => app.chooseDealer(app.currentOrLast.players[0].id),
+    (app) => app.adjustScore(toAdjustment(app.currentOrLast, { side: 0, points: -50, bags: 2 })),
     (app) =>
-      app.adjustScore(toAdjustment(app.game, { side: 1, points: 5 }), app.game.adjustments[0].id),
-    (app) => app.deleteRound(app.game.rounds[0].id),
-    (app) => app.deleteAdjustment(app.game.adjustments[0].id),
+      app.adjustScore(
+        toAdjustment(app.currentOrLast, { side: 1, points: 5 }),
+        app.currentOrLast.adjustments[0].id,
+      ),
+    (app) => app.deleteRound(app.currentOrLast.rounds[0].id),
+    (app) => app.deleteAdjustment(app.currentOrLast.adjustments[0].id),
     (app) => app.endGame(),
     (app) => app.resumeGame(),
-    (app) => app.finishGame(Object.keys(app.game.totals).slice(1)),
+    (app) => app.finishGame(Object.keys(app.currentOrLast.totals).slice(1)),
     (app) => app.resumeGame(),
     (app) => app.startGame(setup, { endCurrent: true }),
     ...stepsOfHand(winning),
     correct(allSet),
     correct(winning),
-    (app) => app.deleteRound(app.game.rounds[0].id),
-    (app) => app.adjustScore(toAdjustment(app.game, { side: 1, points: 1000 })),
+    (app) => app.deleteRound(app.currentOrLast.rounds[0].id),
+    (app) => app.adjustScore(toAdjustment(app.currentOrLast, { side: 1, points: 1000 })),
     (app) => app.saveTemplate({ ...setup, name: 'Edited' }, app.templates.items[1]),
     (app) => app.startGame(longSetup),
     (app) => app.deleteGame(app.history.items[1].id),
@@ -129,9 +132,11 @@ test('killed at any call while an older game is resumed, every game is whole and
   ].map((two) => byId([...two, ...others]));
   for (const point of points) {
     const reopened = await launchStore(memoryDevice(point));
-    expect(stages).toContainEqual(byId([reopened.game, ...(await readAll(reopened, 'history'))]));
+    expect(stages).toContainEqual(
+      byId([reopened.currentOrLast, ...(await readAll(reopened, 'history'))]),
+    );
   }
-  expect((await launchStore(device)).game).toEqual(resumed);
+  expect((await launchStore(device)).currentOrLast).toEqual(resumed);
   expect(resumed.rounds).toEqual(older.rounds);
 });
 
@@ -156,7 +161,7 @@ test.each([
   for (const point of points) {
     const phone = await phoneOn(memoryDevice(point));
     const { status, rounds } = phone.device.record(`games/${game.id}`);
-    expect(phone.app.game.id === game.id).toBe(status === 'active');
+    expect(phone.app.currentOrLast.id === game.id).toBe(status === 'active');
     const isPlayed = status === 'finished' || (status === 'ended' && rounds.length > 1);
     const { summaries } = await phone.readPeriod('all');
     expect(summaries.filter(isCounted)).toHaveLength(isPlayed ? 2 : 1);

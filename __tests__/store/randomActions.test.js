@@ -122,9 +122,9 @@ test('random actions, legal or not, keep the store equal to the model', async ()
       const { players } = app.startGame(setup);
 
       const check = (act, isLegal) => {
-        const before = app.game;
+        const before = app.currentOrLast;
         act();
-        expect(app.game !== before).toBe(isLegal);
+        expect(app.currentOrLast !== before).toBe(isLegal);
       };
 
       const RUN = {
@@ -137,9 +137,12 @@ test('random actions, legal or not, keep the store equal to the model', async ()
             check(() => app.setTricks(id, tricks[seat]), model.setTricks(seat, tricks[seat])),
           ),
         correct(pick, ...bidsAndTricks) {
-          const index = (pick % app.game.rounds.length) + 1;
+          const index = (pick % app.currentOrLast.rounds.length) + 1;
           const hand = bidsAndTricks.map((all) => all.slice(0, players.length));
-          check(() => app.correctRound(roundAs(app.game, index, hand)), model.correct(index, hand));
+          check(
+            () => app.correctRound(roundAs(app.currentOrLast, index, hand)),
+            model.correct(index, hand),
+          );
         },
         async relaunch() {
           await settled();
@@ -151,12 +154,14 @@ test('random actions, legal or not, keep the store equal to the model', async ()
         if (RUN[name]) await RUN[name](...args);
         else check(app[name].bind(null, ...args), model[name](...args));
 
-        expect(app.game.rules).toEqual(model.rules);
-        expect({ totals: totalsOf(app.game), bags: bagsOf(app.game) }).toEqual(model.sheet());
-        expect(app.game.status).toBe(model.isOver ? 'finished' : 'active');
+        expect(app.currentOrLast.rules).toEqual(model.rules);
+        expect({ totals: totalsOf(app.currentOrLast), bags: bagsOf(app.currentOrLast) }).toEqual(
+          model.sheet(),
+        );
+        expect(app.currentOrLast.status).toBe(model.isOver ? 'finished' : 'active');
       }
       await settled();
-      expect(device.record(`games/${app.game.id}`)).toEqual(app.game);
+      expect(device.record(`games/${app.currentOrLast.id}`)).toEqual(app.currentOrLast);
     }),
     { ...SEEDED, numRuns: 100 },
   );

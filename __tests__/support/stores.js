@@ -22,7 +22,7 @@ const MOVES = {
 /** Lets every queued storage call finish. */
 export const settled = () => nextTurn();
 
-/** A launch. The result reads the store's current state, `app.game`, and plays moves: `app.saveBids()`. */
+/** A launch. The result reads the store's current state, `app.currentOrLast`, and plays moves: `app.saveBids()`. */
 export async function launchStore(device) {
   const store = createAppStore(device);
   await store.getState().load();
@@ -44,9 +44,9 @@ export async function readAll(app, list) {
 
 /** The store's actions for one hand, as separate steps. */
 export const stepsOfHand = ([bids, tricks]) => [
-  ...bids.map((bid, seat) => (app) => app.setBid(app.game.players[seat].id, toBid(bid))),
+  ...bids.map((bid, seat) => (app) => app.setBid(app.currentOrLast.players[seat].id, toBid(bid))),
   (app) => app.saveBids(),
-  ...tricks.map((count, seat) => (app) => app.setTricks(app.game.players[seat].id, count)),
+  ...tricks.map((count, seat) => (app) => app.setTricks(app.currentOrLast.players[seat].id, count)),
   (app) => app.finalizeRound(),
 ];
 

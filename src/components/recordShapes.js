@@ -17,10 +17,10 @@ export const gameShape = shape({
 
 export const resultShape = shape({ delta: number, bagsAdded: number, penalty: number });
 
-export const roundShape = shape({ id: string, index: number });
+export const roundRecordShape = shape({ id: string, index: number });
 
 export const sheetEntryShape = shape({
-  round: roundShape,
+  round: roundRecordShape,
   adjustment: shape({ id: string, note: string }),
   results: objectOf(resultShape),
   totals: objectOf(number),

@@ -33,7 +33,7 @@ function useNamesIn(collection, isWanted) {
  * first. Storage is read only while they are wanted, and the list grows as it is.
  */
 export default function useKnownNames(isWanted, first = []) {
-  const game = useAppState((state) => state.game);
+  const game = useAppState((state) => state.currentOrLast);
   const { games, templates } = useAppState((state) => state.storage);
   const played = useNamesIn(games, isWanted);
   const saved = useNamesIn(templates, isWanted);

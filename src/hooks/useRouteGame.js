@@ -7,7 +7,7 @@ import useShownGame from './useShownGame';
 export function useRouteGameId() {
   const { params } = useRoute();
   const store = useStoreApi();
-  const [gameId] = useState(() => params?.gameId ?? store.getState().game.id);
+  const [gameId] = useState(() => params?.gameId ?? store.getState().currentOrLast.id);
   return gameId;
 }
 

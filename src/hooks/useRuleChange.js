@@ -1,7 +1,7 @@
-import { updateRules, withRules } from '../game/moves/ruleChange';
-import { judge } from '../game/round/rescore';
+import { updateRules, unscoredWithRules } from '../game/moves/ruleChange';
+import { rescore } from '../game/round/rescore';
 import { ruleChangeWarning } from '../game/text/ruleChangeText';
-import attempt from '../store/attempt';
+import unlessRefused from '../store/unlessRefused';
 import { useStoreApi } from '../store/StoreContext';
 import useQuestion from './useQuestion';
 
@@ -14,8 +14,8 @@ export default function useRuleChange(plainQuestion) {
   const { ask, question } = useQuestion();
 
   const request = (changes, onChanged) => {
-    const { game, play, showError } = store.getState();
-    const changed = attempt(() => judge(withRules(game, changes)), showError);
+    const { currentOrLast: game, play, showError } = store.getState();
+    const changed = unlessRefused(() => rescore(unscoredWithRules(game, changes)), showError);
     if (!changed) return;
     ask(ruleChangeWarning(game, changed) || plainQuestion, () => {
       const updated = play(updateRules, changes);

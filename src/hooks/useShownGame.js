@@ -9,7 +9,7 @@ import { useAppState, useStoreApi } from '../store/StoreContext';
  * top, and every browser.
  */
 export default function useShownGame(gameId) {
-  const pick = (state) => (gameId ? gameById(state, gameId) : state.game);
+  const pick = (state) => (gameId ? gameById(state, gameId) : state.currentOrLast);
   const isFocused = useIsFocused();
   const lastShown = useRef(pick(useStoreApi().getState()));
   const game = useAppState((state) => (isFocused ? pick(state) : lastShown.current));

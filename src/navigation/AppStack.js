@@ -47,7 +47,7 @@ function useNavigationTheme() {
 export default function AppStack({ resumesGame }) {
   const store = useStoreApi();
   const [initialState] = useState(() => {
-    const { game } = store.getState();
+    const game = store.getState().currentOrLast;
     return resumesGame && isActive(game) ? stackFor(game) : TABS_ALONE;
   });
   const depth = useRef(initialState.index);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { setBid } from '../../../src/game/moves/entry';
 import { possibleWinnersOf, totalIfMade, winsIfMade } from '../../../src/game/round/stakes';
 import { sidesOf } from '../../../src/game/seating';
-import attempt from '../../../src/store/attempt';
+import unlessRefused from '../../../src/store/unlessRefused';
 import { anyRules, anyShape, SEEDED, sideCountOf } from '../../support/arbitraries';
 import { BIG_HAND, newGame, play, times, toBid, SHAPES, withBids } from '../../support/games';
 import { keepSheet, paperWinners } from '../../support/paperSheet';
@@ -99,7 +99,7 @@ test('"wins if made" is said exactly when no fall makes it false, and "can win" 
       const standing = gaps
         .slice(0, sideCount)
         .map(({ toGo, bags }, side) => ({ side, points: rules.targetScore - toGo, bags }));
-      const game = attempt(
+      const game = unlessRefused(
         () => withBids(play(start, ...standing), bids),
         () => {},
       );

@@ -26,13 +26,13 @@ test.each([
   const older = pastGame(day);
   await app.storage.games.put(older);
   await app.storage.games.writeListAndReload();
-  expect(app.game).toEqual(active);
+  expect(app.currentOrLast).toEqual(active);
   await settled();
 
   const expected = [...past.slice(0, position), older, ...past.slice(position)];
   for (const opened of [app, await launchStore(device)]) {
     expect(idsOf(await readAll(opened, 'history'))).toEqual(idsOf(expected));
-    expect(opened.game).toEqual(active);
+    expect(opened.currentOrLast).toEqual(active);
   }
 });
 
@@ -47,7 +47,7 @@ test('a scan meets every game, and keeps none', async () => {
 test('deleting the last game makes the one before it the last', async () => {
   const app = await launchStore(memoryDevice(storedWith(past)));
   await app.deleteGame(past[0].id);
-  expect(app.game).toEqual(past[1]);
+  expect(app.currentOrLast).toEqual(past[1]);
 });
 
 test('a game that was only misread survives the deletion of damaged ones', async () => {
@@ -69,5 +69,5 @@ test('a live game that was unreadable, with its list, is not ended by a launch i
   await app.load({ skipUnreadable: true });
   await settled();
   device.unreadableKeys.clear();
-  expect((await launchStore(device)).game).toEqual(active);
+  expect((await launchStore(device)).currentOrLast).toEqual(active);
 });

@@ -101,7 +101,7 @@ async function expectPlainCounts(phone, met) {
   expect(await readAll(phone.app, 'history')).toEqual(past);
   const game =
     stored.find(isActive) ?? past.find((one) => !isEmpty(one) && timeOf(one) <= Date.now());
-  expect(phone.app.game).toEqual(game ?? null);
+  expect(phone.app.currentOrLast).toEqual(game ?? null);
   if (!game) return;
   const series = seriesOnPaper(game, past);
   expect(await phone.app.countSeries(game.id)).toEqual(series);
@@ -114,14 +114,14 @@ function actionsOn(phone, sent, onAsked) {
     const game = app.history.items[pick % app.history.items.length];
     return game && act(game, value);
   };
-  const whileActive = (act) => (value) => isActive(app.game) && act(value);
+  const whileActive = (act) => (value) => isActive(app.currentOrLast) && act(value);
   return {
     start: (playerNames) =>
       app.startGame({ ...setupOf({ targetScore: 100 }), playerNames }, { endCurrent: true }),
     play: whileActive((hand) => playInStore(app, hand)),
     bid: whileActive(() => stepsOfHand(PLAIN_HAND)[0](app)),
     end: () => app.endGame(),
-    pickWinner: whileActive((side) => app.finishGame([app.game.teams[side].id])),
+    pickWinner: whileActive((side) => app.finishGame([app.currentOrLast.teams[side].id])),
     resume: onPast(({ id }) => [app.endGame(), app.playOn(id, resumeGame)]),
     correct: onPast((game, hand) => app.correct(game.id, correctRound, roundAs(game, 1, hand))),
     strikeOut: onPast(({ id, rounds }) => app.correct(id, deleteRound, rounds[0].id)),

@@ -93,7 +93,7 @@ test('any library restores onto an empty or overlapping one, and a second restor
           })),
         ]);
         for (const { app } of [phone, await phoneOn(phone.device)]) {
-          expect(app.game).toEqual(active ?? history[0]);
+          expect(app.currentOrLast).toEqual(active ?? history[0]);
           expect(await readAll(app, 'history')).toEqual(history);
           expect(await readAll(app, 'templates')).toEqual(
             newestFirst([...templates.phone, ...templates.missing]),
@@ -172,7 +172,7 @@ test('damage to a file never crashes a restore or harms what is stored', async (
           true,
         );
         await readAll(app, 'templates');
-        expect([app.game, app.toasts]).toEqual([own[0], []]);
+        expect([app.currentOrLast, app.toasts]).toEqual([own[0], []]);
       },
     ),
     { ...SEEDED, numRuns: 400 },

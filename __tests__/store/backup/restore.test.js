@@ -105,7 +105,7 @@ test('format-1 records come back as a launch would open them', async () => {
     games: stored('games').length,
     templates: stored('templates').length,
   });
-  expect(phone.app.game).toEqual(launched.app.game);
+  expect(phone.app.currentOrLast).toEqual(launched.app.currentOrLast);
   for (const list of ['history', 'templates']) {
     expect(byId(await readAll(phone.app, list))).toEqual(byId(await readAll(launched.app, list)));
   }
@@ -176,8 +176,8 @@ describe('a game in progress in the file', () => {
     const game = activeGame(1);
     const phone = await phoneWith([pastGame(5)]);
     expect((await phone.restore(fileOf([game]))).gameInProgress).toBe('active');
-    expect(phone.app.game).toEqual(game);
-    expect((await phoneOn(phone.device)).app.game).toEqual(game);
+    expect(phone.app.currentOrLast).toEqual(game);
+    expect((await phoneOn(phone.device)).app.currentOrLast).toEqual(game);
   });
 
   test.each([
@@ -188,7 +188,7 @@ describe('a game in progress in the file', () => {
     const phone = await phoneWith([atTable]);
     expect((await phone.restore(fileOf([inFile]))).gameInProgress).toBe('ended');
     for (const { app } of [phone, await phoneOn(phone.device)]) {
-      expect(app.game).toEqual(atTable);
+      expect(app.currentOrLast).toEqual(atTable);
       expect(await readAll(app, 'history')).toEqual([
         { ...inFile, status: 'ended', endedAt: expect.any(String), changedAt: expect.any(String) },
       ]);
@@ -200,7 +200,7 @@ describe('a game in progress in the file', () => {
     const device = memoryDevice(storedWith([atTable]));
     device.corruptNextRead(`games/${atTable.id}`);
     await (await phoneOn(device)).restore(fileOf([activeGame(9)]));
-    expect((await phoneOn(device)).app.game).toEqual(atTable);
+    expect((await phoneOn(device)).app.currentOrLast).toEqual(atTable);
   });
 
   test('takes the table from a first game that is surely damaged', async () => {
@@ -209,7 +209,7 @@ describe('a game in progress in the file', () => {
       memoryDevice({ ...storedWith([damaged]), [`games/${damaged.id}`]: '{' }),
     );
     await phone.restore(fileOf([game]));
-    expect(phone.app.game).toEqual(game);
+    expect(phone.app.currentOrLast).toEqual(game);
   });
 
   test('that cannot be written is reported as not restored', async () => {
@@ -224,7 +224,10 @@ describe('a game in progress in the file', () => {
     const games = [activeGame(1), activeGame(2)];
     const phone = await phoneWith();
     expect((await phone.restore(fileOf(games))).gameInProgress).toBe('active');
-    expect([phone.app.game, phone.app.history.items[0].status]).toEqual([games[0], 'ended']);
+    expect([phone.app.currentOrLast, phone.app.history.items[0].status]).toEqual([
+      games[0],
+      'ended',
+    ]);
   });
 });
 
@@ -234,7 +237,7 @@ describe('a restore that stops halfway', () => {
 
   async function expectWholeThenCompleted(device, games) {
     const phone = await phoneOn(device);
-    expect(phone.app.game).toEqual(own[0]);
+    expect(phone.app.currentOrLast).toEqual(own[0]);
     expect(recordsOn(device, 'games')).toMatchObject(byId(own));
     expect(await phone.restore(fileOf(games))).toMatchObject({ outcome: 'done', unreadable: NONE });
     expect(await readAll(phone.app, 'history')).toEqual([...games, own[1]]);

@@ -70,11 +70,11 @@ test('two devices that play and swap backups in any order lose no round, adjustm
         const [phone, other] = [phones[at], phones[1 - at]];
         const { app } = phone;
         await {
-          play: () => isActive(app.game) && playInStore(app, value),
+          play: () => isActive(app.currentOrLast) && playInStore(app, value),
           start: () => app.startGame(setupOf({ targetScore: 200 }), { endCurrent: true }),
-          correct: () => app.correctRound(roundAs(app.game, 1, value)),
-          adjust: () => app.adjustScore(toAdjustment(app.game, { side: 0, points: -7 })),
-          finish: () => app.finishGame([app.game.teams[value].id]),
+          correct: () => app.correctRound(roundAs(app.currentOrLast, 1, value)),
+          adjust: () => app.adjustScore(toAdjustment(app.currentOrLast, { side: 0, points: -7 })),
+          finish: () => app.finishGame([app.currentOrLast.teams[value].id]),
           end: () => app.endGame(),
           resume: () => app.resumeGame(),
           async receive() {
@@ -98,8 +98,10 @@ test('two devices that play and swap backups in any order lose no round, adjustm
           },
         }[name]();
         await settled();
-        expect(gamesOn(phone).filter(isActive)).toEqual([app.game].filter(isActive));
-        expect((await phoneOn(memoryDevice(phone.device.snapshot()))).app.game).toEqual(app.game);
+        expect(gamesOn(phone).filter(isActive)).toEqual([app.currentOrLast].filter(isActive));
+        expect((await phoneOn(memoryDevice(phone.device.snapshot()))).app.currentOrLast).toEqual(
+          app.currentOrLast,
+        );
       }
     }),
     { ...SEEDED, numRuns: 40 },
@@ -121,7 +123,7 @@ describe('a game that was finished elsewhere, where another has begun', () => {
       replaced: { games: 1 },
       gameInProgress: 'active',
     });
-    expect([phone.app.game, await readAll(phone.app, 'history')]).toEqual([
+    expect([phone.app.currentOrLast, await readAll(phone.app, 'history')]).toEqual([
       next,
       others.toSpliced(2, 0, theirs),
     ]);
@@ -131,7 +133,7 @@ describe('a game that was finished elsewhere, where another has begun', () => {
     const phone = await phoneWith([mine, ...others]);
     for (const point of (await killPointsOf(phone.device, () => takeBackup(phone))).points) {
       const { app } = await phoneOn(memoryDevice(point));
-      const isMine = app.game.id === mine.id;
+      const isMine = app.currentOrLast.id === mine.id;
       expect(await readAll(app, 'history')).toEqual(
         isMine ? others : others.toSpliced(2, 0, theirs),
       );
@@ -144,7 +146,7 @@ test('a game that was resumed elsewhere takes the table from one that was ended 
   const resumed = play(stopped, PLAIN_HAND);
   const phone = await phoneWith([live, endGame(stopped)]);
   await phone.restore(fileOf([resumed, endGame(live)]), { choose: (all) => all });
-  expect(phone.app.game).toEqual(resumed);
+  expect(phone.app.currentOrLast).toEqual(resumed);
 });
 
 test('a replaced game that moves is in the stored list again, at its new date', async () => {
@@ -158,15 +160,19 @@ describe('an edit on the other device', () => {
   const games = [play(activeGame(9), PLAIN_HAND, FINE), ...pastGames(3)];
   const rename = (phone) => phone.rename('Ann', 'Anne');
   const EDITS = [
-    ['the last round deleted', ({ app }) => app.deleteRound(app.game.rounds[1].id), [1, 0]],
+    [
+      'the last round deleted',
+      ({ app }) => app.deleteRound(app.currentOrLast.rounds[1].id),
+      [1, 0],
+    ],
     [
       'an adjustment deleted',
-      ({ app }) => app.deleteAdjustment(app.game.adjustments[0].id),
+      ({ app }) => app.deleteAdjustment(app.currentOrLast.adjustments[0].id),
       [1, 0],
     ],
     [
       'a player named',
-      ({ app }) => app.play(renameAll, { ...namesOf(app.game), playerNames: [...'ABCD'] }),
+      ({ app }) => app.play(renameAll, { ...namesOf(app.currentOrLast), playerNames: [...'ABCD'] }),
       [1, 0],
     ],
     ['a player renamed everywhere', rename, [4, 1]],
@@ -198,7 +204,7 @@ describe('an edit on the other device', () => {
     expect((await send(edited, other)).replaced).toEqual({ games: gameCount, templates });
     for (const list of ['games', 'templates'])
       expect(recordsOn(other.device, list)).toEqual(recordsOn(edited.device, list));
-    expect(other.app.game).toEqual(edited.app.game);
+    expect(other.app.currentOrLast).toEqual(edited.app.currentOrLast);
   });
 
   test('is not undone by an older backup, which asks nothing', async () => {
@@ -214,9 +220,9 @@ describe('an edit on the other device', () => {
 
 test('a game that came back as ended is not asked about again, until its table changes it', async () => {
   const [here, there] = [await phoneWith([activeGame(9)]), await phoneWith([activeGame(1)])];
-  const fileNow = () => fileOf([there.app.game]);
+  const fileNow = () => fileOf([there.app.currentOrLast]);
   await here.restore(fileNow());
   expect((await here.restore(fileNow())).alreadyThere.games).toBe(1);
-  there.app.deleteRound(there.app.game.rounds[0].id);
+  there.app.deleteRound(there.app.currentOrLast.rounds[0].id);
   expect((await here.restore(fileNow())).kept.games).toBe(1);
 });

@@ -67,7 +67,7 @@ function seasonOn(phone, book) {
   return {
     play,
     wait: (hours) => jest.setSystemTime(Date.now() + hours * HOUR),
-    finish: (side) => stop([side]) && app.finishGame([app.game.teams[side].id]),
+    finish: (side) => stop([side]) && app.finishGame([app.currentOrLast.teams[side].id]),
     start(seats, hand) {
       stop([]);
       const { id, rules } = app.startGame(
@@ -80,7 +80,7 @@ function seasonOn(phone, book) {
     },
     correct(hand) {
       if (book.length === 0) return;
-      app.correctRound(roundAs(app.game, 1, hand));
+      app.correctRound(roundAs(app.currentOrLast, 1, hand));
       book[0].table.hands.splice(0, 1, hand);
       judge();
     },

@@ -15,7 +15,7 @@ const LAST_MARCH = new Date(2026, 2, 14, 20);
 function playGame({ app }, playerNames, ...hands) {
   jest.advanceTimersByTime(60000);
   app.startGame({ ...setupOf({ targetScore: 100 }), playerNames }, { endCurrent: true });
-  const { id } = app.game;
+  const { id } = app.currentOrLast;
   hands.forEach((hand) => playInStore(app, hand));
   return id;
 }
@@ -25,7 +25,7 @@ async function idsIn(phone, key) {
   return [period.label, summaries.map(({ id }) => id)];
 }
 
-const seriesAt = ({ app }) => app.countSeries(app.game.id);
+const seriesAt = ({ app }) => app.countSeries(app.currentOrLast.id);
 
 async function relaunched(phone) {
   await settled();
@@ -66,13 +66,13 @@ test('a game is dated by its last round, and that costs Finalize no second write
   const later = new Date(2027, 0, 16, 20);
   jest.setSystemTime(later);
   for (const step of stepsOfHand(PLAIN_HAND)) {
-    expect(phone.app.game.playedAt).toBe(phone.app.game.createdAt);
+    expect(phone.app.currentOrLast.playedAt).toBe(phone.app.currentOrLast.createdAt);
     phone.device.calls.length = 0;
     step(phone.app);
     await settled();
     expect(phone.device.writtenKeys()).toEqual([`games/${id}`]);
   }
-  expect(phone.app.game.playedAt).toBe(later.toISOString());
+  expect(phone.app.currentOrLast.playedAt).toBe(later.toISOString());
 });
 
 test('another table’s unfinished game from last March is restored to last March', async () => {
@@ -94,7 +94,7 @@ test('an old game that is resumed and ended with nothing scored keeps its date',
   phone.app.playOn(old, resumeGame);
   phone.app.endGame();
   for (const one of [phone, await relaunched(phone)]) {
-    expect([await idsIn(one, '2026'), await idsIn(one, '2027'), one.app.game.id]).toEqual([
+    expect([await idsIn(one, '2026'), await idsIn(one, '2027'), one.app.currentOrLast.id]).toEqual([
       ['2026', [old]],
       ['This year', [last]],
       last,
@@ -110,7 +110,10 @@ describe('an empty game', () => {
     const reopened = await relaunched(phone);
     reopened.app.endGame();
     await settled();
-    expect([reopened.app.game.id, reopened.app.history.items[0].id]).toEqual([last, empty]);
+    expect([reopened.app.currentOrLast.id, reopened.app.history.items[0].id]).toEqual([
+      last,
+      empty,
+    ]);
 
     phone.device.calls.length = 0;
     const again = await relaunched(reopened);
@@ -130,7 +133,7 @@ describe('an empty game', () => {
     phone.app.endGame();
     const { periods, period } = await phone.readPeriod();
     expect([periods[0].label, period.label]).toEqual(['Mar 14, 2026', '2026']);
-    expect(phone.app.game.id).toBe(steps.length > 0 ? id : old.id);
+    expect(phone.app.currentOrLast.id).toBe(steps.length > 0 ? id : old.id);
   });
 });
 
@@ -149,7 +152,10 @@ test('a game dated in the future leads History, and is neither the Last game nor
     gameOf(TABLE, [A_WINS], time.toISOString()),
   );
   const phone = await phoneWith([future, last]);
-  expect([phone.app.game, await readAll(phone.app, 'history')]).toEqual([last, [future, last]]);
+  expect([phone.app.currentOrLast, await readAll(phone.app, 'history')]).toEqual([
+    last,
+    [future, last],
+  ]);
   expect(await idsIn(phone, LATEST_NIGHT)).toEqual(['Tonight', [last.id]]);
   playGame(phone, TABLE);
   expect(await seriesAt(phone)).toEqual({ gameNumber: 2, wins: [1, 0] });

@@ -33,7 +33,7 @@ async function expectWholeThenFinished(stored) {
   expect(await phone.rename('Ann', 'Anne')).toBe('done');
   expect(recordsOn(phone.device, 'games')).toEqual(byId(games.map(renamed)));
   expect(recordsOn(phone.device, 'templates')).toEqual(byId(templates.map(renamed)));
-  expect(phone.app.game).toEqual(renamed(games[0]));
+  expect(phone.app.currentOrLast).toEqual(renamed(games[0]));
 }
 
 test('killed at any call, every game is whole, the old name is still in Players, and doing it again finishes', async () => {

@@ -68,27 +68,32 @@ test('after any corrections, deletions, adjustments and dealers, the game is as 
       const RUN = {
         playHand: (hand) => isLive() && lines.push([...hand]) && (playInStore(app, hand) ?? true),
         adjust: (line) =>
-          isLive() && lines.push({ ...line }) && app.adjustScore(toAdjustment(app.game, line)),
+          isLive() &&
+          lines.push({ ...line }) &&
+          app.adjustScore(toAdjustment(app.currentOrLast, line)),
         correct: (pick, hand) =>
           onOneOf(rounds(), pick, (at, line) => {
             lines[line] = [...hand];
-            return app.correctRound(roundAs(app.game, at + 1, hand));
+            return app.correctRound(roundAs(app.currentOrLast, at + 1, hand));
           }),
         deleteRound: (pick) =>
           onOneOf(rounds(), pick, (at, line) => {
             lines.splice(line, 1);
             named.splice(at, 2, named[at + 1] ?? named[at]);
-            return app.deleteRound(app.game.rounds[at].id);
+            return app.deleteRound(app.currentOrLast.rounds[at].id);
           }),
         editAdjustment: (pick, changed) =>
           onOneOf(adjustments(), pick, (at, line) => {
             lines[line] = { ...changed };
-            return app.adjustScore(toAdjustment(app.game, changed), app.game.adjustments[at].id);
+            return app.adjustScore(
+              toAdjustment(app.currentOrLast, changed),
+              app.currentOrLast.adjustments[at].id,
+            );
           }),
         deleteAdjustment: (pick) =>
           onOneOf(adjustments(), pick, (at, line) => {
             lines.splice(line, 1);
-            return app.deleteAdjustment(app.game.adjustments[at].id);
+            return app.deleteAdjustment(app.currentOrLast.adjustments[at].id);
           }),
         chooseDealer(pick) {
           if (!isLive()) return false;
@@ -112,7 +117,7 @@ test('after any corrections, deletions, adjustments and dealers, the game is as 
       }
       expect(app.toasts.filter(({ tone }) => tone === 'error')).toEqual([]);
       await settled();
-      expect((await launchStore(device)).game).toEqual(app.game);
+      expect((await launchStore(device)).currentOrLast).toEqual(app.currentOrLast);
     }),
     { ...SEEDED, numRuns: 80 },
   );

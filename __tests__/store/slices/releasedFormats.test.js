@@ -2,7 +2,7 @@
 
 import { readFileSync } from 'node:fs';
 import { FORMAT } from '../../../src/game/stored/formats';
-import { judge } from '../../../src/game/round/rescore';
+import { rescore } from '../../../src/game/round/rescore';
 import { sheetOf } from '../../../src/game/round/scoreSheet';
 import { DEFAULT_RULES } from '../../../src/game/rules';
 import format1 from '../../fixtures/format-1.json';
@@ -29,7 +29,7 @@ const contentOf = ({ format, series, ...content }) => content;
 describe('storage of format 1', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format1));
-    const games = [app.game, ...(await readAll(app, 'history'))];
+    const games = [app.currentOrLast, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games'));
     expect(await readAll(app, 'templates')).toMatchObject(recordsOf('templates'));
     expect(toastsOf(app)).toEqual([]);
@@ -47,10 +47,10 @@ describe('storage of format 1', () => {
 
   test('plays on from the middle of its round, and by player', async () => {
     const app = await launchStore(memoryDevice(format1));
-    app.setTricks(app.game.players[2].id, 4);
-    app.setTricks(app.game.players[3].id, 5);
+    app.setTricks(app.currentOrLast.players[2].id, 4);
+    app.setTricks(app.currentOrLast.players[3].id, 5);
     expect(totalsOf(app.finalizeRound())).toEqual([141, 0]);
-    expect([app.game.byTeam, app.game.rounds.at(-1).joined]).toEqual([
+    expect([app.currentOrLast.byTeam, app.currentOrLast.rounds.at(-1).joined]).toEqual([
       { bids: false, tricks: false },
       { bids: [], tricks: [] },
     ]);
@@ -59,7 +59,7 @@ describe('storage of format 1', () => {
 
 describe('the first launch after an update from format 1', () => {
   const everything = async (app) => [
-    app.game,
+    app.currentOrLast,
     await readAll(app, 'history'),
     await readAll(app, 'templates'),
   ];
@@ -74,13 +74,13 @@ describe('the first launch after an update from format 1', () => {
       expect(rules).toMatchObject(Object.fromEntries(added));
     }
     expect(device.snapshot()).toEqual({ ...format1, ...REWRITTEN });
-    app.setTricks(app.game.players[2].id, 4);
+    app.setTricks(app.currentOrLast.players[2].id, 4);
     await settled();
     expect(device.writtenKeys()).toEqual([
       'schemaVersion',
       'games',
       'templates',
-      `games/${app.game.id}`,
+      `games/${app.currentOrLast.id}`,
     ]);
   });
 
@@ -92,7 +92,7 @@ describe('the first launch after an update from format 1', () => {
     };
     const app = await launchStore(device);
     const before = await everything(app);
-    app.setTricks(app.game.players[2].id, 4);
+    app.setTricks(app.currentOrLast.players[2].id, 4);
     await settled();
     expect(points.length).toBeGreaterThan(5);
     for (const point of points)
@@ -117,7 +117,7 @@ describe('the first launch after an update from format 1', () => {
 describe('storage of format 2', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format2));
-    const games = [app.game, ...(await readAll(app, 'history'))];
+    const games = [app.currentOrLast, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games', format2).map(contentOf));
     expect(await readAll(app, 'templates')).toMatchObject(
       recordsOf('templates', format2).map(contentOf),
@@ -142,17 +142,17 @@ describe('storage of format 2', () => {
 
   test('plays on by team from the middle of its round, in its series', async () => {
     const app = await launchStore(memoryDevice(format2));
-    app.setTricks(app.game.players[1].id, 0);
-    app.setTricks(app.game.players[3].id, 6);
+    app.setTricks(app.currentOrLast.players[1].id, 0);
+    app.setTricks(app.currentOrLast.players[3].id, 6);
     expect(totalsOf(app.finalizeRound())).toEqual([112, 292]);
-    expect((await app.countSeries(app.game.id)).wins).toEqual([1, 1]);
+    expect((await app.countSeries(app.currentOrLast.id)).wins).toEqual([1, 1]);
   });
 });
 
 describe('storage of format 3', () => {
   test('opens whole', async () => {
     const app = await launchStore(memoryDevice(format3));
-    const games = [app.game, ...(await readAll(app, 'history'))];
+    const games = [app.currentOrLast, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games', format3).map(contentOf));
     expect(await readAll(app, 'templates')).toMatchObject(
       recordsOf('templates', format3).map(contentOf),
@@ -170,7 +170,7 @@ describe('storage of format 3', () => {
 
   test('plays on from the middle of its round, with its renege', async () => {
     const app = await launchStore(memoryDevice(format3));
-    app.setTricks(app.game.teams[1].id, 4);
+    app.setTricks(app.currentOrLast.teams[1].id, 4);
     expect(totalsOf(app.finalizeRound())).toEqual([-18, 91]);
   });
 });
@@ -180,7 +180,7 @@ describe('storage of format 4', () => {
     const device = memoryDevice(format4);
     const app = await launchStore(device);
     expect(device.readKeys().filter((key) => key.includes('/'))).toHaveLength(1);
-    const games = [app.game, ...(await readAll(app, 'history'))];
+    const games = [app.currentOrLast, ...(await readAll(app, 'history'))];
     expect(games).toMatchObject(recordsOf('games', format4).map(contentOf));
     expect(await readAll(app, 'templates')).toMatchObject(
       recordsOf('templates', format4).map(contentOf),
@@ -198,7 +198,7 @@ describe('storage of format 4', () => {
 
   test('plays on: a renege that loses 3 tricks and gives none, and sets that cost nothing', async () => {
     const app = await launchStore(memoryDevice(format4));
-    app.setTricks(app.game.players[3].id, 2);
+    app.setTricks(app.currentOrLast.players[3].id, 2);
     expect(totalsOf(app.finalizeRound())).toEqual([71, 50]);
   });
 });
@@ -207,7 +207,7 @@ describe.each([format1, format2, format3])('the list of format $schemaVersion', 
   test('is dated by each game’s end, or else its start, and read in full only once', async () => {
     const device = memoryDevice(stored);
     const app = await launchStore(device);
-    const games = [app.game, ...(await readAll(app, 'history'))];
+    const games = [app.currentOrLast, ...(await readAll(app, 'history'))];
     const old = recordsOf('games', stored);
     expect(games.map(({ playedAt }) => playedAt)).toEqual(
       old.map(({ endedAt, createdAt }) => endedAt ?? createdAt),
@@ -235,7 +235,7 @@ test.each([format1, format2, format3, format4])(
   'every game of format $schemaVersion scores as it did',
   async (stored) => {
     const games = await readAll(await launchStore(memoryDevice(stored)), 'history');
-    expect(games.map(judge)).toEqual(games);
+    expect(games.map(rescore)).toEqual(games);
   },
 );
 
@@ -245,7 +245,7 @@ test.each([2, 3, 4])('a backup of format %i restores whole', async (format) => {
   const phone = await phoneWith();
   await phone.restore(text);
   const { app } = phone;
-  expect([...new Set([app.game, ...(await readAll(app, 'history'))])]).toMatchObject(
+  expect([...new Set([app.currentOrLast, ...(await readAll(app, 'history'))])]).toMatchObject(
     games.map(contentOf),
   );
   expect(await readAll(app, 'templates')).toMatchObject(templates.map(contentOf));

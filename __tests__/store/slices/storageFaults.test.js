@@ -126,7 +126,7 @@ describe('a damaged game', () => {
     const device = memoryDevice(stored);
     const app = await launchStore(device);
     expect(await readAll(app, 'history')).toEqual([past[0], past[2]]);
-    expect(app.game).toEqual(active);
+    expect(app.currentOrLast).toEqual(active);
     expect(toastsOf(app)).toEqual([UNREADABLE_GAME]);
     await settled();
     expect(device.snapshot()).toEqual(stored);
@@ -140,7 +140,7 @@ describe('a damaged game', () => {
         [`games/${victim.id}`]: '{',
       }),
     );
-    expect(app.game).toEqual(active);
+    expect(app.currentOrLast).toEqual(active);
     expect(toastsOf(app)).toEqual([UNREADABLE_GAME]);
   });
 
@@ -148,13 +148,15 @@ describe('a damaged game', () => {
     const device = memoryDevice(healthy());
     device.corruptNextRead(`games/${active.id}`);
     expect(toastsOf(await launchStore(device))).toEqual([UNREADABLE_GAME]);
-    expect((await launchStore(device)).game).toEqual(active);
+    expect((await launchStore(device)).currentOrLast).toEqual(active);
   });
 
   test('whose stored totals are wrong shows the totals of its rounds', async () => {
     const totals = Object.fromEntries(active.teams.map(({ id }) => [id, 499]));
     expect(
-      totalsOf((await launchStore(memoryDevice(storedWith([{ ...active, totals }])))).game),
+      totalsOf(
+        (await launchStore(memoryDevice(storedWith([{ ...active, totals }])))).currentOrLast,
+      ),
     ).toEqual([71, 50]);
   });
 });
@@ -182,7 +184,7 @@ describe('a list', () => {
     const device = memoryDevice({ ...healthy(), games: list, templates: list });
     if (list === undefined) ['games', 'templates'].forEach((key) => device.data.delete(key));
     const app = await launchStore(device);
-    expect(app.game).toEqual(active);
+    expect(app.currentOrLast).toEqual(active);
     expect(await readAll(app, 'history')).toEqual(past);
     expect(device.snapshot()).toEqual(healthy());
   });
@@ -190,7 +192,8 @@ describe('a list', () => {
   test('is rebuilt with the active game in front, even if the clock was set back', async () => {
     const early = playedOn(active, 1);
     expect(
-      (await launchStore(memoryDevice({ ...storedWith([early, ...past]), games: '' }))).game,
+      (await launchStore(memoryDevice({ ...storedWith([early, ...past]), games: '' })))
+        .currentOrLast,
     ).toEqual(early);
   });
 });
@@ -201,7 +204,7 @@ test('of two active games the newer stays active and the other is ended', async 
   const app = await launchStore(device);
   const [ended] = await readAll(app, 'history');
   await settled();
-  expect(app.game).toEqual(active);
+  expect(app.currentOrLast).toEqual(active);
   expect(totalsOf(ended)).toEqual([120, 10]);
   expect(device.record(`games/${older.id}`).status).toBe('ended');
 });
@@ -217,7 +220,7 @@ describe('a read that fails at launch', () => {
       expect(device.writtenKeys()).toEqual([]);
       device.unreadableKeys.clear();
       await app.load();
-      expect(app.game).toEqual(active);
+      expect(app.currentOrLast).toEqual(active);
     },
   );
 
@@ -238,7 +241,7 @@ describe('a read that fails at launch', () => {
     expect(await readAll(app, 'history')).toEqual(past);
     device.unreadableKeys.clear();
     await app.historyActions.retryUnreadable();
-    expect(app.game).toEqual(active);
+    expect(app.currentOrLast).toEqual(active);
     expect(device.snapshot()).toEqual(healthy());
   });
 });
@@ -268,7 +271,7 @@ describe('writing', () => {
     app.setTricks(ann, 5);
     await settled();
     expect(device.writtenKeys()).toEqual([key, key]);
-    expect(device.record(key)).toEqual(app.game);
+    expect(device.record(key)).toEqual(app.currentOrLast);
     expect(toastsOf(app)).toEqual([expect.stringContaining('Nothing was lost')]);
   });
 
@@ -277,13 +280,13 @@ describe('writing', () => {
     app.setTricks(ann, 5);
     await settled();
     expect(device.writtenKeys()).toEqual([key, key]);
-    expect(app.game.rounds[1].tricks).toEqual({ [ann]: 5 });
+    expect(app.currentOrLast.rounds[1].tricks).toEqual({ [ann]: 5 });
     expect(device.record(key)).toEqual(active);
     expect(toastsOf(app)).toEqual([expect.stringContaining('Could not save')]);
 
     app.saveTemplate({ ...setupOf(), name: 'Next' });
     await settled();
-    expect(device.record(key)).toEqual(app.game);
+    expect(device.record(key)).toEqual(app.currentOrLast);
   });
 
   test('to a full disk loses nothing once there is room again', async () => {
@@ -300,7 +303,7 @@ describe('writing', () => {
     app.startGame(setupOf());
     await settled();
     const reopened = await launchStore(device);
-    expect(reopened.game).toEqual(app.game);
+    expect(reopened.currentOrLast).toEqual(app.currentOrLast);
     expect(await readAll(reopened, 'history')).toEqual(app.history.items);
     expect(app.history.items.map(({ status }) => status)).toEqual([
       'finished',

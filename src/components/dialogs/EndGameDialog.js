@@ -15,7 +15,7 @@ import TotalsList from '../scoreboard/TotalsList';
 import WinnerSheet from './WinnerSheet';
 
 export default function EndGameDialog({ title, onConfirm, onFinished = onConfirm, onClosed }) {
-  const [{ game, play }] = useState(useStoreApi().getState);
+  const [{ currentOrLast: game, play }] = useState(useStoreApi().getState);
   const [stage, setStage] = useState('asking');
 
   if (stage === 'picking') {

@@ -3,7 +3,7 @@
  */
 
 import { newId } from '../idsAndClock';
-import { settle } from '../round/rescore';
+import { rescoreAndAdvance } from '../round/rescore';
 import { finalizedRoundsOf, NO_GAME } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { NO_SUCH_SIDE } from '../round/roundChecks';
@@ -19,10 +19,10 @@ function requireAdjustment(game, adjustmentId) {
 }
 
 /**
- * The game, not yet rescored, with these adjustments: one, or a list that is judged together.
+ * The game with these adjustments: one, or a list that is judged together.
  * They are new, or take the place of the one of this `id`.
  */
-export function withAdjustment(game, values, id) {
+export function unscoredWithAdjustment(game, values, id) {
   const written = [values].flat().map((one) => parseOrRefuse(adjustmentSchema, one));
   if (id) requireAdjustment(game, id);
   refuseIf(written.length === 0 && NOTHING_TO_ADJUST);
@@ -44,16 +44,17 @@ export function withAdjustment(game, values, id) {
 }
 
 export function adjustScore(game, values, id) {
-  const { adjustments } = withAdjustment(game, values, id);
-  return settle({
+  const { adjustments } = unscoredWithAdjustment(game, values, id);
+  return rescoreAndAdvance({
     ...game,
     adjustments: adjustments.map((one) => ({ id: one.id ?? newId(), ...one })),
   });
 }
 
-export function withoutAdjustment(game, adjustmentId) {
+export function unscoredWithoutAdjustment(game, adjustmentId) {
   requireAdjustment(game, adjustmentId);
   return { ...game, adjustments: game.adjustments.filter(({ id }) => id !== adjustmentId) };
 }
 
-export const deleteAdjustment = (game, id) => settle(withoutAdjustment(game, id));
+export const deleteAdjustment = (game, id) =>
+  rescoreAndAdvance(unscoredWithoutAdjustment(game, id));

@@ -6,7 +6,7 @@
 import isEqual from 'fast-deep-equal';
 import { isFinalized, rowIdOf } from '../../scoring';
 import { completedRoundOf } from './entry';
-import { blankRound, settle } from '../round/rescore';
+import { blankRound, rescoreAndAdvance } from '../round/rescore';
 import { replayGame } from '../round/scoreSheet';
 import { finalizedRoundsOf, NO_GAME, openRoundOf, replaceRound } from '../gameState';
 import { refuseIf } from '../Refusal';
@@ -44,8 +44,8 @@ export function changesRound(game, { id, bids, tricks, renegedSideId }) {
   );
 }
 
-/** The game, not yet rescored, with this round's numbers in place of those it had. */
-export function withCorrection(game, { id, bids, tricks, joined, renegedSideId }) {
+/** The game with this round's numbers in place of those it had. */
+export function unscoredWithCorrection(game, { id, bids, tricks, joined, renegedSideId }) {
   const draft = draftCorrection(game, id);
   const stored = openRoundOf(draft);
   const round = { ...stored, bids, tricks, joined, renegedSideId };
@@ -56,7 +56,8 @@ export function withCorrection(game, { id, bids, tricks, joined, renegedSideId }
   return replaceRound(game, completedRoundOf(replaceRound(draft, round)));
 }
 
-export const correctRound = (game, corrected) => settle(withCorrection(game, corrected));
+export const correctRound = (game, corrected) =>
+  rescoreAndAdvance(unscoredWithCorrection(game, corrected));
 
 export function deletionProblem(game, round) {
   const isBuried = hasRisingDeal(game.rules) && round.index < finalizedRoundsOf(game).length;
@@ -79,8 +80,8 @@ function movedUp(game, round) {
   };
 }
 
-/** The game, not yet rescored, without this round. The next takes its place, and its dealer. */
-export function withoutRound(game, roundId) {
+/** The game without this round. The next takes its place, and its dealer. */
+export function unscoredWithoutRound(game, roundId) {
   const round = finalizedRound(game, roundId);
   refuseIf(deletionProblem(game, round));
   const [next, ...later] = game.rounds.slice(round.index).map((one) => movedUp(game, one));
@@ -100,4 +101,5 @@ export function withoutRound(game, roundId) {
   };
 }
 
-export const deleteRound = (game, roundId) => settle(withoutRound(game, roundId));
+export const deleteRound = (game, roundId) =>
+  rescoreAndAdvance(unscoredWithoutRound(game, roundId));

@@ -3,7 +3,7 @@
  */
 
 import { isNil, rowIdOf, takenBy } from '../../scoring';
-import { settle } from '../round/rescore';
+import { rescoreAndAdvance } from '../round/rescore';
 import { openRoundOf, replaceRound, requireActive } from '../gameState';
 import { refuseIf } from '../Refusal';
 import {
@@ -160,4 +160,5 @@ export function completedRoundOf(game) {
   return { ...round, state: 'finalized', tricks: Object.fromEntries(counts) };
 }
 
-export const finalizeRound = (game) => settle(replaceRound(game, completedRoundOf(game)));
+export const finalizeRound = (game) =>
+  rescoreAndAdvance(replaceRound(game, completedRoundOf(game)));

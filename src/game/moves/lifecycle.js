@@ -4,7 +4,7 @@
 
 import { firstStamp } from '../stored/changes';
 import { FORMAT } from '../stored/formats';
-import { settle } from '../round/rescore';
+import { rescoreAndAdvance } from '../round/rescore';
 import { requireActive, wasStopped } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { namesSchema, setupSchema } from '../stored/setupSchemas';
@@ -28,7 +28,7 @@ export function createGame(setup, { byTeam, dealerSeat = null } = {}) {
   }));
   const isBlindTable = mode === 'teams' && rules.blindBid !== 'off';
   const stamp = firstStamp();
-  const game = settle({
+  const game = rescoreAndAdvance({
     format: FORMAT,
     id: newId(),
     mode,
@@ -76,10 +76,10 @@ export function finishGame(game, chosenIds) {
   return { ...ended, status: 'finished', winnerSideIds, isWinnerNamed: true };
 }
 
-/** The game, not yet rescored, as if the table had not stopped it. */
-export function withoutStop(game) {
+/** The game as if the table had not stopped it. */
+export function unscoredWithoutStop(game) {
   refuseIf(!wasStopped(game) && 'Only a game that the table stopped can be resumed');
   return { ...game, status: 'active', winnerSideIds: [], isWinnerNamed: false };
 }
 
-export const resumeGame = (game) => settle(withoutStop(game));
+export const resumeGame = (game) => rescoreAndAdvance(unscoredWithoutStop(game));

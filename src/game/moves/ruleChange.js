@@ -3,7 +3,7 @@
  */
 
 import { areRulesLocked } from '../../scoring';
-import { settle } from '../round/rescore';
+import { rescoreAndAdvance } from '../round/rescore';
 import { openRoundOf, replaceRound, requireActive } from '../gameState';
 import { parseOrRefuse, refuseIf } from '../Refusal';
 import { bidProblem, bidsProblem, countProblem } from '../round/roundChecks';
@@ -12,10 +12,10 @@ import { RULES, rulesSchema } from '../rules';
 export const RULES_LOCKED = 'Rules are locked after the first round';
 
 /**
- * The game, not yet rescored, under other rules. Numbers that those do not allow are cleared, and
+ * The game under other rules. Numbers that those do not allow are cleared, and
  * the round returns to bidding if its bids no longer do.
  */
-export function withRules(game, changes) {
+export function unscoredWithRules(game, changes) {
   requireActive(game);
   refuseIf(areRulesLocked(game.rounds) && RULES_LOCKED);
   const rules = parseOrRefuse(rulesSchema, { ...game.rules, ...changes });
@@ -37,4 +37,4 @@ export function withRules(game, changes) {
   );
 }
 
-export const updateRules = (game, changes) => settle(withRules(game, changes));
+export const updateRules = (game, changes) => rescoreAndAdvance(unscoredWithRules(game, changes));

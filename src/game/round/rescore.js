@@ -15,7 +15,7 @@ import { replayGame } from './scoreSheet';
  * stands, and a game that was ended early stays so unless it is now won. It takes no id and reads
  * no clock, so a screen may use it as a preview.
  */
-export function judge(game) {
+export function rescore(game) {
   const sides = sidesOf(game);
   const { sheet, ...standing } = replayGame(game);
   const scored = (kind) =>
@@ -55,9 +55,9 @@ export function blankRound(game, index) {
   };
 }
 
-/** Judges the game, then dates its end or has a round open. */
-export function settle(unscored) {
-  const game = judge(unscored);
+/** Rescores the game, then dates its end or has a round open. */
+export function rescoreAndAdvance(unscored) {
+  const game = rescore(unscored);
   if (!isActive(game)) return { ...game, endedAt: game.endedAt ?? endTimeOf(game) };
   const { rounds } = game;
   if (openRoundOf(game) || rounds.length === MAX_ROUNDS) return { ...game, endedAt: null };

@@ -9,12 +9,12 @@ import { isEntered, tricksInRound } from './roundShape';
 
 const STEPS = {
   bids: {
-    sumOf: (team, round) => contractOf(bidsOfSide(team, round.bids)),
+    teamNumberOf: (team, round) => contractOf(bidsOfSide(team, round.bids)),
     without: (team, { bids }) => bids.filter((bid) => !bidsOfSide(team, bids).includes(bid)),
     adding: (bids, teamId, amount) => [...bids, { teamId, amount, kind: 'normal' }],
   },
   tricks: {
-    sumOf: (team, round) => takenBySide(team, round.tricks),
+    teamNumberOf: (team, round) => takenBySide(team, round.tricks),
     without: (team, { tricks }) =>
       Object.fromEntries(
         Object.entries(tricks).filter(([id]) => id !== team.id && !team.playerIds.includes(id)),
@@ -31,20 +31,20 @@ export function partTeam(round, step, team) {
 
 function joinTeam(round, step, team) {
   if (round.joined[step].includes(team.id)) return round;
-  const { sumOf, without, adding } = STEPS[step];
+  const { teamNumberOf, without, adding } = STEPS[step];
   const others = without(team, round);
   const hasNumbers = team.playerIds.some((id) => isEntered(round, id, step));
   return {
     ...round,
     joined: { ...round.joined, [step]: [...round.joined[step], team.id] },
-    [step]: hasNumbers ? adding(others, team.id, sumOf(team, round)) : others,
+    [step]: hasNumbers ? adding(others, team.id, teamNumberOf(team, round)) : others,
   };
 }
 
 /** Half a team's number must not stand as the whole, and a row holds no more than the deal. */
 function canBeSummed(game, round, step, team) {
   const [first, second] = team.playerIds.map((id) => isEntered(round, id, step));
-  return first === second && STEPS[step].sumOf(team, round) <= tricksInRound(game, round);
+  return first === second && STEPS[step].teamNumberOf(team, round) <= tricksInRound(game, round);
 }
 
 /** Arranges the step's rows as the game's switch asks, as far as each team's numbers allow. */

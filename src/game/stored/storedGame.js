@@ -7,7 +7,7 @@ import { isFinalized } from '../../scoring';
 import { adjustmentFields, MAX_ADJUSTMENTS } from './adjustmentSchema';
 import { stampFields } from './changes';
 import { FORMAT, upgrade } from './formats';
-import { settle } from '../round/rescore';
+import { rescoreAndAdvance } from '../round/rescore';
 import { finalizedRoundsOf, isActive } from '../gameState';
 import { countingProblem, entriesProblem, tricksProblem } from '../round/roundChecks';
 import { bidsItself, rowIdsOf } from '../round/roundShape';
@@ -139,5 +139,5 @@ function isSound(game) {
 export function parseStoredGame(stored) {
   const game = gameSchema.safeParse(upgrade('game', stored)).data;
   if (!game || !isSound(game)) return undefined;
-  return isActive(game) ? settle(game) : game;
+  return isActive(game) ? rescoreAndAdvance(game) : game;
 }

@@ -11,7 +11,7 @@ import {
   changesRound,
   correctRound,
   draftCorrection,
-  withCorrection,
+  unscoredWithCorrection,
 } from '../../game/moves/correction';
 import useCorrection from '../../hooks/useCorrection';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
@@ -32,7 +32,7 @@ export default function CorrectRoundScreen() {
     corrected: game,
     ...createRoundEntryStore(store, {
       correction: draftCorrection(game, roundId),
-      afterOf: (draft) => preview(withCorrection(game, openRoundOf(draft))),
+      afterOf: (draft) => preview(unscoredWithCorrection(game, openRoundOf(draft))),
     }),
   }));
   const guard = useDiscardGuard(useStore(entry, ({ round }) => changesRound(game, round)));

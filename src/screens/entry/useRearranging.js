@@ -1,6 +1,6 @@
 import { rearrangingQuestion } from '../../game/text/entryText';
 import useQuestion from '../../hooks/useQuestion';
-import attempt from '../../store/attempt';
+import unlessRefused from '../../store/unlessRefused';
 import { useEntryApi } from './useEntry';
 
 /** As `useQuestion`, and `rearrange(move, make)` first asks if that move would drop a number. */
@@ -10,7 +10,7 @@ export default function useRearranging() {
   const rearrange = (move, make) => {
     const { game } = getState();
     // A move that is refused says so when it is made.
-    const next = attempt(
+    const next = unlessRefused(
       () => move(game),
       () => {},
     );

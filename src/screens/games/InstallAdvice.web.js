@@ -8,7 +8,7 @@ import { isIosBrowserTab } from '../../services/browserPage';
 import { useAppState } from '../../store/StoreContext';
 
 export default function InstallAdvice() {
-  const hasGame = useAppState((state) => state.game !== null);
+  const hasGame = useAppState((state) => state.currentOrLast !== null);
   if (!isIosBrowserTab()) return null;
   return (
     <Panel testID="install-advice">

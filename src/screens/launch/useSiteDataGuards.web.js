@@ -4,7 +4,7 @@ import { useAppState } from '../../store/StoreContext';
 
 /** Asks the browser to drop neither the stored games nor a page that holds an unsaved change. */
 export default function useSiteDataGuards() {
-  const hasGame = useAppState((state) => state.game !== null);
+  const hasGame = useAppState((state) => state.currentOrLast !== null);
   const hasUnsaved = useAppState((state) => state.hasUnsaved);
 
   useEffect(() => {

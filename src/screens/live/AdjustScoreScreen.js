@@ -18,13 +18,13 @@ import {
   adjustmentsIn,
   readAdjustmentForm,
 } from '../../game/forms/adjustmentForm';
-import { adjustScore, withAdjustment } from '../../game/moves/adjustments';
+import { adjustScore, unscoredWithAdjustment } from '../../game/moves/adjustments';
 import { sidesOf } from '../../game/seating';
 import { adjustmentAdvice } from '../../game/text/adjustmentText';
 import { consequenceText } from '../../game/text/consequenceText';
 import useCorrection from '../../hooks/useCorrection';
 import useSchemaForm from '../../hooks/useSchemaForm';
-import attempt from '../../store/attempt';
+import unlessRefused from '../../store/unlessRefused';
 import { leaveAfterMove } from '../gameRoutes';
 import AmountLine from './AmountLine';
 
@@ -44,8 +44,8 @@ export default function AdjustScoreScreen() {
   });
   const values = useWatch({ control: form.control, compute: readAdjustmentForm });
   // The fields say what is wrong, so the preview only waits.
-  const after = attempt(
-    () => preview(withAdjustment(game, adjustmentsIn(values), id)),
+  const after = unlessRefused(
+    () => preview(unscoredWithAdjustment(game, adjustmentsIn(values), id)),
     () => {},
   );
   const consequence = after ? consequenceText(game, after) : '';

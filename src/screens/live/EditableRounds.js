@@ -11,8 +11,8 @@ import RoundTable from '../../components/roundTable/RoundTable';
 import AppText from '../../design-system/components/AppText';
 import PushButton from '../../design-system/components/PushButton';
 import { space, wrapping } from '../../design-system/tokens';
-import { deleteAdjustment, withoutAdjustment } from '../../game/moves/adjustments';
-import { deleteRound, deletionProblem, withoutRound } from '../../game/moves/correction';
+import { deleteAdjustment, unscoredWithoutAdjustment } from '../../game/moves/adjustments';
+import { deleteRound, deletionProblem, unscoredWithoutRound } from '../../game/moves/correction';
 import { roundDeletionText } from '../../game/text/consequenceText';
 import { useStoreApi } from '../../store/StoreContext';
 import { followStatus } from '../gameRoutes';
@@ -31,7 +31,7 @@ function editsOf(game, { round, adjustment }) {
       route: ['AdjustScore', { gameId: game.id, adjustmentId: adjustment.id }],
       deleteLabel: 'Delete',
       question: { title: 'Delete this adjustment?', message: 'Later rounds are rescored' },
-      preview: () => withoutAdjustment(game, adjustment.id),
+      preview: () => unscoredWithoutAdjustment(game, adjustment.id),
       move: [deleteAdjustment, adjustment.id],
     };
   }
@@ -41,7 +41,7 @@ function editsOf(game, { round, adjustment }) {
     deleteLabel: 'Delete round',
     problem: deletionProblem(game, round),
     question: { title: `Delete round ${round.index}?`, message: roundDeletionText(game, round) },
-    preview: () => withoutRound(game, round.id),
+    preview: () => unscoredWithoutRound(game, round.id),
     move: [deleteRound, round.id],
   };
 }

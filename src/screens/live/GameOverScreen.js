@@ -39,7 +39,7 @@ export default function GameOverScreen() {
   const series = useSeriesText(game);
   const lastRound = finalizedRoundsOf(game).at(-1);
   const isEnded = game.status === 'ended';
-  const isTableFree = useAppState((state) => !isActive(state.game));
+  const isTableFree = useAppState((state) => !isActive(state.currentOrLast));
   // Correct scores opens this screen over a past game, whose chart and highlights were just seen.
   const isCorrecting = useNavigationState(({ routes }) => routes[1]?.name === 'PastGame');
   const backToGames = () => (isCorrecting ? navigation.reset(TABS_ALONE) : navigation.goBack());

@@ -5,7 +5,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
-import { gameShape, roundShape } from '../../components/recordShapes';
+import { gameShape, roundRecordShape } from '../../components/recordShapes';
 import NameLine from '../../components/scoreboard/NameLine';
 import AppText from '../../design-system/components/AppText';
 import CappedTextScale from '../../design-system/components/CappedTextScale';
@@ -74,4 +74,4 @@ export default function RoundStatus({ game, round }) {
   );
 }
 
-RoundStatus.propTypes = { game: gameShape.isRequired, round: roundShape.isRequired };
+RoundStatus.propTypes = { game: gameShape.isRequired, round: roundRecordShape.isRequired };

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isActive } from '../../game/gameState';
-import { endGame, resumeGame, withoutStop } from '../../game/moves/lifecycle';
-import { judge } from '../../game/round/rescore';
+import { endGame, resumeGame, unscoredWithoutStop } from '../../game/moves/lifecycle';
+import { rescore } from '../../game/round/rescore';
 import { resumeText } from '../../game/text/consequenceText';
 import useQuestion from '../../hooks/useQuestion';
 import { useStoreApi } from '../../store/StoreContext';
@@ -14,11 +14,11 @@ export default function useResume(game) {
   const { ask, question } = useQuestion();
 
   const resume = () => {
-    const { play, playOn, game: current } = store.getState();
+    const { play, playOn, currentOrLast: current } = store.getState();
     if (isActive(current) && current.id === game.id) return;
-    const next = judge(withoutStop(game));
+    const next = rescore(unscoredWithoutStop(game));
     const warning = resumeText(game, next);
-    const needsTable = () => isActive(next) && isActive(store.getState().game);
+    const needsTable = () => isActive(next) && isActive(store.getState().currentOrLast);
     const reopen = () => {
       if (needsTable()) play(endGame);
       const resumed = playOn(game.id, resumeGame);

@@ -33,11 +33,11 @@ export default function SetupScreen() {
   });
   // A rematch comes as a template too, but not as a stored one.
   const [loaded, setLoaded] = useState(template?.id ? template : undefined);
-  const [lastGame] = useState(store.getState().game);
+  const [lastGame] = useState(store.getState().currentOrLast);
   const [pending, setPending] = useState(null);
 
   const askToStart = (setup, leave) => {
-    const endCurrent = isActive(store.getState().game);
+    const endCurrent = isActive(store.getState().currentOrLast);
     const start = () => {
       const game = store.getState().startGame(setup, { endCurrent, carried });
       if (game) leave(() => showGame(navigation, game));

@@ -25,7 +25,7 @@ export default function createWriteQueue(device, { onFailure, onUnsaved }) {
     waiting.delete(key);
   }
 
-  async function attempt(key) {
+  async function send(key) {
     const entry = unsaved.get(key);
     const isRemoval = entry.value === undefined;
     entry.wasTried = true;
@@ -40,8 +40,8 @@ export default function createWriteQueue(device, { onFailure, onUnsaved }) {
     while (waiting.size > 0) {
       const [key] = waiting;
       const { wasTried } = unsaved.get(key);
-      const saved = await attempt(key);
-      if (!saved && !wasTried && unsaved.has(key)) onFailure({ recovered: await attempt(key) });
+      const saved = await send(key);
+      if (!saved && !wasTried && unsaved.has(key)) onFailure({ recovered: await send(key) });
     }
   }
 

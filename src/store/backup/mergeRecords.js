@@ -22,7 +22,7 @@ const TURN_MS = 50;
 const COUNTED = ['added', 'alreadyThere', 'replaced', 'kept', 'notCompared', 'newer', 'unreadable'];
 
 /** Only the first game can be in progress. One that could not be read may be. */
-async function isTableFreeFor({ id }, { game, storage: { games } }) {
+async function isTableFreeFor({ id }, { currentOrLast: game, storage: { games } }) {
   const [first] = games.entries();
   if (isActive(game)) return game.id === id;
   return !first || Number.isFinite(first.time) || games.isVacant(first.id, isNewerFormat);
@@ -64,7 +64,7 @@ export default async function mergeRecords(store, entries, firstWork) {
     else if (!(await storage[list].isVacant(theirs.id, isNewerFormat)))
       report.notCompared[list] += 1;
     // The backup may hold the end of the game that is at the table now.
-    else if (isActive(theirs) && isActive(store.getState().game))
+    else if (isActive(theirs) && isActive(store.getState().currentOrLast))
       waitingForTable.push({ list, theirs });
     else return adopt({ list, theirs });
     return true;

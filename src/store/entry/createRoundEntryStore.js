@@ -11,12 +11,12 @@ import { reopenBids } from '../../game/moves/entry';
 import { isReadyToScore, previewRound } from '../../game/round/roundPreview';
 import { rowIdsOf, stepOf } from '../../game/round/roundShape';
 import { tick } from '../../services/haptics';
-import attempt from '../attempt';
+import unlessRefused from '../unlessRefused';
 import rowActions from './rowActions';
 
 export default function createRoundEntryStore(appStore, { correction, opensOnBids, afterOf }) {
   const { play: playLive, showError } = appStore.getState();
-  const live = () => appStore.getState().game;
+  const live = () => appStore.getState().currentOrLast;
   const draft = createStore(() => correction ?? (opensOnBids ? reopenBids(live()) : null));
   const current = () => draft.getState() ?? live();
   const roundId = openRoundOf(current()).id;
@@ -36,7 +36,7 @@ export default function createRoundEntryStore(appStore, { correction, opensOnBid
   }
 
   function playOnDraft(move) {
-    const game = attempt(() => move(current()), showError);
+    const game = unlessRefused(() => move(current()), showError);
     if (game) draft.setState(game, true);
     return game;
   }

@@ -5,13 +5,13 @@
 
 import { finalizeRound } from '../../game/moves/entry';
 import { createGame } from '../../game/moves/lifecycle';
-import { judge } from '../../game/round/rescore';
+import { rescore } from '../../game/round/rescore';
 import { previewRound } from '../../game/round/roundPreview';
 import { isActive } from '../../game/gameState';
 import { refuseIf } from '../../game/Refusal';
 import { stampMove } from '../../game/stored/changes';
 import { roundToastText } from '../../game/text/resultText';
-import attempt from '../attempt';
+import unlessRefused from '../unlessRefused';
 
 /** Any game that has been shown. */
 export const gameById = ({ storage }, id) => storage.games.get(id);
@@ -24,17 +24,17 @@ export default function gameSlice(get) {
 
   /** `move` is a function of the game layer: the game and `args` in, a game out. */
   const playFrom = (before, move, args) =>
-    attempt(() => {
+    unlessRefused(() => {
       const game = move(before, ...args);
       return game === before ? game : save(stampMove(before, game));
     }, get().showError);
 
-  const play = (move, ...args) => playFrom(get().game, move, args);
+  const play = (move, ...args) => playFrom(get().currentOrLast, move, args);
   const playOn = (gameId, move, ...args) => playFrom(gameById(get(), gameId), move, args);
 
   /** A correction that leaves a game undecided reopens only the Last game, at a free table. */
   const offTheTable = (game) =>
-    isActive(game) && game.id !== get().game?.id
+    isActive(game) && game.id !== get().currentOrLast?.id
       ? { ...game, status: 'ended', endedAt: gameById(get(), game.id).endedAt }
       : game;
 
@@ -44,10 +44,10 @@ export default function gameSlice(get) {
 
     /** As `playOn`, for a move that changes scores. */
     correct: (gameId, move, ...args) => playOn(gameId, (game) => offTheTable(move(game, ...args))),
-    previewCorrection: (unscored) => offTheTable(judge(unscored)),
+    previewCorrection: (unscored) => offTheTable(rescore(unscored)),
 
     finalizeRound() {
-      const before = get().game;
+      const before = get().currentOrLast;
       const game = play(finalizeRound);
       if (game) get().showNews(roundToastText(game, previewRound(before)));
       return game;
@@ -55,8 +55,8 @@ export default function gameSlice(get) {
 
     /** The new game is saved first, and the one that it overtakes is then ended. */
     startGame: (setup, { endCurrent = false, carried } = {}) =>
-      attempt(() => {
-        refuseIf(isActive(get().game) && !endCurrent && 'End the current game first');
+      unlessRefused(() => {
+        refuseIf(isActive(get().currentOrLast) && !endCurrent && 'End the current game first');
         return save(createGame(setup, carried));
       }, get().showError),
   };

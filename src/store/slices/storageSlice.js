@@ -1,5 +1,5 @@
 /**
- * Opens storage, and publishes what its collections hold: `game`, `history` and `templates`.
+ * Opens storage, and publishes what its collections hold: `currentOrLast`, `history` and `templates`.
  * Nothing else sets those. The last two are `{ items, hasMore, damagedCount, unreadableCount }`.
  */
 
@@ -45,7 +45,7 @@ export default function storageSlice(set, get, device) {
     if (leadId && !game) storage.games.readFirst(0);
     const past = games.items.filter((one) => !isActive(one));
     set({
-      game,
+      currentOrLast: game,
       history: refreshed(history, { ...games, items: past }, 'game'),
       templates: refreshed(templates, storage.templates.contents(), 'template'),
     });
@@ -84,7 +84,7 @@ export default function storageSlice(set, get, device) {
     storage: null,
     hasUnsaved: false,
     // The game in progress, or else the Last game, which is neither empty nor in the future.
-    game: null,
+    currentOrLast: null,
     history: NOTHING,
     templates: NOTHING,
 

@@ -4,7 +4,7 @@
 
 import { nameKeyOf } from '../../game/seating';
 import { toTemplate } from '../../game/stored/storedTemplate';
-import attempt from '../attempt';
+import unlessRefused from '../unlessRefused';
 import listActions from './listActions';
 
 export default function templatesSlice(get) {
@@ -15,7 +15,7 @@ export default function templatesSlice(get) {
 
     /** Saves a new template, or new content for the one that it `replaces`. */
     saveTemplate: (namedSetup, replaces) =>
-      attempt(() => {
+      unlessRefused(() => {
         const template = toTemplate(namedSetup, replaces);
         templates().save(template);
         return template;

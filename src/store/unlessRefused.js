@@ -1,7 +1,7 @@
 import Refusal from '../game/Refusal';
 
 /** Runs `action` and gives its result. A refused move is reported, and gives undefined. */
-export default function attempt(action, report) {
+export default function unlessRefused(action, report) {
   try {
     return action();
   } catch (error) {
