@@ -14,6 +14,7 @@ import {
   sideOfRow,
   tricksInRound,
 } from './roundShape';
+import { pointsBehind } from './lead';
 import { allowsBid, LEAST_BLIND_BID } from '../rules';
 import { sideById, sidesOf } from '../seating';
 import { BID_LABELS, inlineName, listSides } from '../words';
@@ -82,7 +83,7 @@ export function countingProblem({ teams }, { bids, joined }) {
 export function blindProblem(game, round, rowId, kind) {
   const { blindDeficit } = game.rules;
   const side = sideOfRow(game, rowId);
-  const behind = Math.max(...Object.values(game.totals)) - game.totals[side.id];
+  const behind = pointsBehind(game, side.id);
   const stands = [bidOf(round, rowId), ...bidsOfSide(side, game.standingBids ?? [])].some(
     (bid) => bid?.kind === kind,
   );
