@@ -61,8 +61,8 @@ export default function FullCard({ card, measures: { full } }) {
       <ScrollView testID={score && `side-${index}`} tabIndex={0} alwaysBounceVertical={false}>
         {score ? (
           score.items.map(({ label, points }, at) => (
-            // eslint-disable-next-line react/no-array-index-key -- two penalties are alike
             <ScoreLine
+              // eslint-disable-next-line react/no-array-index-key -- two penalties are alike
               key={at}
               testID="line-points"
               label={label}

@@ -11,14 +11,15 @@ import DealOffer from './DealOffer';
 import RejoinButton from './RejoinButton';
 import RenegeButton from './RenegeButton';
 
+const LINKS = { rejoin: <RejoinButton />, deal: <DealOffer />, renege: <RenegeButton /> };
+
 function linkFor({ game, round }, corrected) {
-  if (stepOf(round) === 'bids') return openedTeamsOf(game, round).length > 0 && RejoinButton;
-  if (round.index === 1 && !corrected && statusOf(game, round).isWrong) return DealOffer;
-  return allowsRenege(game, round) && RenegeButton;
+  if (stepOf(round) === 'bids') return openedTeamsOf(game, round).length > 0 && 'rejoin';
+  if (round.index === 1 && !corrected && statusOf(game, round).isWrong) return 'deal';
+  return allowsRenege(game, round) && 'renege';
 }
 
 export default function StepLink() {
   const { corrected } = useEntryApi();
-  const Wanted = useEntry((view) => linkFor(view, corrected));
-  return Wanted && <Wanted />;
+  return LINKS[useEntry((view) => linkFor(view, corrected))];
 }
