@@ -25,7 +25,7 @@ const optionsOf = ({ route }) => ({
 });
 
 // The timer runs once the first screen has been drawn.
-const loadTheRest = () => global.requestAnimationFrame(() => setTimeout(loadDeferred));
+const onceDrawn = (work) => global.requestAnimationFrame(() => setTimeout(work));
 
 function useNavigationTheme() {
   const scheme = useContext(SchemeContext);
@@ -52,6 +52,12 @@ export default function AppStack({ resumesGame }) {
   });
   const depth = useRef(initialState.index);
 
+  const prepareOtherScreens = () => {
+    loadDeferred();
+    // So that History arrives with its backup line, and nothing moves under a finger.
+    store.getState().countNotBackedUp();
+  };
+
   // News is about the screen that it appeared on, so it gives way when another screen is opened.
   const onStateChange = ({ index }) => {
     if (index > depth.current) store.getState().dismissNews();
@@ -62,7 +68,7 @@ export default function AppStack({ resumesGame }) {
     <NavigationContainer
       theme={useNavigationTheme()}
       initialState={initialState}
-      onReady={loadTheRest}
+      onReady={() => onceDrawn(prepareOtherScreens)}
       onStateChange={onStateChange}
       documentTitle={{ enabled: false }}
     >
