@@ -14,6 +14,7 @@ const BOLD = { ...PLAIN, preset: 'smallLabel' };
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'center' },
+  name: { paddingRight: space.sm },
   inset: { paddingLeft: space.xs },
 });
 
@@ -39,7 +40,7 @@ export default function BriefCard({ card, measures: { isNarrow, briefZoom } }) {
   return (
     <View testID={`stake-${index}`} accessible style={[styles.card, !isNarrow && styles.inset]}>
       <ZoomContext.Provider value={briefZoom}>
-        <CardText {...BOLD} tone={sideTone(index)}>
+        <CardText {...BOLD} tone={sideTone(index)} style={styles.name}>
           {name}
         </CardText>
         {isNarrow ? (

@@ -14,8 +14,8 @@ import cardMeasures, { CARD_GAP } from './cardMeasures';
 import FullCard from './FullCard';
 
 const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', gap: CARD_GAP, paddingHorizontal: FULL_PAGE_MARGIN },
-  spaced: { paddingTop: CARD_GAP },
+  line: { flex: 1, flexDirection: 'row', paddingHorizontal: FULL_PAGE_MARGIN },
+  spaced: { gap: CARD_GAP, paddingTop: CARD_GAP },
 });
 
 export default function StakeCards({ width, height }) {

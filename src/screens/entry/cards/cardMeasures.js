@@ -18,7 +18,7 @@ const BAGS_EMS = emsOf(' 10 bags');
 // Kept for the score: three items and the new total, which take more lines where they wrap.
 const LINES_BENEATH = { wide: 4.6, narrow: 6.4 };
 // The widths that a brief card's longest lines take.
-const BRIEF_WIDTH = { wide: 132, narrow: 80 };
+const BRIEF_WIDTH = { wide: 146, narrow: 86 };
 
 /** A card that `isShort` has its name, total and bags on one line. Undefined if they do not fit. */
 function fullType({ width, height }, shape, totals, scale) {
