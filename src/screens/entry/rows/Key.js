@@ -3,6 +3,7 @@
  * complete the hand.
  */
 
+import { View } from 'react-native';
 import PropTypes from 'prop-types';
 import { themedStyles, usePalette } from '../../../design-system/appearance';
 import AppText from '../../../design-system/components/AppText';
@@ -12,7 +13,17 @@ import { centred, RADIUS } from '../../../design-system/tokens';
 
 const useStyles = themedStyles((palette) => ({
   key: { ...centred, flex: 1, borderRadius: RADIUS, backgroundColor: palette.key },
-  ringed: { borderWidth: 2, borderColor: palette.text },
+  // A border on the key itself would widen it, and move its neighbours.
+  ring: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: palette.text,
+  },
   disabled: { opacity: 0.3 },
 }));
 
@@ -33,13 +44,7 @@ export default function Key({
       aria-checked={isChosen}
       accessibilityHint={isRinged ? 'Completes the hand' : undefined}
       disabled={disabled}
-      style={[
-        styles.key,
-        { height },
-        isChosen && { backgroundColor },
-        isRinged && styles.ringed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.key, { height }, isChosen && { backgroundColor }, disabled && styles.disabled]}
       {...tappableProps}
     >
       <AppText
@@ -50,6 +55,7 @@ export default function Key({
       >
         {face}
       </AppText>
+      {isRinged && <View style={styles.ring} />}
     </Tappable>
   );
 }
