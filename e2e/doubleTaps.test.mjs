@@ -15,6 +15,8 @@ const friday = {
   id: 'friday',
   name: 'Friday',
   createdAt: new Date().toISOString(),
+  changedAt: new Date().toISOString(),
+  editIds: [],
 };
 
 const isShown = async (locator) => (await locator.count()) > 0;

@@ -95,7 +95,7 @@ test('under any rules, the lock holds, and every game can take a next round or i
           hands.pop();
           app.deleteRound(app.currentOrLast.rounds[hands.length].id);
         }
-        const { game } = app;
+        const game = app.currentOrLast;
         expect(game.rules).toEqual(rules);
         expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(paperSheet(table));
         expect(game.winnerSideIds).toEqual(

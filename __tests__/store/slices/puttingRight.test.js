@@ -104,7 +104,7 @@ test('after any corrections, deletions, adjustments and dealers, the game is as 
 
       for (const [name, ...args] of commands) {
         RUN[name](...args);
-        const { game } = app;
+        const game = app.currentOrLast;
         expect({ totals: totalsOf(game), bags: bagsOf(game) }).toEqual(paperSheet(table));
         expect(game.winnerSideIds).toEqual(
           paperWinners(table).map((side) => Object.keys(game.totals)[side]),
