@@ -2,7 +2,7 @@
  * The full text of one licence notice.
  */
 
-import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import PropTypes from 'prop-types';
 import AppText from '../../design-system/components/AppText';
 import Overlay from '../../design-system/components/Overlay';
@@ -10,14 +10,11 @@ import { space } from '../../design-system/tokens';
 
 const styles = StyleSheet.create({ body: { gap: space.sm } });
 
-// It holds no control, so a keyboard needs a stop here to scroll it.
-const TAB_INDEX = Platform.OS === 'web' ? 0 : undefined;
-
 export default function NoticeSheet({ name, text, onClosed }) {
   return (
     <Overlay kind="sheet" title={name} onClosed={onClosed}>
       {() => (
-        <ScrollView testID="notice-text" tabIndex={TAB_INDEX} contentContainerStyle={styles.body}>
+        <ScrollView testID="notice-text" tabIndex={0} contentContainerStyle={styles.body}>
           {text.split('\n').map((paragraph, index) => (
             // eslint-disable-next-line react/no-array-index-key -- a paragraph may come twice
             <AppText key={index} preset="detail">
