@@ -26,6 +26,3 @@ export const MAX_FONT_SCALE = { roomy: 2, tight: 1.4, slot: 1.2 };
 
 // As in both platforms' own type scales, text that is large already grows less.
 export const isLarge = (preset) => textPresets[preset].fontSize > textPresets.title.fontSize;
-
-/** For names in a narrow place: one too long for its line is cut short, not broken mid-word. */
-export const linesForNames = (text) => (/\S{13}/.test(text) ? 1 : undefined);
