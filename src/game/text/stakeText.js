@@ -16,7 +16,7 @@ const NAME_LETTERS = { twoTeams: 12, narrower: 8 };
 
 // A line that is told as a part of the one before it.
 const SEQUELS = {
-  overtricks: ({ bags }) => `${bags} over`,
+  overtricks: ({ bags }) => `${bags}\u00A0over`,
   nilTricks: ({ bags }) => bags > 0 && countOf(bags, 'bag'),
 };
 
