@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { PHONE, SIDEWAYS_PHONE, SIDEWAYS_TABLET, SMALL_PHONE } from './support/browser.mjs';
+import eventually from './support/eventually.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 
@@ -146,8 +147,7 @@ phoneTest(
     await me.count(PLAIN_HAND[1]);
     await me.press('Finalize');
     await me.byId('last-0').waitFor();
-    await me.page.waitForTimeout(300);
-    assert.equal(await top(), atRest);
+    await eventually(async () => assert.equal(await top(), atRest));
     await me.byId('round-1').scrollIntoViewIfNeeded();
     await me.byId('toast').waitFor({ state: 'detached' });
     await me.page.waitForTimeout(300);

@@ -28,7 +28,7 @@ async function backCloses(me) {
 async function backLeaves(me) {
   await me.byId('tab-games').waitFor();
   await back(me);
-  assert.equal(me.page.url(), 'about:blank');
+  await me.page.waitForURL('about:blank');
 }
 
 async function quickBacks(me, count) {

@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import eventually from './support/eventually.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
 
@@ -19,7 +20,9 @@ const friday = {
   editIds: [],
 };
 
-const isShown = async (locator) => (await locator.count()) > 0;
+// Playwright refuses a time that has passed before its call arrives.
+const stopClock = (page) =>
+  eventually(async () => page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000)));
 
 for (const gapMs of [150, 400]) {
   /** On a busy machine the second tap could be late, so the page's clock stops for the two. */
@@ -30,7 +33,7 @@ for (const gapMs of [150, 400]) {
     const point = { x: box.x + box.width * 0.9, y: box.y + box.height / 2 };
     const touch = await touchscreenOf(me.page);
     const tap = (at) => touch('touchStart', at).then(() => touch('touchEnd'));
-    await me.page.clock.pauseAt(await me.page.evaluate(() => Date.now() + 1000));
+    await stopClock(me.page);
     await tap(point);
     await me.page.clock.runFor(gapMs);
     await sleep(100);
@@ -68,7 +71,7 @@ for (const gapMs of [150, 400]) {
       await me.press('Back');
       await me.tap('game-menu');
       await doubleTap(me, 'End Game');
-      assert.ok(await isShown(me.text('End this game?')));
+      await me.sees('End this game?');
     },
   );
 
@@ -87,7 +90,7 @@ for (const gapMs of [150, 400]) {
   twiceTest('Correct round saves nothing', holding(play(newGame(), PLAIN_HAND)), async (me) => {
     await me.tap('round-1');
     await doubleTap(me, 'Correct round');
-    assert.ok(await isShown(me.button('Save correction')));
+    await me.button('Save correction').waitFor();
   });
 
   twiceTest(
@@ -110,10 +113,8 @@ for (const gapMs of [150, 400]) {
     async (me) => {
       await me.press('Enter Tricks');
       await doubleTap(me, 'Finalize');
-      assert.deepEqual(
-        [await isShown(me.text('Game Over')), await isShown(me.text('Same table'))],
-        [true, false],
-      );
+      await me.sees('Game Over');
+      assert.equal(await me.text('Same table').count(), 0);
       await doubleTap(me, 'Back to Games');
       await me.page.getByRole('tab', { name: 'Games', selected: true }).waitFor();
     },
@@ -127,7 +128,7 @@ phoneTest('a tap elsewhere counts at once', holding(newGame()), async (me) => {
   await me.press('Enter Bids');
   await me.press('Back');
   await me.byId('dock-shield').waitFor({ state: 'detached' });
-  await me.page.clock.pauseAt(await me.page.evaluate(() => Date.now() + 1000));
+  await stopClock(me.page);
   await me.press('Enter Bids');
   await me.fillRows([10, 'nil', 10, 10]);
   await me.seesEach('value', [10, 'Nil', 10, 10]);

@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import auditScreen from './support/auditScreen.mjs';
+import eventually from './support/eventually.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 
@@ -112,7 +113,7 @@ phoneTest('Share hands the result to the browser’s share sheet', holding(WON),
   await me.page.evaluate(() => {
     navigator.share = () => Promise.reject(new DOMException('', 'NotAllowedError'));
   });
-  await me.page.waitForTimeout(600);
+  await me.byId('tap-shield').waitFor({ state: 'detached' });
   await me.press('Share');
   await me.sees('Could not share the result');
 });
@@ -152,14 +153,10 @@ phoneTest(
     await me.page.bringToFront();
 
     await openPlayers(me);
-    for (
-      let tries = 0;
-      tries < 200 && (await me.byId('partnership-149').count()) === 0;
-      tries += 1
-    ) {
+    await eventually(async () => {
       await me.byId('records-list').evaluate((list) => list.scrollBy(0, 1500));
-      await me.page.waitForTimeout(80);
-    }
+      assert.equal(await me.byId('partnership-149').count(), 1);
+    });
     assert.match(await me.read('partnership-149'), /^76=\s+Ben 9 & Di 9\s+0 of 1\s+0%\s+Lost 1$/);
     assert.deepEqual(await other.evaluate(() => window.isSamePage), true);
   },

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import auditScreen from './support/auditScreen.mjs';
+import eventually from './support/eventually.mjs';
 import { games, holding, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
@@ -55,9 +56,10 @@ for (const [where, namingSeat, from, to, order] of [
       }
       await me.sees(new RegExp(`^Player\\s${order[0]} plays with Player\\s${order[2]},`));
       await touch('touchEnd');
-      await me.page.waitForTimeout(100);
-      assert.equal(await seatNumbers(me), order);
-      assert.equal((await middleOfHandle(me, to)).y, y + distance);
+      await eventually(async () => {
+        assert.equal(await seatNumbers(me), order);
+        assert.equal((await middleOfHandle(me, to)).y, y + distance);
+      });
     },
   );
 }
@@ -77,11 +79,12 @@ for (const viewport of [
       const room = viewport.height - KEYBOARD_HEIGHT;
       await me.page.setViewportSize({ ...viewport, height: room });
       await me.byId('template-name').fill('Friday');
-      await me.page.waitForTimeout(200);
       for (const control of [me.byId('template-name'), me.button('Save')]) {
-        await control.scrollIntoViewIfNeeded();
-        const { y, height } = await control.boundingBox();
-        assert.ok(y >= 0 && y + height <= room, `${control} is out of view`);
+        await eventually(async () => {
+          await control.scrollIntoViewIfNeeded();
+          const { y, height } = await control.boundingBox();
+          assert.ok(y >= 0 && y + height <= room, `${control} is out of view`);
+        });
       }
       await me.answer('Save');
       await me.page.setViewportSize(viewport);

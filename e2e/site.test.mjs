@@ -8,6 +8,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { chromium } from 'playwright-core';
 import { launchOptions, PHONE, serve } from './support/browser.mjs';
+import eventually from './support/eventually.mjs';
 import {
   isSamePage,
   makeHost,
@@ -120,20 +121,23 @@ test('a tab out of the back/forward cache reloads only if its game has moved on'
   const session = await page.context().newCDPSession(page);
   const ask = async (expression) =>
     (await session.send('Runtime.evaluate', { expression })).result.value;
+  const comesTo = (expression, value) =>
+    eventually(async () => assert.equal(await ask(expression), value));
   async function awayAndBack(meanwhile) {
     await ask(`location.href = '${browser.url}other.html'`);
-    await page.waitForTimeout(500);
+    await comesTo('document.title', 'Other');
     await meanwhile();
     await ask('history.back()');
-    await page.waitForTimeout(2000);
+    await comesTo('document.title', 'Spades Score');
   }
 
   await me.button('Enter Bids').waitFor();
   await markPage(page);
   await awayAndBack(() => {});
-  assert.equal(await ask('window.isMarked'), true);
+  // A page that is about to reload is inert.
+  assert.equal(await ask('window.isMarked && !document.body.inert'), true);
   await awayAndBack(async () => scorekeeper(await openTab(page, url)).play(...PLAIN_HAND));
-  assert.equal(await ask('document.querySelector("[data-testid=total-0]").textContent'), '71');
+  await comesTo('document.querySelector("[data-testid=total-0]").textContent', '71');
 });
 
 test('with site data blocked, the page says so and how to allow it', async (t) => {

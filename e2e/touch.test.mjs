@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { SMALL_PHONE } from './support/browser.mjs';
+import eventually from './support/eventually.mjs';
 import { games, holding, pastGames, phoneTest } from './support/phoneTest.mjs';
 import importSource from './support/source.mjs';
 import touchscreenOf from './support/touchscreen.mjs';
@@ -151,11 +152,11 @@ phoneTest(
 
 const SMALL = { viewport: SMALL_PHONE };
 
-async function assertAboveDock(me, testId, dockTestId) {
-  await me.page.waitForTimeout(150);
-  const { y, height } = await me.byId(testId).boundingBox();
-  assert.ok(y >= 50 && y + height <= (await topOf(me, dockTestId)), `${testId} is out of view`);
-}
+const assertAboveDock = (me, testId, dockTestId) =>
+  eventually(async () => {
+    const { y, height } = await me.byId(testId).boundingBox();
+    assert.ok(y >= 50 && y + height <= (await topOf(me, dockTestId)), `${testId} is out of view`);
+  });
 
 const EVEN_HAND = [
   [3, 3, 3, 3],
@@ -252,6 +253,7 @@ phoneTest(
     await me.tap('game-menu');
     await me.page.setViewportSize({ width: 1180, height: 820 });
     await me.button('Close').tap({ trial: true });
+    await me.byId('tap-shield').first().waitFor({ state: 'detached' });
     await me.page.touchscreen.tap(1100, 200);
     await me.text('This game').waitFor({ state: 'detached' });
     assert.equal(await me.page.getByRole('dialog').count(), 0);

@@ -7,6 +7,7 @@ import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
 import { preview } from 'vite';
+import { PATIENCE_MS } from './eventually.mjs';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
@@ -75,7 +76,7 @@ export async function startBrowser(site = BUILT_SITE, launch = {}) {
         storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
         ...options,
       });
-      context.setDefaultTimeout(15000);
+      context.setDefaultTimeout(PATIENCE_MS);
       return context.newPage();
     },
 

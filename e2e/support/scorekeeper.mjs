@@ -4,6 +4,7 @@
 
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
+import eventually from './eventually.mjs';
 import importSource from './source.mjs';
 import touchscreenOf from './touchscreen.mjs';
 
@@ -49,9 +50,7 @@ export default function scorekeeper(page) {
     async seesEach(prefix, expected) {
       const wanted = expected.map((value) => String(value).replace('-', '−'));
       const shown = () => Promise.all(wanted.map((_, index) => me.read(`${prefix}-${index}`)));
-      for (let tries = 0; tries < 20 && `${await shown()}` !== `${wanted}`; tries += 1)
-        await sleep(100);
-      assert.deepEqual(await shown(), wanted);
+      await eventually(async () => assert.deepEqual(await shown(), wanted));
     },
 
     /** With no `option`, the rule is a switch. */
