@@ -31,7 +31,7 @@ async function phoneWithProfile(t, preferences = {}) {
   await writeFile(join(profile, 'Default', 'Preferences'), JSON.stringify(preferences));
   const server = await serve(await makeHost());
   const context = await chromium.launchPersistentContext(profile, {
-    ...launchOptions(),
+    ...launchOptions({ isWhole: true }),
     viewport: PHONE,
     hasTouch: true,
   });
@@ -114,7 +114,7 @@ phoneTest('a second tab takes up the first one’s round', holding(newGame()), a
 });
 
 test('a tab out of the back/forward cache reloads only if its game has moved on', async (t) => {
-  const withCache = { ignoreDefaultArgs: ['--disable-back-forward-cache'] };
+  const withCache = { isWhole: true, ignoreDefaultArgs: ['--disable-back-forward-cache'] };
   const { browser, page, url, me } = await phoneOnHost(t, holding(newGame()), withCache);
   await storedOffline(page);
   // Playwright loses track of a restored page, so the page is asked directly.

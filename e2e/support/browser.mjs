@@ -19,20 +19,34 @@ export const BUILT_SITE =
 
 const CHROMIUM_FLAGS = [
   '--disable-quic',
+  // As on a phone, a letter's width is not rounded to whole pixels.
+  '--font-render-hinting=none',
   // Nothing but localhost is reached, whichever site is served.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
 ];
 
-function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
-  );
+const WHOLE_BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(names) {
+  const folders = process.env.PATH.split(delimiter);
+  const onPath = names.flatMap((name) => folders.map((folder) => join(folder, name)));
   const found = process.env.CHROMIUM_PATH ?? onPath.find((path) => existsSync(path));
   if (!found) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return found;
 }
 
-export const launchOptions = () => ({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+/**
+ * The headless shell takes half the processor time, since it draws no window of its own. It has no
+ * settings and no back/forward cache: a browser that `isWhole` does.
+ */
+export const launchOptions = ({ isWhole = false, ...options } = {}) => ({
+  executablePath: findChromium([
+    ...(isWhole ? [] : ['chromium-headless-shell']),
+    ...WHOLE_BROWSERS,
+  ]),
+  args: CHROMIUM_FLAGS,
+  ...options,
+});
 
 export async function serve(site = BUILT_SITE) {
   if (!existsSync(site)) throw new Error(`${site} is missing. Run "npm run build:web" first.`);
@@ -59,7 +73,7 @@ async function seededContext(browser, options, triesLeft = 5) {
 export async function startBrowser(site = BUILT_SITE, launch = {}) {
   const server = await serve(site);
   const { url } = server;
-  const browser = await chromium.launch({ ...launchOptions(), ...launch });
+  const browser = await chromium.launch(launchOptions(launch));
 
   return {
     url,
