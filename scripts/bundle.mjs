@@ -26,6 +26,9 @@ for (const platform of ['android', 'ios']) {
     platform,
     '--dev',
     'false',
+    // As Gradle and Xcode ask for it: hermesc does its own optimising.
+    '--minify',
+    'false',
     '--entry-file',
     'index.js',
     '--bundle-output',
