@@ -18,7 +18,12 @@
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
-    <main id="root"></main>
+    <main id="root">
+      <!-- These have the fonts set up while the script compiles, so the first screen is drawn once. -->
+      <span style="font-family: Inter-Regular">&nbsp;</span>
+      <span style="font-family: Inter-Bold">&nbsp;</span>
+      <span style="font-family: Ionicons">&nbsp;</span>
+    </main>
     <dialog id="other-tab-at-work">
       Another tab is changing your games. This one carries on when it has finished.
     </dialog>
