@@ -23,11 +23,12 @@ const styles = StyleSheet.create({
 });
 
 export default function GameResult({ game, hasHighlights = true }) {
+  const room = useRoom();
   const sides = finishingOrderOf(game);
   const winner = game.winnerSideIds.length === 1 ? sides[0] : undefined;
   const rows = sides.filter((side) => side !== winner);
   const lines = hasHighlights ? highlightLinesOf(game) : [];
-  const layout = resultLayout(useRoom(), {
+  const layout = resultLayout(room, {
     total: winner ? totalText(game.totals[winner.id]) : '',
     rowCount: rows.length,
     highlightCount: lines.length,

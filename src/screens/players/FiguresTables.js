@@ -37,10 +37,12 @@ function itemsOf(tables) {
 }
 
 export default function FiguresTables({ tables, header = null, empty = null, onOpen = undefined }) {
+  const { width } = useRoom();
+  const scale = Math.min(useTextScale(), MAX_FONT_SCALE.slot);
   const widths = columnWidthsOf(
     tables.flatMap(({ rows }) => rows),
-    useRoom().width,
-    Math.min(useTextScale(), MAX_FONT_SCALE.slot),
+    width,
+    scale,
   );
   const renderItem = ({ item: { key, title, figures, isPlayer, isLast } }) => (
     <CappedTextScale cap="slot">
@@ -64,6 +66,7 @@ export default function FiguresTables({ tables, header = null, empty = null, onO
       tabIndex={onOpen ? undefined : 0}
       data={itemsOf(tables)}
       renderItem={renderItem}
+      strictMode
       initialNumToRender={16}
       windowSize={5}
       contentContainerStyle={styles.column}

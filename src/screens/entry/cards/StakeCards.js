@@ -20,10 +20,12 @@ const styles = StyleSheet.create({
 
 export default function StakeCards({ width, height }) {
   const { corrected } = useEntryApi();
-  const cards = stakeCardsOf(useEntry(), corrected);
+  const view = useEntry();
+  const scale = useTextScale();
   // Apart from the cards, so that a tap leaves their measures, and what it does not change, alone.
   const totals = useEntry(({ game }) => Object.values((corrected ?? game).totals).map(totalText));
-  const measures = cardMeasures({ width, height }, totals, useTextScale());
+  const measures = cardMeasures({ width, height }, totals, scale);
+  const cards = stakeCardsOf(view, corrected);
   const { perLine, full } = measures;
   const Card = full ? FullCard : BriefCard;
 
