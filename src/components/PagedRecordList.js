@@ -37,7 +37,6 @@ export default function PagedRecordList({
       testID={`${list}-list`}
       data={items}
       renderItem={renderItem}
-      strictMode
       initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={FIRST_ROWS}
       windowSize={3}

@@ -25,10 +25,10 @@ const ROWS_AT_A_TIME = PROGRESSIVE_ROUNDS;
 
 export default function RoundTable({ game, onOpen }) {
   const styles = useTableStyles();
-  const sheet = sheetOf(game);
-  const sides = sidesOf(game);
   // Earlier rows stay open until the table grows.
   const [opened, setOpened] = useState({ rowCount: 0, earlierCount: 0 });
+  const sheet = sheetOf(game);
+  const sides = sidesOf(game);
   const earlierCount = opened.rowCount === sheet.length ? opened.earlierCount : 0;
   const shownCount = ROWS_AT_A_TIME + earlierCount;
   const showEarlier = () => setOpened({ rowCount: sheet.length, earlierCount: shownCount });

@@ -36,8 +36,8 @@ export default function LiveGameScreen() {
   const showNews = useAppState((state) => state.showNews);
   const game = useRouteGame();
   const series = useSeriesText(game);
-  const round = openRoundOf(game);
   const [isEnding, setIsEnding] = useState(false);
+  const round = openRoundOf(game);
   const askToEnd = () => setIsEnding(true);
 
   const end = () => {

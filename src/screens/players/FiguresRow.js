@@ -15,9 +15,10 @@ import RankMark from './RankMark';
 
 export default function FiguresRow({ figures, widths, isLast, testID, onOpen = undefined }) {
   const styles = useFiguresTableStyles();
+  const isTextLarge = useTextScale() > 1;
   const { won, rate, streak } = figureCells(figures);
   // Large text leaves too little of a line for two names.
-  const nameLines = useTextScale() > 1 ? figures.names.map((name) => [name]) : [figures.names];
+  const nameLines = isTextLarge ? figures.names.map((name) => [name]) : [figures.names];
   const row = {
     testID,
     accessibilityLabel: figuresSummary(figures),

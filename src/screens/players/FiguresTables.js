@@ -66,7 +66,6 @@ export default function FiguresTables({ tables, header = null, empty = null, onO
       tabIndex={onOpen ? undefined : 0}
       data={itemsOf(tables)}
       renderItem={renderItem}
-      strictMode
       initialNumToRender={16}
       windowSize={5}
       contentContainerStyle={styles.column}
