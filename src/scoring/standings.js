@@ -36,13 +36,13 @@ export function standingAfter(before, sides, results) {
 export function replayRounds({ sides, rounds, adjustments = [], rules }) {
   const zero = bySide(sides, () => 0);
   let standing = { totals: zero, bags: zero, sets: zero };
-  const sheet = inOrderOfPlay(rounds, adjustments).map((line) => {
-    const table = { sides, rules, bags: standing.bags };
-    const results = line.round
-      ? itemiseRound({ ...line.round, ...table })
-      : itemiseAdjustment({ ...line, ...table });
+  const sheet = inOrderOfPlay(rounds, adjustments).map(({ round, adjustment }) => {
+    const { bids, tricks, renegedSideId } = round ?? {};
+    const results = round
+      ? itemiseRound({ sides, rules, bags: standing.bags, bids, tricks, renegedSideId })
+      : itemiseAdjustment({ sides, rules, bags: standing.bags, adjustment });
     standing = standingAfter(standing, sides, results);
-    return { ...line, results, ...standing };
+    return { round, adjustment, results, ...standing };
   });
   return { sheet, ...standing };
 }

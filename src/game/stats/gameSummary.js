@@ -4,7 +4,7 @@
 
 import { sumOf } from '../../scoring';
 import { isActive } from '../gameState';
-import { sheetOf } from '../round/scoreSheet';
+import { replayGame } from '../round/scoreSheet';
 import { isDefaultName, nameKeyOf, playerById, sidesOf, storedSidesOf } from '../seating';
 
 const madeAmong = (lines) => lines.filter(({ made }) => made).length;
@@ -17,17 +17,16 @@ function sideKeyOf(side, players) {
 
 /** For each side, its `counts` and each player's `nils`. This takes a replay of the game. */
 function talliesOf(game) {
-  const rounds = isActive(game) ? [] : sheetOf(game).filter(({ round }) => round);
+  const rounds = isActive(game) ? [] : replayGame(game).sheet.filter(({ round }) => round);
   return storedSidesOf(game).map((side) => {
-    const results = rounds.map((entry) => entry.results[side.id]);
-    const lines = results.flatMap((result) => result.lines);
+    const lines = rounds.flatMap(({ results }) => results[side.id].lines);
     const contracts = lines.filter(({ type }) => type === 'contract');
     return {
       counts: {
-        rounds: results.length,
+        rounds: rounds.length,
         contracts: contracts.length,
         contractsMade: madeAmong(contracts),
-        bags: sumOf(results, ({ bagsAdded }) => bagsAdded),
+        bags: sumOf(rounds, ({ round }) => round.sideDeltas[side.id].bagsAdded),
       },
       nils: side.playerIds.map((id) => {
         const nils = lines.filter(({ type, playerId }) => type === 'nil' && playerId === id);

@@ -13,8 +13,8 @@ export const PAGE_SIZE = 12;
 async function* inPages(ids, readPage) {
   const pause = createPacer();
   for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-    yield await readPage(ids.slice(start, start + PAGE_SIZE));
     await pause();
+    yield await readPage(ids.slice(start, start + PAGE_SIZE));
   }
 }
 
