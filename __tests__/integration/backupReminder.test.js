@@ -4,8 +4,8 @@
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { endGame } from '../../src/game/moves/lifecycle';
-import { activeGame, fileOf, pastGames } from '../support/backups';
-import { newGame, storedWith } from '../support/games';
+import { activeGame, fileOf, onDay, pastGames } from '../support/backups';
+import { newGame, PLAIN_HAND, play, storedWith } from '../support/games';
 import memoryDevice from '../support/memoryDevice';
 import memoryFiles from '../support/memoryFiles';
 import { isShown, launch, press, relaunch, settle, tap } from '../support/phone';
@@ -24,7 +24,8 @@ async function backUpFromLine() {
   await settle();
 }
 
-const holding = (games) => ({ backedUp: JSON.stringify(games.map(({ id }) => id)) });
+const notedFor = (games) => games.map(({ id, playedAt }) => `${id} ${Date.parse(playedAt)}`);
+const holding = (games) => ({ backedUp: JSON.stringify(notedFor(games)) });
 
 test.each([
   [9, null],
@@ -83,7 +84,29 @@ test('the game in progress, and games since deleted, are not noted as backed up'
   const games = pastGames(10);
   const device = await historyOf([activeGame(99), ...games], holding(pastGames(2)));
   await backUpFromLine();
-  expect(device.record('backedUp')).toEqual(games.map(({ id }) => id));
+  expect(device.record('backedUp')).toEqual(notedFor(games));
+});
+
+test('games that a backup had to leave out are still not in one', async () => {
+  const games = pastGames(40);
+  const device = await historyOf(games);
+  games.slice(-10).forEach(({ id }) => device.unreadableKeys.add(`games/${id}`));
+  await backUpFromLine();
+  expect(JSON.parse(memoryFiles.saved[0].text).games).toHaveLength(30);
+  expect(line()).toBe('10 games are not in a backup');
+});
+
+test('a game that was played on since its backup is not in one', async () => {
+  const games = pastGames(10);
+  const device = await historyOf(games);
+  await backUpFromLine();
+  const playedOn = games.map(({ id }, at) => ({
+    ...onDay(50 - at, endGame(play(newGame(), PLAIN_HAND, PLAIN_HAND))),
+    id,
+  }));
+  await relaunch(memoryDevice({ ...device.snapshot(), ...storedWith(playedOn) }));
+  await press('History');
+  expect(line()).toBe('10 games are not in a backup');
 });
 
 test('restored games are in a backup, and the phone’s own still are not', async () => {

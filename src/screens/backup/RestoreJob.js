@@ -19,10 +19,10 @@ export default function RestoreJob({ file, onClosed }) {
   });
 
   const run = async (work) => {
-    const { pastGameIds, markBackedUp } = store.getState();
-    const before = new Set(pastGameIds());
+    const { pastGameTags, markBackedUp } = store.getState();
+    const before = new Set(pastGameTags());
     const result = await step(work);
-    const added = pastGameIds().filter((id) => !before.has(id));
+    const added = pastGameTags().filter((tag) => !before.has(tag));
     if (added.length > 0) await markBackedUp(added);
     return result;
   };

@@ -6,6 +6,7 @@ import moment from 'moment';
 import { LISTS, writeBackup } from '../../game/stored/backupFile';
 import Refusal, { refuseIf } from '../../game/Refusal';
 import { saveTextFile } from '../../services/files';
+import { backupTagOf } from '../slices/backedUpSlice';
 
 const NOTHING_TO_SAVE = 'There are no games or templates to back up.';
 
@@ -21,13 +22,15 @@ const totalOf = ({ games, templates }) => games + templates;
  * that is 'ready', `handOver('share' | 'download')` resolves to the next.
  */
 export default async function backUp(store, { signal, onProgress, clearScreen }) {
-  const { storage, pastGameIds, markBackedUp } = store.getState();
+  const { storage, markBackedUp } = store.getState();
   const stored = { games: storage.games.ids().length, templates: storage.templates.ids().length };
   const saved = { games: 0, templates: 0 };
+  const savedTags = [];
 
   async function* pagesOf(list) {
     for await (const page of storage[list].scan()) {
       saved[list] += page.length;
+      if (list === 'games') savedTags.push(...page.map(backupTagOf));
       onProgress('Gathering games', totalOf(saved) / totalOf(stored));
       yield page;
     }
@@ -44,9 +47,8 @@ export default async function backUp(store, { signal, onProgress, clearScreen })
     await clearScreen();
   }
 
-  const pastIds = pastGameIds();
   async function markIfSent(outcome) {
-    if (SENT.includes(outcome)) await markBackedUp(pastIds);
+    if (SENT.includes(outcome)) await markBackedUp(savedTags);
     return outcome;
   }
 

@@ -1,13 +1,19 @@
 /**
- * How many past games are in no backup. The ids of those that are in one are stored, since a count
- * by date would trust the clock. Losing that list only has the app suggest a backup too soon.
+ * How many past games are in no backup. Those that are in one are listed, since a count by date
+ * would trust the clock. Losing that list only has the app suggest a backup too soon.
  */
 
+import { listingOfGame } from '../../game/stats/gameList';
 import { readKeys } from '../../services/storage/reading';
 import { PINNED } from '../../services/storage/recordList';
 import parseJson from '../../utils/parseJson';
 
 const KEY = 'backedUp';
+
+// A game that is played on has a new time, and so is no longer the one in the backup.
+const tagOf = ({ id, time }) => `${id} ${time}`;
+
+export const backupTagOf = (game) => tagOf({ id: game.id, ...listingOfGame(game) });
 
 export default function backedUpSlice(set, get, device) {
   let backedUp = null;
@@ -18,26 +24,26 @@ export default function backedUpSlice(set, get, device) {
   }
 
   // A backup holds only the start of the game in progress, and an empty game is no loss.
-  const pastGameIds = () =>
+  const pastGameTags = () =>
     get()
       .storage.games.entries()
       .filter(({ time, mark }) => time !== PINNED && mark !== 'empty')
-      .map(({ id }) => id);
+      .map(tagOf);
 
   async function countNotBackedUp() {
     if (!backedUp) await readBackedUp();
-    set({ notBackedUpCount: pastGameIds().filter((id) => !backedUp.has(id)).length });
+    set({ notBackedUpCount: pastGameTags().filter((tag) => !backedUp.has(tag)).length });
   }
 
   return {
     notBackedUpCount: 0,
-    pastGameIds,
+    pastGameTags,
     countNotBackedUp,
 
-    async markBackedUp(ids) {
+    async markBackedUp(tags) {
       if (!backedUp) await readBackedUp();
-      const marked = new Set([...backedUp, ...ids]);
-      backedUp = new Set(pastGameIds().filter((id) => marked.has(id)));
+      const marked = new Set([...backedUp, ...tags]);
+      backedUp = new Set(pastGameTags().filter((tag) => marked.has(tag)));
       await countNotBackedUp();
       // Not worth a "Not saved" of its own, least of all when storage is full.
       await get().storage.queue.tryWrite(KEY, [...backedUp]);
