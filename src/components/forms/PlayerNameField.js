@@ -5,13 +5,13 @@
 import PropTypes from 'prop-types';
 import { sideIndexOfSeat, teamLetter } from '../../game/seating';
 import { joinParts } from '../../game/words';
-import NameLine from './NameLine';
+import MarkedNameField from './MarkedNameField';
 
 export default function PlayerNameField({ seat, teamCount, ...lineProps }) {
   const sideIndex = teamCount > 0 ? sideIndexOfSeat(seat, teamCount) : seat;
   const letter = teamCount > 0 && teamLetter(sideIndex);
   return (
-    <NameLine
+    <MarkedNameField
       path={`playerNames.${seat}`}
       label={joinParts([`Seat ${seat + 1}`, letter && `Team ${letter}`])}
       mark={letter || `${seat + 1}`}

@@ -12,7 +12,7 @@ import { space } from '../../design-system/tokens';
 import { usualTeamName } from '../../game/forms/seatNames';
 import { defaultTeamNameAt, teamLetter } from '../../game/seating';
 import { formShape } from '../recordShapes';
-import NameLine from './NameLine';
+import MarkedNameField from './MarkedNameField';
 
 const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginLeft: space.xl } });
 
@@ -40,7 +40,7 @@ export default function TeamNameField({ form, index, teamCount }) {
 
   return (
     <View>
-      <NameLine
+      <MarkedNameField
         form={form}
         path={path}
         label={`Name of team ${teamLetter(index)}`}

@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   box: { flex: 1 },
 });
 
-export default function NameLine({
+export default function MarkedNameField({
   form,
   path,
   label,
@@ -48,7 +48,7 @@ export default function NameLine({
   );
 }
 
-NameLine.propTypes = {
+MarkedNameField.propTypes = {
   form: formShape.isRequired,
   path: PropTypes.string.isRequired,
   label: PropTypes.string.isRequired,
