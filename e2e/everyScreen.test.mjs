@@ -4,17 +4,8 @@
 
 import assert from 'node:assert/strict';
 import auditScreen from './support/auditScreen.mjs';
+import { LONG_NAMES, LONG_NOTE, LONG_TEAMS, LONG_TEMPLATE_NAME } from './support/longText.mjs';
 import { games, phoneTest } from './support/phoneTest.mjs';
-
-const LONG_NAMES = [
-  'WWWWWWWWWWWWWWWWWWWW',
-  'Maximiliana Wolfgang',
-  'Bartholomew-Johansen',
-  'Åsa 李雷 Østergaard 🃏!',
-  'Christopher Montague',
-  'Wilhelmina Featherby',
-];
-const LONG_TEAMS = ['MMMMMMMMMMMMMMMMMMMM', 'The Sandbagging Aces', 'Wednesday Night Club'];
 
 const TABLES = [
   ['2 teams', ['2 teams']],
@@ -62,7 +53,7 @@ for (const [shape, choices] of TABLES) {
     await check('setup');
     await me.byId('rule-blindNilValue').fill('1000');
     await me.press('Save as template');
-    await me.byId('template-name').fill('W'.repeat(30));
+    await me.byId('template-name').fill(LONG_TEMPLATE_NAME);
     await check('template-name');
     await me.answer('Save');
     await me.press('Load template');
@@ -82,7 +73,7 @@ for (const [shape, choices] of TABLES) {
     await me.play(perSeat(13, 'nil', 1), perSeat(6, 7, 0));
     await me.press('Adjust score');
     await me.byId('adjust-bags-0').fill('12');
-    await me.byId('adjust-note').fill('W'.repeat(40));
+    await me.byId('adjust-note').fill(LONG_NOTE);
     await check('adjust');
     await me.press('Save');
     await me.bid(perSeat(1, 'blindNil', 1));

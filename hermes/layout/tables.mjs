@@ -2,22 +2,16 @@
  * The games that the tours open on: every table shape, with the longest names that people have.
  */
 
+import {
+  LONG_NAMES,
+  LONG_NOTE,
+  LONG_TEAMS,
+  LONG_TEMPLATE_NAME,
+} from '../../e2e/support/longText.mjs';
 import importSource from '../../e2e/support/source.mjs';
 
 export const games = await importSource('__tests__/support/games.js');
 const { renameAll } = await importSource('src/game/moves/lifecycle.js');
-
-export const LONG_NAMES = [
-  'WWWWWWWWWWWWWWWWWWWW',
-  'Maximiliana Wolfgang',
-  'Bartholomew-Johansen',
-  'Åsa 李雷 Østergaard 🃏!',
-  'Christopher Montague',
-  'Wilhelmina Featherby',
-];
-export const LONG_TEAMS = ['MMMMMMMMMMMMMMMMMMMM', 'Team B', 'Wednesday Night Club'];
-export const LONG_TEMPLATE_NAME = 'W'.repeat(30);
-export const LONG_NOTE = 'W'.repeat(40);
 
 /** What users typed, which alone may be cut short. The longest come first. */
 export const TYPED = [LONG_NOTE, LONG_TEMPLATE_NAME, ...LONG_NAMES, ...LONG_TEAMS];

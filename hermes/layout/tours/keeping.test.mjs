@@ -3,15 +3,9 @@
  */
 
 import importSource from '../../../e2e/support/source.mjs';
+import { LONG_NAMES, LONG_NOTE, LONG_TEMPLATE_NAME } from '../../../e2e/support/longText.mjs';
 import layoutTest from '../layoutTest.mjs';
-import {
-  games,
-  holding,
-  LONG_NAMES,
-  LONG_NOTE,
-  LONG_TEMPLATE_NAME,
-  longNamedGame,
-} from '../tables.mjs';
+import { games, holding, longNamedGame } from '../tables.mjs';
 
 const { finishGame, namesOf } = await importSource('src/game/moves/lifecycle.js');
 const { default: renamePlayer } = await importSource('src/game/moves/renamePlayer.js');

@@ -3,15 +3,9 @@
  */
 
 import assert from 'node:assert/strict';
+import { LONG_NAMES, LONG_NOTE, LONG_TEMPLATE_NAME } from '../../../e2e/support/longText.mjs';
 import layoutTest from '../layoutTest.mjs';
-import {
-  games,
-  holding,
-  LONG_NAMES,
-  LONG_NOTE,
-  LONG_TEMPLATE_NAME,
-  longNamedGame,
-} from '../tables.mjs';
+import { games, holding, longNamedGame } from '../tables.mjs';
 
 const EVERY_HOUSE_RULE = {
   minimumBid: 6,
