@@ -6,9 +6,10 @@
  * two things to a line.
  */
 
+import { dockHeightFor } from '../../design-system/components/ActionDock';
 import { TITLE_BAR_HEIGHT } from '../../design-system/components/TitleBar';
 import { FULL_PAGE_MARGIN } from '../../design-system/room';
-import { space } from '../../design-system/tokens';
+import { space, TOUCH_SIZE } from '../../design-system/tokens';
 import { zoomFor } from '../../design-system/zoom';
 import { emsOf, LEAST_SIZE, totalSizeFor, typeOf } from './textFit';
 
@@ -23,7 +24,6 @@ export const BAGS_SHARE = 0.42;
 const MARGINS = { usual: { card: 11, well: 6, hand: 7 }, narrow: { card: 7, well: 4, hand: 6 } };
 const ROW_GAPS = { tight: 2, roomy: 5 };
 const NARROW_CARD = 160;
-const DOCK_HEIGHT = { upright: 108, sideways: 62 };
 // Where there is height to spare, the round table begins in view.
 const MOST_OF_HEIGHT = 0.64;
 const LEAST_HEIGHT_FOR_TABLE = 700;
@@ -40,7 +40,8 @@ function gridOf({ isSideways }, sideCount) {
 
 /** The height that one card may take, inside its border and padding. */
 function heightFor(room, down) {
-  const dock = DOCK_HEIGHT[room.isSideways ? 'sideways' : 'upright'] * zoomFor(room);
+  const zoom = zoomFor(room);
+  const dock = dockHeightFor(TOUCH_SIZE * zoom, { ...room, zoom });
   const page = room.height - TITLE_BAR_HEIGHT - dock - space.sm;
   const share = room.height >= LEAST_HEIGHT_FOR_TABLE && down === 1 ? MOST_OF_HEIGHT : 1;
   return (page * share) / down - CARD_GAP - 2 * (CARD_PADDING_DOWN + 1);
