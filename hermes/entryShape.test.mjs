@@ -3,7 +3,7 @@
  */
 
 import assert from 'node:assert/strict';
-import { holds } from './layout/reach.mjs';
+import { boxOf, holds } from './layout/reach.mjs';
 import { games, holding, longNamedGame, perSeat, SHAPES } from './layout/tables.mjs';
 import phoneTest from './support/phoneTest.mjs';
 import { visibleViews } from './support/screen.mjs';
@@ -107,4 +107,32 @@ phoneTest(
     assert.ok(holds(phone.box('dock-words'), phone.box('adopt-deal')));
   },
   { ...holding([games.withBids(games.newGame({}, '3 players'), [5, 5, 5])]), window: 'small' },
+);
+
+phoneTest(
+  'a score of many lines is whole on its card, in the room of the old total',
+  async (phone) => {
+    await phone.tap('Enter Tricks');
+    await fillRows(phone, [2, 3, 4, 4]);
+    const view = phone.box('side-0');
+    const lines = viewsLike(phone, /^line-points$/).map((line) => boxOf(line));
+    assert.deepEqual(
+      lines.map((line) => holds(view, line)),
+      [true, true, true, false],
+    );
+    // Set at 5, a failed Blind Nil, and its two bags on top of nine.
+    assert.match(await phone.read('stake-0'), /−50\n.*\n−200\n.*\n−100\nTotal\n120\s→\s−230$/);
+    assert.match(await phone.read('stake-1'), /\+61\nTotal\n0\s→\s61$/);
+
+    await phone.tap('plus-3');
+    assert.match(await phone.read('stake-0'), /\n120\n9 bags\n/);
+  },
+  holding([
+    games.withBids(games.play(games.newGame(), { side: 0, points: 120, bags: 9 }), [
+      'blindNil',
+      3,
+      5,
+      3,
+    ]),
+  ]),
 );

@@ -1,9 +1,10 @@
 /**
  * A side's name, total and bags, over its bid and stake, or over its score once the hand adds up.
- * Lines with no room scroll.
+ * Where a score `isCrowded`, the total moves to its last line. Lines that still have no room scroll.
  */
 
 import { ScrollView, StyleSheet, View } from 'react-native';
+import PropTypes from 'prop-types';
 import Panel from '../../../design-system/components/Panel';
 import { pointsTone, sideTone } from '../../../design-system/palettes';
 import { inRow, space } from '../../../design-system/tokens';
@@ -31,9 +32,10 @@ const styles = StyleSheet.create({
   },
 });
 
-export default function FullCard({ card, measures: { full } }) {
+export default function FullCard({ card, measures: { full }, isCrowded }) {
   const { index, name, total, bags, isNearPenalty, bid, stake, score } = card;
   const { isShort, hasBagsBeside, detail } = full;
+  const showsChange = isCrowded || score?.isChange;
   return (
     <Panel testID={`stake-${index}`} style={styles.card}>
       <View style={isShort && styles.oneLine}>
@@ -45,18 +47,20 @@ export default function FullCard({ card, measures: { full } }) {
         >
           {name}
         </CardText>
-        <View style={hasBagsBeside && styles.standing}>
-          <CardText preset="bigFigure" style={full.total}>
-            {total}
-          </CardText>
-          <CardText
-            preset={isNearPenalty ? 'label' : 'detail'}
-            tone={isNearPenalty ? 'warning' : 'muted'}
-            style={detail}
-          >
-            {bags}
-          </CardText>
-        </View>
+        {!isCrowded && (
+          <View style={hasBagsBeside && styles.standing}>
+            <CardText preset="bigFigure" style={full.total}>
+              {total}
+            </CardText>
+            <CardText
+              preset={isNearPenalty ? 'label' : 'detail'}
+              tone={isNearPenalty ? 'warning' : 'muted'}
+              style={detail}
+            >
+              {bags}
+            </CardText>
+          </View>
+        )}
       </View>
       <ScrollView testID={score && `side-${index}`} tabIndex={0} alwaysBounceVertical={false}>
         {score ? (
@@ -85,8 +89,8 @@ export default function FullCard({ card, measures: { full } }) {
       {score && (
         <ScoreLine
           testID={`${score.isChange ? 'change' : 'new-total'}-${index}`}
-          label={score.isChange ? 'Total' : 'New total'}
-          value={score.isChange ? score.words.join(' ') : score.total}
+          label={showsChange ? 'Total' : 'New total'}
+          value={showsChange ? `${total} → ${score.total}` : score.total}
           type={detail}
           isSum
         />
@@ -95,4 +99,8 @@ export default function FullCard({ card, measures: { full } }) {
   );
 }
 
-FullCard.propTypes = { card: stakeCardShape.isRequired, measures: cardMeasuresShape.isRequired };
+FullCard.propTypes = {
+  card: stakeCardShape.isRequired,
+  measures: cardMeasuresShape.isRequired,
+  isCrowded: PropTypes.bool.isRequired,
+};

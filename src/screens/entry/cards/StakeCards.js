@@ -10,7 +10,7 @@ import { stakeCardsOf } from '../../../game/text/stakeText';
 import { totalText } from '../../../game/words';
 import useEntry, { useEntryApi } from '../useEntry';
 import BriefCard from './BriefCard';
-import cardMeasures, { CARD_GAP } from './cardMeasures';
+import cardMeasures, { CARD_GAP, crowdsOutTotal } from './cardMeasures';
 import FullCard from './FullCard';
 
 const styles = StyleSheet.create({
@@ -28,13 +28,14 @@ export default function StakeCards({ width, height }) {
   const cards = stakeCardsOf(view, corrected);
   const { perLine, full } = measures;
   const Card = full ? FullCard : BriefCard;
+  const isCrowded = cards.some(({ score }) => full && score && crowdsOutTotal(score.items, full));
 
   return [0, perLine]
     .filter((first) => first < cards.length)
     .map((first) => (
       <View key={first} style={[styles.line, full && styles.spaced]}>
         {cards.slice(first, first + perLine).map((card) => (
-          <Card key={card.index} card={card} measures={measures} />
+          <Card key={card.index} card={card} measures={measures} isCrowded={isCrowded} />
         ))}
       </View>
     ));

@@ -5,6 +5,8 @@
 import { emsOf, LEAST_SIZE, totalSizeFor, typeOf } from '../../../components/scoreboard/textFit';
 import { FULL_PAGE_MARGIN } from '../../../design-system/room';
 import { space } from '../../../design-system/tokens';
+import { deltaText } from '../../../game/words';
+import { sumOf } from '../../../scoring';
 import { BRIEF_CARD_HEIGHT } from '../entryMeasures';
 
 export const CARD_GAP = space.sm;
@@ -14,6 +16,7 @@ const LEAST_WIDE_CARD = 150;
 const LEAST_FULL_HEIGHT = { wide: 92, narrow: 128 };
 const LEAST_HEIGHT_FOR_A_NAME_LINE = 100;
 const LEAST_NAME_WIDTH = 50;
+const SUM_RULE_HEIGHT = 3;
 const BAGS_EMS = emsOf(' 10 bags');
 // Kept for the score: three items and the new total, which take more lines where they wrap.
 const LINES_BENEATH = { wide: 4.6, narrow: 6.4 };
@@ -43,7 +46,16 @@ function fullType({ width, height }, shape, totals, scale) {
   const left =
     height - name.lineHeight - total.lineHeight - (hasBagsBeside ? 1 : 2) * detail.lineHeight;
   const bid = typeOf(Math.max(1.25 * detail.fontSize, Math.min(left / 2.7, width / 5.2, 60)), 1.25);
-  return { isShort, hasBagsBeside, detail, name, total, bid };
+  const itemsRoom = { width, height: left - SUM_RULE_HEIGHT };
+  return { isShort, hasBagsBeside, detail, name, total, bid, itemsRoom };
+}
+
+/** Whether these items of a score need the room that the total and bags take. */
+export function crowdsOutTotal(items, { isShort, detail, itemsRoom: { width, height } }) {
+  const widthOf = (text) => emsOf(text) * detail.fontSize;
+  const linesOf = ({ label, points }) =>
+    Math.ceil(widthOf(label) / (width - space.xs - widthOf(deltaText(points))));
+  return !isShort && sumOf(items, linesOf) * detail.lineHeight > height;
 }
 
 /** For the sides' `totals`, as text. A card has the `full` type, or three lines that grow by `briefZoom`. */
