@@ -17,7 +17,7 @@ const NAME_LETTERS = { twoTeams: 12, narrower: 8 };
 // A line that is told as a part of the one before it.
 const SEQUELS = {
   overtricks: ({ bags }) => `${bags}\u00A0over`,
-  nilTricks: ({ bags }) => bags > 0 && countOf(bags, 'bag'),
+  nilTricks: ({ bags }) => bags > 0 && countOf(bags, 'bag').replace(' ', '\u00A0'),
 };
 
 const nameOf = (game, playerId) => inlineName(playerById(game, playerId).name);
