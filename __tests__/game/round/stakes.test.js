@@ -106,22 +106,18 @@ test('"wins if made" is said exactly when no fall makes it false, and "can win" 
       fc.pre(Boolean(game));
 
       const possibleWinners = possibleWinnersOf(game);
+      const reneges = [undefined, ...(rules.renege === 'off' ? [] : standing.keys())];
+      const falls = fallsOf(bids.length, tricksPerRound).flatMap((tricks) =>
+        reneges.map((reneger) => {
+          const table = { sideCount, rules, hands: [...standing, [bids, tricks, reneger]] };
+          return { reneger, misses: keepSheet(table).misses, winners: `${paperWinners(table)}` };
+        }),
+      );
       sidesOf(game).forEach((side, index) => {
-        const reneges = [undefined, ...(rules.renege === 'off' ? [] : standing.keys())];
-        const made = fallsOf(bids.length, tricksPerRound)
-          .flatMap((tricks) =>
-            reneges.map((reneger) => ({
-              sideCount,
-              rules,
-              hands: [...standing, [bids, tricks, reneger]],
-            })),
-          )
-          .filter((table) => keepSheet(table).misses[index] === 0);
-        const winsAlone = (table) => `${paperWinners(table)}` === `${index}`;
+        const made = falls.filter(({ misses }) => misses[index] === 0);
+        const winsAlone = ({ winners }) => winners === `${index}`;
         said.push(winsIfMade(game, side));
-        const canWin = fallsOf(bids.length, tricksPerRound).some((tricks) =>
-          winsAlone({ sideCount, rules, hands: [...standing, [bids, tricks]] }),
-        );
+        const canWin = falls.some((fall) => fall.reneger === undefined && winsAlone(fall));
         expect(possibleWinners.includes(side.id)).toBe(canWin);
         expect(said.at(-1)).toBe(made.length > 0 && made.every(winsAlone));
       });
