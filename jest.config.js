@@ -11,5 +11,6 @@ module.exports = {
   maxWorkers: '100%',
   // Jest gives a worker half a second to exit, which one of 1.5 GB can miss on a busy machine.
   workerIdleMemoryLimit: '500MB',
-  testTimeout: 60000,
+  // With a cold cache, a suite's first test also compiles the screens that it opens.
+  testTimeout: 180000,
 };
