@@ -12,7 +12,8 @@ after(() => browser.stop());
 /** A test on a fresh phone. It also fails on any page error, or a request that leaves the site. */
 export function phoneTest(name, options, run) {
   test(name, async () => {
-    const page = await browser.newPhone(options);
+    // Storing the site is a fifth of a test's work, and has its own tests.
+    const page = await browser.newPhone({ serviceWorkers: 'block', ...options });
     const problems = [];
     page.on('pageerror', (error) => problems.push(error.message));
     page.on('console', (message) => message.type() === 'error' && problems.push(message.text()));
