@@ -33,9 +33,8 @@ function biddingOrder(game, round) {
 export const rowIdsOfSide = (side, round, step) =>
   round.joined[step].includes(side.id) ? [side.id] : side.playerIds;
 
-// `flatMap` would add a fifth to the time that reading a game takes.
 export const rowIdsOf = (game, round, step) =>
-  [].concat(...storedSidesOf(game).map((side) => rowIdsOfSide(side, round, step)));
+  storedSidesOf(game).flatMap((side) => rowIdsOfSide(side, round, step));
 
 /** The rows in bidding order. Once a team is one row, the other teams' partners stand together. */
 export function rowsOf(game, round, step = stepOf(round)) {
